@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Metro loads import() itself; Jest needs it turned into require().
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

@@ -1,0 +1,60 @@
+const inFolders = (folders) => folders.map((name) => `<rootDir>/__tests__/${name}/**/*.test.js`);
+
+// Services and tools run as the ES modules that they are. The app runs under Expo's preset.
+const NODE_FOLDERS = [
+  'campus',
+  'command',
+  'directions',
+  'guidance',
+  'hermes',
+  'i18n',
+  'importer',
+  'mapStyle',
+  'phone',
+  'routing',
+  'search',
+  'utils',
+];
+const APP_FOLDERS = ['acceptance', 'device', 'mapViews', 'screens', 'store'];
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@rnmapbox',
+  '@shopify',
+  'flatbush',
+  'flatqueue',
+  'p-queue',
+  'p-timeout',
+  'uuid',
+];
+
+const shared = { modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'] };
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: inFolders(NODE_FOLDERS),
+      transform: {},
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: inFolders(APP_FOLDERS),
+      setupFiles: ['<rootDir>/__tests__/support/appSetup.js'],
+      moduleNameMapper: { '^#campus/(.*)$': '<rootDir>/build/test/demo/$1' },
+      modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/build/(?!test/demo/)'],
+      transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    },
+  ],
+};

@@ -1,0 +1,35 @@
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
+const END_ISOLATE = '\u2069';
+
+const ARABIC_LETTER = /[\u0621-\u064A\u066E-\u06D3\uFB50-\uFDFF\uFE70-\uFEFC]/;
+const STARTS_IN_ARABIC = new RegExp(`^[^A-Za-z]*${ARABIC_LETTER.source}`);
+const NOT_ONLY_ARABIC = /[^\u0600-\u06FF0-9 ]/;
+// Runs that Arabic text would reorder: 2-101, 204-B, C++ and −1.
+const DIGIT_OR_LATIN = '[0-9A-Za-z\\u00C0-\\u024F\\u0660-\\u0669]+';
+const FRAGILE_RUN = new RegExp(
+  `${DIGIT_OR_LATIN}(?:[-./_]${DIGIT_OR_LATIN})+|[A-Za-z]+[+#]+|\u2212[0-9]+`,
+  'g',
+);
+
+export const directionOf = (language) => (language === 'ar' ? 'rtl' : 'ltr');
+
+const leftToRight = (text) => LEFT_TO_RIGHT_ISOLATE + text + END_ISOLATE;
+
+/** Keeps the codes inside Arabic text in their written order. */
+export const protectCodes = (text) => text.replace(FRAGILE_RUN, leftToRight);
+
+/**
+ * Makes a name, code or signed number keep its order inside text of `language`.
+ * Text that needs no help comes back as it is.
+ */
+export function embed(text, language) {
+  if (STARTS_IN_ARABIC.test(text)) {
+    if (language === 'ar' && !NOT_ONLY_ARABIC.test(text)) return text;
+    return RIGHT_TO_LEFT_ISOLATE + protectCodes(text) + END_ISOLATE;
+  }
+  return language === 'ar' || ARABIC_LETTER.test(text) ? leftToRight(text) : text;
+}
+
+/** Text without the invisible marks that `embed` adds. */
+export const withoutIsolates = (text) => text.replace(/[\u2066-\u2069]/g, '');
