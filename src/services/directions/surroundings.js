@@ -1,0 +1,104 @@
+import { compassDeg, nearestOnSegment } from '../../utils/geo.js';
+import { bearing, metresBetween } from './walk.js';
+
+const ON_WALL_M = 0.5;
+const TOO_NEAR_TO_AIM_M = 0.3;
+
+/** What a step keeps of a place or a building, so that it can be worded with nothing else. */
+export function labelFor({ nameAr, nameEn, code }) {
+  const label = { nameAr };
+  if (nameEn) label.nameEn = nameEn;
+  if (code) label.code = code;
+  return label;
+}
+
+/** What a walker can see around the graph's nodes: doors, their rooms, walls and buildings. */
+export function createSurroundings(campus, graph) {
+  const { nodes, edges, x, y, firstLink, linkTo, linkEdge } = graph;
+  const buildingById = new Map(campus.buildings.map((building) => [building.id, building]));
+
+  const placeIndexAt = new Int32Array(nodes.length).fill(-1);
+  const outdoorPlaces = [];
+  for (let index = campus.places.length - 1; index >= 0; index--) {
+    const place = campus.places[index];
+    placeIndexAt[graph.indexOf(place.doorNodeId)] = index;
+    place.otherDoorNodeIds?.forEach((id) => (placeIndexAt[graph.indexOf(id)] = index));
+    if (place.buildingId == null) outdoorPlaces.push(place);
+  }
+
+  const doorsByFloor = new Map(campus.buildings.map(({ id }) => [id, {}]));
+  for (let vertex = 0; vertex < nodes.length; vertex++) {
+    const node = nodes[vertex];
+    const floors = node.kind === 'door' && doorsByFloor.get(node.buildingId);
+    if (floors) (floors[node.level] ??= []).push(vertex);
+  }
+
+  const pointAt = (vertex) => ({ vertex, node: nodes[vertex], x: x[vertex], y: y[vertex] });
+
+  function toPoint([lng, lat]) {
+    const metres = graph.toMetres(lng, lat);
+    return { x: metres[0], y: metres[1] };
+  }
+
+  const placeAt = (vertex) =>
+    placeIndexAt[vertex] < 0 ? undefined : campus.places[placeIndexAt[vertex]];
+
+  /** The points that are one walk or ramp away. */
+  function neighbours(vertex) {
+    const points = [];
+    for (let link = firstLink[vertex]; link < firstLink[vertex + 1]; link++) {
+      const { kind } = edges[linkEdge[link]];
+      if (kind === 'walk' || kind === 'ramp') points.push(pointAt(linkTo[link]));
+    }
+    return points;
+  }
+
+  /** The direction from a door to the middle of its room, where the two are apart. */
+  function towardsRoomDeg(door, place = placeAt(door.vertex)) {
+    if (!place?.centroid) return undefined;
+    const middle = toPoint(place.centroid);
+    return metresBetween(door, middle) < TOO_NEAR_TO_AIM_M ? undefined : bearing(door, middle);
+  }
+
+  /** One of the two directions that go straight through the wall in which a door stands. */
+  function throughWallDeg(door) {
+    if (door.node.facingDeg != null) return door.node.facingDeg;
+    if (door.node.kind !== 'entrance') return undefined;
+    const outline = buildingById.get(door.node.buildingId)?.outline?.coordinates[0] ?? [];
+    const ring = outline.map(([lng, lat]) => graph.toMetres(lng, lat));
+    for (let i = 1; i < ring.length; i++) {
+      if (nearestOnSegment([door.x, door.y], ring[i - 1], ring[i]).distance < ON_WALL_M) {
+        return compassDeg(ring[i][1] - ring[i - 1][1], ring[i - 1][0] - ring[i][0]);
+      }
+    }
+    return undefined;
+  }
+
+  let outdoorSights;
+  /** The buildings and outdoor places that one can be told to walk towards. */
+  function sights() {
+    outdoorSights ??= [
+      ...outdoorPlaces.map((named) => ({ named, ...pointAt(graph.indexOf(named.doorNodeId)) })),
+      ...campus.buildings
+        .filter((building) => building.outline?.coordinates[0]?.length)
+        .map((named) => {
+          const ring = named.outline.coordinates[0].slice(1);
+          const mean = (axis) => ring.reduce((sum, corner) => sum + corner[axis], 0) / ring.length;
+          return { named, ...toPoint([mean(0), mean(1)]) };
+        }),
+    ].filter(({ named }) => !named.generatedLabel);
+    return outdoorSights;
+  }
+
+  return {
+    graph,
+    pointAt,
+    placeAt,
+    neighbours,
+    towardsRoomDeg,
+    throughWallDeg,
+    sights,
+    buildingOf: (node) => buildingById.get(node.buildingId),
+    doorsOnFloor: (node) => doorsByFloor.get(node.buildingId)?.[node.level] ?? [],
+  };
+}

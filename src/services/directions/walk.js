@@ -1,0 +1,48 @@
+import { compassDeg } from '../../utils/geo.js';
+
+/**
+ * @typedef {object} Point One node of a route.
+ * @property {number} index its place in the route
+ * @property {number} vertex its index in the graph
+ * @property {object} node
+ * @property {object | null} edge the edge that leads to it
+ * @property {number} x metres east
+ * @property {number} y metres north
+ * @property {number} atM metres walked to reach it
+ */
+
+/** The points along a path of graph links. */
+export function traceWalk({ nodes, edges, x, y, linkTo, linkEdge }, start, links) {
+  const walk = [
+    { index: 0, vertex: start, node: nodes[start], edge: null, x: x[start], y: y[start], atM: 0 },
+  ];
+  let atM = 0;
+  for (let index = 1; index <= links.length; index++) {
+    const link = links[index - 1];
+    const vertex = linkTo[link];
+    const edge = edges[linkEdge[link]];
+    atM += edge.lengthM;
+    walk[index] = { index, vertex, node: nodes[vertex], edge, x: x[vertex], y: y[vertex], atM };
+  }
+  return walk;
+}
+
+/** The compass direction from one point to another. */
+export const bearing = (from, to) => compassDeg(to.x - from.x, to.y - from.y);
+
+/** The straight distance between two points. */
+export function metresBetween(from, to) {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  return Math.sqrt(dx * dx + dy * dy);
+}
+
+/** Measures points from `origin`, facing `deg`: `ahead(point)` and `right(point)`, in metres. */
+export function frameAt(origin, deg) {
+  const east = Math.sin((deg * Math.PI) / 180);
+  const north = Math.cos((deg * Math.PI) / 180);
+  return {
+    ahead: (point) => (point.x - origin.x) * east + (point.y - origin.y) * north,
+    right: (point) => (point.x - origin.x) * north - (point.y - origin.y) * east,
+  };
+}

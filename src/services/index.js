@@ -1,0 +1,2 @@
+export { createRouter } from './routing/createRouter.js';
+export { createSearch } from './search/index.js';

@@ -1,0 +1,72 @@
+import { v4 as uuid } from 'uuid';
+import { buildSteps } from '../directions/buildSteps.js';
+import { createSurroundings } from '../directions/surroundings.js';
+import { traceWalk } from '../directions/walk.js';
+import { closedEdges } from './blockedWays.js';
+import { minutesFor } from './costs.js';
+import { buildGraph } from './graph.js';
+import { createPathFinder } from './pathFinder.js';
+
+// Hermes has no secure random source, and a route's id only has to differ from the last one's.
+const randomBytes = () => new Uint8Array(16).map(() => Math.random() * 256);
+
+/**
+ * Routing over one campus.
+ * @param {object} campus the content of campus.json
+ * @param {{ language?: 'ar' | 'en' }} [options] the language of each step's `text`
+ */
+export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) {
+  const graph = buildGraph(campus);
+  const { cheapestPath, costsToAll } = createPathFinder(graph);
+  const placeById = new Map();
+  for (const place of campus.places) placeById.set(place.id, place);
+
+  const doorsOf = (place) =>
+    [place.doorNodeId, ...(place.otherDoorNodeIds ?? [])].map(graph.indexOf);
+  const surroundings = createSurroundings(campus, graph);
+
+  /**
+   * The cheapest route to a place, or null where there is none. An unknown id throws.
+   * @param {string} startNodeId
+   * @param {string} destPlaceId
+   * @param {boolean} [stepFree]
+   * @param {object} [options]
+   * @param {number} [options.headingDeg] the compass direction faced while scanning a sign
+   * @param {object[]} [options.avoid] the `blockable` values of steps that cannot be done
+   * @param {'ar' | 'en'} [options.language]
+   */
+  function route(startNodeId, destPlaceId, stepFree = false, options = {}) {
+    const { headingDeg, avoid, language = defaultLanguage } = options;
+    const start = graph.indexOf(startNodeId);
+    const place = placeById.get(destPlaceId);
+    if (!place) throw new Error(`Unknown place: ${destPlaceId}`);
+    const path = cheapestPath(start, doorsOf(place), stepFree, closedEdges(graph, avoid));
+    if (!path) return null;
+
+    const walk = traceWalk(graph, start, path.links);
+    const steps = buildSteps(walk, surroundings, { place, headingDeg, language });
+    return {
+      id: uuid({ rng: randomBytes }),
+      startNodeId,
+      destPlaceId,
+      stepFree: Boolean(stepFree),
+      nodeIds: walk.map((point) => point.node.id),
+      totalM: walk[walk.length - 1].atM,
+      etaMin: minutesFor(path.cost),
+      floorChanges: steps.filter((step) => step.vertical && !step.ramp).length,
+      hasStairs: steps.some((step) => step.kind === 'takeStairs'),
+      steps,
+    };
+  }
+
+  /** Returns `costTo(place)`: the cost of the route from a node, or Infinity where there is none. */
+  function costsFrom(nodeId, stepFree = false) {
+    const costs = costsToAll(graph.indexOf(nodeId), stepFree);
+    return (place) =>
+      place.otherDoorNodeIds
+        ? Math.min(...doorsOf(place).map((door) => costs[door]))
+        : costs[graph.indexOf(place.doorNodeId)];
+  }
+
+  return { route, costsFrom };
+}
