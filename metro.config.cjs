@@ -18,4 +18,6 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+config.resolver.assetExts.push('wasm');
+
 module.exports = config;

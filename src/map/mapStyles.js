@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { mapColors } from '../theme/mapColors.js';
+
+export const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: mapColors.beyondCampus },
+  view: { flex: 1 },
+});

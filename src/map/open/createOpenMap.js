@@ -1,0 +1,63 @@
+import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import { CAMERA_MOVE_MS, MAX_ZOOM, MIN_ZOOM } from '../style/constants.js';
+import { mapStyle, planLayer } from '../style/index.js';
+
+// North stays up and the map stays flat, so left on the screen is always west.
+const FLAT_AND_NORTH_UP = { dragRotate: false, touchPitch: false, maxPitch: 0 };
+
+function showPlan(map, url, coordinates) {
+  const { layer, below } = planLayer;
+  // A source keeps its last image until the next has loaded, which would show the wrong floor.
+  if (map.getLayer(layer.id)) map.removeLayer(layer.id).removeSource(layer.source);
+  if (!url) return;
+  map.addSource(layer.source, { type: 'image', url, coordinates });
+  map.addLayer(layer, below);
+}
+
+/**
+ * Starts MapLibre in `container`.
+ * @param {{ worker: string, fonts: object, icons: object, plans: object }} files their addresses
+ * @param {(handler: string, ...args) => void} report calls one of the page's handlers
+ */
+export function createOpenMap(container, files, report) {
+  setWorkerUrl(files.worker);
+  const map = new MapLibreMap({
+    container,
+    style: { ...mapStyle, 'font-faces': files.fonts },
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    attributionControl: false,
+    renderWorldCopies: false,
+    fadeDuration: 150,
+    validateStyle: false,
+    ...FLAT_AND_NORTH_UP,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  // Stands in for MapLibre's style sheet, of which only this is needed.
+  Object.assign(map.getCanvas().style, { position: 'absolute', touchAction: 'none', left: 0 });
+  // Browser tests ask the map what it has drawn.
+  container.map = map;
+
+  map.setMissingStyleImageResolver(async (name) => {
+    const { data } = await map.loadImage(files.icons[name]);
+    if (!map.hasImage(name)) map.addImage(name, data);
+  });
+  map.once('style.load', () => report('onReady'));
+  map.on('click', ({ lngLat }) => report('onTap', lngLat.toArray(), map.getZoom()));
+  map.on('movestart', ({ originalEvent }) => originalEvent && report('onUserMove'));
+
+  let duration = 0;
+  return {
+    /** Applies the parts of the scene that have changed. */
+    update({ sources, plan, viewpoint }) {
+      if (viewpoint) {
+        map.easeTo({ ...viewpoint, duration });
+        duration = CAMERA_MOVE_MS;
+      }
+      for (const [id, data] of Object.entries(sources)) map.getSource(id).setData(data);
+      if (plan !== undefined) showPlan(map, files.plans[plan?.image], plan?.corners);
+    },
+    remove: () => map.remove(),
+  };
+}

@@ -1,0 +1,44 @@
+import PropTypes from 'prop-types';
+
+const lngLat = PropTypes.arrayOf(PropTypes.number);
+
+export const campusMapPropTypes = {
+  language: PropTypes.oneOf(['ar', 'en']).isRequired,
+  /** The focused building and the level shown. */
+  floor: PropTypes.shape({ buildingId: PropTypes.string, level: PropTypes.number }),
+  /** `approach` is the GPS fix that the line starts from. */
+  route: PropTypes.shape({ nodeIds: PropTypes.array, steps: PropTypes.array, approach: lngLat }),
+  selectedPlaceId: PropTypes.string,
+  /** Where the step on the card is done. */
+  stepNodeId: PropTypes.string,
+  position: PropTypes.shape({
+    lng: PropTypes.number,
+    lat: PropTypes.number,
+    accuracyM: PropTypes.number,
+    level: PropTypes.number,
+  }),
+  /** The points to show whenever `key` changes. Without a camera, the whole campus. */
+  camera: PropTypes.shape({
+    key: PropTypes.oneOfType([PropTypes.string, PropTypes.number]),
+    points: PropTypes.arrayOf(lngLat),
+    maxZoom: PropTypes.number,
+    padding: PropTypes.objectOf(PropTypes.number),
+  }),
+  onPressBuilding: PropTypes.func,
+  onPressPlace: PropTypes.func,
+  onPressGround: PropTypes.func,
+  onUserMove: PropTypes.func,
+  /** No view can draw. */
+  onFailure: PropTypes.func,
+};
+
+/** What both views take. The callbacks keep their identity. */
+export const viewPropTypes = {
+  sources: PropTypes.objectOf(PropTypes.object).isRequired,
+  plan: PropTypes.shape({ image: PropTypes.string, corners: PropTypes.arrayOf(lngLat) }),
+  viewpoint: PropTypes.shape({ center: lngLat, zoom: PropTypes.number }).isRequired,
+  /** Called with `[lng, lat]` and the zoom. */
+  onTap: PropTypes.func.isRequired,
+  onUserMove: PropTypes.func.isRequired,
+  onFailure: PropTypes.func.isRequired,
+};

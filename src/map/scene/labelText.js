@@ -1,0 +1,50 @@
+import { embed, protectCodes } from '../../i18n/bidi.js';
+import { LABEL_LINE_HEIGHT, LABEL_SIZE } from '../style/constants.js';
+
+const RIGHT_TO_LEFT_MARK = '\u200F';
+const LEFT_TO_RIGHT_MARK = '\u200E';
+// Map renderers set a vowel mark beside its letter, not over it.
+const VOWEL_MARKS = /[\u064B-\u065F\u0670]/g;
+const LINE_LENGTH = 14;
+const MAX_LINES = 3;
+const LETTER_WIDTH_EM = 0.52;
+
+const startsInArabic = (text) => embed(text, 'en').startsWith('\u2067');
+
+/** Splits a name at its spaces into lines of about the same length. */
+function wrap(name) {
+  const lineCount = Math.min(MAX_LINES, Math.ceil(name.length / LINE_LENGTH));
+  const evenLength = name.length / lineCount;
+  const [first, ...words] = name.split(' ');
+  const lines = [first];
+  for (const word of words) {
+    const line = lines[lines.length - 1];
+    const isFull = line.length + (word.length + 1) / 2 > evenLength;
+    if (isFull && word.length > 2 && lines.length < lineCount) lines.push(word);
+    else lines[lines.length - 1] = `${line} ${word}`;
+  }
+  return lines;
+}
+
+/** The lines of a name, then its code unless the name holds it. */
+export function labelLines(name, code) {
+  const plain = name.replace(VOWEL_MARKS, '').replace(/\s+/g, ' ').trim();
+  return code && !plain.includes(code) ? [...wrap(plain), code] : wrap(plain);
+}
+
+/**
+ * Lines as a renderer takes them. Left to itself, it would break a code at its hyphen and give each
+ * line the direction of that line's first letter.
+ */
+export function labelText(lines) {
+  const isArabic = startsInArabic(lines.join(' '));
+  return lines
+    .map((line) => (isArabic ? RIGHT_TO_LEFT_MARK + protectCodes(line) : LEFT_TO_RIGHT_MARK + line))
+    .join('\n');
+}
+
+/** About how wide and high the lines are drawn, in pixels. */
+export const labelSize = (lines) => [
+  Math.max(...lines.map((line) => line.length)) * LETTER_WIDTH_EM * LABEL_SIZE,
+  lines.length * LABEL_LINE_HEIGHT * LABEL_SIZE,
+];

@@ -1,0 +1,18 @@
+/** The font stacks that labels use. Each view supplies the fonts behind these names. */
+export const FONTS = { regular: 'plex-regular', bold: 'plex-bold' };
+
+/** Icons are drawn this many times larger than they are shown, to stay sharp on dense screens. */
+export const ICON_SCALE = 3;
+
+export const LABEL_SIZE = 13;
+export const LABEL_LINE_HEIGHT = 1.3;
+
+export const MIN_ZOOM = 12;
+export const MAX_ZOOM = 22;
+export const CAMERA_MOVE_MS = 500;
+
+/** Rooms are labelled from this zoom, and the focused building loses its own label. */
+export const ROOMS_ZOOM = 17.5;
+
+/** The zooms at which a room's code can give way to its name. By the last, every name shows. */
+export const NAME_ZOOMS = [17.5, 18, 18.5, 19, 19.5, 20, 20.5, 21];

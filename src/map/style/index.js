@@ -1,0 +1,36 @@
+import { groundLayers } from './groundLayers.js';
+import { labelLayers, markerLayers } from './labelLayers.js';
+import { discLayers, positionLayer, routeLayers } from './routeLayers.js';
+
+const layers = [
+  ...groundLayers,
+  ...routeLayers,
+  ...labelLayers,
+  ...discLayers,
+  ...markerLayers,
+  positionLayer,
+];
+
+// Labels have sources of their own: a font that is slow to load holds back all of its source.
+const sourceIds = new Set(layers.flatMap((layer) => layer.source ?? []));
+
+/**
+ * The style that both views draw. It never changes: its sources start empty, and a scene fills
+ * them. Each view adds its own fonts.
+ */
+export const mapStyle = {
+  version: 8,
+  sources: Object.fromEntries(
+    [...sourceIds].map((id) => [
+      id,
+      { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+    ]),
+  ),
+  layers,
+};
+
+/** The shown floor's plan image, which a view adds under the layer `below`. */
+export const planLayer = {
+  below: routeLayers[0].id,
+  layer: { id: 'plan', type: 'raster', source: 'plan', paint: { 'raster-fade-duration': 0 } },
+};
