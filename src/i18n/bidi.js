@@ -14,6 +14,9 @@ const FRAGILE_RUN = new RegExp(
 
 export const directionOf = (language) => (language === 'ar' ? 'rtl' : 'ltr');
 
+/** Whether the first letter is Arabic, which sets the direction of the whole text. */
+export const startsInArabic = (text) => STARTS_IN_ARABIC.test(text);
+
 const leftToRight = (text) => LEFT_TO_RIGHT_ISOLATE + text + END_ISOLATE;
 
 /** Keeps the codes inside Arabic text in their written order. */
@@ -24,7 +27,7 @@ export const protectCodes = (text) => text.replace(FRAGILE_RUN, leftToRight);
  * Text that needs no help comes back as it is.
  */
 export function embed(text, language) {
-  if (STARTS_IN_ARABIC.test(text)) {
+  if (startsInArabic(text)) {
     if (language === 'ar' && !NOT_ONLY_ARABIC.test(text)) return text;
     return RIGHT_TO_LEFT_ISOLATE + protectCodes(text) + END_ISOLATE;
   }
