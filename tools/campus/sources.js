@@ -1,0 +1,83 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { assertReadable, fileError } from '../files.js';
+import { InputError } from '../InputError.js';
+import { shownPath } from '../paths.js';
+
+export const ISSUED_FILE = 'issued.json';
+const SETTINGS_FILE = 'settings.json';
+
+const KIND_BY_NAME = { [ISSUED_FILE]: 'issued', [SETTINGS_FILE]: 'settings' };
+const KIND_BY_EXTENSION = {
+  '.osm': 'map',
+  '.geojson': 'map',
+  '.csv': 'roomList',
+  '.tsv': 'roomList',
+  '.xlsx': 'roomList',
+  '.txt': 'text',
+};
+// In a folder these may be anything, so they count as maps only when they are named.
+const NAMED_MAP_EXTENSIONS = ['.json', '.xml'];
+
+const SAVE_LIST_AS = 'Save the room list as .xlsx or CSV.';
+const SAVE_MAP_AS = 'Save the map as .osm or GeoJSON.';
+const ADVICE_BY_EXTENSION = {
+  ...Object.fromEntries(['.xls', '.xlsm', '.xlsb', '.ods'].map((type) => [type, SAVE_LIST_AS])),
+  ...Object.fromEntries(['.pbf', '.shp', '.gpkg', '.kml'].map((type) => [type, SAVE_MAP_AS])),
+  '.json': 'If it is a map, end its name in .geojson.',
+};
+
+const extensionOf = (file) => path.extname(file).toLowerCase();
+const kindOf = (file) =>
+  KIND_BY_NAME[path.basename(file).toLowerCase()] ?? KIND_BY_EXTENSION[extensionOf(file)];
+
+// Excel keeps a ~$ twin beside a workbook while it is open.
+const isHidden = (name) => /^(\.|~\$)/.test(name);
+
+function filesInFolder(folder) {
+  return fs
+    .readdirSync(folder, { withFileTypes: true })
+    .filter((entry) => !entry.isDirectory() && !isHidden(entry.name))
+    .map((entry) => path.join(folder, entry.name))
+    .map((file) => ({ file, kind: kindOf(file), advice: ADVICE_BY_EXTENSION[extensionOf(file)] }))
+    .filter(({ kind, advice }) => kind || advice);
+}
+
+function namedFile(file) {
+  const kind = kindOf(file) ?? (NAMED_MAP_EXTENSIONS.includes(extensionOf(file)) ? 'map' : null);
+  if (kind) return { file, kind: kind === 'text' ? 'roomList' : kind };
+  const advice =
+    ADVICE_BY_EXTENSION[extensionOf(file)] ??
+    'Maps are .osm or .geojson files, and room lists are .xlsx, .csv, .tsv or .txt files.';
+  throw fileError(file, `this kind of file is not read. ${advice}`);
+}
+
+const isFolder = (file) => fs.statSync(file).isDirectory();
+
+/**
+ * Sorts what the user named into the parts of a campus. One folder alone is a campus folder,
+ * which keeps the record of what was issued; anything else is loose files.
+ * @param {string[]} named absolute paths of files and folders
+ * @returns {{ folder: string | null, entries: { file: string, kind?: string, advice?: string }[] }}
+ */
+export function findSources(named) {
+  const found = named.flatMap((file) => (isFolder(file) ? filesInFolder(file) : namedFile(file)));
+  const entries = [...new Map(found.map((entry) => [entry.file, entry])).values()];
+  entries.sort((a, b) => (a.file < b.file ? -1 : 1));
+  for (const { file, kind } of entries) if (kind && kind !== 'text') assertReadable(file);
+
+  const sources = { folder: named.length === 1 && isFolder(named[0]) ? named[0] : null, entries };
+  if (filesOfKind(sources, 'map').length === 0) {
+    const names = named.map(shownPath).join(', ');
+    throw new InputError(`${names}: there is no map here. Add a .osm or .geojson file.`);
+  }
+  for (const kind of Object.values(KIND_BY_NAME)) {
+    const [first, second] = filesOfKind(sources, kind);
+    if (second)
+      throw fileError(second, `a campus takes one such file, and has ${shownPath(first)}.`);
+  }
+  return sources;
+}
+
+export const filesOfKind = ({ entries }, kind) =>
+  entries.filter((entry) => entry.kind === kind).map((entry) => entry.file);

@@ -1,0 +1,56 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { InputError } from './InputError.js';
+import { shownPath } from './paths.js';
+
+const MAX_INPUT_MB = 100;
+
+/** An error about one file, in the form `name: cause`. */
+export const fileError = (file, cause) => new InputError(`${shownPath(file)}: ${cause}`);
+
+/** Refuses a file that is missing, empty or too large, without reading it. */
+export function assertReadable(file) {
+  const stats = fs.statSync(file);
+  if (!stats.isFile()) throw fileError(file, 'this is not a file.');
+  if (stats.size === 0) throw fileError(file, 'the file is empty.');
+  if (stats.size > MAX_INPUT_MB * 1e6) {
+    throw fileError(file, `the file is larger than the limit of ${MAX_INPUT_MB} MB.`);
+  }
+}
+
+/** A file's text. A byte-order mark takes precedence over `encoding`. */
+export const readText = (file, encoding) => legacyHookDecode(fs.readFileSync(file), encoding);
+
+export function readJson(file) {
+  const text = readText(file);
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw fileError(file, `this is not valid JSON, or it is cut short (${error.message}).`);
+  }
+}
+
+const holds = (file, content) => fs.existsSync(file) && fs.readFileSync(file).equals(content);
+
+/**
+ * Writes files as one step: each is first written in full under a temporary name, and only then
+ * are they all renamed into place. A file that already holds its content is left alone.
+ * @param {Iterable<[string, string | Buffer]>} contents by path, in the order of renaming
+ */
+export function writeTogether(contents) {
+  const temporaryOf = new Map();
+  try {
+    for (const [file, content] of contents) {
+      const bytes = Buffer.from(content);
+      if (holds(file, bytes)) continue;
+      fs.mkdirSync(path.dirname(file), { recursive: true });
+      const temporary = path.join(path.dirname(file), `.${path.basename(file)}.${process.pid}.tmp`);
+      temporaryOf.set(file, temporary);
+      fs.writeFileSync(temporary, bytes);
+    }
+    for (const [file, temporary] of temporaryOf) fs.renameSync(temporary, file);
+  } finally {
+    for (const temporary of temporaryOf.values()) fs.rmSync(temporary, { force: true });
+  }
+}

@@ -1,0 +1,64 @@
+import { codeKey } from '../../src/services/search/codes.js';
+import { hashOf } from '../campus/fingerprint.js';
+import { leftOver, pairUp } from './pairing.js';
+import { spotOf } from './record.js';
+
+const SAME_SPOT_M = 5;
+
+const onFloor = ({ level }) => level ?? 'outdoors';
+
+const RULES = [
+  { keyOf: (sign) => sign.code && [sign.code] },
+  {
+    keyOf: (sign) => !sign.isCoded && sign.proposed && [sign.proposed, onFloor(sign)],
+    withinM: SAME_SPOT_M,
+  },
+  { keyOf: (sign) => !sign.isCoded && [onFloor(sign)], withinM: SAME_SPOT_M },
+];
+
+/**
+ * A code that is short enough to type on any keyboard. It comes from the spot and not from a
+ * count, so that if the record is lost an old sign is unknown, and does not point elsewhere.
+ */
+function newCode({ at, level }, usedKeys) {
+  for (let attempt = 0; ; attempt += 1) {
+    const hash = hashOf(JSON.stringify([at, level, attempt]));
+    const code = `Q${10000 + (parseInt(hash.slice(0, 8), 16) % 90000)}`;
+    if (usedKeys.has(codeKey(code))) continue;
+    usedKeys.add(codeKey(code));
+    return code;
+  }
+}
+
+/**
+ * Settles which anchors the campus has and gives each its code. Proposals are taken where the map
+ * has no anchors; once issued they stay, since their signs may be on the walls.
+ * @returns {{ qrAnchors: object[], entries: object[], dropped: object[] }} `entries` are for the record
+ */
+export function issueQrCodes(campus, proposals, issued) {
+  const nodeById = new Map(campus.nodes.map((node) => [node.id, node]));
+  const entryFor = (anchor) => {
+    const node = nodeById.get(anchor.nodeId);
+    const { code, labelAr: name, proposed } = anchor;
+    return { anchor, code, isCoded: !!code, name, proposed, ...spotOf(node, [node.lng, node.lat]) };
+  };
+  const mapped = campus.qrAnchors.map(entryFor);
+  const proposed = proposals.map(entryFor);
+
+  const oldOf = pairUp(issued, mapped, RULES);
+  const issuedProposals = leftOver(issued, oldOf).filter((old) => old.proposed);
+  for (const [entry, old] of pairUp(issuedProposals, proposed, RULES)) oldOf.set(entry, old);
+  const current = [...mapped, ...proposed.filter((each) => !mapped.length || oldOf.has(each))];
+
+  const usedKeys = new Set(
+    [...issued, ...mapped, ...campus.places].map(({ code }) => code && codeKey(code)),
+  );
+  for (const entry of current) entry.code ||= oldOf.get(entry)?.code ?? newCode(entry, usedKeys);
+
+  const gone = leftOver(issued, oldOf);
+  return {
+    qrAnchors: current.map(({ anchor, code }) => ({ ...anchor, code })),
+    entries: [...current, ...gone.map((old) => ({ ...old, removed: true }))],
+    dropped: gone.filter((old) => !old.removed),
+  };
+}

@@ -1,0 +1,53 @@
+import { describer, error } from '../findings.js';
+import { generatedNames, withAudience } from '../importer/labels.js';
+import { matchRows } from './matchRows.js';
+
+const SINGLE_VALUES = { nameAr: 'Arabic name', nameEn: 'English name', category: 'category' };
+
+/** What the rows of one room say together. Two lists may each fill some of its fields. */
+function mergeRows(rows, place, findings) {
+  const listed = { aliases: rows.flatMap((row) => row.aliases) };
+  for (const [field, title] of Object.entries(SINGLE_VALUES)) {
+    const first = rows.find((row) => row[field]);
+    const rival = rows.find((row) => row[field] && row[field] !== first[field]);
+    listed[field] = first?.[field];
+    if (!rival) continue;
+    findings.push(
+      error(
+        { id: rival.id, name: rival.nameAr },
+        `It gives the room ${place.code} another ${title} than ${first.id} does`,
+        'Keep one row for each room.',
+      ),
+    );
+  }
+  return listed;
+}
+
+function withListing(place, listed) {
+  const { nameEn: mappedNameEn, generatedLabel, ...rest } = place;
+  const ownNameEn = mappedNameEn === generatedNames(place).nameEn ? undefined : mappedNameEn;
+  const named = {
+    ...rest,
+    category: listed.category ?? place.category,
+    aliases: [...new Set([...place.aliases, ...listed.aliases])],
+  };
+  const isUnnamed = generatedLabel && !listed.nameAr;
+  const generated = isUnnamed ? generatedNames(named) : {};
+  return withAudience({
+    ...named,
+    nameAr: listed.nameAr ?? generated.nameAr ?? place.nameAr,
+    nameEn: listed.nameEn ?? ownNameEn ?? generated.nameEn,
+    generatedLabel: isUnnamed || undefined,
+  });
+}
+
+/** The campus's places, named and sorted into categories as the room lists say. */
+export function applyRoomList(campus, rows) {
+  const { rowsByPlace, findings } = matchRows(rows, campus, describer(campus));
+  const places = campus.places.map((place) =>
+    rowsByPlace.has(place)
+      ? withListing(place, mergeRows(rowsByPlace.get(place), place, findings))
+      : place,
+  );
+  return { places, findings };
+}

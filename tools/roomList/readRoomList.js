@@ -1,0 +1,65 @@
+import path from 'node:path';
+import { normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
+import Papa from 'papaparse';
+import { fileError, readText } from '../files.js';
+import { InputError } from '../InputError.js';
+import { shownPath } from '../paths.js';
+import { findHeader, rowsUnder } from './table.js';
+
+const SEPARATORS = [',', ';', '\t', '|', '،', '؛'];
+const HEADER_WITHIN_ROWS = 50;
+const UNDECODED = /[\uFFFD\0]/;
+
+async function readWorkbook(file) {
+  const { default: readExcelFile } = await import('read-excel-file/node');
+  const sheets = await readExcelFile(file).catch((error) => {
+    throw fileError(file, `this is not an .xlsx workbook, or it is damaged (${error.message}).`);
+  });
+  return sheets.map(({ sheet, data }) => ({
+    source: sheets.length > 1 ? `${shownPath(file)}, sheet ${sheet}` : shownPath(file),
+    table: data,
+  }));
+}
+
+function readSeparatedText(file, encodingName = 'utf-8') {
+  const encoding = normalizeEncoding(encodingName);
+  if (!encoding) {
+    throw new InputError(
+      `"${encodingName}" is no known encoding. Arabic Windows uses windows-1256.`,
+    );
+  }
+  const text = readText(file, encoding).replace(/\r\n?/g, '\n');
+  const undecodedAt = text.search(UNDECODED);
+  if (undecodedAt >= 0) {
+    const row = text.slice(0, undecodedAt).split('\n').length;
+    throw fileError(
+      file,
+      `row ${row} is not ${encoding} text. Save the list as .xlsx or "CSV UTF-8", or name its code page, as in --encoding windows-1256.`,
+    );
+  }
+
+  // A title above the header misleads a guess, so the separator is the one that gives a header.
+  const parse = (delimiter, preview) => Papa.parse(text, { delimiter, preview, newline: '\n' });
+  const separator = SEPARATORS.find((each) => findHeader(parse(each, HEADER_WITHIN_ROWS).data));
+  if (!separator) return { source: shownPath(file), table: text.trim() ? [[text]] : [] };
+  const { data, errors } = parse(separator);
+  if (errors.length > 0) {
+    throw fileError(file, `row ${errors[0].row + 1} has a quotation mark that is not closed.`);
+  }
+  return { source: shownPath(file), table: data };
+}
+
+/**
+ * Reads a room list: a workbook, or text with any separator.
+ * @returns {Promise<{ rows: object[], findings: object[] } | null>} null if it has no header
+ */
+export async function readRoomList(file, encoding) {
+  const isWorkbook = path.extname(file).toLowerCase() === '.xlsx';
+  const sheets = isWorkbook ? await readWorkbook(file) : [readSeparatedText(file, encoding)];
+  const read = sheets.map(({ source, table }) => rowsUnder(findHeader(table), table, source));
+  if (!read.some(({ rows }) => rows)) return null;
+  return {
+    rows: read.flatMap(({ rows }) => rows ?? []),
+    findings: read.flatMap(({ findings }) => findings),
+  };
+}
