@@ -43,18 +43,25 @@ export function reportLines(findings) {
   ];
 }
 
-/** Returns functions that say where things are, and that make the subjects of findings. */
-export function describer(campus) {
-  const buildingById = new Map(campus.buildings.map((building) => [building.id, building]));
-  const nodeById = new Map(campus.nodes.map((node) => [node.id, node]));
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
-  function floorOf({ buildingId, level }, language = 'en') {
+/** Returns a function that names the building and floor of a place or node. */
+export function floorDescriber(campus, language = 'en') {
+  const buildingById = byId(campus.buildings);
+  return ({ buildingId, level }) => {
     if (buildingId == null) return language === 'ar' ? 'في الخارج' : 'outdoors';
     const building = buildingById.get(buildingId);
     const parts = [building ? nameOf(building, language) : buildingId];
     if (level != null) parts.push(floorName(level, language));
     return parts.join(language === 'ar' ? '، ' : ', ');
-  }
+  };
+}
+
+/** Returns functions that say where things are, and that make the subjects of findings. */
+export function describer(campus) {
+  const buildingById = byId(campus.buildings);
+  const nodeById = byId(campus.nodes);
+  const floorOf = floorDescriber(campus);
 
   const spotOf = (located, [lng, lat]) =>
     `${floorOf(located)}, at ${lng.toFixed(6)},${lat.toFixed(6)}`;

@@ -12,6 +12,7 @@ import { readRoomList } from '../roomList/readRoomList.js';
 import { HEADER_ADVICE } from '../roomList/table.js';
 import { proposeAnchors } from '../signs/proposeAnchors.js';
 import { hashOf } from './fingerprint.js';
+import { readOwnPlans, withOwnPlans } from './ownPlans.js';
 import { readSettings } from './settings.js';
 import { filesOfKind } from './sources.js';
 
@@ -45,8 +46,8 @@ function previousRecord(sources, keptRecordFile, campus) {
 }
 
 /** A first version is dated by its newest file, so that the same files give the same campus. */
-function dataVersionOf(campus, ownImages, previous, sources) {
-  const version = hashOf(JSON.stringify(campus), ...ownImages).slice(0, 8);
+function dataVersionOf(campus, previous, sources) {
+  const version = hashOf(JSON.stringify(campus)).slice(0, 8);
   if (previous?.version === version) return previous;
   const savedAt = Math.max(...sources.entries.map(({ file }) => fs.statSync(file).mtimeMs));
   return { version, builtAt: new Date(previous ? Date.now() : savedAt).toISOString() };
@@ -105,9 +106,10 @@ export async function buildCampus(sources, options) {
   const findings = [...notes, ...checkCampus(campus), ...droppedCodes];
   if (findings.some(isError)) return { findings };
 
-  const plans = await drawPlans(campus, mapped.drawings, { onProgress });
+  const ownPlans = await readOwnPlans(settings, campus);
+  const plans = withOwnPlans(await drawPlans(campus, mapped.drawings, { onProgress }), ownPlans);
   campus.floors = plans.floors;
-  const dataVersion = dataVersionOf(campus, [], issued.dataVersion, sources);
+  const dataVersion = dataVersionOf(campus, issued.dataVersion, sources);
   return {
     campus: { dataVersion, ...campus },
     images: plans.images,

@@ -1,3 +1,4 @@
+import { isStepFree } from '../../src/services/routing/costs.js';
 import { haversineM, ringsContain } from '../../src/utils/geo.js';
 import { warning } from '../findings.js';
 import { doorsOf } from './errors.js';
@@ -5,8 +6,6 @@ import { reachability } from './reachability.js';
 
 const FAR_FROM_DOOR_M = 50;
 const LENGTH_ROUNDING_M = 0.05;
-
-const isStepFree = (edge) => edge.stepFree === true && edge.kind !== 'stairs';
 
 function* cutOffPlaces(campus, describe) {
   const onFoot = reachability(campus.nodes, campus.edges);
