@@ -1,15 +1,13 @@
-// Copies the files that the app loads by address, so that none is fetched from another host.
-import { copyFileSync, mkdirSync } from 'node:fs';
+// Writes MapLibre's worker where the open map view loads it from. MapLibre ships it as a module,
+// and only a classic script starts in every WebView.
+import { buildSync } from 'esbuild';
 import { createRequire } from 'node:module';
-import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const require = createRequire(import.meta.url);
-const folder = fileURLToPath(new URL('../public/generated', import.meta.url));
-
-const FILES = ['maplibre-gl/dist/maplibre-gl-worker.mjs', 'zxing-wasm/reader/zxing_reader.wasm'];
-
-mkdirSync(folder, { recursive: true });
-for (const file of FILES) {
-  copyFileSync(require.resolve(file), path.join(folder, path.basename(file)));
-}
+buildSync({
+  entryPoints: [createRequire(import.meta.url).resolve('maplibre-gl/dist/maplibre-gl-worker.mjs')],
+  outfile: fileURLToPath(new URL('../public/generated/maplibre-worker.js', import.meta.url)),
+  format: 'iife',
+  target: 'es2020',
+  minify: true,
+});

@@ -36,7 +36,11 @@ export const campusMapPropTypes = {
 export const viewPropTypes = {
   sources: PropTypes.objectOf(PropTypes.object).isRequired,
   plan: PropTypes.shape({ image: PropTypes.string, corners: PropTypes.arrayOf(lngLat) }),
-  viewpoint: PropTypes.shape({ center: lngLat, zoom: PropTypes.number }).isRequired,
+  viewpoint: PropTypes.shape({
+    center: lngLat,
+    zoom: PropTypes.number,
+    coveredBottom: PropTypes.number,
+  }).isRequired,
   /** Called with `[lng, lat]` and the zoom. */
   onTap: PropTypes.func.isRequired,
   onUserMove: PropTypes.func.isRequired,

@@ -10,12 +10,22 @@ import { icons } from '../icons.js';
 import { FONTS } from '../style/constants.js';
 import { useStableCallback } from '../useStableCallback.js';
 import { createOpenMap } from './createOpenMap.js';
+import { loadWorkerUrl } from './workerUrl.js';
 
 // On a phone the page is a file, and addresses are relative to it.
 const absolute = (address) => new URL(address, window.location.href).href;
 const urlOf = (asset) => absolute(asset.uri ?? asset);
 const urlsOf = (assets) =>
   Object.fromEntries(Object.entries(assets).map(([name, asset]) => [name, urlOf(asset)]));
+
+const bundledFiles = () => ({
+  fonts: urlsOf({
+    [FONTS.regular]: IBMPlexSansArabic_400Regular,
+    [FONTS.bold]: IBMPlexSansArabic_700Bold,
+  }),
+  icons: urlsOf(icons),
+  plans: urlsOf(planImages),
+});
 
 const baseUrl = (process.env.EXPO_BASE_URL ?? '').replace(/\/$/, '');
 
@@ -31,22 +41,20 @@ export default function OpenMapPage({ ref, ...handlers }) {
   useDOMImperativeHandle(ref, () => ({ update: (changes) => openMap.current.update(changes) }), []);
 
   useEffect(() => {
-    const files = {
-      worker: absolute(`${baseUrl}/generated/maplibre-gl-worker.mjs`),
-      fonts: urlsOf({
-        [FONTS.regular]: IBMPlexSansArabic_400Regular,
-        [FONTS.bold]: IBMPlexSansArabic_700Bold,
-      }),
-      icons: urlsOf(icons),
-      plans: urlsOf(planImages),
+    let isMounted = true;
+    loadWorkerUrl(absolute(`${baseUrl}/generated/maplibre-worker.js`))
+      .then((worker) => {
+        if (!isMounted) return;
+        openMap.current = createOpenMap(container.current, { ...bundledFiles(), worker }, report);
+      })
+      .catch((error) => {
+        console.warn('The map cannot be drawn.', error);
+        report('onFailure');
+      });
+    return () => {
+      isMounted = false;
+      openMap.current?.remove();
     };
-    try {
-      openMap.current = createOpenMap(container.current, files, report);
-      return openMap.current.remove;
-    } catch (error) {
-      console.warn('The map cannot be drawn.', error);
-      report('onFailure');
-    }
   }, [report]);
 
   return <div ref={container} data-testid="campus-map" style={FILL_PARENT} />;

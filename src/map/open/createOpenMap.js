@@ -52,7 +52,7 @@ export function createOpenMap(container, files, report) {
     /** Applies the parts of the scene that have changed. */
     update({ sources, plan, viewpoint }) {
       if (viewpoint) {
-        map.easeTo({ ...viewpoint, duration });
+        map.easeTo({ center: viewpoint.center, zoom: viewpoint.zoom, duration });
         duration = CAMERA_MOVE_MS;
       }
       for (const [id, data] of Object.entries(sources)) map.getSource(id).setData(data);

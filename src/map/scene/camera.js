@@ -34,7 +34,7 @@ const pointsOf = (coordinates) =>
 
 /**
  * The centre and zoom that show `points` in the part of a view that `padding` leaves clear.
- * @returns {{ center: number[], zoom: number }}
+ * @returns {{ center: number[], zoom: number, coveredBottom: number }}
  */
 export function fitCamera({ points, maxZoom, padding }, { width, height }) {
   const { top, bottom, horizontal } = { ...DEFAULT_PADDING, ...padding };
@@ -48,5 +48,5 @@ export function fitCamera({ points, maxZoom, padding }, { width, height }) {
     zoomToSpan(center[1], heightM, clearHeight),
   );
   const northM = ((top - bottom) / 2) * metresPerPixel(center[1], zoom);
-  return { center: localPlane(...center).toLngLat(0, northM), zoom };
+  return { center: localPlane(...center).toLngLat(0, northM), zoom, coveredBottom: bottom };
 }

@@ -1,4 +1,4 @@
-import { embed, protectCodes } from '../../i18n/bidi.js';
+import { protectCodes, startsInArabic } from '../../i18n/bidi.js';
 import { LABEL_LINE_HEIGHT, LABEL_SIZE } from '../style/constants.js';
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
@@ -8,8 +8,6 @@ const VOWEL_MARKS = /[\u064B-\u065F\u0670]/g;
 const LINE_LENGTH = 14;
 const MAX_LINES = 3;
 const LETTER_WIDTH_EM = 0.52;
-
-const startsInArabic = (text) => embed(text, 'en').startsWith('\u2067');
 
 /** Splits a name at its spaces into lines of about the same length. */
 function wrap(name) {
