@@ -38,6 +38,7 @@ const shared = { modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'] };
 
 module.exports = {
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/__tests__/support/buildDemo.js',
   projects: [
     {
       ...shared,
@@ -53,7 +54,7 @@ module.exports = {
       testMatch: inFolders(APP_FOLDERS),
       setupFiles: ['<rootDir>/__tests__/support/appSetup.js'],
       moduleNameMapper: { '^#campus/(.*)$': '<rootDir>/build/test/demo/$1' },
-      modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/build/(?!test/demo/)'],
+      modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/build/(?!test/demo/|icons/)'],
       transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     },
   ],

@@ -1,0 +1,21 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import DirectionRoot from './src/components/common/DirectionRoot.js';
+import Toast from './src/components/common/Toast.js';
+import { useLaunch } from './src/hooks/useLaunch.js';
+import AppNavigator from './src/navigation/AppNavigator.js';
+import { styles as layout } from './src/styles/layout.styles.js';
+
+export default function App() {
+  if (!useLaunch()) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <DirectionRoot style={layout.screen} testID="app">
+          <AppNavigator />
+          <Toast />
+        </DirectionRoot>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

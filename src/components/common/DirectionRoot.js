@@ -1,0 +1,16 @@
+import PropTypes from 'prop-types';
+import { Platform, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+
+/** Lays out its children in the language's direction, or a forced one, with no restart. */
+export default function DirectionRoot({ forced, style, ...props }) {
+  const locale = useLocale();
+  const direction = forced ?? locale.direction;
+  return Platform.OS === 'web' ? (
+    <View dir={direction} lang={locale.language} style={style} {...props} />
+  ) : (
+    <View accessibilityLanguage={locale.language} style={[style, { direction }]} {...props} />
+  );
+}
+
+DirectionRoot.propTypes = { forced: PropTypes.oneOf(['ltr', 'rtl']), style: PropTypes.any };

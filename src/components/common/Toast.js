@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LIVE_REGION, useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { embed } from '../../i18n/bidi.js';
+import { labelOf, nameOf } from '../../i18n/names.js';
+import { findAnchor } from '../../services/guidance/signs.js';
+import { useCampus } from '../../store/campusStore.js';
+import { dismissToast, useToast } from '../../store/toastStore.js';
+import { styles } from '../../styles/Toast.styles.js';
+import AppText from './AppText.js';
+
+const SHOWN_MS = 4500;
+const ABOVE_ACTION_BAR = 80;
+
+function subjectOf({ anchorCode, placeId }, language) {
+  const { campus, placeById } = useCampus.getState();
+  if (anchorCode) return labelOf(findAnchor(campus, anchorCode), language);
+  return placeId ? nameOf(placeById.get(placeId), language) : '';
+}
+
+/** Shows the latest passing message above every screen. */
+export default function Toast() {
+  const { language, t } = useLocale();
+  const { bottom } = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+  const text =
+    toast &&
+    t(`toast.${toast.kind}`, {
+      name: embed(subjectOf(toast, language), language),
+      reason: toast.status && t(`location.${toast.status}`),
+    });
+  useAnnouncement(text, toast);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(dismissToast, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View style={[styles.place, { bottom: bottom + ABOVE_ACTION_BAR }]} {...LIVE_REGION}>
+      {toast && (
+        <View style={styles.toast} testID="toast">
+          <AppText color="onPrimary">{text}</AppText>
+        </View>
+      )}
+    </View>
+  );
+}

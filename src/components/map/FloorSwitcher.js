@@ -1,0 +1,60 @@
+import PropTypes from 'prop-types';
+import { useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { floorName, floorNumber } from '../../i18n/names.js';
+import { buildingById } from '../../store/campusStore.js';
+import { useJourney } from '../../store/journeyStore.js';
+import { showFloor } from '../../store/mapViewStore.js';
+import { styles } from '../../styles/FloorSwitcher.styles.js';
+import AppText from '../common/AppText.js';
+import Touchable from '../common/Touchable.js';
+
+/** The focused building's floors, lowest first and drawn from the bottom up, as in a lift. */
+export default function FloorSwitcher({ floor: { buildingId, level: shownLevel } }) {
+  const { language, t } = useLocale();
+  const steps = useJourney((journey) => journey.route?.steps);
+  const levels = useMemo(
+    () => [...buildingById.get(buildingId).floors].sort((a, b) => a - b),
+    [buildingId],
+  );
+
+  return (
+    <ScrollView style={styles.switcher} showsVerticalScrollIndicator={false}>
+      <View
+        role="radiogroup"
+        aria-label={t('map.floors')}
+        style={styles.floors}
+        testID="floor-switcher"
+      >
+        {levels.map((level) => {
+          const isShown = level === shownLevel;
+          const isOnRoute = steps?.some(
+            (step) => step.buildingId === buildingId && step.level === level,
+          );
+          const floor = floorName(level, language);
+          return (
+            <Touchable
+              key={level}
+              testID={`floor-${level}`}
+              role="radio"
+              aria-checked={isShown}
+              aria-label={isOnRoute ? t('map.floorOnRoute', { floor }) : floor}
+              style={[styles.floor, isShown && styles.shownFloor]}
+              onPress={() => showFloor({ buildingId, level })}
+            >
+              <AppText variant="strong" color={isShown ? 'onPrimary' : 'textSoft'} centred>
+                {floorNumber(level, language)}
+              </AppText>
+              {isOnRoute && <View style={[styles.dot, isShown && styles.shownDot]} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+FloorSwitcher.propTypes = {
+  floor: PropTypes.shape({ buildingId: PropTypes.string, level: PropTypes.number }).isRequired,
+};

@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { useLocale } from '../../hooks/useLocale.js';
+import CampusMap from '../../map/CampusMap.js';
+import { buildingById, useCampus } from '../../store/campusStore.js';
+import { useJourney } from '../../store/journeyStore.js';
+import {
+  clearSelection,
+  focusBuilding,
+  noteMapFailure,
+  noteUserMove,
+  selectPlace,
+  useMapView,
+} from '../../store/mapViewStore.js';
+
+const MARGIN = { top: 40, bottom: 32, horizontal: 64 };
+
+function pressBuilding(buildingId) {
+  clearSelection();
+  focusBuilding(buildingById.get(buildingId));
+}
+
+function pressPlace(placeId) {
+  if (useJourney.getState().navState !== 'idle') return;
+  selectPlace(useCampus.getState().placeById.get(placeId));
+}
+
+/** The app's one map, drawing whatever the stores hold. */
+export default function LiveMap() {
+  const { language } = useLocale();
+  const { floor, selectedPlaceId, frame, covered, cameraKey } = useMapView();
+  const { navState, position, route, approach, destPlaceId, stepIndex } = useJourney();
+  const isGuiding = navState === 'navigating' || navState === 'offRoute';
+
+  const camera = useMemo(
+    () => ({
+      ...frame,
+      key: cameraKey,
+      padding: { ...MARGIN, top: covered.top + MARGIN.top, bottom: covered.bottom + MARGIN.bottom },
+    }),
+    [frame, cameraKey, covered],
+  );
+
+  return (
+    <CampusMap
+      language={language}
+      floor={floor}
+      route={route && { nodeIds: route.nodeIds, steps: route.steps, approach }}
+      selectedPlaceId={navState === 'idle' ? selectedPlaceId : destPlaceId}
+      stepNodeId={isGuiding ? route.steps[stepIndex].nodeId : null}
+      position={position.source === 'none' ? null : position}
+      camera={camera}
+      onPressBuilding={pressBuilding}
+      onPressPlace={pressPlace}
+      onPressGround={clearSelection}
+      onUserMove={noteUserMove}
+      onFailure={noteMapFailure}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { CATEGORIES } from '../../i18n/names.js';
+import { styles } from '../../styles/CategoryChips.styles.js';
+import AppText from '../common/AppText.js';
+import Touchable from '../common/Touchable.js';
+
+/** The chips wrap rather than scroll, so all four are always in sight. */
+export default function CategoryChips({ value, onChange }) {
+  const { t } = useLocale();
+  return (
+    <View role="group" aria-label={t('search.filters')} style={styles.chips}>
+      {CATEGORIES.map((category) => {
+        const chosen = category === value;
+        return (
+          <Touchable
+            key={category}
+            testID={`chip-${category}`}
+            role="checkbox"
+            aria-checked={chosen}
+            style={[styles.chip, chosen && styles.chosen]}
+            onPress={() => onChange(chosen ? undefined : category)}
+          >
+            <AppText variant="label" color={chosen ? 'onPrimary' : 'textSoft'} centred>
+              {t(`categories.${category}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+CategoryChips.propTypes = {
+  value: PropTypes.oneOf(CATEGORIES),
+  onChange: PropTypes.func.isRequired,
+};

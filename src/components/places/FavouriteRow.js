@@ -1,0 +1,84 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useHeight } from '../../hooks/useHeight.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { usePlaceText } from '../../hooks/usePlaceText.js';
+import { moveFavourite, removeFavourite } from '../../store/savedStore.js';
+import { styles } from '../../styles/FavouriteRow.styles.js';
+import { styles as layout } from '../../styles/layout.styles.js';
+import Icon from '../common/Icon.js';
+import IconButton from '../common/IconButton.js';
+import { placeShape } from '../shapes.js';
+import PlaceRow from './PlaceRow.js';
+import SwipeToDelete from './SwipeToDelete.js';
+
+/** A favourite that is dragged to reorder and swiped to delete. While `editing`, buttons do both. */
+export default function FavouriteRow({ place, index, total, editing, onPress, onLift }) {
+  const { t } = useLocale();
+  const { name } = usePlaceText(place);
+  const [height, onLayout] = useHeight(1);
+  const draggedBy = useSharedValue(0);
+  const following = useAnimatedStyle(() => ({ transform: [{ translateY: draggedBy.get() }] }));
+
+  const moveBy = (rows) => moveFavourite(place.id, Math.max(0, Math.min(total - 1, index + rows)));
+  const remove = () => removeFavourite(place.id);
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(1)
+    .onStart(() => onLift(index))
+    .onUpdate(({ translationY }) => draggedBy.set(translationY))
+    .onEnd(({ translationY }, dropped) => dropped && moveBy(Math.round(translationY / height)))
+    .onFinalize(() => draggedBy.set(0));
+
+  return (
+    <Animated.View style={following} onLayout={onLayout}>
+      <SwipeToDelete key={place.id} onDelete={remove}>
+        <View style={styles.row}>
+          <View style={layout.fill}>
+            <PlaceRow place={place} onPress={onPress} />
+          </View>
+          <GestureDetector gesture={drag}>
+            <View aria-hidden collapsable={false} testID={`drag-${place.id}`} style={styles.grip}>
+              <Icon name="drag" color="textMuted" />
+            </View>
+          </GestureDetector>
+        </View>
+        {editing && (
+          <View style={styles.tools}>
+            <IconButton
+              testID={`up-${place.id}`}
+              icon="up"
+              label={t('saved.moveUp', { name })}
+              disabled={index === 0}
+              onPress={() => moveBy(-1)}
+            />
+            <IconButton
+              testID={`down-${place.id}`}
+              icon="down"
+              label={t('saved.moveDown', { name })}
+              disabled={index === total - 1}
+              onPress={() => moveBy(1)}
+            />
+            <IconButton
+              testID={`remove-${place.id}`}
+              icon="delete"
+              label={t('saved.remove', { name })}
+              onPress={remove}
+            />
+          </View>
+        )}
+      </SwipeToDelete>
+    </Animated.View>
+  );
+}
+
+FavouriteRow.propTypes = {
+  place: placeShape.isRequired,
+  index: PropTypes.number.isRequired,
+  total: PropTypes.number.isRequired,
+  editing: PropTypes.bool.isRequired,
+  onPress: PropTypes.func.isRequired,
+  onLift: PropTypes.func.isRequired,
+};

@@ -1,0 +1,20 @@
+import PropTypes from 'prop-types';
+import { ICONS } from '../../theme/icons.js';
+import Badge from '../common/Badge.js';
+import Icon from '../common/Icon.js';
+import { placeShape } from '../shapes.js';
+
+function iconOf({ category, type, audience }) {
+  if (type === 'toilets' && audience) return audience;
+  return category === 'facility' && type in ICONS ? type : category;
+}
+
+export default function PlaceIcon({ place, size = 40 }) {
+  return (
+    <Badge size={size}>
+      <Icon name={iconOf(place)} size={size / 2} />
+    </Badge>
+  );
+}
+
+PlaceIcon.propTypes = { place: placeShape.isRequired, size: PropTypes.number };

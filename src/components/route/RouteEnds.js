@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { embed } from '../../i18n/bidi.js';
+import { labelOf, nameOf } from '../../i18n/names.js';
+import { findAnchor } from '../../services/guidance/signs.js';
+import { useCampus } from '../../store/campusStore.js';
+import { endJourney, swapEnds, useJourney } from '../../store/journeyStore.js';
+import { styles } from '../../styles/RouteEnds.styles.js';
+import { styles as layout } from '../../styles/layout.styles.js';
+import AppText from '../common/AppText.js';
+import Icon from '../common/Icon.js';
+import IconButton from '../common/IconButton.js';
+import ScreenHeader from '../common/ScreenHeader.js';
+import Touchable from '../common/Touchable.js';
+
+const SOURCE_ICONS = { gps: 'locate', qr: 'qr', manual: 'start' };
+
+function EndField({ icon, label, value, purpose }) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      testID={`${purpose}-field`}
+      style={styles.field}
+      onPress={() => navigation.navigate('Search', { purpose })}
+    >
+      <Icon name={icon} size={20} />
+      <View style={layout.fill}>
+        <AppText variant="caption" color="textMuted">
+          {label}
+        </AppText>
+        <AppText variant="label">{value}</AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+EndField.propTypes = {
+  icon: PropTypes.string.isRequired,
+  label: PropTypes.string.isRequired,
+  value: PropTypes.string.isRequired,
+  purpose: PropTypes.string.isRequired,
+};
+
+/** The From and To fields, which say where the start came from, and the swap button. */
+export default function RouteEnds() {
+  const { language, t } = useLocale();
+  const { campus, placeById } = useCampus();
+  const start = useJourney((journey) => journey.start);
+  const destPlaceId = useJourney((journey) => journey.destPlaceId);
+  const canSwap = useJourney((journey) => journey.canSwap);
+
+  const placeName = (placeId) => {
+    const place = placeById.get(placeId);
+    const name = nameOf(place, language);
+    const parts = name.includes(place.code) ? [name] : [name, place.code];
+    return parts.map((part) => embed(part, language)).join(t('separator'));
+  };
+  const startName = () => {
+    if (!start) return t('preview.chooseStart');
+    if (start.placeId) return placeName(start.placeId);
+    if (start.anchorCode)
+      return embed(labelOf(findAnchor(campus, start.anchorCode), language), language);
+    return t(start.source === 'gps' ? 'preview.myLocation' : 'preview.lastStep');
+  };
+
+  return (
+    <ScreenHeader onBack={() => endJourney()}>
+      <View style={styles.fields}>
+        <EndField
+          purpose="start"
+          icon={SOURCE_ICONS[start?.source ?? 'manual']}
+          label={
+            start
+              ? t('preview.fromSource', { source: t(`preview.sources.${start.source}`) })
+              : t('preview.from')
+          }
+          value={startName()}
+        />
+        <EndField
+          purpose="destination"
+          icon="pin"
+          label={t('preview.to')}
+          value={placeName(destPlaceId)}
+        />
+      </View>
+      <IconButton
+        testID="swap"
+        icon="swap"
+        look="onPrimary"
+        label={t('preview.swap')}
+        disabled={!canSwap}
+        onPress={() => swapEnds()}
+      />
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,109 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import PropTypes from 'prop-types';
+import { useCallback, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useHeight } from '../../hooks/useHeight.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { showStep } from '../../store/routeView.js';
+import { styles } from '../../styles/RouteLayout.styles.js';
+import { styles as layout } from '../../styles/layout.styles.js';
+import ActionBar from '../common/ActionBar.js';
+import Button from '../common/Button.js';
+import Sheet, { HANDLE_HEIGHT } from '../common/Sheet.js';
+import MapControls from '../map/MapControls.js';
+import { stepShape } from '../shapes.js';
+import StepRow from './StepRow.js';
+
+/**
+ * The frame of Route Preview and Active Navigation, from the top: `header`, the map,
+ * a sheet that shows `summary` and opens to the steps, and `actions` under the thumb.
+ */
+export default function RouteLayout({
+  header,
+  headline,
+  summary,
+  steps = [],
+  currentIndex,
+  actions,
+  mapButton,
+  testID,
+}) {
+  const { t } = useLocale();
+  const [headerHeight, measureHeader] = useHeight(140);
+  const [stageHeight, measureStage] = useHeight(500);
+  const [summaryHeight, measureSummary] = useHeight(130);
+  const [barHeight, measureBar] = useHeight(72);
+  const [isOpen, setOpen] = useState(false);
+  const sheet = useRef(null);
+  const list = useRef(null);
+  const peekHeight = Math.min(HANDLE_HEIGHT + summaryHeight, stageHeight - 1);
+
+  const closeSheet = useCallback(() => {
+    list.current?.scrollTo({ y: 0, animated: false });
+    sheet.current.snapToIndex(0);
+  }, []);
+  const pressStep = useCallback(
+    (index) => {
+      showStep(index);
+      closeSheet();
+    },
+    [closeSheet],
+  );
+
+  return (
+    <View style={layout.overlay} testID={testID}>
+      <ScrollView style={styles.header} bounces={false} onLayout={measureHeader}>
+        {header}
+      </ScrollView>
+      <MapControls top={headerHeight} bottom={peekHeight + barHeight} button={mapButton} />
+      <View style={styles.stage} onLayout={measureStage}>
+        <Sheet
+          ref={sheet}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          snapPoints={[peekHeight, stageHeight]}
+          onChange={(index) => setOpen(index === 1)}
+        >
+          <BottomSheetScrollView ref={list} style={styles.card} testID="route-sheet">
+            <View style={styles.summary} onLayout={measureSummary}>
+              <View style={styles.headline}>
+                {headline}
+                {steps.length > 0 && (
+                  <Button
+                    testID="toggle-steps"
+                    look="plain"
+                    title={t('preview.steps')}
+                    endIcon={isOpen ? 'down' : 'up'}
+                    aria-expanded={isOpen}
+                    onPress={isOpen ? closeSheet : () => sheet.current.expand()}
+                  />
+                )}
+              </View>
+              {summary}
+            </View>
+            {steps.map((step) => (
+              <StepRow
+                key={step.index}
+                step={step}
+                isCurrent={step.index === currentIndex}
+                onPress={pressStep}
+              />
+            ))}
+          </BottomSheetScrollView>
+        </Sheet>
+      </View>
+      <ActionBar onLayout={measureBar}>{actions}</ActionBar>
+    </View>
+  );
+}
+
+RouteLayout.propTypes = {
+  header: PropTypes.node.isRequired,
+  headline: PropTypes.node.isRequired,
+  summary: PropTypes.node,
+  steps: PropTypes.arrayOf(stepShape),
+  currentIndex: PropTypes.number,
+  actions: PropTypes.node.isRequired,
+  mapButton: PropTypes.node,
+  testID: PropTypes.string.isRequired,
+};

@@ -1,0 +1,33 @@
+import PropTypes from 'prop-types';
+
+const { arrayOf, bool, number, shape, string } = PropTypes;
+
+export const placeShape = shape({
+  id: string.isRequired,
+  code: string,
+  nameAr: string.isRequired,
+  nameEn: string,
+  category: string.isRequired,
+  buildingId: string,
+  level: number,
+  type: string,
+  audience: string,
+});
+
+export const stepShape = shape({
+  index: number.isRequired,
+  kind: string.isRequired,
+  nodeId: string.isRequired,
+  turn: string,
+  vertical: string,
+  ramp: bool,
+  exit: bool,
+  bridge: bool,
+});
+
+export const routeShape = shape({
+  totalM: number.isRequired,
+  etaMin: number.isRequired,
+  floorChanges: number.isRequired,
+  steps: arrayOf(stepShape).isRequired,
+});

@@ -1,0 +1,74 @@
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  StackActions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { lazy, useState } from 'react';
+import { Platform } from 'react-native';
+import { useLocale } from '../hooks/useLocale.js';
+import { useSignLinks } from '../hooks/useSignLinks.js';
+import MapScreen from '../screens/MapScreen.js';
+import OnboardingScreen from '../screens/OnboardingScreen.js';
+import SearchScreen from '../screens/SearchScreen.js';
+import { useJourney } from '../store/journeyStore.js';
+import { clearSelection } from '../store/mapViewStore.js';
+import { useSettings } from '../store/settingsStore.js';
+import ScreenFrame from './ScreenFrame.js';
+
+const QrScanScreen = lazy(() => import('../screens/QrScanScreen.js'));
+const SavedScreen = lazy(() => import('../screens/SavedScreen.js'));
+const SettingsScreen = lazy(() => import('../screens/SettingsScreen.js'));
+
+const Stack = createNativeStackNavigator();
+const navigationRef = createNavigationContainerRef();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // A browser would otherwise shrink the covered map to nothing, and lose its camera.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
+
+const frame = ({ navigation, children }) => (
+  <ScreenFrame navigation={navigation}>{children}</ScreenFrame>
+);
+
+function returnToMap() {
+  clearSelection();
+  if (navigationRef.isReady() && navigationRef.canGoBack())
+    navigationRef.dispatch(StackActions.popToTop());
+}
+
+export default function AppNavigator() {
+  const { direction, t } = useLocale();
+  const onboarded = useSettings((settings) => settings.onboarded);
+  const isIdle = useJourney((journey) => journey.navState === 'idle');
+  const [isCovered, setCovered] = useState(false);
+  useSignLinks(returnToMap);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      direction={direction}
+      documentTitle={{ formatter: () => t('appName') }}
+      onStateChange={(state) => setCovered(state.index > 0)}
+    >
+      {/* Map Home alone has no maroon header behind the status bar. */}
+      <StatusBar style={onboarded && isIdle && !isCovered ? 'dark' : 'light'} />
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={frame}>
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Map" component={MapScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="QrScan" component={QrScanScreen} />
+            <Stack.Screen name="Saved" component={SavedScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import AppText from '../components/common/AppText.js';
+import Button from '../components/common/Button.js';
+import ConfirmDialog from '../components/common/ConfirmDialog.js';
+import IconButton from '../components/common/IconButton.js';
+import InstructionCard from '../components/route/InstructionCard.js';
+import RouteLayout from '../components/route/RouteLayout.js';
+import { useBackButton } from '../hooks/useBackButton.js';
+import { useFollowWalker } from '../hooks/useFollowWalker.js';
+import { useLocale } from '../hooks/useLocale.js';
+import { formatDistance, formatMinutes } from '../i18n/quantities.js';
+import { endJourney, nextStep, previousStep, useJourney } from '../store/journeyStore.js';
+import { useMapView } from '../store/mapViewStore.js';
+import { followWalker } from '../store/routeView.js';
+import { styles as layout } from '../styles/layout.styles.js';
+
+const QUIETLY = { suppressDeactivateWarnings: true };
+
+export default function NavigationScreen() {
+  const { language, t } = useLocale();
+  const navigation = useNavigation();
+  const { navState, route, stepIndex, remainingM, remainingMin } = useJourney();
+  const movedByUser = useMapView((view) => view.movedByUser);
+  const [askingToEnd, setAskingToEnd] = useState(false);
+  const askToEnd = useCallback(() => setAskingToEnd(true), []);
+  const hasArrived = navState === 'arrived';
+  const isLastStep = stepIndex === route.steps.length - 1;
+  useKeepAwake(undefined, QUIETLY);
+  useFollowWalker();
+  useBackButton(hasArrived ? endJourney : askToEnd);
+
+  const remaining = [formatMinutes(remainingMin, language), formatDistance(remainingM, language)];
+  return (
+    <>
+      <RouteLayout
+        testID="navigation-screen"
+        header={<InstructionCard />}
+        steps={route.steps}
+        currentIndex={stepIndex}
+        mapButton={
+          movedByUser && (
+            <IconButton
+              testID="recentre"
+              look="floating"
+              icon="locate"
+              label={t('map.recentre')}
+              onPress={followWalker}
+            />
+          )
+        }
+        headline={
+          <View style={layout.grow}>
+            {!isLastStep && <AppText variant="strong">{remaining.join(t('separator'))}</AppText>}
+            <AppText testID="progress" variant="caption" color="textMuted">
+              {t('navigation.progress', { step: stepIndex + 1, steps: route.steps.length })}
+            </AppText>
+          </View>
+        }
+        summary={
+          !hasArrived && (
+            <View style={layout.wrappingRow}>
+              <Button
+                testID="rescan"
+                look="tinted"
+                icon="qr"
+                title={t('navigation.rescan')}
+                style={layout.grow}
+                onPress={() => navigation.navigate('QrScan')}
+              />
+              <Button
+                testID="end"
+                look="tinted"
+                icon="close"
+                title={t('navigation.end')}
+                style={layout.grow}
+                onPress={() => endJourney()}
+              />
+            </View>
+          )
+        }
+        actions={
+          <View style={layout.row}>
+            <IconButton
+              testID="previous-step"
+              look="outline"
+              icon="previous"
+              label={t('navigation.previous')}
+              disabled={stepIndex === 0}
+              onPress={() => previousStep()}
+            />
+            {hasArrived ? (
+              <Button
+                testID="end"
+                icon="check"
+                title={t('navigation.end')}
+                style={layout.fill}
+                onPress={() => endJourney()}
+              />
+            ) : (
+              <Button
+                testID="next-step"
+                title={t(isLastStep ? 'navigation.confirmArrival' : 'navigation.next')}
+                endIcon={isLastStep ? 'check' : 'next'}
+                style={layout.fill}
+                onPress={() => nextStep()}
+              />
+            )}
+          </View>
+        }
+      />
+      {askingToEnd && (
+        <ConfirmDialog
+          title={t('navigation.endQuestion')}
+          body={t('navigation.endBody')}
+          confirm={t('navigation.end')}
+          cancel={t('navigation.keepGoing')}
+          onConfirm={() => endJourney()}
+          onCancel={() => setAskingToEnd(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import AppText from '../components/common/AppText.js';
+import Button from '../components/common/Button.js';
+import Notice from '../components/common/Notice.js';
+import SwitchRow from '../components/common/SwitchRow.js';
+import Tag from '../components/common/Tag.js';
+import ProblemActions from '../components/route/ProblemActions.js';
+import ProblemAdvice from '../components/route/ProblemAdvice.js';
+import RouteEnds from '../components/route/RouteEnds.js';
+import RouteLayout from '../components/route/RouteLayout.js';
+import { LIVE_REGION, useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useBackButton } from '../hooks/useBackButton.js';
+import { useLocale } from '../hooks/useLocale.js';
+import { formatDistance, formatFloorChanges, formatMinutes } from '../i18n/quantities.js';
+import { endJourney, setStepFree, startNavigation, useJourney } from '../store/journeyStore.js';
+import { showWholeRoute } from '../store/routeView.js';
+import { styles as layout } from '../styles/layout.styles.js';
+
+const previewFields = ({ route, problem, stepFree, stairsWarning, destPlaceId }) => ({
+  route,
+  problem,
+  stepFree,
+  stairsWarning,
+  destPlaceId,
+});
+
+export default function RoutePreviewScreen() {
+  const { language, t } = useLocale();
+  const { route, problem, stepFree, stairsWarning, destPlaceId } = useJourney(
+    useShallow(previewFields),
+  );
+  const headline = route ? formatMinutes(route.etaMin, language) : t(`preview.${problem}.title`);
+  useAnnouncement(headline);
+  useBackButton(endJourney);
+  useEffect(showWholeRoute, [route, destPlaceId]);
+
+  return (
+    <RouteLayout
+      testID="preview-screen"
+      header={<RouteEnds />}
+      steps={route?.steps}
+      headline={
+        <AppText testID="route-headline" variant="title" role="heading" {...LIVE_REGION}>
+          {headline}
+        </AppText>
+      }
+      summary={
+        <>
+          {route ? (
+            <View style={layout.wrappingRow}>
+              <Tag testID="route-distance" text={formatDistance(route.totalM, language)} />
+              <Tag
+                testID="route-floor-changes"
+                text={formatFloorChanges(route.floorChanges, language)}
+              />
+            </View>
+          ) : (
+            <ProblemAdvice problem={problem} />
+          )}
+          <SwitchRow
+            testID="step-free"
+            icon="stepFree"
+            label={t('preview.stepFree')}
+            value={stepFree}
+            onChange={setStepFree}
+          />
+          {stairsWarning && <Notice testID="stairs-warning" text={t('preview.stairsWarning')} />}
+        </>
+      }
+      actions={
+        route ? (
+          <Button
+            testID="start-navigation"
+            icon="directions"
+            title={t('preview.start')}
+            onPress={() => startNavigation()}
+          />
+        ) : (
+          <ProblemActions problem={problem} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import PropTypes from 'prop-types';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import ScreenHeader from '../components/common/ScreenHeader.js';
+import CategoryChips from '../components/places/CategoryChips.js';
+import SearchField from '../components/places/SearchField.js';
+import SearchResults from '../components/places/SearchResults.js';
+import ShortcutRow from '../components/places/ShortcutRow.js';
+import Suggestions from '../components/places/Suggestions.js';
+import WhenCampusLoaded from '../components/places/WhenCampusLoaded.js';
+import { useGps } from '../hooks/useGps.js';
+import { useLocale } from '../hooks/useLocale.js';
+import { useLocationProblem } from '../hooks/useLocationProblem.js';
+import { embed } from '../i18n/bidi.js';
+import { labelOf } from '../i18n/names.js';
+import { findAnchor } from '../services/guidance/signs.js';
+import { prepareSearch, searchPlaces, useCampus } from '../store/campusStore.js';
+import {
+  chooseStartPlace,
+  previewRoute,
+  scanCode,
+  startFromMyLocation,
+} from '../store/journeyStore.js';
+import { selectPlace } from '../store/mapViewStore.js';
+import { styles as layout } from '../styles/layout.styles.js';
+
+const routeTo = (place) => previewRoute(place.id);
+const startFrom = (place) => chooseStartPlace(place.id);
+
+// What picking a result does, and what picking a recent or favourite does.
+const PURPOSES = {
+  browse: { result: selectPlace, suggestion: routeTo },
+  destination: { result: routeTo, suggestion: routeTo },
+  start: { result: startFrom, suggestion: startFrom },
+};
+
+export default function SearchScreen({ navigation, route }) {
+  const purpose = route.params?.purpose ?? 'browse';
+  const forStart = purpose === 'start';
+  const { language, t } = useLocale();
+  const campus = useCampus((state) => state.campus);
+  const locationProblem = useLocationProblem();
+  const [typed, setTyped] = useState('');
+  const [category, setCategory] = useState();
+  const query = useDeferredValue(typed);
+
+  useGps(true);
+  useEffect(() => {
+    if (campus) prepareSearch();
+  }, [campus]);
+
+  const isBlank = query.trim() === '' && !category;
+  const places = useMemo(
+    () => (campus ? searchPlaces(query, category) : []),
+    [campus, query, category],
+  );
+  const sign = forStart && campus ? findAnchor(campus, query) : null;
+
+  const finishWith = useCallback(
+    (action, value) => {
+      action(value);
+      navigation.popTo('Map');
+    },
+    [navigation],
+  );
+  const pickResult = useCallback(
+    (place) => finishWith(PURPOSES[purpose].result, place),
+    [finishWith, purpose],
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.screen} testID="search-screen">
+      <ScreenHeader onBack={navigation.goBack}>
+        <SearchField
+          value={typed}
+          placeholder={t(forStart ? 'search.startPlaceholder' : 'search.placeholder')}
+          onChange={setTyped}
+        />
+      </ScreenHeader>
+      <CategoryChips value={category} onChange={setCategory} />
+      <WhenCampusLoaded>
+        {forStart && isBlank && (
+          <>
+            <ShortcutRow
+              testID="start-my-location"
+              icon="locate"
+              title={t('preview.myLocation')}
+              detail={locationProblem}
+              onPress={() => finishWith(startFromMyLocation)}
+            />
+            <ShortcutRow
+              testID="start-scan"
+              icon="qr"
+              title={t('common.scan')}
+              onPress={() => navigation.replace('QrScan')}
+            />
+          </>
+        )}
+        {sign && (
+          <ShortcutRow
+            testID="start-sign"
+            icon="qr"
+            title={embed(labelOf(sign, language), language)}
+            detail={t('search.sign', { code: embed(sign.code, language) })}
+            onPress={() => finishWith(scanCode, sign.code)}
+          />
+        )}
+        {isBlank ? (
+          <Suggestions
+            forStart={forStart}
+            onPick={(place) => finishWith(PURPOSES[purpose].suggestion, place)}
+          />
+        ) : (
+          (!sign || places.length > 0) && (
+            <SearchResults places={places} query={query} onPick={pickResult} />
+          )
+        )}
+      </WhenCampusLoaded>
+    </KeyboardAvoidingView>
+  );
+}
+
+SearchScreen.propTypes = {
+  navigation: PropTypes.object.isRequired,
+  route: PropTypes.shape({
+    params: PropTypes.shape({ purpose: PropTypes.oneOf(Object.keys(PURPOSES)) }),
+  }).isRequired,
+};

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../theme/colors.js';
+import { radius, space } from '../theme/metrics.js';
+
+export const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.primary },
+  content: { flexGrow: 1 },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    padding: space.lg,
+  },
+  halo: { padding: space.lg, borderRadius: radius.round, backgroundColor: colors.onPrimaryWash },
+  dots: { flexDirection: 'row', gap: space.sm },
+  dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: colors.onPrimaryMuted },
+  currentDot: { width: 28, backgroundColor: colors.onPrimary },
+  back: { position: 'absolute', top: space.sm, start: space.xs },
+  card: {
+    gap: space.md,
+    padding: space.xl,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+});

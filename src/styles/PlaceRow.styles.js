@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../theme/colors.js';
+import { space } from '../theme/metrics.js';
+
+export const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  match: { backgroundColor: colors.highlight },
+  section: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
+});

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../theme/colors.js';
+import { radius, space } from '../theme/metrics.js';
+
+export const styles = StyleSheet.create({
+  fields: { flex: 1, gap: space.sm },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    backgroundColor: colors.surface,
+  },
+});

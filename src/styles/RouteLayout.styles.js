@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../theme/colors.js';
+import { radius, space } from '../theme/metrics.js';
+
+export const styles = StyleSheet.create({
+  // With very large text the header scrolls, so that the rest stays in reach.
+  header: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', backgroundColor: colors.primary },
+  stage: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
+  card: {
+    marginHorizontal: space.sm,
+    borderTopStartRadius: radius.card,
+    borderTopEndRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  summary: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

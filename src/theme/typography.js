@@ -1,0 +1,26 @@
+import { Platform } from 'react-native';
+
+export const fonts = {
+  regular: 'IBMPlexSansArabic_400Regular',
+  bold: 'IBMPlexSansArabic_700Bold',
+  icons: 'icons',
+};
+
+// Phones scale points by the user's font size. Browsers do that only for rem.
+const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+
+const type = (fontFamily, size, lineHeight) => ({
+  fontFamily,
+  fontSize: scalable(size),
+  lineHeight: scalable(lineHeight),
+});
+
+export const typography = {
+  display: type(fonts.bold, 24, 38),
+  title: type(fonts.bold, 20, 31),
+  strong: type(fonts.bold, 16, 25),
+  body: type(fonts.regular, 16, 25),
+  label: type(fonts.bold, 14, 22),
+  small: type(fonts.regular, 14, 22),
+  caption: type(fonts.regular, 13, 20),
+};
