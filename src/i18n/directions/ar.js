@@ -1,25 +1,126 @@
 import { embed } from '../bidi.js';
-import { floorName } from '../names.js';
+import { arabicOrdinal, floorName } from '../names.js';
 import { formatDistanceWalked } from '../quantities.js';
+import { compassPoint, nameWithCode } from './labels.js';
 
-const SIDES = { left: ' على يسارك', right: ' على يمينك', ahead: ' أمامك' };
+// No phrase agrees with a name, since a name's gender is not known.
+const SIDES = { left: ' على يسارك', right: ' على يمينك', ahead: ' أمامك مباشرة' };
+// The fatha tells شَمال, north, from شِمال, an everyday word for left.
+const COMPASS = [
+  'إلى جهة الشَّمال',
+  'إلى الشمال الشرقي',
+  'شرقًا',
+  'إلى الجنوب الشرقي',
+  'جنوبًا',
+  'إلى الجنوب الغربي',
+  'غربًا',
+  'إلى الشمال الغربي',
+];
+const MANNERS = { slight: ' قليلًا', sharp: ' بزاوية حادة' };
+const RELATIONS = { after: 'بعد', at: 'عند', into: 'وادخل' };
+const JUST_LEFT = {
+  sign: 'وأنت تواجه اللافتة',
+  room: 'والباب خلفك',
+  lift: 'عند خروجك من المصعد',
+  stairs: 'عند خروجك من الدرج',
+  steps: 'بعد الدرجات',
+  ramp: 'بعد المنحدر',
+  entrance: 'بعد دخولك',
+  exit: 'بعد خروجك',
+};
+const GOALS = {
+  stairs: 'الدرج',
+  steps: 'الدرجات',
+  escalator: 'الدرج المتحرك',
+  lift: 'المصعد',
+  ramp: 'المنحدر',
+  entrance: 'المدخل',
+  exit: 'المخرج',
+  bridge: 'الجسر',
+  link: 'المبنى المجاور',
+};
 
 const name = (label) => embed(label.nameAr, 'ar');
+const room = (label) => nameWithCode(label, 'ar');
 const building = (step) => (step.building ? name(step.building) : 'المبنى');
 const side = (step) => SIDES[step.side] ?? '';
+const countedDoor = (door) => `الباب ${arabicOrdinal(door.doorCount)}${side(door)}`;
+const floor = (step) => floorName(step.level, 'ar');
 
-function take(step, means) {
-  if (!step.vertical) return `استخدم ${means}${side(step)}`;
-  const verb = step.vertical === 'up' ? 'اصعد' : 'انزل';
-  return `${verb} ب${means}${side(step)} إلى ${floorName(step.level, 'ar')}`;
+function landmarkOf({ landmark }) {
+  if (!landmark) return '';
+  if (landmark.relation === 'door') return ' واعبر الباب';
+  return ` ${RELATIONS[landmark.relation]} ${room(landmark.label)}`;
 }
 
-export const head = () => 'امضِ إلى الأمام';
-export const turn = (step) => `انعطف ${step.kind === 'turnLeft' ? 'يسارًا' : 'يمينًا'}`;
-export const enter = (step) => `ادخل ${building(step)}${side(step)}`;
-export const exit = (step) => `اخرج من ${building(step)}`;
-export const stairs = (step) => take(step, 'الدرج');
-export const lift = (step) => take(step, 'المصعد');
-export const ramp = (step) => take(step, 'المنحدر');
-export const arrive = (step) => `${name(step.place)}${side(step) || ' هنا'}`;
-export const walk = (step) => `امشِ ${formatDistanceWalked(step.walkM, 'ar')}`;
+function nameGoal(goal) {
+  if (goal.doorCount) return countedDoor(goal);
+  if (goal.type === 'entrance' && goal.label) return `مدخل ${name(goal.label)}`;
+  return goal.label ? room(goal.label) : GOALS[goal.type];
+}
+
+function bearings({ compassDeg, towards }) {
+  const compass = compassDeg === undefined ? '' : ` ${COMPASS[compassPoint(compassDeg)]}`;
+  return towards ? `${compass} نحو ${nameGoal(towards)}` : compass;
+}
+
+/** One climbs stairs, and goes up *by* a lift: `by` is the preposition that the means needs. */
+function take(step, means, by, flatVerb) {
+  const which = step.side ? `${means} الذي${side(step)}` : means;
+  if (!step.vertical) return `${flatVerb} ${which}`;
+  return `${step.vertical === 'up' ? 'اصعد' : 'انزل'} ${by}${which} إلى ${floor(step)}`;
+}
+
+export function setOff(step) {
+  if (step.from === 'sign') return `امضِ إلى الأمام ${JUST_LEFT.sign}`;
+  if (step.from === 'room') return `اخرج من ${room(step.place)}`;
+  return `اتجه${bearings(step)}`;
+}
+
+export function turn(step) {
+  if (step.around && step.from === 'sign') return 'استدر لتصبح اللافتة خلفك';
+  const way = step.kind === 'turnLeft' ? 'يسارًا' : 'يمينًا';
+  const action = step.around ? `استدر ${way} إلى الخلف` : `انعطف ${way}${MANNERS[step.turn] ?? ''}`;
+  return step.from ? `${action} ${JUST_LEFT[step.from]}` : action + landmarkOf(step);
+}
+
+export function fork({ keep }) {
+  if (keep === 'middle') return 'اسلك الطريق الأوسط عند التفرّع';
+  return `الزم ${keep === 'left' ? 'اليسار' : 'اليمين'} عند التفرّع`;
+}
+
+export function enter(step) {
+  const onFloor = step.newFloor ? `، لتصل إلى ${floor(step)}` : '';
+  if (step.bridge) return `اعبر الجسر${side(step)} إلى ${building(step)}${onFloor}`;
+  return `ادخل ${building(step)}${step.side ? ` من الباب الذي${side(step)}` : ''}${onFloor}`;
+}
+
+export const exit = (step) =>
+  `اخرج من ${building(step)}${step.side ? ` عبر الباب الذي${side(step)}` : ''}`;
+
+export function stairs(step) {
+  if (step.escalator) return take(step, GOALS.escalator, 'ب', 'استخدم');
+  if (step.vertical) return take(step, GOALS.stairs, '');
+  return `اسلك ${GOALS.steps}${step.side ? ` التي${side(step)}` : ''}`;
+}
+
+export const lift = (step) => take(step, GOALS.lift, 'ب', 'استخدم');
+
+export const ramp = (step) => take(step, GOALS.ramp, '', 'اسلك');
+
+export function arrive(step) {
+  if (step.doorCount) return `${room(step.place)}: ${countedDoor(step)}`;
+  if (step.side) return room(step.place) + side(step);
+  return `أنت عند ${room(step.place)}`;
+}
+
+function stretch({ walkM, goal }) {
+  const until = goal ? ` ${goal.past ? 'حتى تتجاوز' : 'حتى'} ${nameGoal(goal)}` : '';
+  return formatDistanceWalked(walkM, 'ar') + until;
+}
+
+export const walk = (step) => `امشِ ${stretch(step)}`;
+
+export const thenWalk = (step) => `ثم امشِ ${stretch(step)}`;
+
+export const thenHead = (step) => `ثم اتجه${bearings(step)} وامشِ ${stretch(step)}`;

@@ -1,27 +1,123 @@
 import { embed } from '../bidi.js';
 import { floorName, nameOf } from '../names.js';
 import { formatDistanceWalked } from '../quantities.js';
+import { compassPoint, nameWithCode } from './labels.js';
 
 const SIDES = { left: ' on your left', right: ' on your right', ahead: ' straight ahead' };
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
+const COMPASS = [
+  'north',
+  'north-east',
+  'east',
+  'south-east',
+  'south',
+  'south-west',
+  'west',
+  'north-west',
+];
+const MANNERS = { slight: 'slightly ', sharp: 'sharply ' };
+const JUST_LEFT = {
+  sign: 'Facing the sign',
+  room: 'With the door behind you',
+  lift: 'Out of the lift',
+  stairs: 'Off the stairs',
+  steps: 'After the steps',
+  ramp: 'After the ramp',
+  entrance: 'Once inside',
+  exit: 'Once outside',
+};
+const GOALS = {
+  stairs: 'the stairs',
+  steps: 'the steps',
+  escalator: 'the escalator',
+  lift: 'the lift',
+  ramp: 'the ramp',
+  entrance: 'the entrance',
+  exit: 'the exit',
+  bridge: 'the bridge',
+  link: 'the next building',
+};
 
 const name = (label) => embed(nameOf(label, 'en'), 'en');
+const room = (label) => nameWithCode(label, 'en');
 const building = (step) => (step.building ? name(step.building) : 'the building');
 const side = (step) => SIDES[step.side] ?? '';
+const countedDoor = (door) => `the ${ORDINALS[door.doorCount - 1]} door${side(door)}`;
 
 function floor(level) {
   const words = floorName(level, 'en').toLowerCase();
   return level === 0 || level === -1 ? `the ${words}` : words;
 }
 
-const climb = (step) => (step.vertical ? ` ${step.vertical} to ${floor(step.level)}` : '');
+function landmarkOf({ landmark }) {
+  if (!landmark) return '';
+  if (landmark.relation === 'door') return ' through the door';
+  return ` ${landmark.relation} ${room(landmark.label)}`;
+}
 
-export const head = () => 'Go straight ahead';
-export const turn = (step) => `Turn ${step.kind === 'turnLeft' ? 'left' : 'right'}`;
-export const enter = (step) => `Enter ${building(step)}${side(step)}`;
-export const exit = (step) => `Leave ${building(step)}`;
-export const stairs = (step) =>
-  `Take the ${step.vertical ? 'stairs' : 'steps'}${side(step)}${climb(step)}`;
-export const lift = (step) => `Take the lift${side(step)}${climb(step)}`;
-export const ramp = (step) => `Take the ramp${side(step)}${climb(step)}`;
-export const arrive = (step) => `${name(step.place)} is${side(step) || ' here'}`;
-export const walk = (step) => `Walk ${formatDistanceWalked(step.walkM, 'en')}`;
+function nameGoal(goal) {
+  if (goal.doorCount) return countedDoor(goal);
+  if (goal.type === 'entrance' && goal.label) return `the entrance of ${name(goal.label)}`;
+  return goal.label ? room(goal.label) : GOALS[goal.type];
+}
+
+function bearings({ compassDeg, towards }) {
+  const compass = compassDeg === undefined ? '' : ` ${COMPASS[compassPoint(compassDeg)]}`;
+  return towards ? `${compass} towards ${nameGoal(towards)}` : compass;
+}
+
+function take(step, means) {
+  const climb = step.vertical ? ` ${step.vertical} to ${floor(step.level)}` : '';
+  return `Take ${means}${side(step)}${climb}`;
+}
+
+export function setOff(step) {
+  if (step.from === 'sign') return 'Facing the sign, go straight ahead';
+  if (step.from === 'room') return `Leave ${room(step.place)}`;
+  return `Head${bearings(step)}`;
+}
+
+export function turn(step) {
+  if (step.around && step.from === 'sign') return 'Turn your back to the sign';
+  const manner = step.around ? 'back to your ' : (MANNERS[step.turn] ?? '');
+  const way = manner + (step.kind === 'turnLeft' ? 'left' : 'right');
+  return step.from ? `${JUST_LEFT[step.from]}, turn ${way}` : `Turn ${way}${landmarkOf(step)}`;
+}
+
+export const fork = ({ keep }) =>
+  keep === 'middle' ? 'Take the middle way at the fork' : `Keep ${keep} at the fork`;
+
+export function enter(step) {
+  const onFloor = step.newFloor ? `, on ${floor(step.level)}` : '';
+  if (step.bridge) return `Cross the bridge${side(step)} to ${building(step)}${onFloor}`;
+  return `Enter ${building(step)}${side(step)}${onFloor}`;
+}
+
+export const exit = (step) =>
+  `Leave ${building(step)}${step.side ? ` by the door${side(step)}` : ''}`;
+
+export function stairs(step) {
+  if (step.escalator) return take(step, GOALS.escalator);
+  return take(step, step.vertical ? GOALS.stairs : GOALS.steps);
+}
+
+export const lift = (step) => take(step, GOALS.lift);
+
+export const ramp = (step) => take(step, GOALS.ramp);
+
+export function arrive(step) {
+  if (step.doorCount) return `${room(step.place)} is ${countedDoor(step)}`;
+  if (step.side) return `${room(step.place)} is${side(step)}`;
+  return `You are at ${room(step.place)}`;
+}
+
+function stretch({ walkM, goal }) {
+  const until = goal ? `${goal.past ? ', just past' : ' to'} ${nameGoal(goal)}` : '';
+  return formatDistanceWalked(walkM, 'en') + until;
+}
+
+export const walk = (step) => `Walk ${stretch(step)}`;
+
+export const thenWalk = (step) => `Then walk ${stretch(step)}`;
+
+export const thenHead = (step) => `Then head${bearings(step)} and walk ${stretch(step)}`;

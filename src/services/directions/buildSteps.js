@@ -1,50 +1,106 @@
-import { turnDeg } from '../../utils/geo.js';
-import { angleOf, findBends, joinBends, turnFields } from './corners.js';
+import { departFromPassage, departFromStart } from './departure.js';
+import { legSteps } from './legSteps.js';
 import { findPassages } from './passages.js';
 import { labelFor } from './surroundings.js';
 import { textOf } from './wording.js';
 
+// A pace or two before the next step goes without saying.
+const WORTH_TELLING_M = 2;
+
+function arrivalAt(walk, place) {
+  const end = walk.length - 1;
+  const step = { kind: 'arrive', place: labelFor(place) };
+  return { type: 'door', first: end, last: end, endsAt: walk[end].node, step, place };
+}
+
+/** The step that gets a walker going, where the route does not open with a turn or a passage. */
+function openingStep({ from, room }) {
+  const step = { kind: 'walk' };
+  if (from) step.from = from;
+  if (room) step.place = labelFor(room);
+  return step;
+}
+
+/** What the walk before a passage leads to, so that the walker knows what to look out for. */
+function passageGoal({ type, step }) {
+  if (type === 'door') return { type: 'place', label: step.place };
+  if (type === 'entrance' && step.building) return { type, label: step.building };
+  if (step.escalator) return { type: 'escalator' };
+  return { type: step.bridge ? 'bridge' : type };
+}
+
+/** Tells the step before a turn which room marks that turn. */
+function foretellTurn(step, landmark) {
+  if (!landmark?.label || landmark.label.nameAr === step.towards?.label.nameAr) return;
+  step.goal = { type: 'place', label: landmark.label };
+  if (landmark.relation === 'after') step.goal.past = true;
+}
+
+/** Tells the step before a passage what it leads to. */
+function foretellPassage(step, passage, setsOff) {
+  const { side, doorCount } = passage.step;
+  if (setsOff && !step.towards && step.compassDeg === undefined)
+    step.towards = passageGoal(passage);
+  else if (doorCount && !setsOff) step.goal = { type: 'door', side, doorCount };
+  else step.goal = passageGoal(passage);
+}
+
+/**
+ * Lists a route's moves in order. Each has the `point` where it is done, the point that the walker
+ * `goesOnFrom`, the node that they are then at (`endsAt`), and its step's own fields.
+ */
+function listMoves(walk, place, headingDeg, surroundings) {
+  const moves = [];
+  const ownRooms = [place, surroundings.placeAt(walk[0].vertex)];
+  let departure = departFromStart(walk, headingDeg, surroundings);
+  for (const passage of [...findPassages(walk, surroundings), arrivalAt(walk, place)]) {
+    const leg = legSteps(walk, departure, passage, ownRooms, surroundings);
+    const opensWithTurn = departure.from === 'sign' && leg.moves[0]?.point.index === 0;
+    if (!moves.length && passage.first > 0 && !opensWithTurn) {
+      moves.push({ point: walk[0], step: openingStep(departure) });
+    }
+    if (leg.setOff) Object.assign(moves[moves.length - 1].step, leg.setOff);
+    for (const move of leg.moves) {
+      if (moves.length) foretellTurn(moves[moves.length - 1].step, move.step.landmark);
+      moves.push(move);
+    }
+
+    const { step } = passage;
+    const tellsSide = passage.type === 'door' ? walk.length > 1 : leg.side !== 'ahead';
+    if (leg.side && tellsSide) step.side = leg.side;
+    if (leg.doorCount) step.doorCount = leg.doorCount;
+    if (moves.length) {
+      foretellPassage(moves[moves.length - 1].step, passage, leg.setOff && !leg.moves.length);
+    }
+    moves.push({
+      point: walk[passage.first],
+      goesOnFrom: walk[passage.last],
+      endsAt: passage.endsAt,
+      step,
+    });
+    if (passage.type !== 'door') {
+      departure = departFromPassage(walk, passage, leg.lastDeg, surroundings);
+    }
+  }
+  return moves;
+}
+
 /** The worded steps of a walk that ends at the door of `place`. */
 export function buildSteps(walk, surroundings, { place, headingDeg, language }) {
-  const steps = [];
-  const add = (point, endsAt, step) => {
-    step.index = steps.length;
+  const moves = listMoves(walk, place, headingDeg, surroundings);
+  return moves.map(({ point, goesOnFrom = point, endsAt = point.node, step }, index) => {
+    const nextM = (moves[index + 1]?.point ?? point).atM;
+    step.index = index;
     step.nodeId = point.node.id;
     step.pathIndex = point.index;
+    step.distanceM = nextM - point.atM;
     if (endsAt.buildingId != null) {
       step.buildingId = endsAt.buildingId;
-      step.level = endsAt.level;
+      if (endsAt.level != null) step.level = endsAt.level;
     }
-    steps.push(step);
-  };
-  const end = walk.length - 1;
-  const arrival = {
-    first: end,
-    last: end,
-    endsAt: walk[end].node,
-    fields: { kind: 'arrive', place: labelFor(place) },
-  };
-  let from = 0;
-  for (const passage of [...findPassages(walk, surroundings), arrival]) {
-    const points = walk.slice(from, passage.first + 1);
-    const { bends } = findBends(points, steps.length ? undefined : (headingDeg ?? undefined));
-    const tail = bends[bends.length - 1];
-    if (tail && walk[passage.first].atM - tail.point.atM <= 4) {
-      bends.pop();
-      passage.fields.side = turnDeg(tail.inDeg, tail.outDeg) > 0 ? 'right' : 'left';
-    }
-    const corners = joinBends(bends);
-    if (!steps.length && points.length > 1 && corners[0]?.point.index !== 0) {
-      add(walk[0], walk[0].node, { kind: 'walk' });
-    }
-    for (const corner of corners) add(corner.point, corner.point.node, turnFields(angleOf(corner)));
-    add(walk[passage.first], passage.endsAt, passage.fields);
-    from = passage.last;
-  }
-  steps.forEach((step, index) => {
-    step.distanceM = walk[steps[index + 1]?.pathIndex ?? end].atM - walk[step.pathIndex].atM;
-    step.walkM = step.distanceM;
+    const walkM = nextM - goesOnFrom.atM;
+    if (walkM >= WORTH_TELLING_M && !moves[index + 1].step.from) step.walkM = walkM;
     step.text = textOf(step, language);
+    return step;
   });
-  return steps;
 }

@@ -1,11 +1,14 @@
 import simplify from 'simplify-js';
 import { turnDeg } from '../../utils/geo.js';
-import { bearing, frameAt, metresBetween } from './walk.js';
+import { bearing, frameAt, metresBetween, spotFrom } from './walk.js';
 
 const WOBBLE_M = 1;
+const TIGHT_BEND_M = 2;
+const JUNCTION_M = 5;
 const JOG_M = 3;
 const ONE_MOVE_M = 3;
-export const STRAIGHT_DEG = 20;
+const STRAIGHT_DEG = 20;
+const CURVE_DEG = 25;
 const SLIGHT_DEG = 45;
 const SHARP_DEG = 130;
 const AROUND_DEG = 160;
@@ -67,4 +70,19 @@ export function joinBends(bends) {
     } else corners.push(bend);
   }
   return corners.filter((corner) => Math.abs(angleOf(corner)) >= STRAIGHT_DEG);
+}
+
+/**
+ * Whether a corner is only part of a curve. A path that bends gently leads the walker by itself,
+ * so a turn has to be tight, or happen where there is another way to go.
+ */
+export function isCurve({ point, end }, walk, surroundings) {
+  let hasChoice = false;
+  for (let index = point.index; index <= end.index; index++) {
+    hasChoice ||= surroundings.linkCount(walk[index].vertex) > 2;
+  }
+  const reachM = hasChoice ? JUNCTION_M : TIGHT_BEND_M;
+  const inDeg = bearing(spotFrom(walk, point, -reachM), point);
+  const outDeg = bearing(end, spotFrom(walk, end, reachM));
+  return Math.abs(turnDeg(inDeg, outDeg)) < (hasChoice ? STRAIGHT_DEG : CURVE_DEG);
 }

@@ -1,62 +1,65 @@
 import { floorsClimbed } from '../routing/costs.js';
-import { labelFor } from './surroundings.js';
+import { nameFor } from './surroundings.js';
 
 const LONGEST_LANDING_M = 8;
 const LONGEST_HALF_BRIDGE_M = 60;
 
 /**
  * @typedef {object} Passage A part of a route that is more than walking and turning.
- * @property {string} type stairs, lift, ramp, entrance, exit or link (between two buildings)
+ * @property {'stairs' | 'steps' | 'lift' | 'ramp' | 'entrance' | 'exit' | 'link' | 'door'} type
+ *   steps stay on one floor, a link joins two buildings, and the door is the destination's
  * @property {number} first the index of the point where its step is done
  * @property {number} last the index of the point from which the walker goes on
  * @property {object} endsAt the node whose building and floor the walker is in afterwards
- * @property {object} fields the step's own fields
+ * @property {object} step the step's own fields
  */
 
 const buildingAt = (point) => point.node.buildingId ?? null;
 const climbTo = (walk, index) => floorsClimbed(walk[index - 1].node, walk[index].node);
-const verticalOf = (floors) => (floors > 0 ? 'up' : 'down');
 
 /**
- * Follows a climb, ride or ramp from point `first`, across landings of up to `landingM`.
- * It ends where the kind of edge, the building or the sense of the climb changes.
+ * Follows a climb, ride or ramp from point `first`, across its landings. It ends where the kind of
+ * edge, the building or the sense of the climb changes, and outdoors at a choice of ways.
  */
-function followRun(walk, first, landingM) {
+function followRun(walk, first, surroundings) {
   const { kind, escalator } = walk[first + 1].edge;
-  const nodeIds = [walk[first].node.id];
+  const building = buildingAt(walk[first]);
+  const flightStarts = [walk[first].node.id];
   let floors = climbTo(walk, first + 1);
   let last = first + 1;
   for (let index = last + 1; index < walk.length; index++) {
-    const { edge, node, atM } = walk[index];
-    if (node.buildingId !== walk[first].node.buildingId) break;
-    if (edge.kind === kind && edge.escalator === escalator) {
+    const { edge, atM } = walk[index];
+    const from = walk[index - 1];
+    if (buildingAt(from) !== building || buildingAt(walk[index]) !== building) break;
+    if (!building && kind === 'stairs' && surroundings.linkCount(from.vertex) > 2) break;
+    if (edge.kind === kind && !edge.escalator === !escalator) {
       const climb = climbTo(walk, index);
       if (kind !== 'elevator' && climb * floors < 0) break;
-      if (index > last + 1) nodeIds.push(walk[index - 1].node.id);
+      if (from.index > last) flightStarts.push(from.node.id);
       floors += climb;
       last = index;
-    } else if (!landingM || edge.kind !== 'walk' || atM - walk[last].atM > landingM) break;
+    } else {
+      const onLanding = edge.kind === 'walk' && atM - walk[last].atM <= LONGEST_LANDING_M;
+      if (kind === 'elevator' || !onLanding) break;
+    }
   }
-  return { last, floors, nodeIds };
+  return { last, floors, flightStarts };
 }
 
-function runFrom(walk, first) {
+function runFrom(walk, first, surroundings) {
   const { kind, escalator } = walk[first + 1].edge;
-  const landingM = kind === 'elevator' ? 0 : LONGEST_LANDING_M;
-  const { last, floors, nodeIds } = followRun(walk, first, landingM);
-  const type = kind === 'elevator' ? 'lift' : kind;
-  const fields =
-    type === 'ramp'
-      ? { kind: 'walk', ramp: true }
-      : {
-          kind: type === 'lift' ? 'takeElevator' : 'takeStairs',
-          blockable: { kind: type, nodeIds },
-        };
-  if (floors) fields.vertical = verticalOf(floors);
-  if (escalator) fields.escalator = true;
-  // A run that crosses a wall is followed by the step that enters or leaves the building.
-  const endsAt = walk[buildingAt(walk[last]) === buildingAt(walk[first]) ? last : first].node;
-  return { type, first, last, endsAt, fields };
+  const { last, floors, flightStarts: nodeIds } = followRun(walk, first, surroundings);
+  const run = { type: 'ramp', first, last, endsAt: walk[last].node, step: null };
+  if (kind === 'elevator') {
+    run.type = 'lift';
+    run.step = { kind: 'takeElevator', blockable: { kind: 'lift', nodeIds } };
+  } else if (kind === 'stairs') {
+    run.type = floors ? 'stairs' : 'steps';
+    run.step = { kind: 'takeStairs', blockable: { kind: 'stairs', nodeIds } };
+    if (escalator) run.step.escalator = true;
+  } else run.step = { kind: 'walk', ramp: true };
+  if (floors) run.step.vertical = floors > 0 ? 'up' : 'down';
+  return run;
 }
 
 /** Where a bridge leaves its building: the last door before the edge that changes building. */
@@ -64,7 +67,7 @@ function bridgeHead(walk, crossing, earliest) {
   for (let index = crossing; index >= earliest; index--) {
     const { node, atM } = walk[index];
     if (walk[crossing].atM - atM > LONGEST_HALF_BRIDGE_M) break;
-    if (node.kind !== 'path') return index;
+    if (node.kind === 'door' || node.kind === 'entrance') return index;
   }
   return crossing;
 }
@@ -74,23 +77,31 @@ function crossingTo(walk, index, earliest, surroundings) {
   const from = walk[index - 1].node;
   const to = walk[index].node;
   const leaving = to.buildingId == null;
-  const building = surroundings.buildingOf(leaving ? from : to);
-  const fields = leaving ? { kind: 'walk', exit: true } : { kind: 'enterBuilding' };
-  if (building) fields.building = labelFor(building);
+  const inner = leaving ? from : to;
+  const step = leaving ? { kind: 'walk', exit: true } : { kind: 'enterBuilding' };
+  const building = surroundings.buildingOf(inner);
+  if (building) step.building = nameFor(building);
+  step.blockable = { kind: 'entrance', nodeIds: [inner.id] };
 
-  let type = leaving ? 'exit' : 'entrance';
-  let at = leaving ? index - 1 : index;
   if (!leaving && from.buildingId != null) {
-    type = 'link';
-    at = bridgeHead(walk, index - 1, earliest);
-    if (from.level && to.level > 0) fields.bridge = true;
-  } else {
-    // A campus may count its entrances as outdoors.
-    const other = leaving ? index : index - 1;
-    if (walk[other].node.kind === 'entrance' && walk[at].node.kind !== 'entrance') at = other;
+    if (from.level > 0 && to.level > 0) step.bridge = true;
+    if (from.level !== to.level) step.newFloor = true;
+    const at = bridgeHead(walk, index - 1, earliest);
+    return { type: 'link', first: at, last: at, endsAt: to, step };
   }
-  fields.blockable = { kind: 'entrance', nodeIds: [leaving ? from.id : to.id] };
-  return { type, first: at, last: at, endsAt: to, fields };
+  if (!leaving && to.level) step.newFloor = true;
+  // A campus may count its entrances as outdoors.
+  const outerIsEntrance = inner.kind !== 'entrance' && (leaving ? to : from).kind === 'entrance';
+  const at = leaving === outerIsEntrance ? index : index - 1;
+  return { type: leaving ? 'exit' : 'entrance', first: at, last: at, endsAt: to, step };
+}
+
+/** Adds a crossing, unless the path only touches an entrance or ends at it. */
+function addCrossing(passages, crossing, walk) {
+  const previous = passages[passages.length - 1];
+  const turnsBack = crossing.type === 'exit' && previous?.type === 'entrance';
+  if (turnsBack && previous.first === crossing.first) passages.pop();
+  else if (crossing.first < walk.length - 1) passages.push(crossing);
 }
 
 /** The passages of a route, in order. */
@@ -99,30 +110,23 @@ export function findPassages(walk, surroundings) {
   let runEnd = 0;
   for (let index = 1; index < walk.length; index++) {
     const { edge, node } = walk[index];
-    const before = walk[index - 1].node;
-    if (edge.kind === 'walk' && node.buildingId === before.buildingId) continue;
+    if (edge.kind === 'walk' && node.buildingId === walk[index - 1].node.buildingId) continue;
 
-    const previous = passages[passages.length - 1];
+    const earliest = Math.max(runEnd, passages[passages.length - 1]?.last ?? 0);
     const crossing =
       buildingAt(walk[index]) !== buildingAt(walk[index - 1]) &&
-      crossingTo(walk, index, previous?.last ?? 0, surroundings);
-    const run = edge.kind !== 'walk' && index > runEnd && runFrom(walk, index - 1);
-    if (run) runEnd = run.last;
-    if (crossing && crossing.first < index) {
-      // A path may touch an entrance without going through it.
-      if (
-        crossing.type === 'exit' &&
-        previous?.type === 'entrance' &&
-        previous.first === index - 1
-      ) {
-        passages.pop();
-      } else passages.push(crossing);
-      if (run) passages.push({ ...run, endsAt: walk[run.last].node });
-    } else {
-      if (run) passages.push(run);
-      // Where the entrance is the destination's own door, arriving says it all.
-      if (crossing && index < walk.length - 1) passages.push(crossing);
+      crossingTo(walk, index, Math.min(earliest, index - 1), surroundings);
+    const crossesFirst = crossing && crossing.first < index;
+    if (crossesFirst) addCrossing(passages, crossing, walk);
+    if (edge.kind !== 'walk' && index > runEnd) {
+      const run = runFrom(walk, index - 1, surroundings);
+      runEnd = run.last;
+      if (crossing && !crossesFirst) run.endsAt = walk[run.first].node;
+      // A ramp on one floor is a sloping path, whose turns still need telling.
+      if (run.type === 'ramp' && !run.step.vertical) run.last = run.first;
+      passages.push(run);
     }
+    if (crossing && !crossesFirst) addCrossing(passages, crossing, walk);
   }
   return passages;
 }

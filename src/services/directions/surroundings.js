@@ -1,14 +1,15 @@
 import { compassDeg, nearestOnSegment } from '../../utils/geo.js';
-import { bearing, metresBetween } from './walk.js';
+import { bearingIfApart } from './walk.js';
 
 const ON_WALL_M = 0.5;
-const TOO_NEAR_TO_AIM_M = 0.3;
 
-/** What a step keeps of a place or a building, so that it can be worded with nothing else. */
-export function labelFor({ nameAr, nameEn, code }) {
-  const label = { nameAr };
-  if (nameEn) label.nameEn = nameEn;
-  if (code) label.code = code;
+/** The names of a building or place, which a step keeps so that it can be worded alone. */
+export const nameFor = ({ nameAr, nameEn }) => (nameEn ? { nameAr, nameEn } : { nameAr });
+
+/** A place's names and the code on its door. */
+export function labelFor(place) {
+  const label = nameFor(place);
+  if (place.code) label.code = place.code;
   return label;
 }
 
@@ -55,9 +56,7 @@ export function createSurroundings(campus, graph) {
 
   /** The direction from a door to the middle of its room, where the two are apart. */
   function towardsRoomDeg(door, place = placeAt(door.vertex)) {
-    if (!place?.centroid) return undefined;
-    const middle = toPoint(place.centroid);
-    return metresBetween(door, middle) < TOO_NEAR_TO_AIM_M ? undefined : bearing(door, middle);
+    return place?.centroid ? bearingIfApart(door, toPoint(place.centroid)) : undefined;
   }
 
   /** One of the two directions that go straight through the wall in which a door stands. */
@@ -92,6 +91,7 @@ export function createSurroundings(campus, graph) {
 
   return {
     graph,
+    linkCount: (vertex) => firstLink[vertex + 1] - firstLink[vertex],
     pointAt,
     placeAt,
     neighbours,

@@ -1,4 +1,7 @@
-import { compassDeg } from '../../utils/geo.js';
+import { compassDeg, turnDeg } from '../../utils/geo.js';
+
+// Nodes nearer than this give no direction that can be trusted.
+const TOO_NEAR_M = 0.3;
 
 /**
  * @typedef {object} Point One node of a route.
@@ -45,4 +48,28 @@ export function frameAt(origin, deg) {
     ahead: (point) => (point.x - origin.x) * east + (point.y - origin.y) * north,
     right: (point) => (point.x - origin.x) * north - (point.y - origin.y) * east,
   };
+}
+
+/** The direction from one point to another, unless they are as good as one spot. */
+export const bearingIfApart = (from, to) =>
+  metresBetween(from, to) < TOO_NEAR_M ? undefined : bearing(from, to);
+
+/** `deg` or its opposite, whichever goes the same way as `travelDeg`. */
+export const pointedAlong = (deg, travelDeg) =>
+  Math.abs(turnDeg(travelDeg, deg)) <= 90 ? deg : (deg + 180) % 360;
+
+/** The spot `metres` further along the walk than `point` (back, if negative), or the walk's end. */
+export function spotFrom(walk, point, metres) {
+  if (metres === 0) return point;
+  const step = metres > 0 ? 1 : -1;
+  const wantedM = point.atM + metres;
+  let near = point;
+  for (let far = walk[point.index + step]; far; far = walk[far.index + step]) {
+    if ((far.atM - wantedM) * step >= 0) {
+      const share = (wantedM - near.atM) / (far.atM - near.atM);
+      return { x: near.x + (far.x - near.x) * share, y: near.y + (far.y - near.y) * share };
+    }
+    near = far;
+  }
+  return near;
 }

@@ -3,7 +3,10 @@ import * as en from '../../i18n/directions/en.js';
 
 const PHRASES = { ar, en };
 
+const isPassage = (step) => Boolean(step.blockable || step.ramp);
+
 function titleOf(step, say) {
+  if (step.keep) return say.fork(step);
   switch (step.kind) {
     case 'turnLeft':
     case 'turnRight':
@@ -18,8 +21,16 @@ function titleOf(step, say) {
       return say.arrive(step);
     default:
       if (step.exit) return say.exit(step);
-      return step.ramp ? say.ramp(step) : say.head(step);
+      return step.ramp ? say.ramp(step) : say.setOff(step);
   }
+}
+
+function detailOf(step, say) {
+  if (!step.walkM) return '';
+  if (!isPassage(step)) return say.walk(step);
+  if (step.towards || step.compassDeg !== undefined) return say.thenHead(step);
+  // The walk of a ramp that stays on its floor is the ramp itself.
+  return step.ramp && !step.vertical ? say.walk(step) : say.thenWalk(step);
 }
 
 /**
@@ -29,7 +40,7 @@ function titleOf(step, say) {
 export function wordStep(step, language) {
   const say = PHRASES[language];
   if (!say) throw new Error(`Unknown language: ${language}. Use ar or en.`);
-  return { title: titleOf(step, say), detail: step.walkM ? say.walk(step) : '' };
+  return { title: titleOf(step, say), detail: detailOf(step, say) };
 }
 
 /** A step's title and detail as one text. */

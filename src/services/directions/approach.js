@@ -1,0 +1,105 @@
+import { turnDeg } from '../../utils/geo.js';
+import { throughDoorDeg } from './departure.js';
+import { bearingIfApart, frameAt } from './walk.js';
+
+// A last turn this near to a door is not a step: the door is simply on that side.
+const LAST_PACES_M = 4;
+const TURNED_TO_SIDE_DEG = 40;
+const ALONG_WALL_DEG = 55;
+const BEHIND_DEG = 135;
+const SAME_WALL_M = 1.2;
+const SAME_DOORWAY_M = 0.6;
+const BESIDE_THE_CORNER_M = 1;
+const MOST_DOORS_WORTH_COUNTING = 6;
+
+/** The point that a leg aims for. For a stairwell or a lift, that is its door. */
+export function aimOf(walk, { type, first }, earliest, surroundings) {
+  const door = first > earliest && (type === 'stairs' || type === 'lift') && walk[first - 1];
+  const isItsDoor = door && door.node.facingDeg != null && !surroundings.placeAt(door.vertex);
+  return isItsDoor ? door : walk[first];
+}
+
+/** The direction in which the walker goes into a passage, where the map says so. */
+function intoDeg(walk, aim, { type }, surroundings) {
+  if (type === 'steps' || type === 'ramp') return bearingIfApart(aim, walk[aim.index + 1]);
+  return throughDoorDeg(walk, aim, surroundings);
+}
+
+function sideAt(angle, aheadDeg) {
+  if (Math.abs(angle) < aheadDeg) return 'ahead';
+  return angle > 0 ? 'right' : 'left';
+}
+
+/**
+ * Finds on which side the walker meets the end of a leg, and takes off `bends` the last paces that
+ * lead to it. The first `keep` bends always stay.
+ * @returns {{ side?: string, alongDeg?: number, doorDeg?: number }} `alongDeg` is the way walked
+ *   before those paces, and `doorDeg` the way through the door
+ */
+export function approach(walk, aim, passage, { bends, lastDeg, keep }, surroundings) {
+  if (lastDeg === undefined) return {};
+  const mappedDeg = intoDeg(walk, aim, passage, surroundings);
+  let alongDeg = lastDeg;
+  let turned = false;
+  while (bends.length > keep) {
+    const { point, inDeg } = bends[bends.length - 1];
+    if (aim.atM - point.atM > LAST_PACES_M) break;
+    if (Math.abs(turnDeg(inDeg, mappedDeg ?? lastDeg)) > BEHIND_DEG) break;
+    bends.pop();
+    alongDeg = inDeg;
+    turned = true;
+  }
+  if (mappedDeg !== undefined || turned) {
+    const doorDeg = mappedDeg ?? lastDeg;
+    const isSlope = passage.type === 'steps' || passage.type === 'ramp';
+    const aheadDeg = turned || isSlope ? TURNED_TO_SIDE_DEG : ALONG_WALL_DEG;
+    return { side: sideAt(turnDeg(alongDeg, doorDeg), aheadDeg), alongDeg, doorDeg };
+  }
+
+  // With no wall on the map, a short last edge or the room's middle shows the side.
+  const before = walk[aim.index - 1];
+  const edgeDeg = before?.edge?.kind === 'walk' ? bearingIfApart(before, aim) : undefined;
+  const edgeSide = sideAt(turnDeg(alongDeg, edgeDeg ?? alongDeg), ALONG_WALL_DEG);
+  if (edgeSide !== 'ahead') return { side: edgeSide, alongDeg, doorDeg: edgeDeg };
+  if (passage.type !== 'door') return { alongDeg };
+  const roomDeg = surroundings.towardsRoomDeg(aim, passage.place);
+  const endsHere = surroundings.linkCount(aim.vertex) === 1;
+  if (roomDeg === undefined) return endsHere ? { side: 'ahead', alongDeg } : { alongDeg };
+  const angle = turnDeg(alongDeg, roomDeg);
+  if (Math.abs(angle) > BEHIND_DEG + 30) return { alongDeg };
+  return { side: sideAt(angle, endsHere ? ALONG_WALL_DEG : 25), alongDeg };
+}
+
+/**
+ * Which door of its wall `door` is for someone who walks straight to it from `from`: 1 for the
+ * first. Undefined where counting would not help.
+ */
+export function countDoors(from, door, { side, alongDeg }, surroundings) {
+  const { x, y, nodes } = surroundings.graph;
+  const sign = side === 'right' ? 1 : -1;
+  const { facingDeg } = door.node;
+  const wallDeg = facingDeg == null ? alongDeg : facingDeg - sign * 90;
+  if (Math.abs(turnDeg(alongDeg, wallDeg)) > 25) return undefined;
+  const frame = frameAt(door, wallDeg);
+  const startM = frame.ahead(from) + BESIDE_THE_CORNER_M;
+  const inTheWay = Math.abs(frame.right(from)) < 0.3;
+
+  const passedM = [];
+  const other = { x: 0, y: 0 };
+  for (const vertex of surroundings.doorsOnFloor(door.node)) {
+    other.x = x[vertex];
+    other.y = y[vertex];
+    const asideM = frame.right(other);
+    if (asideM > SAME_WALL_M || asideM < -SAME_WALL_M) continue;
+    const aheadM = frame.ahead(other);
+    if (aheadM < startM || aheadM > -SAME_DOORWAY_M) continue;
+    // Doors drawn on the corridor's own line show their side only by their rooms.
+    const opensDeg =
+      nodes[vertex].facingDeg ??
+      (inTheWay ? surroundings.towardsRoomDeg(surroundings.pointAt(vertex)) : wallDeg + sign * 90);
+    if (opensDeg === undefined) return undefined;
+    if (Math.abs(turnDeg(wallDeg + sign * 90, opensDeg)) > 65) continue;
+    if (passedM.every((metres) => Math.abs(metres - aheadM) > SAME_DOORWAY_M)) passedM.push(aheadM);
+  }
+  return passedM.length < MOST_DOORS_WORTH_COUNTING ? passedM.length + 1 : undefined;
+}

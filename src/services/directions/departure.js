@@ -1,0 +1,63 @@
+import { turnDeg } from '../../utils/geo.js';
+import { bearing, bearingIfApart, pointedAlong } from './walk.js';
+
+/**
+ * @typedef {object} Departure How a walker sets off on a leg.
+ * @property {number} index the point from which turns are reckoned
+ * @property {number} [facingDeg] the way they face there, where it is known
+ * @property {string} [from] what they have just left: sign, room, lift, stairs, entrance or exit
+ * @property {object} [room] the place that they step out of
+ */
+
+/** The way that someone faces as they pass through the door at `point`, where the map tells. */
+export function throughDoorDeg(walk, point, surroundings) {
+  const wallDeg = surroundings.throughWallDeg(point);
+  if (wallDeg === undefined) return undefined;
+  const before = walk[point.index - 1] ?? point;
+  const after = walk[point.index + 1] ?? point;
+  // Each side's direction has one vote, so that a long slanting edge cannot outweigh the other.
+  const inward = (from, to) => {
+    const deg = bearingIfApart(from, to);
+    return deg === undefined ? 0 : 90 - Math.abs(turnDeg(deg, wallDeg));
+  };
+  return inward(before, point) + inward(point, after) >= 0 ? wallDeg : (wallDeg + 180) % 360;
+}
+
+/** The direction of the only way on foot from a point, if it has just one. */
+function onlyWayDeg(walk, index, surroundings) {
+  const next = walk[index + 1];
+  if (!next || surroundings.neighbours(walk[index].vertex).length > 1) return undefined;
+  return bearingIfApart(walk[index], next);
+}
+
+/** The departure from a route's start. Only a sign or a room's door tells how the walker faces. */
+export function departFromStart(walk, headingDeg, surroundings) {
+  if (Number.isFinite(headingDeg)) return { index: 0, facingDeg: headingDeg, from: 'sign' };
+  const [start, next] = walk;
+  const room = surroundings.placeAt(start.vertex);
+  if (!room || !next || start.node.kind !== 'door' || room.doorless) return { index: 0 };
+
+  const inwardDeg = start.node.facingDeg;
+  const facingDeg = inwardDeg == null ? onlyWayDeg(walk, 0, surroundings) : (inwardDeg + 180) % 360;
+  const goesOut =
+    facingDeg !== undefined && pointedAlong(facingDeg, bearing(start, next)) === facingDeg;
+  return goesOut ? { index: 0, facingDeg, from: 'room', room } : { index: 0 };
+}
+
+/** The departure after a passage, which the walker came to heading `arrivalDeg`. */
+export function departFromPassage(walk, { type, first, last }, arrivalDeg, surroundings) {
+  const point = walk[last];
+  if (type === 'lift' || type === 'stairs') {
+    const door = walk[last + 1];
+    const doorDeg = door?.node.kind === 'door' && throughDoorDeg(walk, door, surroundings);
+    const wallDeg = Number.isFinite(doorDeg) && !surroundings.placeAt(door.vertex);
+    if (wallDeg) return { index: last + 1, facingDeg: doorDeg, from: type };
+    return { index: last, facingDeg: onlyWayDeg(walk, last, surroundings), from: type };
+  }
+  if (type === 'steps' || type === 'ramp') {
+    const end = Math.max(last, first + 1);
+    return { index: last, facingDeg: bearingIfApart(walk[end - 1], walk[end]), from: type };
+  }
+  const facingDeg = throughDoorDeg(walk, point, surroundings) ?? arrivalDeg;
+  return { index: last, facingDeg, from: type === 'link' ? undefined : type };
+}

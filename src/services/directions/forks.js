@@ -1,0 +1,74 @@
+import { turnDeg } from '../../utils/geo.js';
+import { bearing, metresBetween, spotFrom } from './walk.js';
+
+const LOOK_BACK_M = 5;
+const LOOK_AHEAD_M = 8;
+// A branch this near to straight on can be taken for the way.
+const TEMPTING_DEG = 35;
+const TOLD_APART_DEG = 10;
+const NO_TURN_DEG = 10;
+// A cheap first test of a branch's first edge: the square of cos 60°.
+const ROUGHLY_ONWARD = 0.25;
+
+/**
+ * Where a branch has led after LOOK_AHEAD_M, always taking the straightest way. Undefined for one
+ * that ends, meets a door or is back on the route before that, as the lines across a hall are.
+ */
+function followBranch(point, first, onRoute, surroundings) {
+  let from = point;
+  let to = first;
+  for (let hops = 0; hops < 20; hops++) {
+    if (onRoute.includes(to.vertex)) return undefined;
+    const onward = surroundings.neighbours(to.vertex).filter((way) => way.vertex !== from.vertex);
+    if (to.node.buildingId != null && onward.some((way) => onRoute.includes(way.vertex))) {
+      return undefined;
+    }
+    if (metresBetween(point, to) >= LOOK_AHEAD_M) return to;
+    if (to.node.kind !== 'path' || !onward.length) return undefined;
+    const deg = bearing(from, to);
+    const bend = onward.map((way) => Math.abs(turnDeg(deg, bearing(to, way))));
+    from = to;
+    to = onward[bend.indexOf(Math.min(...bend))];
+  }
+  return undefined;
+}
+
+/** The step for the branch at `point` that starts at vertex `branch`, if it could mislead. */
+function forkStep(walk, point, branch, surroundings) {
+  const onRoute = walk.slice(point.index + 1, point.index + 12).map(({ vertex }) => vertex);
+  const end = followBranch(point, surroundings.pointAt(branch), onRoute, surroundings);
+  if (!end) return undefined;
+  const inDeg = bearing(spotFrom(walk, point, -LOOK_BACK_M), point);
+  const ours = turnDeg(inDeg, bearing(point, spotFrom(walk, point, LOOK_AHEAD_M)));
+  const theirs = turnDeg(inDeg, bearing(point, end));
+  const tempting = Math.abs(theirs) < Math.max(TEMPTING_DEG, Math.abs(ours) + TOLD_APART_DEG);
+  if (!tempting || Math.abs(ours - theirs) < TOLD_APART_DEG) return undefined;
+  const keep = ours > theirs ? 'right' : 'left';
+  const bendsThatWay = Math.abs(ours) >= NO_TURN_DEG && ours > 0 === ours > theirs;
+  if (!bendsThatWay) return { kind: 'walk', keep };
+  return { kind: keep === 'right' ? 'turnRight' : 'turnLeft', turn: 'slight', keep };
+}
+
+/** The step for a fork at `point`, if it has a branch that a walker could take for the way on. */
+export function forkAt(walk, point, surroundings) {
+  const { nodes, x, y, firstLink, linkTo } = surroundings.graph;
+  const before = walk[point.index - 1];
+  const after = walk[point.index + 1];
+  const inX = point.x - before.x;
+  const inY = point.y - before.y;
+  let step;
+  for (let link = firstLink[point.vertex]; link < firstLink[point.vertex + 1]; link++) {
+    const branch = linkTo[link];
+    if (branch === before.vertex || branch === after.vertex) continue;
+    const outX = x[branch] - point.x;
+    const outY = y[branch] - point.y;
+    const onward = inX * outX + inY * outY;
+    const lengths = (inX * inX + inY * inY) * (outX * outX + outY * outY);
+    if (onward <= 0 || onward * onward < ROUGHLY_ONWARD * lengths) continue;
+    if (nodes[branch].kind !== 'path' || nodes[branch].level !== point.node.level) continue;
+    const found = forkStep(walk, point, branch, surroundings);
+    if (found && step && found.keep !== step.keep) return { kind: 'walk', keep: 'middle' };
+    step ??= found;
+  }
+  return step;
+}
