@@ -1,0 +1,4 @@
+export { default as overview } from '#campus/overview.json';
+
+/** The whole campus. It is large, so it is loaded after the first screen has been drawn. */
+export const loadCampus = async () => (await import('#campus/campus.json')).default;

@@ -1,0 +1,118 @@
+import {
+  openPreview,
+  previewAfterFix,
+  refreshPreview,
+  setStepFree,
+  showNormalRoute,
+  swapEnds,
+} from './preview.js';
+import {
+  follow,
+  nextStep,
+  previousStep,
+  recompute,
+  reportBlocked,
+  resumeFromSpot,
+} from './progress.js';
+import { NO_JOURNEY } from './state.js';
+import { passTime, trackFix } from './tracking.js';
+import {
+  fixReplacesSpot,
+  isRunning,
+  isUsableFix,
+  recentFix,
+  spotAtPlace,
+  spotAtSign,
+} from './whereabouts.js';
+
+const STEADY_GAP_MS = 3000;
+
+function takeFix(world, state, event, now) {
+  if (!isUsableFix(event.fix, now)) return state;
+  const last = state.fix;
+  const fix = { ...event.fix, at: Math.min(event.fix.at, now) };
+  // A restarted watch begins with the phone's cached fix. A clock that was set back is no such case.
+  if (last && fix.at < last.at && last.at <= now) return state;
+
+  const fixStreak = last && fix.at - last.at <= STEADY_GAP_MS ? state.fixStreak + 1 : 1;
+  const fixed = { ...state, fix, fixStreak };
+  if (isRunning(state)) return trackFix(world, fixed, now);
+  const moved = fixed.spot && fixReplacesSpot(world, fixed, now) ? { ...fixed, spot: null } : fixed;
+  return state.navState === 'previewing' ? previewAfterFix(world, moved, now) : moved;
+}
+
+function moveTo(world, state, spot, notice, now) {
+  const moved = { ...state, spot, notice, saidOutsideAt: null };
+  if (isRunning(state)) return resumeFromSpot(world, moved, now);
+  return state.navState === 'previewing' ? refreshPreview(world, moved, now) : moved;
+}
+
+function scanSign(world, state, { anchor }, now) {
+  const notice = { kind: 'positionSet', anchorCode: anchor.code };
+  return moveTo(world, state, spotAtSign(world, anchor, now), notice, now);
+}
+
+function chooseStart(world, state, { placeId }, now) {
+  const place = world.placeById.get(placeId);
+  if (!place) return state;
+  const notice = { kind: 'startSet', placeId };
+  return moveTo(world, state, spotAtPlace(world, 'chosen', place, now), notice, now);
+}
+
+function startFromFix(world, state, event, now) {
+  const fix = recentFix(state, now);
+  if (isRunning(state)) return recompute(world, state, fix && { fix }, now);
+  const released = { ...state, spot: null };
+  return state.navState === 'previewing' ? refreshPreview(world, released, now) : released;
+}
+
+function begin(world, state) {
+  const { origin, route, approach } = state;
+  return route ? follow(state, { origin, route, approach }) : state;
+}
+
+function end(world, state) {
+  // A chosen start has served its route; outdoors, GPS may now take over from it.
+  const hasServed = isRunning(state) && state.spot?.how === 'chosen';
+  const spot = hasServed ? { ...state.spot, how: 'confirmed' } : state.spot;
+  return { ...state, ...NO_JOURNEY, spot };
+}
+
+const IN_ANY_STATE = {
+  fix: takeFix,
+  scan: scanSign,
+  chooseStart,
+  myLocation: startFromFix,
+  outside: (world, state, event, now) =>
+    startFromFix(world, { ...state, saidOutsideAt: now }, event, now),
+  preview: (world, state, event, now) =>
+    openPreview(world, isRunning(state) ? end(world, state) : state, event, now),
+  end,
+};
+
+const WHILE_RUNNING = {
+  next: nextStep,
+  previous: previousStep,
+  blocked: reportBlocked,
+  tick: passTime,
+  // No fixes come in the background, so time spent there says nothing of where the walker was.
+  interrupted: (world, state) => ({ ...state, navState: 'navigating', astray: null }),
+};
+
+const TRANSITIONS = {
+  idle: {},
+  previewing: { stepFree: setStepFree, normalRoute: showNormalRoute, swap: swapEnds, start: begin },
+  navigating: WHILE_RUNNING,
+  offRoute: WHILE_RUNNING,
+  arrived: { previous: previousStep },
+};
+
+/**
+ * The navigation state machine: the state after `event` happens at time `now`.
+ * It reads no clock and changes none of its arguments. An event that does not apply is ignored.
+ */
+export function guide(world, state, event, now) {
+  const quiet = state.notice ? { ...state, notice: null } : state;
+  const transition = TRANSITIONS[state.navState][event.type] ?? IN_ANY_STATE[event.type];
+  return transition ? transition(world, quiet, event, now) : quiet;
+}

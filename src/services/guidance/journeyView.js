@@ -1,0 +1,64 @@
+import { lacksStart } from './planning.js';
+import { canSwap } from './preview.js';
+
+const sourceOf = (spot) => (spot.how === 'scanned' ? 'qr' : 'manual');
+
+function positionOf(world, { spot, fix }) {
+  if (spot) {
+    const { lng, lat, level, buildingId } = world.nodeById.get(spot.nodeId);
+    const fixedAt = new Date(spot.at).toISOString();
+    const floor = spot.indoors ? { level, buildingId } : {};
+    return { source: sourceOf(spot), lng, lat, ...floor, nodeId: spot.nodeId, fixedAt };
+  }
+  if (!fix) return { source: 'none' };
+  const { lng, lat, accuracyM, at } = fix;
+  return { source: 'gps', lng, lat, accuracyM, fixedAt: new Date(at).toISOString() };
+}
+
+function startOf(state) {
+  const { origin, route } = state;
+  if (!origin || lacksStart(state)) return null;
+  if (origin.fix) return { source: 'gps', nodeId: route?.startNodeId };
+  const { nodeId, placeId, anchorCode } = origin.spot;
+  return {
+    source: sourceOf(origin.spot),
+    nodeId: route?.startNodeId ?? nodeId,
+    ...(placeId && { placeId }),
+    ...(anchorCode && { anchorCode }),
+  };
+}
+
+function remainingOf({ navState, route, stepIndex, liveDistanceM }) {
+  if (!route || navState === 'arrived') return { remainingM: 0, remainingMin: 0 };
+  if (stepIndex === 0) return { remainingM: route.totalM, remainingMin: route.etaMin };
+  const afterStepM = route.steps.slice(stepIndex).reduce((sum, step) => sum + step.distanceM, 0);
+  const remainingM = afterStepM + (liveDistanceM ?? 0);
+  const share = route.totalM ? remainingM / route.totalM : 0;
+  return { remainingM, remainingMin: Math.max(1, Math.ceil(route.etaMin * share)) };
+}
+
+function floorOf({ route, stepIndex }) {
+  const step = route?.steps[stepIndex];
+  return step?.buildingId == null ? null : { buildingId: step.buildingId, level: step.level };
+}
+
+/** What the screens show of a guidance state. */
+export function journeyView(world, state) {
+  const { navState, destPlaceId, stepFree, route, approach, problem, stepIndex } = state;
+  return {
+    navState,
+    position: positionOf(world, state),
+    start: startOf(state),
+    destPlaceId,
+    stepFree,
+    route,
+    approach,
+    problem,
+    stairsWarning: state.stairsWarning,
+    canSwap: canSwap(state),
+    stepIndex,
+    liveDistanceM: state.liveDistanceM,
+    ...remainingOf(state),
+    shownFloor: floorOf(state),
+  };
+}

@@ -1,0 +1,108 @@
+import { legAt, locate } from './outdoorLeg.js';
+import { arrive, recompute } from './progress.js';
+import { FRESH_FIX_MS, REACHED_M } from './whereabouts.js';
+
+const OFF_ROUTE_M = 30;
+const OFF_ROUTE_MS = 15_000;
+// Long enough for the screen to show and announce that the walker is off the route.
+const OFF_ROUTE_SHOWN_MS = 800;
+// Well over REACHED_M, so that noise cannot rock the card between two steps.
+const CLEARLY_BEFORE_M = 22;
+const STEADY_STREAK = 5;
+
+function hasReached(leg, where, stepIndex) {
+  const metres = where.fromStepM(stepIndex);
+  // Of two steps close together, the second waits until the walker is nearer to it.
+  return (
+    metres <= REACHED_M && (stepIndex === leg.first || metres <= where.fromStepM(stepIndex - 1))
+  );
+}
+
+function hasDone(leg, where, stepIndex) {
+  const isFurtherOn = where.pastStepM(stepIndex) > REACHED_M;
+  if (stepIndex > 0) return isFurtherOn || hasReached(leg, where, stepIndex);
+  // The first step says which way to set off, so it stays until the walker has set off.
+  return (isFurtherOn && where.fromLineStartM > REACHED_M) || hasReached(leg, where, 1);
+}
+
+/** The step that is coming for a walker on the line. */
+function comingStep(state, leg, where) {
+  let index = state.stepIndex;
+  const earliest = Math.max(leg.first + 1, state.confirmedIndex);
+  // A wild fix may have skipped a turn, or the walker may have turned round.
+  while (index > earliest && where.pastStepM(index - 1) < -CLEARLY_BEFORE_M) index -= 1;
+  while (index < leg.last && hasDone(leg, where, index)) index += 1;
+  return index;
+}
+
+/** Someone who has gone in without confirming it still gets fixes, in and around the building. */
+function mayHaveGoneIn(world, state, leg) {
+  const { buildingId } = state.route.steps[leg.last];
+  if (buildingId == null) return false;
+  const metres = world.snapper().distanceToBuilding(state.fix, buildingId);
+  return metres <= (state.reachedEntrance ? OFF_ROUTE_M : 0);
+}
+
+function strayed(state, now) {
+  if (state.astray) return { ...state, astray: { ...state.astray, isDoubtful: false } };
+  // One far fix in a steady stream is more likely a reflection than a walk.
+  const isDoubtful = state.fixStreak >= STEADY_STREAK;
+  return { ...state, astray: { since: now, isDoubtful, rerouteFailed: false } };
+}
+
+/** When `passTime` next has something to do, or null. */
+export function wakeTime({ navState, astray, fix }) {
+  if (!astray || astray.isDoubtful) return null;
+  const due = astray.since + OFF_ROUTE_MS;
+  if (navState === 'offRoute') return due + OFF_ROUTE_SHOWN_MS;
+  return due - fix.at < FRESH_FIX_MS ? due : null;
+}
+
+function reroute(world, state, now) {
+  const rerouted = recompute(world, state, { fix: state.fix }, now);
+  if (rerouted.route !== state.route) return rerouted;
+  // Say why once, then keep trying quietly.
+  const notice = state.astray.rerouteFailed ? null : rerouted.notice;
+  return { ...rerouted, notice, astray: { since: now, isDoubtful: true, rerouteFailed: true } };
+}
+
+/** Leaves the route after 15 s away from it, and finds a new one a moment later. */
+export function passTime(world, state, event, now) {
+  const due = wakeTime(state);
+  if (due === null || now < due) return state;
+  if (now - state.fix.at >= FRESH_FIX_MS) return { ...state, navState: 'navigating', astray: null };
+  if (state.navState === 'offRoute' || state.astray.rerouteFailed)
+    return reroute(world, state, now);
+  return { ...state, navState: 'offRoute', astray: { ...state.astray, since: now - OFF_ROUTE_MS } };
+}
+
+/** Moves a running route on by the fix that has just become `state.fix`. */
+export function trackFix(world, state, now) {
+  const { route, spot, fix } = state;
+  const leg = legAt(world, route, state.stepIndex);
+  if (!leg || spot?.indoors || (spot && fix.at < spot.at)) return state;
+
+  const where = locate(leg, fix, state.approach);
+  const isOnLine = where.offLineM <= OFF_ROUTE_M;
+  // A chosen start holds until its walker turns up on the route.
+  if (spot?.how === 'chosen' && !isOnLine) return state;
+
+  const canMoveCard = isOnLine && now >= state.cardHeldUntil;
+  const stepIndex = canMoveCard ? comingStep(state, leg, where) : state.stepIndex;
+  const isAtEnd = stepIndex === leg.last && hasReached(leg, where, stepIndex);
+  if (isAtEnd && canMoveCard && route.steps[stepIndex].kind === 'arrive') {
+    return arrive(world, state, now);
+  }
+
+  const tracked = {
+    ...state,
+    spot: null,
+    stepIndex,
+    liveDistanceM: stepIndex === 0 ? null : where.toStepM(stepIndex),
+    reachedEntrance: stepIndex === leg.last && (isAtEnd || state.reachedEntrance),
+  };
+  if (isOnLine || mayHaveGoneIn(world, tracked, leg)) {
+    return { ...tracked, navState: 'navigating', astray: null };
+  }
+  return passTime(world, strayed(tracked, now), null, now);
+}
