@@ -50,3 +50,12 @@ export async function launchLoaded(options) {
   await settle();
   return app;
 }
+
+/** The small campus with `count` more places, `extra0` and on, behind one door. */
+export function crowdedCampus(count) {
+  const campus = smallCampus();
+  const room = campus.places.find(({ id }) => id === 'A-001');
+  for (let i = 0; i < count; i += 1)
+    campus.places.push({ ...room, id: `extra${i}`, code: `X${i}` });
+  return campus;
+}

@@ -96,24 +96,24 @@ export function resumeFromSpot(world, state, now) {
   return { ...showStep(state, stepIndex, spot), liveDistanceM: metresToStep || null };
 }
 
-/** Where someone stands who finds the card's step blocked. */
-function originAtBlock(world, state, now) {
-  const { fix, spot } = state;
-  if (!spot?.indoors && spot?.how !== 'chosen' && fix && isUsableFix(fix, now)) return [{ fix }];
-  return [];
+/** The node on the near side of a step: a locked door leaves the walker in front of it. */
+function nodeBefore(world, route, step) {
+  const isDoor = step.kind === 'enterBuilding' || step.exit;
+  const { buildingId } = nodeOnPath(world, route, step.pathIndex);
+  const isFarSide = isDoor && (buildingId ?? null) === (step.buildingId ?? null);
+  return route.nodeIds[isFarSide ? Math.max(0, step.pathIndex - 1) : step.pathIndex];
 }
 
 /** Goes round the lift, stairs or entrance on the card, for the rest of this journey. */
 export function reportBlocked(world, state, event, now) {
-  const step = state.route.steps[state.stepIndex];
+  const { route, stepIndex, spot, fix } = state;
+  const step = route.steps[stepIndex];
   if (!step.blockable) return state;
-  const avoiding = { ...state, avoid: [...state.avoid, step.blockable] };
-  // A locked door leaves the walker on its near side.
-  const isDoor = step.kind === 'enterBuilding' || step.exit;
-  const nodeId = state.route.nodeIds[Math.max(0, step.pathIndex - (isDoor ? 1 : 0))];
-  const atStep = { spot: spotAt(world, 'confirmed', nodeId, now) };
 
-  for (const origin of [...originAtBlock(world, state, now), atStep]) {
+  const avoiding = { ...state, avoid: [...state.avoid, step.blockable] };
+  const atStep = { spot: spotAt(world, 'confirmed', nodeBefore(world, route, step), now) };
+  const isOnGps = !spot && fix && isUsableFix(fix, now);
+  for (const origin of isOnGps ? [{ fix }, atStep] : [atStep]) {
     const planned = plan(world, avoiding, origin, now);
     if (planned.route) return { ...follow(avoiding, planned), notice: { kind: 'rerouted' } };
   }

@@ -7,7 +7,7 @@ export const NO_PROGRESS = {
   cardHeldUntil: 0,
   liveDistanceM: null,
   reachedEntrance: false,
-  // The current spell off the route: { since, isDoubtful, rerouteFailed }.
+  // The current spell off the route: { since, awaitsFix, rerouteFailed }.
   astray: null,
 };
 

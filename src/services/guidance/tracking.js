@@ -1,5 +1,6 @@
 import { legAt, locate } from './outdoorLeg.js';
-import { arrive, recompute } from './progress.js';
+import { failureNotice, lacksStart, plan } from './planning.js';
+import { arrive, follow } from './progress.js';
 import { FRESH_FIX_MS, REACHED_M } from './whereabouts.js';
 
 const OFF_ROUTE_M = 30;
@@ -44,26 +45,29 @@ function mayHaveGoneIn(world, state, leg) {
 }
 
 function strayed(state, now) {
-  if (state.astray) return { ...state, astray: { ...state.astray, isDoubtful: false } };
+  if (state.astray) return { ...state, astray: { ...state.astray, awaitsFix: false } };
   // One far fix in a steady stream is more likely a reflection than a walk.
-  const isDoubtful = state.fixStreak >= STEADY_STREAK;
-  return { ...state, astray: { since: now, isDoubtful, rerouteFailed: false } };
+  const awaitsFix = state.fixStreak >= STEADY_STREAK;
+  return { ...state, astray: { since: now, awaitsFix, rerouteFailed: false } };
 }
 
 /** When `passTime` next has something to do, or null. */
 export function wakeTime({ navState, astray, fix }) {
-  if (!astray || astray.isDoubtful) return null;
+  if (!astray || astray.awaitsFix) return null;
   const due = astray.since + OFF_ROUTE_MS;
   if (navState === 'offRoute') return due + OFF_ROUTE_SHOWN_MS;
   return due - fix.at < FRESH_FIX_MS ? due : null;
 }
 
 function reroute(world, state, now) {
-  const rerouted = recompute(world, state, { fix: state.fix }, now);
-  if (rerouted.route !== state.route) return rerouted;
-  // Say why once, then keep trying quietly.
-  const notice = state.astray.rerouteFailed ? null : rerouted.notice;
-  return { ...rerouted, notice, astray: { since: now, isDoubtful: true, rerouteFailed: true } };
+  const planned = plan(world, state, { fix: state.fix }, now);
+  if (planned.route) return { ...follow(state, planned), notice: { kind: 'rerouted' } };
+
+  // Say why once, then keep trying quietly: at the next fix if that takes no search of the graph.
+  const { since, rerouteFailed } = state.astray;
+  const astray = { since: lacksStart(planned) ? since : now, awaitsFix: true, rerouteFailed: true };
+  const notice = rerouteFailed ? null : failureNotice(planned);
+  return { ...state, navState: 'navigating', astray, notice };
 }
 
 /** Leaves the route after 15 s away from it, and finds a new one a moment later. */

@@ -1,0 +1,181 @@
+import { MINUTES, ofKind, walkerOn, widerCampus } from './walker.js';
+
+let walker;
+beforeEach(() => {
+  walker = walkerOn(widerCampus());
+});
+
+function startOfNewRoute() {
+  walker.send('end');
+  walker.preview('A-203');
+  return walker.view().start;
+}
+
+describe('a GPS start', () => {
+  test('is the nearest outdoor node, and the line begins at the fix', () => {
+    walker.gps(4, -38);
+    walker.preview('A-203');
+    const { start, approach, position } = walker.view();
+    expect(start).toEqual({ source: 'gps', nodeId: 'courtyard' });
+    expect(approach).toEqual([position.lng, position.lat]);
+  });
+
+  test.each([
+    [{ accuracyM: 30 }, 'gps'],
+    [{ accuracyM: 30.1 }, 'none'],
+    [{ accuracyM: 0 }, 'none'],
+    [{ accuracyM: -1 }, 'none'],
+    [{ accuracyM: null }, 'none'],
+    [{ ageS: 29 }, 'gps'],
+    [{ ageS: 30 }, 'none'],
+    [{ ageS: -600 }, 'gps'],
+  ])('from a fix with %j gives the position %s', (options, source) => {
+    walker.gps(0, -40, options);
+    walker.preview('A-203');
+    expect(walker.view().position.source).toBe(source);
+    expect(walker.view().problem).toBe(source === 'gps' ? null : 'needStart');
+  });
+
+  test('lasts two minutes, even if its timestamp lies in the future', () => {
+    walker.gps(0, -40, { ageS: -600 });
+    walker.wait(119);
+    expect(startOfNewRoute().source).toBe('gps');
+    walker.wait(1);
+    expect(startOfNewRoute()).toBeNull();
+  });
+
+  test('ignores a cached fix that is older than the last one', () => {
+    walker.gps(0, -40);
+    walker.gps(-60, -100, { ageS: 20 });
+    expect(startOfNewRoute().nodeId).toBe('courtyard');
+  });
+
+  test('is not guessed inside a building, until the walker says that they are outside', () => {
+    walker.gps(90, -53);
+    walker.gps(80, -52);
+    walker.preview('A-203');
+    expect(walker.view()).toMatchObject({ problem: 'insideBuilding', start: null, route: null });
+    walker.gps(90, -54);
+    walker.send('outside');
+    expect(walker.view().start).toEqual({ source: 'gps', nodeId: 'corner' });
+  });
+
+  test('far from the campus says so, and a gate can be chosen', () => {
+    walker.gps(3000, 2000);
+    walker.preview('A-203');
+    expect(walker.view().problem).toBe('farFromCampus');
+    walker.choose('gate');
+    walker.gps(3000, 2000);
+    expect(walker.view()).toMatchObject({ problem: null, start: { placeId: 'gate' } });
+  });
+});
+
+describe('a scanned start', () => {
+  test('indoors holds against GPS for ten minutes', () => {
+    walker.scan('A2');
+    walker.wait(10 * MINUTES - 2);
+    walker.gps(0, -40);
+    expect(startOfNewRoute()).toEqual({ source: 'qr', nodeId: 'hall2', anchorCode: 'A2' });
+    walker.wait(1);
+    expect(startOfNewRoute().source).toBe('gps');
+    expect(walker.view().position.source).toBe('gps');
+  });
+
+  test('lapses after ten minutes, though the map still marks it', () => {
+    walker.scan('A2');
+    walker.wait(10 * MINUTES);
+    expect(startOfNewRoute()).toBeNull();
+    expect(walker.view().position.nodeId).toBe('hall2');
+  });
+
+  test('outdoors gives way to GPS once the walker has left the sign', () => {
+    walker.scan('GATE');
+    walker.preview('A-203');
+    walker.gps(-55, -95);
+    expect(walker.view().start.source).toBe('qr');
+    walker.gps(3000, 2000);
+    expect(walker.view().start.source).toBe('qr');
+    walker.gps(0, -40);
+    expect(walker.view().start).toEqual({ source: 'gps', nodeId: 'courtyard' });
+  });
+
+  test('gives way when the walker asks for their location', () => {
+    walker.scan('A2');
+    walker.gps(0, -40);
+    walker.preview('A-203');
+    walker.send('myLocation');
+    expect(walker.view().start.source).toBe('gps');
+  });
+
+  test("sets off by the sign's heading", () => {
+    walker.scan('A0');
+    walker.preview('A-003');
+    expect(walker.card().kind).toBe('turnRight');
+  });
+});
+
+describe('a chosen start', () => {
+  test('outlasts GPS ticks for ten minutes', () => {
+    walker.choose('gate');
+    walker.standAt(0, -40, 3);
+    expect(startOfNewRoute()).toEqual({ source: 'manual', nodeId: 'gate', placeId: 'gate' });
+    walker.wait(10 * MINUTES);
+    walker.gps(0, -40);
+    expect(walker.view().start.source).toBe('gps');
+  });
+
+  test('and a scan replace each other', () => {
+    walker.choose('gate');
+    walker.scan('A0');
+    expect(startOfNewRoute().anchorCode).toBe('A0');
+    walker.choose('A-101');
+    expect(walker.view().start.placeId).toBe('A-101');
+  });
+
+  test('holds through its route until the walker turns up on it', () => {
+    walker.choose('gate');
+    walker.go('A-203');
+    walker.standAt(90, -100, 11 * MINUTES);
+    expect(walker.navStates).toEqual(['previewing', 'navigating']);
+    expect(walker.view().position.nodeId).toBe('gate');
+    walker.gps(0, -20);
+    expect(walker.card().kind).toBe('enterBuilding');
+    expect(walker.view().position.source).toBe('gps');
+  });
+
+  test('outdoors gives way to GPS when its route has ended', () => {
+    walker.choose('gate');
+    walker.go('A-203');
+    walker.send('end');
+    walker.gps(0, -40);
+    expect(startOfNewRoute().source).toBe('gps');
+  });
+
+  test('leaves a room by a door that the route can use', () => {
+    const campus = widerCampus();
+    campus.places.find(({ id }) => id === 'A-301').otherDoorNodeIds = ['door-A-204'];
+    walker = walkerOn(campus);
+    walker.choose('A-301');
+    walker.preview('gate', true);
+    expect(walker.view().start).toMatchObject({ nodeId: 'door-A-204', placeId: 'A-301' });
+  });
+});
+
+describe('the next route', () => {
+  test('starts from the room that the last one reached', () => {
+    walker.gps(0, -40);
+    walker.go('A-101');
+    walker.nextUntil(ofKind('arrive'));
+    walker.send('next');
+    walker.gps(0, -40);
+    expect(startOfNewRoute()).toEqual({ source: 'manual', nodeId: 'door-A-101', placeId: 'A-101' });
+  });
+
+  test('starts at the top of stairs that were confirmed', () => {
+    walker.scan('A0');
+    walker.go('A-201');
+    walker.nextUntil(ofKind('takeStairs'));
+    walker.send('next');
+    expect(startOfNewRoute()).toEqual({ source: 'manual', nodeId: 'stairs2' });
+  });
+});
