@@ -1,4 +1,4 @@
-import { normalise, wordsOf } from './normalise.js';
+import { isArabic, normalise, wordsOf } from './normalise.js';
 
 // The Latin letters that an Arabic letter, or a letter's spoken name, can stand for: likeliest first.
 const LETTERS = { ا: 'a', ب: 'b', ج: 'c', د: 'd', ه: 'e' };
@@ -41,21 +41,21 @@ const MAX_READINGS = 9;
 /** The Latin letter that a normalised word names, if it names one. */
 export const latinLetterFor = (word) => LATIN_FOR.get(word)?.[0];
 
-export const withoutLeadingZeros = (text) => text.replace(/(^|\D)0+(?=\d)/g, '$1');
+export const withoutLeadingZeros = (text) =>
+  text.includes('0') ? text.replace(/(^|\D)0+(?=\d)/g, '$1') : text;
 
-function readingsOf(word) {
-  if (word < 'ء') return [word];
-  if (LATIN_FOR.has(word)) return [...LATIN_FOR.get(word)];
-  return [ONLY_CODE_LETTERS.test(word) ? [...word].map(latinLetterFor).join('') : word];
-}
+const inLatinLetters = (word) =>
+  isArabic(word) && ONLY_CODE_LETTERS.test(word) ? [...word].map(latinLetterFor).join('') : word;
 
 /** The keys of the codes that these words may spell, likeliest first: بي is B or P. */
 export function codeKeysOf(words) {
   let keys = [''];
-  for (const word of words) {
-    const readings = readingsOf(word);
-    keys = keys.flatMap((key) => readings.map((reading) => key + reading)).slice(0, MAX_READINGS);
-  }
+  words.forEach((word) => {
+    const letters = LATIN_FOR.get(word);
+    keys = letters
+      ? keys.flatMap((key) => [...letters].map((letter) => key + letter)).slice(0, MAX_READINGS)
+      : keys.map((key) => key + inLatinLetters(word));
+  });
   return keys.map(withoutLeadingZeros);
 }
 

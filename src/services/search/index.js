@@ -1,39 +1,77 @@
-import { CATEGORY_NAMES } from '../../i18n/names.js';
-import { codeKey } from './codes.js';
-import { normalise } from './normalise.js';
+import { indexCampus } from './campusIndex.js';
+import { readPhrases } from './clues.js';
+import { codeKeysOf } from './codes.js';
+import { otherLayoutReadings } from './keyboard.js';
+import { LooseMatches } from './looseMatches.js';
+import { cutToLimit, isDigits, normalise, wordsOf } from './normalise.js';
+import { repairsOf } from './repairs.js';
+import { Shortlist } from './Shortlist.js';
+import { listExactCodes, listNamePrefixes, listSubstrings } from './tiers.js';
+import { WordFinder } from './WordFinder.js';
 
-const MAX_RESULTS = 50;
-const MAX_QUERY_LENGTH = 200;
+function readQuery(finder, text) {
+  const typed = normalise(text);
+  const words = wordsOf(typed);
+  return { typed, words, phrases: readPhrases(finder, words) };
+}
 
-/** Searches a campus's places: exact code, then name prefix, then substring. */
+/** A code that is still being typed, with other separators than its own: b20 for B-204. */
+const listBegunCodes = ({ index }, { words }, shortlist) =>
+  words.some(isDigits) &&
+  codeKeysOf(words).some((key) => shortlist.add(index.codes.startingWith(key)));
+
+/** Lists what the query finds as it stands. Returns whether there is anything. */
+function listMatches(finder, query, shortlist) {
+  const isFull = [listExactCodes, listNamePrefixes, listSubstrings, listBegunCodes].some((list) =>
+    list(finder, query, shortlist),
+  );
+  if (!isFull && query.words.length > 0) {
+    const matches = new LooseMatches(finder);
+    matches.find(query.phrases, query.typed, 0);
+    matches.listIn(shortlist);
+  }
+  return shortlist.results.length > 0;
+}
+
+/** Lists what the least repair of the query finds. Returns whether there is anything. */
+function listRepairedMatches(finder, { typed, words }, shortlist) {
+  if (words.length === 0) return false;
+  const repairs = repairsOf(finder, words);
+  const matches = new LooseMatches(finder);
+  return repairs.some((repair, i) => {
+    matches.find(readPhrases(finder, repair.words), typed, repair.cost);
+    // Repairs with as many typos compete with each other.
+    if (repairs[i + 1]?.cost >> 1 === repair.cost >> 1 && i + 1 < repairs.length) return false;
+    matches.listIn(shortlist);
+    return shortlist.results.length > 0;
+  });
+}
+
+/**
+ * Indexes a campus's places for search.
+ * @returns {{ search: (query: string, category?: string, options?: { costTo?: Function }) => object[] }}
+ * `search` gives at most 50 places, best first. Equal matches come in the order of `costTo(place)`,
+ * and else in the campus's own.
+ */
 export function createSearch(campus) {
-  const entries = campus.places.map((place) => ({
-    place,
-    code: normalise(place.code ?? ''),
-    key: codeKey(place.code ?? ''),
-    names: [place.nameAr, place.nameEn, ...(place.aliases ?? [])]
-      .concat(Object.values(CATEGORY_NAMES[place.category] ?? {}))
-      .filter(Boolean)
-      .map(normalise),
-  }));
+  const index = indexCampus(campus);
 
-  function search(query, category, { costTo = () => 0 } = {}) {
-    const typed = normalise(String(query ?? '').slice(0, MAX_QUERY_LENGTH));
-    if (!typed && !category) return [];
-    const typedKey = codeKey(typed);
-    const tierOf = ({ code, key, names }) =>
-      [
-        key && key === typedKey,
-        names.some((name) => name.startsWith(typed)),
-        [code, ...names].some((text) => text.includes(typed)),
-      ].indexOf(true);
-    return entries
-      .filter(({ place }) => !category || place.category === category)
-      .map((entry) => ({ place: entry.place, tier: tierOf(entry) }))
-      .filter(({ tier }) => tier >= 0)
-      .sort((a, b) => a.tier - b.tier || costTo(a.place) - costTo(b.place))
-      .slice(0, MAX_RESULTS)
-      .map(({ place }) => place);
+  function search(query, category, options) {
+    const allowed = category ? (index.byCategory.get(category) ?? null) : index.everyPlace;
+    const shortlist = new Shortlist(index.places, allowed, options?.costTo);
+    const finder = new WordFinder(index);
+    const text = cutToLimit(query);
+    const asTyped = readQuery(finder, text);
+
+    if (asTyped.typed === '') {
+      if (category) shortlist.add(allowed);
+    } else if (!listMatches(finder, asTyped, shortlist)) {
+      const retyped = otherLayoutReadings(text).map((reading) => readQuery(finder, reading));
+      if (!retyped.some((reading) => listMatches(finder, reading, shortlist))) {
+        [asTyped, ...retyped].some((reading) => listRepairedMatches(finder, reading, shortlist));
+      }
+    }
+    return shortlist.results;
   }
 
   return { search };

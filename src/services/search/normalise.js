@@ -49,3 +49,12 @@ const WORD =
 
 /** The words of normalised text. A change of script ends a word, so مدرج3 is two. */
 export const wordsOf = (plain) => plain.match(WORD) ?? [];
+
+// Digits sort before Latin letters, and those before Arabic ones.
+export const isDigits = (word) => word < 'a';
+export const isArabic = (word) => word >= '\u0621' && word < '\u0700';
+
+const MAX_QUERY_LENGTH = 200;
+
+/** A query as text, cut at 200 characters. */
+export const cutToLimit = (query) => String(query ?? '').slice(0, MAX_QUERY_LENGTH);

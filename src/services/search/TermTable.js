@@ -1,0 +1,106 @@
+import { blankSet } from './bitSet.js';
+
+export const LAST_CHARACTER = '\uFFFF';
+export const TERM_END = '\n';
+
+/** Files `item` under `term`. Items must come in rising order. */
+export function file(itemsByTerm, term, item) {
+  const items = itemsByTerm.get(term);
+  if (items === undefined) itemsByTerm.set(term, [item]);
+  else if (items[items.length - 1] !== item) items.push(item);
+}
+
+/** The first position in a sorted list whose value is not below `value`. */
+function lowerBound(sorted, value) {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/**
+ * Sorted terms, each with the items filed under it. Terms with one beginning lie side by side,
+ * and so do their items. Look-ups return bit sets.
+ */
+export class TermTable {
+  /** @param {Map<string, number[]>} itemsByTerm @param {number} size Items are below this. */
+  constructor(itemsByTerm, size) {
+    const terms = Array.from(itemsByTerm.keys()).sort();
+    const starts = new Int32Array(terms.length + 1);
+    const items = [];
+    terms.forEach((term, position) => {
+      const filed = itemsByTerm.get(term);
+      for (let i = 0; i < filed.length; i++) items.push(filed[i]);
+      starts[position + 1] = items.length;
+    });
+    this.size = size;
+    this.terms = terms;
+    this.starts = starts;
+    this.items = new Int32Array(items);
+    this.joined = null;
+  }
+
+  positionOf(term) {
+    return lowerBound(this.terms, term);
+  }
+
+  has(term) {
+    return this.terms[this.positionOf(term)] === term;
+  }
+
+  hasBeginning(beginning) {
+    return this.terms[this.positionOf(beginning)]?.startsWith(beginning) === true;
+  }
+
+  equalTo(term) {
+    const position = this.positionOf(term);
+    return this.terms[position] === term ? this.collect(position, position + 1, null) : null;
+  }
+
+  /** The items of the terms from `first` up to, but without, `last`. */
+  between(first, last) {
+    const from = this.positionOf(first);
+    return this.terms[from] < last ? this.collect(from, this.positionOf(last), null) : null;
+  }
+
+  startingWith(beginning) {
+    return this.between(beginning, beginning + LAST_CHARACTER);
+  }
+
+  /** The items of the terms that hold `part`. End it with TERM_END to ask for an ending. */
+  containing(part) {
+    const { text, ends } = (this.joined ??= this.join());
+    let set = null;
+    for (let at = text.indexOf(part); at >= 0;) {
+      const position = lowerBound(ends, at + 1);
+      set = this.collect(position, position + 1, set);
+      at = text.indexOf(part, ends[position]);
+    }
+    return set;
+  }
+
+  // One long string lets the engine's own indexOf do the scanning.
+  join() {
+    const ends = new Int32Array(this.terms.length);
+    let length = 0;
+    this.terms.forEach((term, position) => {
+      length += term.length + 1;
+      ends[position] = length;
+    });
+    return { text: this.terms.join(TERM_END) + TERM_END, ends };
+  }
+
+  collect(from, to, into) {
+    const set = into ?? blankSet(this.size);
+    const { items, starts } = this;
+    for (let i = starts[from], end = starts[to]; i < end; i++) {
+      const item = items[i];
+      set[item >> 5] |= 1 << item;
+    }
+    return set;
+  }
+}

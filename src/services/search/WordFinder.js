@@ -1,0 +1,44 @@
+import { membersOf, unionOf } from './bitSet.js';
+import { beginningsOf, formsOf, stemOf } from './wordForms.js';
+
+/** The places in a set of buildings. */
+export const placesIn = (index, buildings) =>
+  buildings && unionOf(membersOf(buildings), (building) => index.placesOfBuilding[building]);
+
+export const withWord = (table, { forms }) => unionOf(forms, (form) => table.equalTo(form));
+
+export const withBeginning = (table, { word }) =>
+  unionOf(beginningsOf(word), (beginning) => table.startingWith(beginning));
+
+/** Looks up the words of one query. Each is asked about several times, and looked up once. */
+export class WordFinder {
+  constructor(index) {
+    this.index = index;
+    this.entries = new Map();
+  }
+
+  /** A word with its stem and forms. */
+  entry(word) {
+    let entry = this.entries.get(word);
+    if (entry === undefined) {
+      const stem = stemOf(word);
+      entry = { word, stem, forms: formsOf(word, stem), whole: undefined, begun: undefined };
+      this.entries.set(word, entry);
+    }
+    return entry;
+  }
+
+  /** The places with this word, in any of its forms, in a name or the code. */
+  whole(word) {
+    const entry = this.entry(word);
+    if (entry.whole === undefined) entry.whole = withWord(this.index.words, entry);
+    return entry.whole;
+  }
+
+  /** The places with a word that begins with this one. */
+  begun(word) {
+    const entry = this.entry(word);
+    if (entry.begun === undefined) entry.begun = withBeginning(this.index.words, entry);
+    return entry.begun;
+  }
+}

@@ -1,0 +1,146 @@
+import { membersOf } from './bitSet.js';
+import { isArabic, isDigits, normalise, wordsOf } from './normalise.js';
+import { NUMBER_WORDS, ORDINAL_ENDINGS } from './numberWords.js';
+import { file, TermTable } from './TermTable.js';
+import {
+  BUILDING_WORDS,
+  FILLERS,
+  FLOOR_WORDS,
+  KINDS,
+  LEVELS,
+  QUALITIES,
+  SYNONYMS,
+} from './vocabulary.js';
+import { stemOf } from './wordForms.js';
+
+/**
+ * @typedef Meaning An entry of the vocabulary, with its fields.
+ * @property {'kind'|'quality'|'synonym'|'number'|'level'|'floor'|'building'|'filler'} role
+ * @property {string} [term] What a name that holds one of its words is filed under.
+ *
+ * @typedef Phrase A word, or a run of words that the vocabulary knows as one.
+ * @property {string[]} words
+ * @property {Meaning[]} meanings
+ */
+
+const NO_MEANINGS = [];
+const GRAMMAR = ['floor', 'building', 'filler'];
+
+// These terms sort between digits and letters, where no typed word can begin.
+const numberMeaning = (number) => ({ role: 'number', number, term: `=${number}` });
+const withRole = (role) => (entry) => ({ ...entry, role });
+
+function listMeanings() {
+  const named = [
+    ...KINDS.map(withRole('kind')),
+    ...QUALITIES.map(withRole('quality')),
+    ...SYNONYMS.map((words) => ({ role: 'synonym', words })),
+  ];
+  return [
+    ...named.map((meaning, position) => ({ ...meaning, term: `@${position}` })),
+    ...Object.entries(NUMBER_WORDS).map(([n, words]) => ({ ...numberMeaning(Number(n)), words })),
+    ...LEVELS.map(withRole('level')),
+    { role: 'floor', words: FLOOR_WORDS },
+    { role: 'building', words: BUILDING_WORDS },
+    { role: 'filler', words: FILLERS },
+  ];
+}
+
+function compile() {
+  const meanings = listMeanings();
+  const byStems = new Map();
+  const phrases = new Map();
+  const words = new Map();
+  const entryFor = (key) => {
+    if (!byStems.has(key)) byStems.set(key, { meanings: NO_MEANINGS, continues: false });
+    return byStems.get(key);
+  };
+
+  meanings.forEach((meaning, id) => {
+    normalise(meaning.words)
+      .split(/[,،]/)
+      .forEach((phrase) => {
+        let key = '';
+        const written = wordsOf(phrase);
+        if (written.length === 0) return;
+        written.forEach((word) => {
+          if (key) entryFor(key).continues = true;
+          key = key ? `${key} ${stemOf(word)}` : stemOf(word);
+          file(words, word, id);
+        });
+        const entry = entryFor(key);
+        if (!entry.meanings.includes(meaning)) entry.meanings = entry.meanings.concat(meaning);
+        file(phrases, written.join(' '), id);
+        file(phrases, key, id);
+      });
+  });
+
+  return {
+    meanings,
+    byStems,
+    phrases: new TermTable(phrases, meanings.length),
+    words: new TermTable(words, meanings.length),
+  };
+}
+
+let compiled;
+
+/** The vocabulary, ready for look-up. It is compiled on first use, which keeps it out of launch. */
+export const lexicon = () => (compiled ??= compile());
+
+export const meaningsIn = (set) => membersOf(set).map((id) => lexicon().meanings[id]);
+
+export const meaningsOfStem = (stem) => lexicon().byStems.get(stem)?.meanings ?? NO_MEANINGS;
+
+export function meaningOf({ meanings }, role) {
+  for (let i = 0; i < meanings.length; i++) if (meanings[i].role === role) return meanings[i];
+  return undefined;
+}
+
+/** Whether a meaning only holds a query together: "floor", "building", "the". */
+export const isGrammar = (meaning) => GRAMMAR.includes(meaning.role);
+
+/** ثلاثة عشر and الحادي والعشرون put the units first; twenty-one puts them last. */
+function compoundNumber(first, nextStem) {
+  const second = meaningsOfStem(nextStem).find(({ role }) => role === 'number');
+  if (!second) return undefined;
+  const [units, tens] = isArabic(nextStem) ? [first, second] : [second, first];
+  const adds = units.number < 10 && tens.number % 10 === 0;
+  return adds ? numberMeaning(units.number + tens.number) : undefined;
+}
+
+function phraseAt(words, stems, start, byStems) {
+  if (isDigits(words[start])) {
+    const end = start + (ORDINAL_ENDINGS.includes(words[start + 1]) ? 2 : 1);
+    return { words: words.slice(start, end), meanings: [numberMeaning(Number(words[start]))] };
+  }
+  let meanings = NO_MEANINGS;
+  let length = 1;
+  let key = stems[start];
+  for (let end = start + 1, entry = byStems.get(key); entry; entry = byStems.get(key)) {
+    if (entry.meanings !== NO_MEANINGS) {
+      meanings = entry.meanings;
+      length = end - start;
+    }
+    if (!entry.continues || end === stems.length) break;
+    key += ` ${stems[end++]}`;
+  }
+  const compound = meanings[0]?.role === 'number' && compoundNumber(meanings[0], stems[start + 1]);
+  if (compound) return { words: words.slice(start, start + 2), meanings: [compound] };
+  return { words: length === 1 ? [words[start]] : words.slice(start, start + length), meanings };
+}
+
+/**
+ * Cuts words into phrases, the longest first, so that حمام السباحة is a pool and no toilet.
+ * @returns {Phrase[]}
+ */
+export function phrasesOf(words, stems = words.map(stemOf)) {
+  const { byStems } = lexicon();
+  const phrases = [];
+  for (let start = 0; start < words.length;) {
+    const phrase = phraseAt(words, stems, start, byStems);
+    phrases.push(phrase);
+    start += phrase.words.length;
+  }
+  return phrases;
+}

@@ -1,0 +1,166 @@
+import { isGrammar, lexicon, meaningsIn, meaningsOfStem } from './lexicon.js';
+import { isDigits } from './normalise.js';
+import { LAST_CHARACTER } from './TermTable.js';
+import { spellingsIn, typoMatcher } from './typos.js';
+import { withBeginning } from './WordFinder.js';
+import { beginningsOf, stemOf, withoutArticle, withoutParticle } from './wordForms.js';
+
+/**
+ * @typedef Repair What may have been meant by a query that found nothing.
+ * @property {string[]} words
+ * @property {number} cost How far that is from what was typed.
+ */
+
+const SPACING_COST = 1;
+const TYPO_COST = 2;
+const MAX_REPAIRS = 16;
+const LONGEST_PHRASE = 3;
+
+const cheapest = (repairs) => repairs.sort((a, b) => a.cost - b.cost).slice(0, MAX_REPAIRS);
+
+const tablesOf = ({ index }) => [index.words, index.buildingWords, lexicon().words];
+
+function isWholeWord(finder, word) {
+  const { stem, forms } = finder.entry(word);
+  if (meaningsOfStem(stem).length > 0) return true;
+  return tablesOf(finder).some((table) => forms.some((form) => table.has(form)));
+}
+
+function isKnown(finder, word, isLast) {
+  if (isWholeWord(finder, word)) return true;
+  const beginnings = isLast ? beginningsOf(word) : [];
+  return tablesOf(finder).some((table) => beginnings.some((start) => table.hasBeginning(start)));
+}
+
+/** The ways to cut a word into known words: مدرجالخازني. */
+function splitsOf(finder, word, isLast, cutsLeft = 2) {
+  const splits = [];
+  const tables = tablesOf(finder);
+  for (let cut = 2; cut < word.length; cut++) {
+    const head = word.slice(0, cut);
+    const tail = word.slice(cut);
+    // Once no word begins like the head, no longer head is a word.
+    const bare = withoutArticle(head);
+    if (cut > 4 && !tables.some((table) => table.hasBeginning(bare))) break;
+    if (head === 'ال' || !tables.some((table) => table.has(bare))) continue;
+    if (isKnown(finder, tail, isLast)) {
+      // A letter or two left over are as likely a slip of the finger.
+      splits.push({ words: [head, tail], cost: tail.length > 2 ? SPACING_COST : TYPO_COST + 1 });
+    } else if (cutsLeft > 1) {
+      splitsOf(finder, tail, isLast, cutsLeft - 1).forEach(({ words, cost }) =>
+        splits.push({ words: [head, ...words], cost: cost + SPACING_COST }),
+      );
+    }
+  }
+  return splits;
+}
+
+function respellingsOf(finder, word, isLast) {
+  const matcher = typoMatcher(word, isLast);
+  // Forms of one word find the same places, so one of them is enough.
+  const byStem = new Map();
+  tablesOf(finder).forEach((table) =>
+    spellingsIn(table, matcher).forEach((spelling) => {
+      const cost = spelling.edits * TYPO_COST + (spelling.isWhole ? 0 : 1);
+      const stem = stemOf(spelling.word);
+      if (spelling.edits === 0 || byStem.get(stem)?.cost <= cost) return;
+      byStem.set(stem, { words: [spelling.word], cost });
+    }),
+  );
+  return Array.from(byStem.values());
+}
+
+function repairsOfWord(finder, word, isLast) {
+  if (isDigits(word)) return [];
+  const repairs = splitsOf(finder, word, isLast).concat(respellingsOf(finder, word, isLast));
+  const bare = withoutParticle(word);
+  if (bare !== word && isKnown(finder, bare, isLast)) {
+    repairs.push({ words: [bare], cost: SPACING_COST });
+  }
+  return repairs;
+}
+
+/** The query with two neighbours joined, wherever that makes a word: ميكا ترونكس. */
+function joinsOf(finder, words) {
+  const joins = [];
+  for (let i = 1; i < words.length; i++) {
+    const joined = words[i - 1] + words[i];
+    if (isDigits(words[i]) || !isKnown(finder, joined, i === words.length - 1)) continue;
+    joins.push({
+      words: [...words.slice(0, i - 1), joined, ...words.slice(i + 1)],
+      cost: SPACING_COST,
+    });
+  }
+  return joins;
+}
+
+/** The query with its last words finished (دورة مي), or without a half-typed "floor" or "the". */
+function endingsOf(words) {
+  const { phrases } = lexicon();
+  const word = words[words.length - 1];
+  const endings = [];
+  if (words.length > 1 && meaningsIn(withBeginning(phrases, { word })).some(isGrammar)) {
+    endings.push(words.slice(0, -1));
+  }
+  for (let start = Math.max(0, words.length - LONGEST_PHRASE); start < words.length - 1; start++) {
+    const opening = words.slice(start, -1).map(stemOf).join(' ');
+    (word === 'ال' ? [''] : beginningsOf(word)).forEach((beginning) => {
+      const begun = `${opening} ${beginning}`;
+      phrases.terms
+        .slice(phrases.positionOf(begun), phrases.positionOf(begun + LAST_CHARACTER))
+        .forEach((phrase) => endings.push(words.slice(0, start).concat(phrase.split(' '))));
+    });
+  }
+  return endings.map((ending) => ({ words: ending, cost: SPACING_COST }));
+}
+
+/** Every way to put a repair in place of each word that has a list of them. */
+function combine(words, repairsByWord) {
+  return words.reduce(
+    (beginnings, word, i) =>
+      cheapest(
+        beginnings.flatMap((beginning) =>
+          (repairsByWord[i] ?? [{ words: [word], cost: 0 }]).map((repair) => ({
+            words: beginning.words.concat(repair.words),
+            cost: beginning.cost + repair.cost,
+          })),
+        ),
+      ),
+    [{ words: [], cost: 0 }],
+  );
+}
+
+function repairsOfUnknownWords(finder, words) {
+  const repairsByWord = [];
+  for (let i = 0; i < words.length; i++) {
+    const isLast = i === words.length - 1;
+    if (isKnown(finder, words[i], isLast)) continue;
+    const repairs = repairsOfWord(finder, words[i], isLast);
+    // It may be short for a longer word.
+    if (finder.begun(words[i])) repairs.push({ words: [words[i]], cost: 0 });
+    if (repairs.length === 0) return [];
+    repairsByWord[i] = cheapest(repairs);
+  }
+  return repairsByWord.length > 0 ? combine(words, repairsByWord) : null;
+}
+
+/** A slip can make another real word. Words of the vocabulary stand: السابع is never الرابع. */
+const repairsOfKnownWords = (finder, words) =>
+  words.flatMap((word, i) =>
+    meaningsOfStem(finder.entry(word).stem).length > 0
+      ? []
+      : repairsOfWord(finder, word, i === words.length - 1).map((repair) => ({
+          words: [...words.slice(0, i), ...repair.words, ...words.slice(i + 1)],
+          cost: repair.cost,
+        })),
+  );
+
+/** @returns {Repair[]} The likeliest first. */
+export function repairsOf(finder, words) {
+  const respelled = repairsOfUnknownWords(finder, words) ?? repairsOfKnownWords(finder, words);
+  const repairs = joinsOf(finder, words).concat(respelled.filter(({ cost }) => cost > 0));
+  const finished = [{ words, cost: 0 }, ...cheapest(repairs)].flatMap((repair) =>
+    endingsOf(repair.words).map((ending) => ({ ...ending, cost: ending.cost + repair.cost })),
+  );
+  return cheapest(repairs.concat(finished));
+}

@@ -1,0 +1,108 @@
+import { intersection, intersectionOf, union, unionOf } from './bitSet.js';
+import { codeKeysOf } from './codes.js';
+import { lexicon, meaningOf, meaningsIn } from './lexicon.js';
+import { nameLengthsFor } from './looseMatches.js';
+import { normalise } from './normalise.js';
+import { TERM_END } from './TermTable.js';
+
+// The three tiers that lead every result list. Each function adds its groups, best first, and
+// returns true as soon as the list is full.
+
+/** The first tier: the code as typed, then the same code written another way. */
+export function listExactCodes({ index }, { typed, words }, shortlist) {
+  const isAsTyped = (item) => normalise(index.places[item].code) === typed;
+  return codeKeysOf(words).some((key) => {
+    const equal = index.codes.equalTo(key);
+    return shortlist.add(equal, isAsTyped) || shortlist.add(equal);
+  });
+}
+
+// A filler at the end may be the beginning of a longer word, so it is not passed over.
+const tellingPhrases = (phrases) =>
+  phrases.filter((phrase) => phrase.isLast || !meaningOf(phrase, 'filler'));
+
+/** For a query such as "lab" or حمام سيدات, the places that are that; else null. */
+function placesOfKind({ traits }, phrases) {
+  if (!phrases.some((phrase) => meaningOf(phrase, 'kind'))) return null;
+  return intersectionOf(
+    phrases,
+    (phrase) => traits.get(meaningOf(phrase, 'kind') ?? meaningOf(phrase, 'quality')) ?? null,
+  );
+}
+
+/** Adds the places whose whole name is the query, with its number in words or in digits. */
+function listNumbered(finder, phrases, shortlist) {
+  if (!phrases.some((phrase) => meaningOf(phrase, 'number'))) return false;
+  const { index } = finder;
+  const placesFor = (phrase, orOfKind) => {
+    const number = meaningOf(phrase, 'number');
+    if (number) return index.words.equalTo(number.term);
+    const own = intersectionOf(phrase.words, (word) => finder.whole(word));
+    return orOfKind ? union(own, index.traits.get(meaningOf(phrase, 'kind')) ?? null) : own;
+  };
+  const lengths = nameLengthsFor(index, phrases);
+  const isWholeName = (item) => phrases.length === 1 || lengths[item] <= phrases.length;
+  return [false, true].some((orOfKind) =>
+    shortlist.add(
+      intersectionOf(phrases, (phrase) => placesFor(phrase, orOfKind)),
+      isWholeName,
+    ),
+  );
+}
+
+function listWholeNames(finder, { typed, words, phrases }, shortlist) {
+  const { index } = finder;
+  const telling = tellingPhrases(phrases);
+  const named = index.names.equalTo(typed);
+  const ofKind = placesOfKind(index, telling);
+  if (ofKind === null) return shortlist.add(named) || listNumbered(finder, telling, shortlist);
+  if (telling.some((phrase) => meaningOf(phrase, 'kind')?.anyWillDo)) {
+    return shortlist.add(union(named, ofKind));
+  }
+  const withOwnWords = intersectionOf(words, (word) => finder.whole(word));
+  return (
+    shortlist.add(named) ||
+    shortlist.add(intersection(ofKind, withOwnWords)) ||
+    shortlist.add(ofKind)
+  );
+}
+
+/** The second tier: a whole name or alias, then its first whole words, then any beginning. */
+export function listNamePrefixes(finder, query, shortlist) {
+  const { names, traits } = finder.index;
+  const { typed } = query;
+  const ofKindBeginning = (beginning) =>
+    unionOf(meaningsIn(lexicon().phrases.startingWith(beginning)), (meaning) =>
+      meaning.role === 'kind' ? traits.get(meaning) : null,
+    );
+  return (
+    listWholeNames(finder, query, shortlist) ||
+    // The space and the punctuation that ends a word sort before the digits.
+    shortlist.add(names.between(`${typed} `, `${typed}0`)) ||
+    shortlist.add(ofKindBeginning(`${typed} `)) ||
+    shortlist.add(names.startingWith(typed)) ||
+    shortlist.add(ofKindBeginning(typed))
+  );
+}
+
+/** The third tier: whole words, then the beginning of a word, then anywhere. */
+export function listSubstrings(finder, { typed, words }, shortlist) {
+  const { index } = finder;
+  const holdsQuery = (item) => index.texts[item].includes(typed);
+  if (words.length === 0) return shortlist.add(index.everyPlace, holdsQuery);
+
+  // The index narrows the places down; their text decides.
+  const last = words.length - 1;
+  const afterFirst = (word, i) => (i < last ? finder.whole(word) : finder.begun(word));
+  const rest = intersectionOf(words, (word, i) => (i > 0 ? afterFirst(word, i) : index.everyPlace));
+  if (rest === null) return false;
+  const fromWordStart = intersection(rest, afterFirst(words[0], 0));
+  return (
+    shortlist.add(intersection(fromWordStart, finder.whole(words[last])), holdsQuery) ||
+    shortlist.add(fromWordStart, holdsQuery) ||
+    shortlist.add(
+      intersection(rest, index.words.containing(last > 0 ? words[0] + TERM_END : words[0])),
+      holdsQuery,
+    )
+  );
+}

@@ -1,0 +1,71 @@
+import { latinLetterFor, withoutLeadingZeros } from './codes.js';
+import { isArabic, isDigits, normalise, wordsOf } from './normalise.js';
+import { NAME_PREFIXES } from './vocabulary.js';
+
+const ARTICLE = /^(?:[وب]?ال(?=..)|و?لل(?=...))/;
+const PARTICLES = 'وبل';
+const NAME_PREFIX = new RegExp(`^(${wordsOf(normalise(NAME_PREFIXES)).join('|')})(.{3,})`);
+
+/** A word without ال, وال, بال or لل. */
+export const withoutArticle = (word) => (isArabic(word) ? word.replace(ARTICLE, '') : word);
+
+/** A word without a leading و, ب or ل. The letter may be the word's own, so this is only a guess. */
+export const withoutParticle = (word) =>
+  word.length > 3 && PARTICLES.includes(word[0]) ? word.slice(1) : word;
+
+// A final ه stays, or مكتبه would be مكتب.
+function withoutArabicEnding(word) {
+  if (word.length < 5) return word;
+  const ending = word.slice(-2);
+  if (ending === 'يه' || ending === 'اء') return word.slice(0, -1);
+  if (ending !== 'ات') return word;
+  return word.endsWith('يات') ? word.slice(0, -2) : `${word.slice(0, -2)}ه`;
+}
+
+function withoutEnglishPlural(word) {
+  if (word.length < 4 || !word.endsWith('s') || word.endsWith('ss')) return word;
+  return word.endsWith('ies') ? `${word.slice(0, -3)}y` : word.slice(0, -1);
+}
+
+/** What a word shares with its plural, its feminine and its form with the article. */
+export function stemOf(word) {
+  if (isDigits(word)) return withoutLeadingZeros(word);
+  if (!isArabic(word)) return withoutEnglishPlural(word);
+  const bare = withoutArticle(word);
+  // Twice, since إلكترونيات begins as the article does and must agree with الإلكترونيات.
+  return withoutArabicEnding(bare === word ? word : withoutArticle(bare));
+}
+
+const addNew = (forms, form) => form && !forms.includes(form) && forms.push(form);
+
+/** The spellings under which a typed word is looked up. */
+export function formsOf(word, stem) {
+  const forms = [word];
+  if (stem !== word) addNew(forms, withoutArticle(word));
+  addNew(forms, stem);
+  addNew(forms, latinLetterFor(word));
+  return forms;
+}
+
+/** عبدالرحمن as two words; any other word as it is. */
+export const namePartsOf = (word) => (isArabic(word) && NAME_PREFIX.exec(word)?.slice(1)) || [word];
+
+/** The spellings under which a word of a name is filed: more than are looked up. */
+export function filedFormsOf(word) {
+  const forms = formsOf(word, stemOf(word));
+  if (!isArabic(word)) return forms;
+  const variants = [withoutParticle(word), ...namePartsOf(word)];
+  // A seat is often typed without its hamza: الموايع, مسوول.
+  if (word.slice(0, -1).includes('ء'))
+    variants.push(word.replace('ء', 'ي'), word.replace('ء', 'و'));
+  variants
+    .filter((variant) => variant !== word)
+    .forEach((variant) => formsOf(variant, stemOf(variant)).forEach((form) => addNew(forms, form)));
+  return forms;
+}
+
+/** What the word that is being typed may be the beginning of. */
+export function beginningsOf(word) {
+  const bare = word.length === 3 && word.startsWith('ال') ? word[2] : withoutArticle(word);
+  return bare === word ? [word] : [word, bare];
+}
