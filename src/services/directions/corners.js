@@ -17,6 +17,7 @@ const AROUND_DEG = 160;
  * @typedef {object} Corner
  * @property {import('./walk.js').Point} point where the turn begins
  * @property {import('./walk.js').Point} end where it ends, if it is made of several bends
+ * @property {import('./walk.js').Point} apex its sharpest bend
  * @property {number} inDeg the compass direction walked before it
  * @property {number} outDeg the compass direction walked after it
  */
@@ -45,7 +46,7 @@ export function findBends(points, facingDeg) {
     const point = line[i - 1];
     if (metresBetween(point, line[i]) < 0.05) continue;
     const outDeg = bearing(point, line[i]);
-    if (inDeg !== undefined) bends.push({ point, end: point, inDeg, outDeg });
+    if (inDeg !== undefined) bends.push({ point, apex: point, end: point, inDeg, outDeg });
     inDeg = outDeg;
   }
   return { bends, lastDeg: inDeg };
@@ -62,12 +63,17 @@ function isJog(first, second) {
 /** Joins the bends that a walker takes as one move, and drops those that leave them going straight. */
 export function joinBends(bends) {
   const corners = [];
+  let sharpestDeg = 0;
   for (const bend of bends) {
+    const bendDeg = Math.abs(angleOf(bend));
     const last = corners[corners.length - 1];
     if (last && (metresBetween(last.point, bend.point) < ONE_MOVE_M || isJog(last, bend))) {
       last.end = bend.end;
       last.outDeg = bend.outDeg;
+      if (bendDeg <= sharpestDeg) continue;
+      last.apex = bend.point;
     } else corners.push(bend);
+    sharpestDeg = bendDeg;
   }
   return corners.filter((corner) => Math.abs(angleOf(corner)) >= STRAIGHT_DEG);
 }

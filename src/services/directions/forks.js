@@ -5,6 +5,7 @@ const LOOK_BACK_M = 5;
 const LOOK_AHEAD_M = 8;
 // A branch this near to straight on can be taken for the way.
 const TEMPTING_DEG = 35;
+const ALIKE_DEG = 25;
 const TOLD_APART_DEG = 10;
 const NO_TURN_DEG = 10;
 // A cheap first test of a branch's first edge: the square of cos 60°.
@@ -41,7 +42,7 @@ function forkStep(walk, point, branch, surroundings) {
   const inDeg = bearing(spotFrom(walk, point, -LOOK_BACK_M), point);
   const ours = turnDeg(inDeg, bearing(point, spotFrom(walk, point, LOOK_AHEAD_M)));
   const theirs = turnDeg(inDeg, bearing(point, end));
-  const tempting = Math.abs(theirs) < Math.max(TEMPTING_DEG, Math.abs(ours) + TOLD_APART_DEG);
+  const tempting = Math.abs(theirs) < Math.max(TEMPTING_DEG, Math.abs(ours) + ALIKE_DEG);
   if (!tempting || Math.abs(ours - theirs) < TOLD_APART_DEG) return undefined;
   const keep = ours > theirs ? 'right' : 'left';
   const bendsThatWay = Math.abs(ours) >= NO_TURN_DEG && ours > 0 === ours > theirs;

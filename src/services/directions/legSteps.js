@@ -23,23 +23,24 @@ function addForks(moves, walk, from, to, surroundings) {
   }
 }
 
-function turnStep(walk, corner, since, leg, surroundings) {
+function turnMove(walk, corner, since, leg, surroundings) {
   const step = turnFields(angleOf(corner));
   const { from, facingDeg } = leg.departure;
   const soonM = from === 'sign' ? 0 : AT_ONCE_M;
   const atOnce = since === leg.start && corner.point.atM - since.atM <= soonM;
   if (from && atOnce && facingDeg !== undefined) {
     step.from = from;
-  } else if (corner.point.node.buildingId != null) {
+    return { point: from === 'sign' ? leg.start : corner.apex, step };
+  }
+  // "Turn slightly left" says too little where another way does so as well.
+  const fork =
+    step.turn === 'slight' && corner.apex !== leg.start && forkAt(walk, corner.apex, surroundings);
+  if (fork) return { point: corner.apex, step: fork };
+  if (corner.point.node.buildingId != null) {
     const landmark = turnLandmark(walk, corner, since, leg, surroundings);
     if (landmark) step.landmark = landmark;
   }
-  // "Bear left" says too little where another way bears left as well.
-  if (step.turn === 'slight' && corner.point !== leg.start) {
-    const keep = forkAt(walk, corner.point, surroundings)?.keep;
-    if (keep) step.keep = keep;
-  }
-  return step;
+  return { point: corner.apex, step };
 }
 
 /**
@@ -66,7 +67,7 @@ export function legSteps(walk, departure, passage, ownRooms, surroundings) {
   for (const corner of corners) {
     if (corner.point !== start && isCurve(corner, walk, surroundings)) continue;
     addForks(moves, walk, since, corner.point, surroundings);
-    moves.push({ point: corner.point, step: turnStep(walk, corner, since, leg, surroundings) });
+    moves.push(turnMove(walk, corner, since, leg, surroundings));
     since = corner.end;
   }
   addForks(moves, walk, since, aim, surroundings);

@@ -1,30 +1,20 @@
-import FlatQueue from 'flatqueue';
+import { aStar } from './aStar.js';
 import { ANYONE, STEP_FREE } from './graph.js';
 import { buildSkeleton, NONE } from './skeleton.js';
 
-/**
- * A* over a graph's skeleton. It jumps from junction to junction, and goes link by link only near
- * the start and through the nodes that were opened because a goal lies beyond them.
- */
+/** Cheapest paths and costs over one graph. Every search starts afresh, in the same arrays. */
 export function createPathFinder(graph) {
-  const { nodes, x, y, firstLink, linkTo, linkBack, linkEdge, linkCost, linkAccess } = graph;
-  const { wayOut, deadEnds, firstArc, arcLink, arcTo, arcCost, arcAccess, onward } =
-    buildSkeleton(graph);
+  const { nodes, firstLink, linkTo, linkBack, linkCost, linkAccess } = graph;
+  const skeleton = buildSkeleton(graph);
+  const { wayOut, deadEnds, firstArc, arcLink, onward } = skeleton;
 
   const best = new Float64Array(nodes.length);
   const cameBy = new Int32Array(nodes.length);
-  const settled = new Uint8Array(nodes.length);
   const opened = new Uint8Array(nodes.length);
-  const queue = new FlatQueue();
+  const waiting = new Uint8Array(nodes.length);
+  const found = { best, cameBy, opened, waiting };
 
   const originOf = (link) => linkTo[linkBack[link]];
-
-  function reset() {
-    best.fill(Infinity);
-    settled.fill(0);
-    opened.fill(0);
-    queue.clear();
-  }
 
   /** Opens the dead end that holds `goal`, and the junctions at the ends of its corridor. */
   function openWayTo(goal) {
@@ -40,59 +30,14 @@ export function createPathFinder(graph) {
     }
   }
 
-  /** Settles nodes until it meets one of `goals`, and returns that one or NONE. */
   function search(start, goals, access, closedEdges) {
-    // The estimate is the straight line to a circle around the goals, scaled to stay a lower bound.
-    const scale = goals.length ? graph.leastCostPerMetre : 0;
-    const goalX = x[goals[0] ?? start];
-    const goalY = y[goals[0] ?? start];
-    let radius = 0;
-    for (const goal of goals) {
-      radius = Math.max(radius, Math.hypot(x[goal] - goalX, y[goal] - goalY));
-    }
-    const { sqrt } = Math;
-
-    function reach(node, cost, via) {
-      best[node] = cost;
-      cameBy[node] = via;
-      const dx = x[node] - goalX;
-      const dy = y[node] - goalY;
-      const beyond = sqrt(dx * dx + dy * dy) - radius;
-      queue.push(node, beyond > 0 ? cost + scale * beyond : cost);
-    }
-
-    reach(start, 0, NONE);
-    while (queue.length) {
-      const node = queue.pop();
-      if (settled[node]) continue;
-      settled[node] = 1;
-      const costSoFar = best[node];
-      let arc = firstArc[node];
-      const lastArc = firstArc[node + 1];
-      if (arc < lastArc && !opened[node] && !closedEdges) {
-        for (; arc < lastArc; arc++) {
-          const to = arcTo[arc];
-          const cost = costSoFar + arcCost[arc];
-          if (cost < best[to] && arcAccess[arc] & access && !settled[to]) {
-            reach(to, cost, linkTo.length + arc);
-          }
-        }
-        continue;
-      }
-      if (opened[node] && goals.includes(node)) return node;
-      for (let link = firstLink[node], end = firstLink[node + 1]; link < end; link++) {
-        const to = linkTo[link];
-        if (wayOut[to] === linkBack[link] && !opened[to]) continue;
-        const cost = costSoFar + linkCost[link];
-        if (cost < best[to] && linkAccess[link] & access && !settled[to]) {
-          if (!closedEdges?.has(linkEdge[link])) reach(to, cost, link);
-        }
-      }
-    }
-    return NONE;
+    best.fill(Infinity);
+    opened.fill(0);
+    goals.forEach(openWayTo);
+    return aStar(graph, skeleton, found, { start, goals, access, closedEdges });
   }
 
-  /** The links from the start to `goal`. `cameBy` numbers the arcs after the links. */
+  /** The links from the start to `goal`. */
   function linksTo(goal) {
     const hops = [];
     for (let node = goal; cameBy[node] !== NONE;) {
@@ -119,8 +64,6 @@ export function createPathFinder(graph) {
    * `closedEdges` is an optional Set of edge indexes to keep off.
    */
   function cheapestPath(start, goals, stepFree, closedEdges) {
-    reset();
-    goals.forEach(openWayTo);
     const goal = search(start, goals, stepFree ? STEP_FREE : ANYONE, closedEdges);
     return goal === NONE ? null : { links: linksTo(goal), cost: best[goal] };
   }
@@ -128,7 +71,6 @@ export function createPathFinder(graph) {
   /** The least cost from node `start` to every node. */
   function costsToAll(start, stepFree) {
     const access = stepFree ? STEP_FREE : ANYONE;
-    reset();
     search(start, [], access);
     // The junctions are settled. What lies between and behind them needs no queue.
     const costs = best.slice();
