@@ -1,37 +1,16 @@
 import fs from 'node:fs';
 import { checkCampus } from '../check/checkCampus.js';
-import { fileError } from '../files.js';
-import { describer, error, isError, warning } from '../findings.js';
+import { describer, isError, warning } from '../findings.js';
 import { drawPlans, importMaps } from '../importer/index.js';
-import { keepPlaceIds } from '../issued/placeIds.js';
-import { issueQrCodes } from '../issued/qrCodes.js';
 import { isAbout, NOTHING_ISSUED, readRecord, recordText } from '../issued/record.js';
+import { droppedCodeError, reissue } from '../issued/reissue.js';
 import { shownPath } from '../paths.js';
 import { applyRoomList } from '../roomList/applyRoomList.js';
-import { readRoomList } from '../roomList/readRoomList.js';
-import { HEADER_ADVICE } from '../roomList/table.js';
-import { proposeAnchors } from '../signs/proposeAnchors.js';
-import { hashOf } from './fingerprint.js';
+import { readRoomLists } from '../roomList/readRoomList.js';
+import { hashOf } from '../hash.js';
 import { readOwnPlans, withOwnPlans } from './ownPlans.js';
 import { readSettings } from './settings.js';
 import { filesOfKind } from './sources.js';
-
-async function readRoomLists({ entries }, encoding) {
-  const lists = [];
-  for (const { file, kind } of entries) {
-    if (kind !== 'roomList' && kind !== 'text') continue;
-    const list = await readRoomList(file, encoding);
-    const noHeader = 'no row holds the titles of the columns';
-    if (!list && kind === 'roomList') throw fileError(file, `${noHeader}. ${HEADER_ADVICE}`);
-    // A text file in a campus folder may be a note or a licence.
-    const notRead = warning({ id: shownPath(file) }, `Not read: ${noHeader}`, HEADER_ADVICE);
-    lists.push(list ?? { rows: [], findings: [notRead] });
-  }
-  return {
-    rows: lists.flatMap((list) => list.rows),
-    findings: lists.flatMap((list) => list.findings),
-  };
-}
 
 const unreadFiles = ({ entries }) =>
   entries
@@ -45,6 +24,15 @@ function previousRecord(sources, keptRecordFile, campus) {
   return kept && isAbout(kept, campus) ? kept : NOTHING_ISSUED;
 }
 
+/** The importer's notes, with each place under the id and name that it ends up with. */
+function currentNotes(mapped, campus) {
+  const describe = describer(campus);
+  const placeById = new Map(mapped.campus.places.map(({ id }, i) => [id, campus.places[i]]));
+  return mapped.notes.map((note) =>
+    placeById.has(note.id) ? { ...note, ...describe.place(placeById.get(note.id)) } : note,
+  );
+}
+
 /** A first version is dated by its newest file, so that the same files give the same campus. */
 function dataVersionOf(campus, previous, sources) {
   const version = hashOf(JSON.stringify(campus)).slice(0, 8);
@@ -53,71 +41,51 @@ function dataVersionOf(campus, previous, sources) {
   return { version, builtAt: new Date(previous ? Date.now() : savedAt).toISOString() };
 }
 
-const withoutNulls = (fields) =>
-  Object.fromEntries(Object.entries(fields).filter(([, value]) => value != null));
-
 /**
  * Builds a campus in memory. Where a finding is an error, the findings alone come back.
- * @param {{ encoding?: string, allowRemovals?: boolean, keptRecordFile?: string, onProgress: Function }} options
+ * @param {object} options
+ * @param {string} [options.encoding] the code page of room lists that are text
+ * @param {boolean} [options.allowRemovals] whether issued QR codes may be dropped
+ * @param {string} [options.keptRecordFile] what an earlier import of loose files issued
+ * @param {(message: string) => void} options.onProgress
  */
-export async function buildCampus(sources, options) {
-  const { onProgress } = options;
+export async function buildCampus(
+  sources,
+  { encoding, allowRemovals, keptRecordFile, onProgress },
+) {
   const settings = readSettings(filesOfKind(sources, 'settings')[0]);
-  const list = await readRoomLists(sources, options.encoding ?? settings.encoding ?? undefined);
+  const listEntries = sources.entries.filter(({ kind }) => kind === 'roomList');
+  const list = await readRoomLists(listEntries, encoding ?? settings.encoding);
   const mapped = await importMaps(filesOfKind(sources, 'map').map(shownPath), { onProgress });
-  const issued = previousRecord(sources, options.keptRecordFile, mapped.campus);
+  const ownPlans = await readOwnPlans(settings, mapped.campus);
+  const issued = previousRecord(sources, keptRecordFile, mapped.campus);
 
+  onProgress('Checking the campus');
   const listed = applyRoomList(mapped.campus, list.rows);
-  const ids = keepPlaceIds(listed.places, issued.places);
-  const { nameAr, nameEn, demo, attribution } = settings;
-  const campus = {
-    ...mapped.campus,
-    ...withoutNulls({ nameAr, nameEn, demo, attribution }),
-    floors: [],
-    places: ids.places,
-  };
-  const codes = issueQrCodes(campus, proposeAnchors(campus), issued.qrAnchors);
-  campus.qrAnchors = codes.qrAnchors;
-
-  const describe = describer(campus);
-  const subjectOf = ({ id, code, name, building, level, at }) => ({
-    id: id ?? code,
-    name,
-    where: describe.spotOf({ buildingId: building, level }, at),
-  });
-  const placeByMappedId = new Map(listed.places.map(({ id }, index) => [id, ids.places[index]]));
-  const notes = [
+  const { campus, entries, removedPlaces, removedCodes } = reissue(
+    { ...mapped.campus, ...settings.campusFields, floors: [], places: listed.places },
+    issued,
+  );
+  const findings = [
+    ...checkCampus(campus),
+    ...currentNotes(mapped, campus),
     ...unreadFiles(sources),
-    ...mapped.notes.map((note) =>
-      placeByMappedId.has(note.id)
-        ? { ...note, ...describe.place(placeByMappedId.get(note.id)) }
-        : note,
-    ),
     ...list.findings,
     ...listed.findings,
+    ...(allowRemovals ? [] : removedCodes.map(droppedCodeError)),
   ];
-  const droppedCodes = (options.allowRemovals ? [] : codes.dropped).map((sign) =>
-    error(
-      subjectOf(sign),
-      'This QR code was issued, and the map no longer has it',
-      `To keep its sign working, add a node there with qr=${sign.code}. If the sign is taken down, import with --allow-removals.`,
-    ),
-  );
-  const findings = [...notes, ...checkCampus(campus), ...droppedCodes];
   if (findings.some(isError)) return { findings };
 
-  const ownPlans = await readOwnPlans(settings, campus);
-  const plans = withOwnPlans(await drawPlans(campus, mapped.drawings, { onProgress }), ownPlans);
-  campus.floors = plans.floors;
-  const dataVersion = dataVersionOf(campus, issued.dataVersion, sources);
+  const drawn = await drawPlans(campus, mapped.drawings, { onProgress });
+  const { floors, images } = withOwnPlans(drawn, ownPlans);
+  const dataVersion = dataVersionOf({ ...campus, floors }, issued.dataVersion, sources);
   return {
-    campus: { dataVersion, ...campus },
-    images: plans.images,
-    record: recordText({ dataVersion, qrAnchors: codes.entries, places: ids.entries }),
-    otherInputs: settings.plans.map(({ image }) => image),
-    notes,
+    campus: { dataVersion, ...campus, floors },
+    images,
+    record: recordText({ dataVersion, ...entries }),
+    planSources: settings.plans.map(({ image }) => image),
     findings,
-    removedPlaces: ids.removed.map(subjectOf),
-    removedCodes: codes.dropped.map(subjectOf),
+    removedPlaces,
+    removedCodes,
   };
 }

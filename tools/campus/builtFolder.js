@@ -24,14 +24,19 @@ export function readBuiltCampus(folder) {
   return campus;
 }
 
-/**
- * What the last import into `folder` read, wrote and found, or null.
- * @returns {{ named: string[], files: string[], findings: object[] } | null}
- */
+// The manifest's paths are stored relative to its folder, so that a project can be moved.
+const withPaths = (manifest, convert) => ({
+  ...manifest,
+  named: manifest.named.map(convert),
+  bundled: convert(manifest.bundled),
+  alsoRead: manifest.alsoRead.map((read) => ({ ...read, file: convert(read.file) })),
+});
+
+/** What the last import into `folder` read, wrote and found. Null if that is missing or damaged. */
 export function readManifest(folder) {
   try {
     const manifest = readJson(path.join(folder, MANIFEST_FILE));
-    return Array.isArray(manifest.files) && Array.isArray(manifest.named) ? manifest : null;
+    return withPaths(manifest, (file) => path.resolve(folder, file));
   } catch {
     return null;
   }
@@ -61,7 +66,7 @@ const isInside = (folder, file) => !path.relative(folder, file).startsWith('..')
  * Replaces the campus in `folder`, touching only the files that an import wrote there.
  * @param {Map<string, string | Buffer>} files by name in the folder
  * @param {object} manifest kept in the folder, with the names of `files` added
- * @param {[string, string][]} alongside files elsewhere, written in the same step
+ * @param {Map<string, string>} alongside files by their whole path, written in the same step
  */
 export function writeBuiltFolder(folder, files, manifest, alongside) {
   const inFolder = (name) => path.join(folder, name);
@@ -79,13 +84,14 @@ export function writeBuiltFolder(folder, files, manifest, alongside) {
     );
   }
 
+  const stored = withPaths(manifest, (file) => path.relative(folder, file));
   writeTogether([
     ...alongside,
     ...[...files].map(([name, content]) => [inFolder(name), content]),
-    [inFolder(MANIFEST_FILE), JSON.stringify({ ...manifest, files: [...files.keys()] })],
+    [inFolder(MANIFEST_FILE), JSON.stringify({ ...stored, files: [...files.keys()] })],
   ]);
-  for (const name of previous?.files ?? []) {
-    const stale = !files.has(name) && isInside(folder, inFolder(name));
-    if (stale) fs.rmSync(inFolder(name), { force: true });
+  const stale = (previous?.files ?? []).filter((name) => !files.has(name)).map(inFolder);
+  for (const file of stale) {
+    if (isInside(folder, file) && !alongside.has(file)) fs.rmSync(file, { force: true });
   }
 }

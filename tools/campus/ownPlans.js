@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { boxAround } from '../../src/utils/geo.js';
 import { assertReadable, fileError } from '../files.js';
 import { buildingFinder } from '../roomList/buildingFinder.js';
-import { hashOf } from './fingerprint.js';
+import { hashOf } from '../hash.js';
 
 // Larger textures fail to load on cheap phones.
 const MAX_SIDE_PX = 2048;

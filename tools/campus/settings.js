@@ -4,6 +4,7 @@ import { readValidJson } from '../validJson.js';
 import { lngLat } from '../check/campusShape.js';
 
 const text = z.string().trim().min(1);
+const optionalText = z.string().trim().nullish();
 
 const ownPlan = z.strictObject({
   building: z.union([text, z.number().transform(String)]),
@@ -14,21 +15,27 @@ const ownPlan = z.strictObject({
 });
 
 const settingsShape = z.strictObject({
-  nameAr: text.nullish(),
-  nameEn: text.nullish(),
+  nameAr: optionalText,
+  nameEn: optionalText,
   demo: z.boolean().nullish(),
-  attribution: text.nullish(),
+  attribution: optionalText,
   encoding: text.nullish(),
   plans: z.array(ownPlan).nullish(),
 });
 
-/** The content of settings.json, with the paths of plan images made absolute. */
+/**
+ * The content of settings.json, which is optional.
+ * @returns {{ file?: string, encoding?: string, plans: object[], campusFields: object }}
+ */
 export function readSettings(file) {
-  if (!file) return { plans: [] };
-  const settings = readValidJson(file, settingsShape);
-  const plans = (settings.plans ?? []).map((plan) => ({
-    ...plan,
-    image: path.resolve(path.dirname(file), plan.image.replaceAll('\\', '/')),
-  }));
-  return { ...settings, file, plans };
+  const { plans, encoding, ...fields } = file ? readValidJson(file, settingsShape) : {};
+  return {
+    file,
+    encoding,
+    plans: (plans ?? []).map((plan) => ({
+      ...plan,
+      image: path.resolve(path.dirname(file), plan.image.replaceAll('\\', '/')),
+    })),
+    campusFields: Object.fromEntries(Object.entries(fields).filter(([, value]) => value)),
+  };
 }

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { assertReadable, fileError } from '../files.js';
+import { compareText } from '../importer/collections.js';
 import { InputError } from '../InputError.js';
 import { shownPath } from '../paths.js';
 
@@ -14,7 +15,7 @@ const KIND_BY_EXTENSION = {
   '.csv': 'roomList',
   '.tsv': 'roomList',
   '.xlsx': 'roomList',
-  '.txt': 'text',
+  '.txt': 'roomList',
 };
 // In a folder these may be anything, so they count as maps only when they are named.
 const NAMED_MAP_EXTENSIONS = ['.json', '.xml'];
@@ -39,13 +40,18 @@ function filesInFolder(folder) {
     .readdirSync(folder, { withFileTypes: true })
     .filter((entry) => !entry.isDirectory() && !isHidden(entry.name))
     .map((entry) => path.join(folder, entry.name))
-    .map((file) => ({ file, kind: kindOf(file), advice: ADVICE_BY_EXTENSION[extensionOf(file)] }))
+    .map((file) => ({
+      file,
+      kind: kindOf(file),
+      advice: ADVICE_BY_EXTENSION[extensionOf(file)],
+      mayBeOther: extensionOf(file) === '.txt',
+    }))
     .filter(({ kind, advice }) => kind || advice);
 }
 
 function namedFile(file) {
   const kind = kindOf(file) ?? (NAMED_MAP_EXTENSIONS.includes(extensionOf(file)) ? 'map' : null);
-  if (kind) return { file, kind: kind === 'text' ? 'roomList' : kind };
+  if (kind) return { file, kind };
   const advice =
     ADVICE_BY_EXTENSION[extensionOf(file)] ??
     'Maps are .osm or .geojson files, and room lists are .xlsx, .csv, .tsv or .txt files.';
@@ -58,13 +64,14 @@ const isFolder = (file) => fs.statSync(file).isDirectory();
  * Sorts what the user named into the parts of a campus. One folder alone is a campus folder,
  * which keeps the record of what was issued; anything else is loose files.
  * @param {string[]} named absolute paths of files and folders
- * @returns {{ folder: string | null, entries: { file: string, kind?: string, advice?: string }[] }}
+ * @returns {{ folder: string | null, entries: object[] }} an entry has a `file`, and its `kind`
+ *   or, where it cannot be read, `advice`
  */
 export function findSources(named) {
   const found = named.flatMap((file) => (isFolder(file) ? filesInFolder(file) : namedFile(file)));
   const entries = [...new Map(found.map((entry) => [entry.file, entry])).values()];
-  entries.sort((a, b) => (a.file < b.file ? -1 : 1));
-  for (const { file, kind } of entries) if (kind && kind !== 'text') assertReadable(file);
+  entries.sort((a, b) => compareText(a.file, b.file));
+  for (const { file, kind, mayBeOther } of entries) if (kind && !mayBeOther) assertReadable(file);
 
   const sources = { folder: named.length === 1 && isFolder(named[0]) ? named[0] : null, entries };
   if (filesOfKind(sources, 'map').length === 0) {

@@ -42,6 +42,8 @@ export const campusShape = z.looseObject({
     toId: id,
     lengthM: z.number().nonnegative(),
     kind: z.enum(['walk', 'stairs', 'elevator', 'ramp']),
+    stepFree: z.boolean(),
+    bidirectional: z.boolean(),
   }),
   qrAnchors: listOf({ code: id, nodeId: id, labelAr: z.string() }),
 });

@@ -15,7 +15,7 @@ function soundPart(campus, { nodeById }) {
   };
 }
 
-/** @returns {import('../findings.js').Finding[]} */
+/** The errors and warnings of a campus, as findings. */
 export function checkCampus(campus) {
   const describe = describer(campus);
   return [...findErrors(campus, describe), ...findWarnings(soundPart(campus, describe), describe)];

@@ -1,4 +1,16 @@
+import { connectedGroups, getOrAdd, minBy } from '../importer/collections.js';
 import { isOutdoors } from './errors.js';
+
+/** The ids of the nodes that `edges` lead to, by the id of the node that they lead from. */
+export function neighboursOver(edges) {
+  const neighboursOf = new Map();
+  const link = (from, to) => getOrAdd(neighboursOf, from, () => []).push(to);
+  for (const { fromId, toId, bidirectional } of edges) {
+    link(fromId, toId);
+    if (bidirectional) link(toId, fromId);
+  }
+  return neighboursOf;
+}
 
 function spread(startIds, neighboursOf) {
   const reached = new Set(startIds);
@@ -6,44 +18,25 @@ function spread(startIds, neighboursOf) {
   return reached;
 }
 
-function neighbours(arcs) {
-  const neighboursOf = new Map();
-  for (const [from, to] of arcs) {
-    if (neighboursOf.has(from)) neighboursOf.get(from).push(to);
-    else neighboursOf.set(from, [to]);
-  }
-  return neighboursOf;
-}
-
-const reversed = (arcs) => arcs.map(([from, to]) => [to, from]);
-
 /** The largest connected network of outdoor paths. An enclosed court is not the way in. */
-function mainGrounds(nodes, arcs) {
-  const unvisited = new Set(nodes.filter(isOutdoors).map(({ id }) => id));
-  const paths = arcs.filter((arc) => arc.every((id) => unvisited.has(id)));
-  const neighboursOf = neighbours([...paths, ...reversed(paths)]);
-  let largest = new Set();
-  for (const id of unvisited) {
-    const network = spread([id], neighboursOf);
-    for (const member of network) unvisited.delete(member);
-    if (network.size > largest.size) largest = network;
-  }
-  return largest;
+function mainGrounds(nodes, edges) {
+  const outdoors = new Set(nodes.filter(isOutdoors).map(({ id }) => id));
+  const paths = edges.filter(({ fromId, toId }) => outdoors.has(fromId) && outdoors.has(toId));
+  const neighboursOf = neighboursOver(paths.map((path) => ({ ...path, bidirectional: true })));
+  const networks = connectedGroups(outdoors, (id) => neighboursOf.get(id) ?? []);
+  return minBy(networks, (network) => -network.length) ?? [];
 }
 
-/** The ids of the nodes that `edges` lead to from the grounds, and of those that they lead out of. */
+/** The ids of the nodes that have a way in from the grounds, and of those that have a way out. */
 export function reachability(nodes, edges) {
-  const arcs = edges.flatMap(({ fromId, toId, bidirectional }) =>
-    bidirectional === false
-      ? [[fromId, toId]]
-      : [
-          [fromId, toId],
-          [toId, fromId],
-        ],
-  );
-  const grounds = mainGrounds(nodes, arcs);
+  const grounds = mainGrounds(nodes, edges);
+  const backwards = edges.map(({ fromId, toId, bidirectional }) => ({
+    fromId: toId,
+    toId: fromId,
+    bidirectional,
+  }));
   return {
-    wayIn: spread(grounds, neighbours(arcs)),
-    wayOut: spread(grounds, neighbours(reversed(arcs))),
+    wayIn: spread(grounds, neighboursOver(edges)),
+    wayOut: spread(grounds, neighboursOver(backwards)),
   };
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { labelOf } from '../../src/i18n/names.js';
 import { campusFileIn, readBuiltCampus } from '../campus/builtFolder.js';
 import { fileError, writeTogether } from '../files.js';
+import { compareText } from '../importer/collections.js';
 import { shownPath } from '../paths.js';
 import { hangingDescriber } from '../signs/hanging.js';
 import { signsPdf } from '../signs/signsPdf.js';
@@ -10,11 +11,11 @@ import { counted, print, progressPrinter } from '../terminal.js';
 /** The anchors in the order of a walk with the stack of signs: by building, then by floor. */
 function inHangingOrder({ qrAnchors, nodes }) {
   const nodeById = new Map(nodes.map((node) => [node.id, node]));
-  const keyOf = ({ nodeId }) => nodeById.get(nodeId) ?? {};
+  const nodeOf = ({ nodeId }) => nodeById.get(nodeId) ?? {};
   return qrAnchors.toSorted(
     (a, b) =>
-      (keyOf(a).buildingId ?? '').localeCompare(keyOf(b).buildingId ?? '', 'en') ||
-      (keyOf(a).level ?? 0) - (keyOf(b).level ?? 0),
+      compareText(nodeOf(a).buildingId ?? '', nodeOf(b).buildingId ?? '') ||
+      (nodeOf(a).level ?? 0) - (nodeOf(b).level ?? 0),
   );
 }
 

@@ -1,5 +1,5 @@
 import { codeKey } from '../../src/services/search/codes.js';
-import { hashOf } from '../campus/fingerprint.js';
+import { hashOf } from '../hash.js';
 import { leftOver, pairUp } from './pairing.js';
 import { spotOf } from './record.js';
 

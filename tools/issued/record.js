@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { boxAround } from '../../src/utils/geo.js';
 import { lngLat } from '../check/campusShape.js';
+import { compareText } from '../importer/collections.js';
 import { readValidJson } from '../validJson.js';
 
 const spot = {
@@ -17,6 +18,8 @@ const recordShape = z.object({
   places: z.array(z.object({ id: z.string(), code: z.string().optional(), ...spot })),
 });
 
+const FIELD_ORDER = ['id', 'code', 'building', 'level', 'at', 'proposed', 'removed', 'name'];
+
 export const NOTHING_ISSUED = { qrAnchors: [], places: [] };
 
 /** Reads issued.json: the place ids and QR codes that a campus has given out, and where. */
@@ -25,7 +28,7 @@ export const readRecord = (file) => readValidJson(file, recordShape);
 /** One entry a line, in a fixed order, so that a change is easy to review. */
 export function recordText({ dataVersion, qrAnchors, places }) {
   const list = (entries, key) => {
-    const sorted = entries.toSorted((a, b) => (a[key] < b[key] ? -1 : 1));
+    const sorted = entries.toSorted((a, b) => compareText(a[key], b[key]));
     const ordered = (entry) => JSON.stringify(entry, FIELD_ORDER);
     return `[${sorted.map((entry) => `\n    ${ordered(entry)}`).join(',')}\n  ]`;
   };
@@ -36,8 +39,6 @@ export function recordText({ dataVersion, qrAnchors, places }) {
 }
 `;
 }
-
-const FIELD_ORDER = ['id', 'code', 'building', 'level', 'at', 'proposed', 'removed', 'name'];
 
 /** The fields by which an entry is recognised in a later import. */
 export const spotOf = ({ buildingId, level }, position) => ({

@@ -1,6 +1,7 @@
-import { describer, error } from '../findings.js';
+import { error } from '../findings.js';
 import { generatedNames, withAudience } from '../importer/labels.js';
 import { matchRows } from './matchRows.js';
+import { rowSubject } from './table.js';
 
 const SINGLE_VALUES = { nameAr: 'Arabic name', nameEn: 'English name', category: 'category' };
 
@@ -14,7 +15,7 @@ function mergeRows(rows, place, findings) {
     if (!rival) continue;
     findings.push(
       error(
-        { id: rival.id, name: rival.nameAr },
+        rowSubject(rival),
         `It gives the room ${place.code} another ${title} than ${first.id} does`,
         'Keep one row for each room.',
       ),
@@ -24,26 +25,23 @@ function mergeRows(rows, place, findings) {
 }
 
 function withListing(place, listed) {
-  const { nameEn: mappedNameEn, generatedLabel, ...rest } = place;
-  const ownNameEn = mappedNameEn === generatedNames(place).nameEn ? undefined : mappedNameEn;
-  const named = {
-    ...rest,
-    category: listed.category ?? place.category,
-    aliases: [...new Set([...place.aliases, ...listed.aliases])],
-  };
-  const isUnnamed = generatedLabel && !listed.nameAr;
-  const generated = isUnnamed ? generatedNames(named) : {};
+  const sorted = { ...place, category: listed.category ?? place.category };
+  const isUnnamed = Boolean(place.generatedLabel && !listed.nameAr);
+  const generated = isUnnamed ? generatedNames(sorted) : {};
+  // "Room 101" would hide a real Arabic name from English readers. "Toilets 101" tells them more.
+  const isFiller = !place.type && place.nameEn === generatedNames(place).nameEn;
   return withAudience({
-    ...named,
+    ...sorted,
     nameAr: listed.nameAr ?? generated.nameAr ?? place.nameAr,
-    nameEn: listed.nameEn ?? ownNameEn ?? generated.nameEn,
+    nameEn: listed.nameEn ?? (isFiller ? generated.nameEn : place.nameEn),
+    aliases: [...new Set([...place.aliases, ...listed.aliases])],
     generatedLabel: isUnnamed || undefined,
   });
 }
 
 /** The campus's places, named and sorted into categories as the room lists say. */
 export function applyRoomList(campus, rows) {
-  const { rowsByPlace, findings } = matchRows(rows, campus, describer(campus));
+  const { rowsByPlace, findings } = matchRows(rows, campus);
   const places = campus.places.map((place) =>
     rowsByPlace.has(place)
       ? withListing(place, mergeRows(rowsByPlace.get(place), place, findings))

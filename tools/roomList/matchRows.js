@@ -1,8 +1,9 @@
 import { codeKey } from '../../src/services/search/codes.js';
 import { normalise } from '../../src/services/search/normalise.js';
-import { error, warning } from '../findings.js';
-import { groupBy } from '../groupBy.js';
+import { describer, error, warning } from '../findings.js';
+import { getOrAdd, groupBy } from '../importer/collections.js';
 import { buildingFinder } from './buildingFinder.js';
+import { rowSubject } from './table.js';
 
 const DECIMAL = /^\d+[.,٫]\d+$/;
 
@@ -30,71 +31,65 @@ function placeFinder(places) {
   };
 }
 
+const unknownBuilding = ({ id, building }) =>
+  warning(
+    { id },
+    `The map has no building "${building}", so its rows are joined by code alone`,
+    "Use the building's ref or name from the map, or add this name to it as name:ar or alt_name.",
+  );
+
+function unmatched(row) {
+  const within = row.building && ` in ${row.building}`;
+  return warning(
+    rowSubject(row),
+    `Unmatched row: ${row.code ? `no room${within} has the code ${row.code}` : 'it has no code'}`,
+    "Make the row's code the same as the room's ref in the map.",
+  );
+}
+
+function ambiguous(row, places, describe) {
+  const rooms = places.map((place) => `${place.code} (${describe.place(place).where})`);
+  return error(
+    rowSubject(row),
+    `The code ${row.code} fits ${places.length} rooms: ${rooms.join('; ')}`,
+    places.every((place) => place.buildingId === places[0].buildingId)
+      ? 'Give each room its own ref in the map, or name them there and remove this row.'
+      : 'Name the building in the building column.',
+  );
+}
+
 /**
  * Pairs each row of the room lists with its room.
  * @returns {{ rowsByPlace: Map<object, object[]>, findings: object[] }}
  */
-export function matchRows(rows, campus, describe) {
+export function matchRows(rows, campus) {
+  const describe = describer(campus);
   const findBuildings = buildingFinder(campus.buildings);
   const findPlaces = placeFinder(campus.places);
-  const rowsByBuildingName = groupBy(rows, (row) => row.building);
-  const buildingsByName = new Map(
-    [...rowsByBuildingName.keys()].map((name) => [name, findBuildings(name)]),
-  );
-  const namedIds = new Set([...buildingsByName.values()].flat().map(({ id }) => id));
+  const findings = [];
+
+  const buildingIdsByName = new Map();
+  for (const row of rows) {
+    if (buildingIdsByName.has(row.building)) continue;
+    const ids = findBuildings(row.building).map(({ id }) => id);
+    buildingIdsByName.set(row.building, ids);
+    if (row.building && ids.length === 0) findings.push(unknownBuilding(row));
+  }
+  const namedIds = new Set([...buildingIdsByName.values()].flat());
 
   function placesFor({ code, building }) {
     if (!building) return findPlaces(code, () => true);
-    const buildings = buildingsByName.get(building);
+    const ids = buildingIdsByName.get(building);
     // A name that the map lacks cannot mean a building that the list calls something else.
-    if (buildings.length === 0) return findPlaces(code, (place) => !namedIds.has(place.buildingId));
-    return findPlaces(code, (place) => buildings.some(({ id }) => id === place.buildingId));
+    if (ids.length === 0) return findPlaces(code, ({ buildingId }) => !namedIds.has(buildingId));
+    return findPlaces(code, ({ buildingId }) => ids.includes(buildingId));
   }
 
-  const findings = [];
-  for (const [name, buildings] of buildingsByName) {
-    if (!name || buildings.length > 0) continue;
-    findings.push(
-      warning(
-        { id: rowsByBuildingName.get(name)[0].id },
-        `The map has no building "${name}", so its rows are joined by code alone`,
-        "Use the building's ref or name from the map, or add this name to it as name:ar or alt_name.",
-      ),
-    );
-  }
-
-  const matches = [];
+  const rowsByPlace = new Map();
   for (const row of rows) {
-    const subject = { id: row.id, name: row.nameAr || row.nameEn };
     const places = placesFor(row);
-    if (places.length === 1) {
-      matches.push({ row, place: places[0] });
-    } else if (places.length > 1) {
-      const rooms = places.map((place) => `${place.code} (${describe.place(place).where})`);
-      const inOneBuilding = new Set(places.map((place) => place.buildingId)).size === 1;
-      findings.push(
-        error(
-          subject,
-          `The code ${row.code} fits ${places.length} rooms: ${rooms.join('; ')}`,
-          inOneBuilding
-            ? 'Give each room its own ref in the map, or name them there and remove this row.'
-            : 'Name the building in the building column.',
-        ),
-      );
-    } else {
-      const within = row.building && ` in ${row.building}`;
-      findings.push(
-        warning(
-          subject,
-          `Unmatched row: ${row.code ? `no room${within} has the code ${row.code}` : 'it has no code'}`,
-          "Make the row's code the same as the room's ref in the map.",
-        ),
-      );
-    }
+    if (places.length === 1) getOrAdd(rowsByPlace, places[0], () => []).push(row);
+    else findings.push(places.length > 1 ? ambiguous(row, places, describe) : unmatched(row));
   }
-  const byPlace = [...groupBy(matches, ({ place }) => place)];
-  return {
-    rowsByPlace: new Map(byPlace.map(([place, group]) => [place, group.map(({ row }) => row)])),
-    findings,
-  };
+  return { rowsByPlace, findings };
 }

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { fileError, readText } from '../files.js';
 import { InputError } from '../InputError.js';
 import { shownPath } from '../paths.js';
-import { findHeader, rowsUnder } from './table.js';
+import { findHeader, HEADER_ADVICE, NO_HEADER, readTable } from './table.js';
 
 const SEPARATORS = [',', ';', '\t', '|', '،', '؛'];
 const HEADER_WITHIN_ROWS = 50;
@@ -21,27 +21,24 @@ async function readWorkbook(file) {
   }));
 }
 
-function readSeparatedText(file, encodingName = 'utf-8') {
-  const encoding = normalizeEncoding(encodingName);
-  if (!encoding) {
-    throw new InputError(
-      `"${encodingName}" is no known encoding. Arabic Windows uses windows-1256.`,
-    );
-  }
-  const text = readText(file, encoding).replace(/\r\n?/g, '\n');
+function assertDecoded(text, file, encoding) {
   const undecodedAt = text.search(UNDECODED);
-  if (undecodedAt >= 0) {
-    const row = text.slice(0, undecodedAt).split('\n').length;
-    throw fileError(
-      file,
-      `row ${row} is not ${encoding} text. Save the list as .xlsx or "CSV UTF-8", or name its code page, as in --encoding windows-1256.`,
-    );
-  }
+  if (undecodedAt < 0) return;
+  const row = text.slice(0, undecodedAt).split('\n').length;
+  throw fileError(
+    file,
+    `row ${row} is not ${encoding} text. Save the list as .xlsx or "CSV UTF-8", or name its code page, as in --encoding windows-1256.`,
+  );
+}
 
-  // A title above the header misleads a guess, so the separator is the one that gives a header.
+function readSeparatedText(file, encoding, mayBeOther) {
+  const text = readText(file, encoding).replace(/\r\n?/g, '\n');
   const parse = (delimiter, preview) => Papa.parse(text, { delimiter, preview, newline: '\n' });
+  // A title above the header misleads a guess, so the separator is the one that gives a header.
   const separator = SEPARATORS.find((each) => findHeader(parse(each, HEADER_WITHIN_ROWS).data));
-  if (!separator) return { source: shownPath(file), table: text.trim() ? [[text]] : [] };
+  if (separator || !mayBeOther) assertDecoded(text, file, encoding);
+  if (!separator) return { source: shownPath(file), table: [[text]] };
+
   const { data, errors } = parse(separator);
   if (errors.length > 0) {
     throw fileError(file, `row ${errors[0].row + 1} has a quotation mark that is not closed.`);
@@ -50,16 +47,32 @@ function readSeparatedText(file, encodingName = 'utf-8') {
 }
 
 /**
- * Reads a room list: a workbook, or text with any separator.
- * @returns {Promise<{ rows: object[], findings: object[] } | null>} null if it has no header
+ * Reads room lists: workbooks, or text with any separator.
+ * @param {{ file: string, mayBeOther?: boolean }[]} lists `mayBeOther` marks a file that may turn
+ *   out to be no list, such as a licence
+ * @returns {Promise<{ rows: object[], findings: object[] }>}
  */
-export async function readRoomList(file, encoding) {
-  const isWorkbook = path.extname(file).toLowerCase() === '.xlsx';
-  const sheets = isWorkbook ? await readWorkbook(file) : [readSeparatedText(file, encoding)];
-  const read = sheets.map(({ source, table }) => rowsUnder(findHeader(table), table, source));
-  if (!read.some(({ rows }) => rows)) return null;
+export async function readRoomLists(lists, encodingName) {
+  const encoding = normalizeEncoding(encodingName ?? 'utf-8');
+  if (!encoding) {
+    throw new InputError(
+      `"${encodingName}" is no known encoding. Arabic Windows uses windows-1256.`,
+    );
+  }
+  const tables = [];
+  for (const { file, mayBeOther } of lists) {
+    const isWorkbook = path.extname(file).toLowerCase() === '.xlsx';
+    const sheets = isWorkbook
+      ? await readWorkbook(file)
+      : [readSeparatedText(file, encoding, mayBeOther)];
+    const read = sheets.map(({ source, table }) => readTable(table, source));
+    if (!mayBeOther && !read.some(({ rows }) => rows)) {
+      throw fileError(file, `${NO_HEADER}. ${HEADER_ADVICE}`);
+    }
+    tables.push(...read);
+  }
   return {
-    rows: read.flatMap(({ rows }) => rows ?? []),
-    findings: read.flatMap(({ findings }) => findings),
+    rows: tables.flatMap(({ rows }) => rows ?? []),
+    findings: tables.flatMap(({ findings }) => findings),
   };
 }

@@ -6,6 +6,11 @@ const INVISIBLE = /\p{Cf}/gu;
 const ALIAS_SEPARATOR = /[|;؛،,\n]/;
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
 const EMPTY_MARK = /^(|-+|—|–|n\/a|#n\/a|null)$/i;
+const LOST_LETTERS = /^\?\?/;
+
+export const NO_HEADER = 'no row holds the titles of the columns';
+export const HEADER_ADVICE =
+  'The columns are titled code, building, name_ar, name_en, aliases and category.';
 
 function clean(cell) {
   const text = String(cell ?? '')
@@ -31,17 +36,17 @@ function columnsIn(cells) {
 export function findHeader(table) {
   for (const [index, cells] of table.entries()) {
     const columns = columnsIn(cells);
-    if ('code' in columns && Object.keys(columns).length > 1) return { index, columns };
+    if ('code' in columns && Object.keys(columns).length > 1)
+      return { index, columns, width: cells.length };
   }
   return null;
 }
 
-function readRow(cells, columns, id, findings) {
+function readRow(cells, columns) {
   const valueOf = (column) => clean(cells[columns[column]]);
   const name = valueOf('name');
   const aliases = String(cells[columns.aliases] ?? '');
-  const row = {
-    id,
+  return {
     code: valueOf('code'),
     building: valueOf('building'),
     nameAr: valueOf('nameAr') || (ARABIC_LETTER.test(name) ? name : ''),
@@ -52,74 +57,60 @@ function readRow(cells, columns, id, findings) {
       .filter(Boolean),
     category: categoryCalled(valueOf('category')),
   };
-  const subject = { id, name: row.nameAr || row.nameEn };
-  if (cells[columns.code] instanceof Date) {
-    findings.push(
-      error(
-        subject,
-        'Excel turned its code into a date',
-        'Format the column as Text and retype it.',
-      ),
-    );
-  }
-  if (/^[? ]*\?\?[? ]*/.test(row.nameAr)) {
-    findings.push(
-      error(
-        subject,
-        'Its Arabic letters were saved as question marks',
-        'Save the original list again as .xlsx or "CSV UTF-8".',
-      ),
-    );
-  }
-  if (valueOf('category') && !row.category) {
-    findings.push(
-      warning(
-        subject,
-        `"${valueOf('category')}" is no category, so the map's is kept`,
-        'Use lecture hall, lab, office or facility (قاعة محاضرات، معمل، مكتب، مرفق).',
-      ),
-    );
-  }
-  return row;
 }
 
-/** The rooms listed under `header`, each with an id that names its source and row number. */
-export function rowsUnder(header, table, source) {
-  const findings = [];
-  if (!header) {
-    if (!table.every(isBlank)) {
-      findings.push(warning({ id: source }, 'Not read: it has no header', HEADER_ADVICE));
-    }
-    return { rows: null, findings };
+/** What is wrong with a row, as the severity, the message and the advice; or null. */
+function faultIn(cells, { columns, width }) {
+  if (!isBlank(cells.slice(width))) {
+    const advice =
+      'Put quotation marks around a name that holds the separator, or title the column.';
+    return [error, 'It has more cells than the header', advice];
   }
+  if (cells[columns.code] instanceof Date) {
+    return [error, 'Excel turned its code into a date', 'Format the column as Text and retype it.'];
+  }
+  if ([columns.nameAr, columns.name].some((index) => LOST_LETTERS.test(clean(cells[index])))) {
+    const advice = 'Save the original list again as .xlsx or "CSV UTF-8".';
+    return [error, 'Its Arabic letters were saved as question marks', advice];
+  }
+  const category = clean(cells[columns.category]);
+  if (category && !categoryCalled(category)) {
+    const advice = 'Use lecture hall, lab, office or facility (قاعة محاضرات، معمل، مكتب، مرفق).';
+    return [warning, `"${category}" is no category, so the map's is kept`, advice];
+  }
+  return null;
+}
 
-  const titles = table[header.index].map(clean);
-  const used = new Set(Object.values(header.columns));
-  const unread = titles.filter((title, index) => title && !used.has(index));
-  if (unread.length > 0) {
-    const message = `Columns not read: ${unread.join(', ')}`;
-    findings.push(warning({ id: source }, message, HEADER_ADVICE));
+/**
+ * The rooms that a table lists, each with an id that names its source and row number.
+ * `rows` is null where the table has no header.
+ */
+export function readTable(table, source) {
+  const header = findHeader(table);
+  if (!header) {
+    const notRead = warning({ id: source }, `Not read: ${NO_HEADER}`, HEADER_ADVICE);
+    return { rows: null, findings: table.every(isBlank) ? [] : [notRead] };
   }
 
   const rows = [];
+  const findings = [];
+  const titles = table[header.index].map(clean);
+  const used = Object.values(header.columns);
+  const unread = titles.filter((title, index) => title && !used.includes(index));
+  if (unread.length > 0) {
+    findings.push(warning({ id: source }, `Columns not read: ${unread.join(', ')}`, HEADER_ADVICE));
+  }
+
   for (const [index, cells] of table.entries()) {
     const repeatsHeader = clean(cells[header.columns.code]) === titles[header.columns.code];
     if (index <= header.index || repeatsHeader || isBlank(cells)) continue;
-    const id = `${source}, row ${index + 1}`;
-    if (!isBlank(cells.slice(titles.length))) {
-      findings.push(
-        error(
-          { id },
-          'It has more cells than the header',
-          'Put quotation marks around a name that holds the separator.',
-        ),
-      );
-    } else {
-      rows.push(readRow(cells, header.columns, id, findings));
-    }
+    const row = { id: `${source}, row ${index + 1}`, ...readRow(cells, header.columns) };
+    const [report, message, advice] = faultIn(cells, header) ?? [];
+    if (report) findings.push(report(rowSubject(row), message, advice));
+    if (report !== error) rows.push(row);
   }
   return { rows, findings };
 }
 
-export const HEADER_ADVICE =
-  'The columns are titled code, building, name_ar, name_en, aliases and category.';
+/** A row as the subject of a finding. */
+export const rowSubject = (row) => ({ id: row.id, name: row.nameAr || row.nameEn });

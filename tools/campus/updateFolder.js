@@ -1,0 +1,66 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { isError, reportLines } from '../findings.js';
+import { hashOf } from '../hash.js';
+import { counted } from '../terminal.js';
+import { builtFiles, readManifest, writeBuiltFolder } from './builtFolder.js';
+import { fingerprintOf, hashOfFile } from './fingerprint.js';
+import { findSources, ISSUED_FILE } from './sources.js';
+
+function summaryOf({ buildings, floors, places, qrAnchors, dataVersion }) {
+  const counts = [
+    counted(buildings.length, 'building'),
+    counted(floors.length, 'floor plan'),
+    counted(places.length, 'place'),
+    counted(qrAnchors.length, 'QR anchor'),
+  ];
+  return `${counts.join(', ')}; version ${dataVersion.version}`;
+}
+
+/**
+ * Brings the campus in `folder` up to date with its sources. With an error, nothing is written.
+ * @param {{ named: string[], bundled: string, encoding?: string }} input kept for a later refresh
+ * @returns {Promise<{ errors: object[] } | { wasBuilt: boolean, report: string[], summary: string,
+ *   removedPlaces: object[], removedCodes: object[] }>}
+ */
+export async function updateFolder(folder, input, { allowRemovals, onProgress }) {
+  const last = readManifest(folder);
+  const isThere = (name) => fs.existsSync(path.join(folder, name));
+  const sources = findSources(input.named);
+
+  // Loose files have no folder of their own, so their record stays with the build.
+  const recordFile = path.join(sources.folder ?? folder, ISSUED_FILE);
+  const isRecordKept = !sources.folder && last?.files.includes(ISSUED_FILE) && isThere(ISSUED_FILE);
+  const sourceFiles = sources.entries.map(({ file }) => file).filter((file) => file !== recordFile);
+  // Taken before the build, so that a file saved while it runs is not thought to be in it.
+  const fingerprint = fingerprintOf(sourceFiles, input);
+  const isUpToDate =
+    last?.fingerprint === fingerprint &&
+    last.files.every(isThere) &&
+    last.alsoRead.every(({ file, hash }) => hash === hashOfFile(file));
+  if (isUpToDate) return { ...last, wasBuilt: false, removedPlaces: [], removedCodes: [] };
+
+  const { buildCampus } = await import('./buildCampus.js');
+  const { campus, images, record, planSources, findings, ...removed } = await buildCampus(sources, {
+    encoding: input.encoding,
+    allowRemovals,
+    keptRecordFile: isRecordKept ? recordFile : undefined,
+    onProgress,
+  });
+  if (!campus) return { errors: findings.filter(isError) };
+
+  const manifest = {
+    ...input,
+    fingerprint,
+    alsoRead: [
+      { file: recordFile, hash: hashOf(record) },
+      ...planSources.map((file) => ({ file, hash: hashOfFile(file) })),
+    ],
+    summary: summaryOf(campus),
+    report: reportLines(findings),
+  };
+  const files = builtFiles(campus, images);
+  if (!sources.folder) files.set(ISSUED_FILE, record);
+  writeBuiltFolder(folder, files, manifest, new Map(sources.folder ? [[recordFile, record]] : []));
+  return { ...manifest, ...removed, wasBuilt: true };
+}
