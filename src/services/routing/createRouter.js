@@ -1,4 +1,4 @@
-import { v4 as uuid } from 'uuid';
+import { randomId } from '../../utils/randomId.js';
 import { buildSteps } from '../directions/buildSteps.js';
 import { createSurroundings } from '../directions/surroundings.js';
 import { traceWalk } from '../directions/walk.js';
@@ -6,9 +6,6 @@ import { closedEdges } from './blockedWays.js';
 import { minutesFor } from './costs.js';
 import { buildGraph } from './graph.js';
 import { createPathFinder } from './pathFinder.js';
-
-// Hermes has no secure random source, and a route's id only has to differ from the last one's.
-const randomBytes = () => new Uint8Array(16).map(() => Math.random() * 256);
 
 /**
  * Routing over one campus.
@@ -46,7 +43,7 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
     const walk = traceWalk(graph, start, path.links);
     const steps = buildSteps(walk, surroundings, { place, headingDeg, language });
     return {
-      id: uuid({ rng: randomBytes }),
+      id: randomId(),
       startNodeId,
       destPlaceId,
       stepFree: Boolean(stepFree),
