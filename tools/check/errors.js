@@ -1,6 +1,6 @@
 import { codeKey } from '../../src/services/search/codes.js';
 import { error } from '../findings.js';
-import { groupBy } from '../importer/collections.js';
+import { groupBy } from '../groupBy.js';
 
 const REBUILD = 'Import the campus again from its map.';
 

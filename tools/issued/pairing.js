@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { localPlane } from '../../src/utils/geo.js';
-import { groupBy } from '../importer/collections.js';
+import { groupBy } from '../groupBy.js';
 
 /** Every pair of an old and a new entry within `withinM` of each other. */
 function nearPairs(olds, news, withinM) {

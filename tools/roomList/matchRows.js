@@ -1,7 +1,8 @@
 import { codeKey } from '../../src/services/search/codes.js';
 import { normalise } from '../../src/services/search/normalise.js';
 import { describer, error, warning } from '../findings.js';
-import { getOrAdd, groupBy } from '../importer/collections.js';
+import { groupBy } from '../groupBy.js';
+import { getOrAdd } from '../importer/collections.js';
 import { buildingFinder } from './buildingFinder.js';
 import { rowSubject } from './table.js';
 

@@ -2,7 +2,8 @@ import { error, warning } from '../findings.js';
 import { categoryCalled, columnTitled } from './vocabulary.js';
 
 // Soft hyphens, zero-width characters and direction marks, which pasting leaves behind.
-const INVISIBLE = /\p{Cf}/gu;
+// The joiner inside an emoji is no stray mark.
+const INVISIBLE = /(?!\u200D\p{Extended_Pictographic})\p{Cf}/gu;
 const ALIAS_SEPARATOR = /[|;؛،,\n]/;
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
 const EMPTY_MARK = /^(|-+|—|–|n\/a|#n\/a|null)$/i;

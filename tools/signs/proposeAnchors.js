@@ -2,7 +2,7 @@ import { isStepFree } from '../../src/services/routing/costs.js';
 import { boxAround, compassDeg, haversineM, localPlane } from '../../src/utils/geo.js';
 import { neighboursOver, reachability } from '../check/reachability.js';
 import { floorDescriber } from '../findings.js';
-import { groupBy } from '../importer/collections.js';
+import { groupBy } from '../groupBy.js';
 import { compassPoint } from './hanging.js';
 
 const ONE_SIGN_WITHIN_M = 5;
