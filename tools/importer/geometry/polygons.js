@@ -1,0 +1,84 @@
+// A polygon is a list of unclosed rings: the outer one anticlockwise, then its holes clockwise.
+import { Clipper, ClipType, EndType, FillRule, JoinType, PolyTree64 } from 'clipper2-ts';
+import polylabel from 'polylabel';
+import { nearestOnSegment, ringsContain } from '../../../src/utils/geo.js';
+import { minBy } from '../collections.js';
+import { cross, minus, segmentsOfRings } from './vectors.js';
+
+const UNITS_PER_M = 1000;
+const MITER_LIMIT = 2;
+const ARC_TOLERANCE_UNITS = 50;
+
+const toPath = (ring) =>
+  ring.map(([x, y]) => ({ x: Math.round(x * UNITS_PER_M), y: Math.round(y * UNITS_PER_M) }));
+const toRing = (path) => path.map(({ x, y }) => [x / UNITS_PER_M, y / UNITS_PER_M]);
+const toPaths = (polygons) => polygons.flat().map(toPath);
+const childrenOf = (branch) => Array.from({ length: branch.count }, (_, i) => branch.child(i));
+
+const polygonsUnder = (branch) =>
+  childrenOf(branch).flatMap((outer) => {
+    const holes = childrenOf(outer);
+    return [[outer, ...holes].map(({ poly }) => toRing(poly)), ...holes.flatMap(polygonsUnder)];
+  });
+
+function clip(type, subject, clipper) {
+  const tree = new PolyTree64();
+  Clipper.booleanOpWithPolyTree(type, subject, clipper, tree, FillRule.NonZero);
+  return polygonsUnder(tree);
+}
+
+export const union = (polygons) => clip(ClipType.Union, toPaths(polygons), null);
+
+export const subtract = (polygons, cutters) =>
+  clip(ClipType.Difference, toPaths(polygons), toPaths(cutters));
+
+export const intersect = (polygons, others) =>
+  clip(ClipType.Intersection, toPaths(polygons), toPaths(others));
+
+function offset(paths, metres, join, end) {
+  const delta = metres * UNITS_PER_M;
+  const grown = Clipper.inflatePaths(paths, delta, join, end, MITER_LIMIT, ARC_TOLERANCE_UNITS);
+  return clip(ClipType.Union, grown, null);
+}
+
+/** Moves the edges of polygons outwards, or inwards for a negative distance. */
+export const grow = (polygons, metres, { rounded = false } = {}) =>
+  offset(toPaths(polygons), metres, rounded ? JoinType.Round : JoinType.Miter, EndType.Polygon);
+
+/** The ground covered by lines of a given width. */
+export const thicken = (lines, widthM) =>
+  offset(lines.map(toPath), widthM / 2, JoinType.Miter, EndType.Butt);
+
+/** Drops the vertices that stand within `toleranceM` of a straight edge. */
+export const straighten = (polygon, toleranceM) =>
+  polygon.map((ring) => {
+    const kept = toRing(Clipper.simplifyPath(toPath(ring), toleranceM * UNITS_PER_M, true));
+    return kept.length >= 3 ? kept : ring;
+  });
+
+/** Positive for an anticlockwise ring. */
+export const signedArea = (ring) =>
+  segmentsOfRings([ring]).reduce(
+    (sum, [a, b]) => sum + cross(minus(a, ring[0]), minus(b, ring[0])) / 2,
+    0,
+  );
+
+export const areaOf = (polygon) => polygon.reduce((sum, ring) => sum + signedArea(ring), 0);
+
+export const contains = (polygon, [x, y]) => ringsContain(polygon, x, y);
+
+export const nearestOnOutline = (polygon, point) =>
+  minBy(
+    segmentsOfRings(polygon).map(([a, b]) => nearestOnSegment(point, a, b)),
+    (nearest) => nearest.distance,
+  );
+
+/** Zero inside the polygon. */
+export const distanceToPolygon = (polygon, point) =>
+  contains(polygon, point) ? 0 : nearestOnOutline(polygon, point).distance;
+
+/** A point well inside the polygon, whatever its shape. */
+export function middleOf(polygon) {
+  const [x, y] = polylabel(polygon, 0.2);
+  return [x, y];
+}

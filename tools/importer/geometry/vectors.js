@@ -1,0 +1,44 @@
+// Points and directions are [x, y] in metres, x east and y north.
+
+export const minus = (a, b) => [a[0] - b[0], a[1] - b[1]];
+export const dot = (a, b) => a[0] * b[0] + a[1] * b[1];
+export const cross = (a, b) => a[0] * b[1] - a[1] * b[0];
+export const distance = (a, b) => Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2);
+export const reversed = ([x, y]) => [-x, -y];
+export const leftOf = ([x, y]) => [-y, x];
+
+export const moved = (point, direction, metres) => [
+  point[0] + direction[0] * metres,
+  point[1] + direction[1] * metres,
+];
+
+export const between = (a, b, fraction = 0.5) => moved(a, minus(b, a), fraction);
+
+/** The unit vector from `a` towards `b`; zero where they coincide. */
+export function directionTo(a, b) {
+  const length = distance(a, b) || 1;
+  return [(b[0] - a[0]) / length, (b[1] - a[1]) / length];
+}
+
+export const segmentsOfLine = (points) => points.slice(1).map((point, i) => [points[i], point]);
+
+export const segmentsOfRings = (rings) =>
+  rings.flatMap((ring) => segmentsOfLine([...ring, ring[0]]));
+
+export const lengthOfLine = (points) =>
+  segmentsOfLine(points).reduce((sum, [a, b]) => sum + distance(a, b), 0);
+
+/** How far along a–b (0 to 1) it meets c–d, or null. Touching counts. */
+export function meetingFraction(a, b, c, d) {
+  const [ab, cd, ac] = [minus(b, a), minus(d, c), minus(c, a)];
+  const turn = cross(ab, cd);
+  if (Math.abs(turn) < 1e-12) return null;
+  const [onFirst, onSecond] = [cross(ac, cd) / turn, cross(ac, ab) / turn];
+  const isWithin = (fraction) => fraction >= -1e-9 && fraction <= 1 + 1e-9;
+  return isWithin(onFirst) && isWithin(onSecond) ? onFirst : null;
+}
+
+/** Equal for points that the map file gives the same coordinates. */
+export const pointKey = ([x, y]) => `${Math.round(x * 1000)},${Math.round(y * 1000)}`;
+
+export const comparePoints = (a, b) => a[0] - b[0] || a[1] - b[1];

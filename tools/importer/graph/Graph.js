@@ -1,0 +1,92 @@
+import { distance } from '../geometry/vectors.js';
+
+const WALK = { kind: 'walk', stepFree: true, oneWay: false, isPrivate: false };
+
+export const otherEnd = (edge, node) => (edge.from === node ? edge.to : edge.from);
+export const neighboursOf = (node) => [...node.edges].map((edge) => otherEnd(edge, node));
+export const edgeBetween = (a, b) => [...a.edges].find((edge) => otherEnd(edge, a) === b);
+export const endsOf = (edge) => [edge.from.at, edge.to.at];
+export const lengthOf = (edge) => distance(edge.from.at, edge.to.at);
+
+/** The node that stands for this one after any merges. */
+export const current = (node) => (node.mergedInto ? current(node.mergedInto) : node);
+
+/**
+ * The walking graph while it is built. A node is `{ at, kind, storey?, edges }`, with no storey
+ * outdoors. A `pinned` node outlives tidying, and a `stepped` one stops wheelchairs.
+ * An edge is `{ from, to, traits }`.
+ */
+export class Graph {
+  nodes = new Set();
+
+  addNode(at, fields) {
+    const node = { at, kind: 'path', ...fields, edges: new Set() };
+    this.nodes.add(node);
+    return node;
+  }
+
+  /** Joins two nodes, unless an edge just like it does already. */
+  link(start, end, changes) {
+    const [from, to] = [current(start), current(end)];
+    if (from === to) return undefined;
+    const traits = { ...WALK, ...changes };
+    const twin = edgeBetween(from, to);
+    const isAlike = ['kind', 'stepFree', 'isPrivate'].every(
+      (key) => twin?.traits[key] === traits[key],
+    );
+    if (isAlike && !twin.traits.oneWay) return twin;
+    const edge = { from, to, traits };
+    from.edges.add(edge);
+    to.edges.add(edge);
+    return edge;
+  }
+
+  unlink(edge) {
+    edge.from.edges.delete(edge);
+    edge.to.edges.delete(edge);
+  }
+
+  remove(node) {
+    for (const edge of node.edges) this.unlink(edge);
+    this.nodes.delete(node);
+  }
+
+  /** Puts a new node into an edge. */
+  split(edge, at) {
+    const node = this.addNode(at, { storey: edge.from.storey });
+    this.unlink(edge);
+    this.link(edge.from, node, edge.traits);
+    this.link(node, edge.to, edge.traits);
+    return node;
+  }
+
+  /** Moves the edges of `dropped` to `kept`. */
+  merge(keptNode, droppedNode) {
+    const [kept, dropped] = [current(keptNode), current(droppedNode)];
+    if (kept === dropped) return;
+    const edges = [...dropped.edges];
+    this.remove(dropped);
+    dropped.mergedInto = kept;
+    kept.pinned ||= dropped.pinned;
+    kept.stepped ||= dropped.stepped;
+    for (const { from, to, traits } of edges) this.link(from, to, traits);
+  }
+
+  /** Removes dead ends, for as long as `isSpare` allows, starting from `nodes`. */
+  prune(nodes, isSpare) {
+    const waiting = [...nodes];
+    for (const node of waiting) {
+      if (!this.nodes.has(node) || node.edges.size > 1 || node.pinned || !isSpare(node)) continue;
+      waiting.push(...neighboursOf(node));
+      this.remove(node);
+    }
+  }
+
+  get edges() {
+    return edgesOf(this.nodes);
+  }
+}
+
+/** Each edge that starts at one of `nodes`. */
+export const edgesOf = (nodes) =>
+  [...nodes].flatMap((node) => [...node.edges].filter((edge) => edge.from === node));

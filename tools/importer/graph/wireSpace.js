@@ -1,0 +1,94 @@
+import { getOrAdd, unique } from '../collections.js';
+import { areaOf, contains, grow, middleOf, straighten } from '../geometry/polygons.js';
+import { createWalls } from '../geometry/spatialIndex.js';
+import { between, segmentsOfRings } from '../geometry/vectors.js';
+import { centreLines } from './centreLines.js';
+import { edgesOf, endsOf } from './Graph.js';
+import { addSightLines, cornerBerths } from './sightLines.js';
+import { addSpur, approachNode, approachPoint, planSpur } from './spurs.js';
+import { createTracks } from './tracks.js';
+
+// A hall over 5 m wide is a foyer, which people cross in straight lines.
+const FOYER_RADIUS_M = 2.5;
+// Where two corridors cross there is room for that circle too, but little more.
+const SMALLEST_FOYER_CORE_M2 = 2;
+const MOUTH_INSET_M = 0.9;
+const LONGEST_SPUR_M = 200;
+
+/** Each foyer's `floor`, wall to wall, and its `middle`, where corridors' centre lines stop. */
+const foyersOf = (polygon) =>
+  grow([polygon], -FOYER_RADIUS_M, { rounded: true })
+    .filter((core) => areaOf(core) >= SMALLEST_FOYER_CORE_M2)
+    .map((core) => straighten(core, 0.1))
+    .map((core) => ({
+      floor: grow([core], FOYER_RADIUS_M).flat(),
+      middle: grow([core], FOYER_RADIUS_M - MOUTH_INSET_M, { rounded: true }).flat(),
+    }));
+
+function addCentreLines(graph, polygon, walls, storey, traits) {
+  const nodes = new Map();
+  const nodeFor = (corner) => getOrAdd(nodes, corner, () => graph.addNode(corner.at, { storey }));
+  for (const [a, b] of centreLines(polygon, walls)) graph.link(nodeFor(a), nodeFor(b), traits);
+  return new Set(nodes.values());
+}
+
+const opensOnto = (foyer, terminal, walls) =>
+  contains(foyer.floor, approachPoint(terminal, walls)) &&
+  (!terminal.direction || walls.freeRun(terminal.inside, terminal.direction, 4) === 4);
+
+/** Joins a hall's terminals: along the middle of its corridors, and straight across its foyers. */
+export function wireHall(graph, polygon, terminals, traits) {
+  if (terminals.length < 2) return;
+  const walls = createWalls(segmentsOfRings(polygon));
+  const axis = addCentreLines(graph, polygon, walls, terminals[0].node.storey, traits);
+  const tracks = createTracks(graph, edgesOf(axis));
+  const joinToAxis = (terminal) => {
+    const spur = planSpur(terminal, tracks, walls, LONGEST_SPUR_M);
+    if (spur) axis.add(addSpur(graph, terminal, spur, tracks, walls, traits));
+    return spur;
+  };
+
+  const foyers = foyersOf(polygon).map((foyer) => ({ ...foyer, approaches: [] }));
+  for (const side of foyers.flatMap((foyer) => segmentsOfRings(foyer.middle))) {
+    for (const mouth of tracks.crossings(...side)) axis.add(tracks.nodeAt(mouth, 0.05));
+  }
+  for (const terminal of terminals) {
+    const foyer = foyers.find((candidate) => opensOnto(candidate, terminal, walls));
+    if (foyer) foyer.approaches.push(approachNode(graph, terminal, walls, traits));
+    else joinToAxis(terminal);
+  }
+
+  const axisEdges = edgesOf(axis).filter((edge) => axis.has(edge.to));
+  for (const foyer of foyers) {
+    foyer.edges = axisEdges.filter((edge) => contains(foyer.middle, between(...endsOf(edge))));
+  }
+  const foyerEdges = new Set(foyers.flatMap((foyer) => foyer.edges));
+  const isInCorridor = (node) => [...node.edges].some((edge) => !foyerEdges.has(edge));
+  graph.prune(axis, (node) => axis.has(node) && isInCorridor(node));
+
+  const berths = foyers.length ? cornerBerths(polygon) : [];
+  for (const foyer of foyers) {
+    const ends = unique(foyer.edges.flatMap(({ from, to }) => [from, to]));
+    const nodes = [...ends.filter(isInCorridor), ...foyer.approaches];
+    const ownBerths = berths.filter((point) => contains(foyer.floor, point));
+    foyer.isCrossed = addSightLines(graph, nodes, ownBerths, walls, traits).isWhole;
+    if (!foyer.isCrossed) foyer.approaches.forEach((node) => joinToAxis({ node, inside: node.at }));
+  }
+  const stillNeeded = new Set(foyers.flatMap((foyer) => (foyer.isCrossed ? [] : foyer.edges)));
+  for (const edge of foyerEdges) if (!stillNeeded.has(edge)) graph.unlink(edge);
+}
+
+/** Joins the doors of a room, a stairwell or a lift by the straightest way through it. */
+export function wireRoom(graph, polygon, terminals, traits) {
+  if (terminals.length < 2) return;
+  const walls = createWalls(segmentsOfRings(polygon));
+  const nodes = terminals.map((terminal) => approachNode(graph, terminal, walls, traits));
+  const berths = [...cornerBerths(polygon), middleOf(polygon)];
+  if (addSightLines(graph, nodes, berths, walls, traits).isWhole) return;
+  wireHall(
+    graph,
+    polygon,
+    nodes.map((node) => ({ node, inside: node.at })),
+    traits,
+  );
+}

@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto';
+import { groupBy } from './collections.js';
+
+const LONGEST_SLUG = 24;
+
+const shortHash = (text) => createHash('sha256').update(text).digest('hex').slice(0, 5);
+
+export const slugOf = (text = '') =>
+  (text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? []).join('-').slice(0, LONGEST_SLUG);
+
+/** A name as part of an id. An Arabic one is hashed, so that ids are easy to type and to print. */
+export function slugOfName({ nameAr, nameEn }) {
+  const latin = slugOf(nameEn?.normalize('NFKD').replace(/[^ -~]/g, '')).replace(/-$/, '');
+  return latin || (nameAr && shortHash(nameAr));
+}
+
+/** Tells apart two things that have nothing else to tell them by. */
+export const slugOfPosition = (plane, at) =>
+  shortHash(
+    plane
+      .toLngLat(...at)
+      .map((degrees) => degrees.toFixed(5))
+      .join(),
+  );
+
+/**
+ * Sets each item's `id` to its first part, and adds further parts only to those that clash.
+ * @param {(item: object) => string[]} partsOf
+ */
+export function assignIds(items, partsOf) {
+  const settle = (group, count) => {
+    const idOf = (item) => partsOf(item).slice(0, count).join('.');
+    for (const [id, alike] of groupBy(group, idOf)) {
+      if (alike.length > 1 && count < partsOf(alike[0]).length) settle(alike, count + 1);
+      else alike.forEach((item, i) => (item.id = i ? `${id}.${i + 1}` : id));
+    }
+  };
+  settle(items, 1);
+}

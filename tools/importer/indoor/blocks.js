@@ -1,0 +1,107 @@
+// A block is one building, or several that a corridor or a door may join. A storey is one exact
+// level of a block, so a half level is a storey of its own.
+import { boxAround } from '../../../src/utils/geo.js';
+import { createBuildingFinder } from '../buildings.js';
+import { ascending, connectedGroups, getOrAdd, groupBy, minBy, unique } from '../collections.js';
+import { createIndex } from '../geometry/spatialIndex.js';
+import { pointKey } from '../geometry/vectors.js';
+import { pointsOf } from '../read/features.js';
+import { floorOf } from '../tags/levels.js';
+import { findFlights } from './flights.js';
+
+const TOUCHING_M = 1;
+const POINT_ROLES = ['door', 'lift', 'stairwell', 'gate', 'spot', 'sign'];
+
+function cornersAround(features) {
+  const [west, south, east, north] = boxAround(features.flatMap(pointsOf));
+  return [
+    [west, south],
+    [east, north],
+  ];
+}
+
+/** A door with no level belongs to the rooms that have it as a vertex, or else to the ground. */
+function levelPoints(points, areas, levels) {
+  const groundLevel = minBy(levels, (level) => Math.abs(level - 0.01));
+  const unlevelled = groupBy(
+    points.filter((point) => !point.levels.length),
+    ({ at }) => pointKey(at),
+  );
+  for (const { role, polygon, levels: own } of unlevelled.size ? areas : []) {
+    if (!polygon || role === 'hall' || role === 'slab') continue;
+    for (const point of polygon.flat().flatMap((at) => unlevelled.get(pointKey(at)) ?? [])) {
+      if (point.role === 'door' && !point.tags.entrance)
+        point.levels = unique([...point.levels, ...own]);
+    }
+  }
+  for (const point of [...unlevelled.values()].flat()) {
+    if (point.levels.length) continue;
+    if (point.role === 'lift') point.levels = levels;
+    else point.levels = [point.tags.entrance && levels.includes(0) ? 0 : groundLevel];
+    point.isLevelGuessed = true;
+  }
+}
+
+function createBlock(members, points, notes) {
+  const buildings = members.map(({ building }) => building);
+  const features = members.flatMap((member) => member.features);
+  for (const feature of features.filter(({ levels }) => !levels.length)) {
+    if (feature.role === 'room') notes.add('noLevel', feature);
+    feature.levels = [0];
+  }
+  const { flights, flatWays } = findFlights(features.filter(({ role }) => role === 'way'));
+  const drawn = [...features.filter(({ role }) => role !== 'way'), ...flatWays];
+  const levels = unique(
+    [
+      ...drawn.filter(({ role }) => !['slab', 'wall', 'obstacle'].includes(role)),
+      ...flights,
+    ].flatMap((feature) => feature.levels),
+  ).sort(ascending);
+  levelPoints(points, drawn, levels);
+
+  const findBuilding = createBuildingFinder(buildings);
+  const block = { buildings, flights, features: [...drawn, ...points], storeys: new Map() };
+  block.buildingAt = (at) => (buildings.length > 1 && findBuilding(at, 500)) || buildings[0];
+  block.isInside = (at) => Boolean(findBuilding(at));
+  for (const level of levels) {
+    const byRole = new Map();
+    const withRole = (role) => getOrAdd(byRole, role, () => []);
+    block.storeys.set(level, { block, level, floor: floorOf(level), withRole });
+  }
+  for (const feature of block.features) {
+    for (const storey of storeysOf(feature, block)) storey.withRole(feature.role).push(feature);
+  }
+  return block;
+}
+
+/** The storeys that a feature stands on. A stairwell also stops at the half levels that it passes. */
+export function storeysOf({ role, levels }, { storeys }) {
+  const passed = [...storeys.keys()].filter(
+    (level) => role === 'stairwell' && level % 1 && level > levels[0] && level < levels.at(-1),
+  );
+  const found = [...levels, ...passed].map(
+    (level) => storeys.get(level) ?? storeys.get(floorOf(level)),
+  );
+  return unique(found.filter(Boolean));
+}
+
+/** Gathers indoor features, and the points among them, into blocks and their storeys. */
+export function findBlocks(indoorFeatures, features, notes) {
+  const members = [...groupBy(indoorFeatures, ({ building }) => building)].map(
+    ([building, own]) => ({
+      building,
+      features: own,
+      corners: cornersAround([building, ...own]),
+    }),
+  );
+  const index = createIndex(members, ({ corners }) => corners);
+  const groups = connectedGroups(members, ({ corners }) => index.around(corners, 2 * TOUCHING_M));
+  const groupOf = new Map(groups.flatMap((group) => group.map((member) => [member, group])));
+  const points = groupBy(
+    features.filter(({ role, polygon }) => !polygon && POINT_ROLES.includes(role)),
+    ({ at }) => groupOf.get(index.around([at], TOUCHING_M)[0]),
+  );
+  return groups
+    .map((group) => createBlock(group, points.get(group) ?? [], notes))
+    .filter(({ storeys }) => storeys.size);
+}

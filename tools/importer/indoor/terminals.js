@@ -1,0 +1,108 @@
+import { minBy } from '../collections.js';
+import { nearestOnOutline } from '../geometry/polygons.js';
+import {
+  between,
+  directionTo,
+  distance,
+  leftOf,
+  moved,
+  reversed,
+  segmentsOfRings,
+} from '../geometry/vectors.js';
+import { addSpur, planSpur } from '../graph/spurs.js';
+
+// Rooms are drawn edge to edge, or with the thickness of the walls between them.
+const WALL_DEPTHS_M = [0.12, 0.25, 0.45, 0.7];
+const GAP_DEPTHS_M = [1, 1.5, 2];
+const LINE_REACH_M = 8;
+const WALL_STEP_M = 0.25;
+
+/** The space that lies beyond a wall at `at`, and the first point inside it. */
+export function spaceBeyond(storey, at, direction, { acrossGaps = false } = {}) {
+  for (const depth of acrossGaps ? [...WALL_DEPTHS_M, ...GAP_DEPTHS_M] : WALL_DEPTHS_M) {
+    const inside = moved(at, direction, depth);
+    const space = storey.spaceAt(inside);
+    if (!space) continue;
+    if (depth <= WALL_DEPTHS_M.at(-1)) return { space, inside };
+    const isOpen = storey.walls.isClear(moved(at, direction, WALL_DEPTHS_M[0]), inside);
+    return space.kind === 'hall' && isOpen ? { space, inside } : undefined;
+  }
+  return undefined;
+}
+
+/** The hall or stairwell that holds a point, or lies within `reachM` with no wall between. */
+export function spaceNear(storey, at, reachM) {
+  const holder = storey.spaceAt(at);
+  const isWalked = (space) => space && space.kind !== 'room';
+  if (isWalked(holder) && nearestOnOutline(holder.polygon, at).distance > 0.05) {
+    return { space: holder, inside: at };
+  }
+  const found = storey.edges.near(at, reachM).flatMap(({ segment, point }) => {
+    const inside = moved(point, leftOf(directionTo(...segment)), WALL_DEPTHS_M[0]);
+    const space = storey.spaceAt(inside);
+    const start = moved(at, directionTo(at, inside), 0.06);
+    return isWalked(space) && storey.walls.isClear(start, inside) ? [{ space, inside }] : [];
+  });
+  return minBy(found, ({ inside }) => distance(at, inside));
+}
+
+/** How a terminal that stands in no space would reach the drawn lines. */
+export const planLineSpur = (storey, terminal, reachM = LINE_REACH_M) =>
+  planSpur(terminal, storey.lines.tracks, storey.walls, reachM);
+
+export const addLineSpur = (graph, storey, terminal, spur) =>
+  addSpur(graph, terminal, spur, storey.lines.tracks, storey.walls);
+
+/** Joins a node to the space or the line around it. False where there is none. */
+export function joinPoint(graph, node, reachM, direction) {
+  const { storey, at } = node;
+  const ahead = direction && spaceBeyond(storey, at, direction);
+  const isAhead =
+    ahead &&
+    ahead.space.kind !== 'room' &&
+    storey.walls.isClear(moved(at, direction, 0.06), ahead.inside);
+  const found = isAhead ? { ...ahead, direction } : spaceNear(storey, at, reachM);
+  if (found) {
+    found.space.terminals.push({ node, ...found });
+    return true;
+  }
+  const terminal = { node, inside: at };
+  const spur = planLineSpur(storey, terminal);
+  if (spur?.spot.distance < 0.05) graph.merge(node, storey.lines.tracks.nodeAt(spur.spot, 0.05));
+  else if (spur) addLineSpur(graph, storey, terminal, spur);
+  return Boolean(spur);
+}
+
+/**
+ * For each neighbour of a space, the middle of the longest wall between them, longest first.
+ * The neighbour is undefined where nothing is drawn beyond the wall.
+ * @returns {{ neighbour?: object, at: number[], outward: number[], lengthM: number }[]}
+ */
+export function sharedWalls(storey, space) {
+  const longest = new Map();
+  for (const [a, b] of segmentsOfRings(space.polygon)) {
+    const outward = reversed(leftOf(directionTo(a, b)));
+    const count = Math.ceil(distance(a, b) / WALL_STEP_M);
+    const neighbours = Array.from({ length: count }, (_, i) => {
+      const at = between(a, b, (i + 0.5) / count);
+      return storey.wallLines.near(at, 0.15).length && !space.isWalled
+        ? space
+        : spaceBeyond(storey, at, outward)?.space;
+    });
+    let start = 0;
+    neighbours.forEach((neighbour, i) => {
+      if (i + 1 < count && neighbours[i + 1] === neighbour) return;
+      const lengthM = ((i + 1 - start) / count) * distance(a, b);
+      if (neighbour !== space && lengthM > (longest.get(neighbour)?.lengthM ?? 0.4) + 0.05) {
+        longest.set(neighbour, {
+          neighbour,
+          at: between(a, b, (start + i + 1) / 2 / count),
+          outward,
+          lengthM,
+        });
+      }
+      start = i + 1;
+    });
+  }
+  return [...longest.values()].sort((x, y) => y.lengthM - x.lengthM);
+}

@@ -1,0 +1,60 @@
+import { floorName } from '../../../src/i18n/names.js';
+import { current, lengthOf, otherEnd } from '../graph/Graph.js';
+import { isSet } from '../tags/access.js';
+import { namesOf } from '../tags/placeKinds.js';
+
+const COMPASS_POINTS = 'n nne ne ene e ese se sse s ssw sw wsw w wnw nw nnw'.split(' ');
+const ON_THE_PATH_M = 3;
+const OUTDOOR_REACH_M = 30;
+
+function headingOf({ direction = '' }) {
+  if (COMPASS_POINTS.includes(direction)) return COMPASS_POINTS.indexOf(direction) * 22.5;
+  const degrees = parseFloat(direction);
+  return Number.isFinite(degrees) ? ((degrees % 360) + 360) % 360 : undefined;
+}
+
+/** Someone who scans a sign stands on the path in front of it, not against its wall. */
+function standingPlace(node) {
+  const [edge] = node.edges;
+  const next = node.edges.size === 1 && otherEnd(edge, node);
+  return next?.kind === 'path' && lengthOf(edge) <= ON_THE_PATH_M ? next : node;
+}
+
+/** The map's QR anchors, each as `{ tags, node }`. */
+export function findAnchors(features, storeys, outdoors, notes) {
+  const indoors = storeys.flatMap(({ signs }) => signs);
+  const taken = new Set(indoors.map(({ feature }) => feature));
+  const outside = features
+    .filter(
+      (feature) =>
+        !feature.polygon && !feature.line && isSet(feature.tags.qr) && !taken.has(feature),
+    )
+    .map((feature) => ({
+      feature,
+      stop: feature.ownLevels.some(Boolean)
+        ? undefined
+        : outdoors.stopNear(feature.at, OUTDOOR_REACH_M),
+    }));
+  return [...indoors, ...outside].flatMap(({ feature, node, room, stop }) => {
+    const door = room?.entries?.[0]?.node ?? room?.stop?.node;
+    const found = node ? standingPlace(current(node)) : (stop ?? door);
+    if (!found) notes.add('straySign', feature, feature.ownLevels[0]);
+    return found ? [{ tags: feature.tags, node: current(found) }] : [];
+  });
+}
+
+/** An anchor of the data model. One with no name is labelled by its building and floor. */
+export function toAnchor({ tags }, node, building) {
+  const { nameAr, nameEn } = namesOf(tags);
+  const whereAr = building ? `${building.nameAr}، ${floorName(node.level, 'ar')}` : 'ساحة الكلية';
+  const whereEn = building
+    ? `${building.nameEn ?? building.nameAr}, ${floorName(node.level, 'en')}`
+    : 'Campus grounds';
+  return {
+    code: tags.qr.toLowerCase() === 'yes' ? undefined : tags.qr,
+    nodeId: node.id,
+    headingDeg: headingOf(tags),
+    labelAr: nameAr ?? whereAr,
+    labelEn: nameEn ?? whereEn,
+  };
+}

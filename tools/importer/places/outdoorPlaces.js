@@ -1,0 +1,84 @@
+import { createBuildingFinder } from '../buildings.js';
+import { groupBy, minBy } from '../collections.js';
+import { contains } from '../geometry/polygons.js';
+import { neighboursOf } from '../graph/Graph.js';
+import { accessOf } from '../tags/access.js';
+import { isNamed, namesOf, typeOf } from '../tags/placeKinds.js';
+import { isSite } from '../tags/roles.js';
+
+const GATES = ['gate', 'lift_gate', 'swing_gate', 'sliding_gate', 'entrance', 'turnstile'];
+const GATE_REACH_M = 5;
+const PLACE_REACH_M = 40;
+const NEAR_CAMPUS_M = 40;
+const BUS_STOP_WALK_M = 300;
+
+const mainFirst = (entrances) => {
+  const rank = ({ tags, node }) => (tags.entrance === 'main' ? 0 : 2) + (node.stepped ? 1 : 0);
+  return entrances.toSorted((a, b) => rank(a) - rank(b));
+};
+
+/** A building is a place too, reached at any of its entrances. */
+export const buildingDrafts = (entrancesByBuilding) =>
+  [...entrancesByBuilding].map(([building, entrances]) => {
+    const doors = mainFirst(entrances).map(({ node }) => node);
+    return {
+      tags: building.tags,
+      type: 'building',
+      at: building.at,
+      building,
+      storey: doors[0].storey,
+      doors,
+    };
+  });
+
+/** With no gate on the map, routes from outside start in front of the main entrances. */
+function entranceDrafts(entrancesByBuilding) {
+  const all = [...entrancesByBuilding];
+  const mapped = all.filter(([, entrances]) => entrances.some(({ node }) => node.storey.block));
+  return (mapped.length ? mapped : all).map(([building, entrances]) => {
+    const { node } = mainFirst(entrances)[0];
+    const outside = minBy(neighboursOf(node), (next) => Number(Boolean(next.storey)));
+    return { tags: {}, type: 'gate', entranceOf: building, at: outside.at, doors: [outside] };
+  });
+}
+
+/** Gates, bus stops, and the named gardens, squares, kiosks and car parks of the campus. */
+export function outdoorDrafts(features, buildings, outdoors, entrancesByBuilding) {
+  const ownAt = createBuildingFinder(buildings.own);
+  const anyAt = createBuildingFinder(buildings.enclosed);
+  const isOnCampus = ({ at }) =>
+    buildings.sites.length
+      ? buildings.sites.some(({ polygon }) => contains(polygon, at))
+      : ownAt(at, NEAR_CAMPUS_M);
+  const named = features.filter(
+    ({ tags, at, role }) =>
+      ['gate', 'door', 'spot', 'ground'].includes(role) &&
+      isNamed(tags) &&
+      accessOf(tags) === 'public' &&
+      !isSite(tags) &&
+      !anyAt(at),
+  );
+  const draftOf = (alike, reachM, type) => {
+    const doors = [
+      ...new Set(alike.map(({ at }) => outdoors.stopNear(at, reachM)).filter(Boolean)),
+    ];
+    return doors.length ? [{ tags: alike[0].tags, type, at: alike[0].at, doors }] : [];
+  };
+
+  const isGate = ({ role, tags, at }) =>
+    GATES.includes(tags.barrier) || (role === 'door' && tags.entrance && !anyAt(at, 2));
+  const gates = named.filter(isGate).flatMap((gate) => draftOf([gate], GATE_REACH_M, 'gate'));
+  const isBusStop = ({ tags }) => typeOf(tags) === 'busStop';
+  const nearStops = named.filter((stop) => isBusStop(stop) && ownAt(stop.at, BUS_STOP_WALK_M));
+  const busStops = [...groupBy(nearStops, ({ tags }) => JSON.stringify(namesOf(tags))).values()];
+  const others = named.filter(
+    (each) => ['spot', 'ground'].includes(each.role) && !isBusStop(each) && isOnCampus(each),
+  );
+  return [
+    ...(gates.length ? gates : entranceDrafts(entrancesByBuilding)),
+    ...busStops.flatMap((bothSides) => draftOf(bothSides, PLACE_REACH_M)),
+    ...others.flatMap((feature) =>
+      draftOf([feature], PLACE_REACH_M, typeOf(feature.tags) ?? 'outdoors'),
+    ),
+  ];
+}

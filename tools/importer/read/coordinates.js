@@ -1,0 +1,86 @@
+import { boxAround, haversineM } from '../../../src/utils/geo.js';
+import { InputError } from '../../InputError.js';
+import { ascending } from '../collections.js';
+import { directionTo, distance, dot, segmentsOfRings } from '../geometry/vectors.js';
+
+const MAX_SPREAD_KM = 50;
+const DEGREE_SYSTEMS = /CRS:?84|\b4326$/i;
+const EXPORT_ADVICE = 'Export it in WGS 84 (EPSG:4326).';
+const SWAP_ADVICE = 'Longitude comes first in GeoJSON; in QGIS, run "Swap X and Y coordinates".';
+
+export const positionsOf = ({ type, coordinates }) =>
+  ({ Point: [coordinates], LineString: coordinates })[type] ?? coordinates.flat();
+
+/** The median position, which a few strays do not move. */
+export function centreOf(positions) {
+  const median = (axis) => positions.map((p) => p[axis]).sort(ascending)[positions.length >> 1];
+  return [median(0), median(1)];
+}
+
+/** The share of corners that are right angles when x shrinks by `xScale`, and their number. */
+function squareness(rings, xScale) {
+  let corners = 0;
+  let square = 0;
+  for (const ring of rings) {
+    const directions = segmentsOfRings([ring.map(([x, y]) => [x * xScale, y])])
+      .filter(([a, b]) => distance(a, b) > 2e-5)
+      .map(([a, b]) => directionTo(a, b));
+    directions.forEach((direction, i) => {
+      const cosine = Math.abs(dot(direction, directions.at(i - 1)));
+      if (cosine < 0.9) corners += 1;
+      if (cosine < 0.015) square += 1;
+    });
+  }
+  return { corners, share: square / corners };
+}
+
+/** Swapped axes shear a map, so that its rooms are square only when read the other way round. */
+function looksSwapped(rings, [lng, lat]) {
+  if (Math.abs(lng) > 85) return false;
+  const cosine = (degrees) => Math.cos((degrees * Math.PI) / 180);
+  const asGiven = squareness(rings, cosine(lat));
+  const swapped = squareness(rings, 1 / cosine(lng));
+  return swapped.corners >= 8 && swapped.share > 0.5 && asGiven.share < swapped.share / 3;
+}
+
+/** Refuses one file's shapes unless they are in degrees, longitude first. */
+export function checkCoordinates(shapes, crs) {
+  const positions = shapes.flatMap(positionsOf);
+  const broken = positions.find((position) => !position.every(Number.isFinite));
+  if (broken) throw new InputError(`a position is not a pair of numbers (${broken.join(', ')}).`);
+
+  const outside = positions.find(([lng, lat]) => Math.abs(lng) > 180 || Math.abs(lat) > 90);
+  if (outside && (Math.abs(outside[0]) > 90 || Math.abs(outside[1]) > 180)) {
+    throw new InputError(
+      `its coordinates are projected (${outside.join(', ')}), not longitude and latitude. ${EXPORT_ADVICE}`,
+    );
+  }
+  if (crs && !DEGREE_SYSTEMS.test(crs)) {
+    throw new InputError(
+      `its coordinates are projected or on another datum (${crs}). ${EXPORT_ADVICE}`,
+    );
+  }
+  const rings = shapes.filter(({ type }) => type === 'Polygon').map((s) => s.coordinates[0] ?? []);
+  if (outside || looksSwapped(rings, centreOf(positions))) {
+    throw new InputError(`its latitude and longitude look swapped. ${SWAP_ADVICE}`);
+  }
+}
+
+/** Refuses a file whose `positions` lie too far from `centre` to be part of the same campus. */
+export function checkSpread(positions, centre) {
+  const kmFromCentre = (lng, lat) => haversineM(lng, lat, ...centre) / 1000;
+  const stray = positions.find((position) => kmFromCentre(...position) > MAX_SPREAD_KM);
+  if (!stray) return;
+  if (kmFromCentre(stray[1], stray[0]) <= MAX_SPREAD_KM) {
+    throw new InputError(
+      `its latitude and longitude look swapped against the rest of the map, at ${stray.join(', ')}. ${SWAP_ADVICE}`,
+    );
+  }
+  const [west, south, east, north] = boxAround(positions);
+  const isInMetres = east - west > 5 && north - south > 5;
+  throw new InputError(
+    isInMetres
+      ? `its coordinates look projected or local, since they span whole countries. ${EXPORT_ADVICE}`
+      : `the position ${stray.join(', ')} is ${Math.round(kmFromCentre(...stray))} km from the rest of the map; the limit is ${MAX_SPREAD_KM} km. Move or delete it.`,
+  );
+}

@@ -1,0 +1,80 @@
+import { InputError } from '../../InputError.js';
+import { ascending, unique } from '../collections.js';
+import { areaOf, middleOf, signedArea } from '../geometry/polygons.js';
+import { between, comparePoints } from '../geometry/vectors.js';
+import { parseLevels } from '../tags/levels.js';
+import { isAreaWhenClosed, roleOf } from '../tags/roles.js';
+
+// OpenStreetMap's own precision, about a centimetre.
+export const roundPosition = (position) =>
+  position.map((degrees) => (typeof degrees === 'number' ? Math.round(degrees * 1e7) / 1e7 : NaN));
+
+const isSame = (a, b) => a[0] === b[0] && a[1] === b[1];
+
+const withoutRepeats = (positions) =>
+  positions.map(roundPosition).filter((position, i, all) => !i || !isSame(position, all[i - 1]));
+
+/** The same ring, whichever vertex and direction it was drawn from. */
+function standardRing(positions, isOuter) {
+  const ring = withoutRepeats(positions);
+  if (ring.length > 1 && isSame(ring[0], ring.at(-1))) ring.pop();
+  if (ring.length < 3) return null;
+  if (signedArea(ring) > 0 !== isOuter) ring.reverse();
+  const start = ring.indexOf([...ring].sort(comparePoints)[0]);
+  return [...ring.slice(start), ...ring.slice(0, start)];
+}
+
+function toPolygon(rings, tags) {
+  const [outer, ...rest] = rings.map((ring, i) => standardRing(ring, i === 0));
+  const holes = rest.filter(Boolean).sort((a, b) => comparePoints(a[0], b[0]));
+  return outer ? [{ tags, type: 'Polygon', coordinates: [outer, ...holes] }] : [];
+}
+
+/** A shape in a standard form, as a list that is empty where the shape has no extent. */
+export function toGeometry({ type, coordinates }, tags) {
+  if (type === 'Point') return [{ tags, type, coordinates: roundPosition(coordinates) }];
+  if (type === 'Polygon') return toPolygon(coordinates, tags);
+  const line = withoutRepeats(coordinates);
+  if (line.length < 2) return [];
+  const isArea = isSame(line[0], line.at(-1)) && isAreaWhenClosed(tags);
+  return isArea ? toPolygon([line], tags) : [{ tags, type, coordinates: line }];
+}
+
+function readLevels(tags, key, position) {
+  try {
+    return tags[key] ? parseLevels(tags[key]) : [];
+  } catch (error) {
+    const name = tags.ref ?? tags.name ?? 'the object';
+    throw new InputError(
+      `${name} at ${position.join(', ')} has ${key}=${tags[key]}: ${error.message}`,
+    );
+  }
+}
+
+/**
+ * A shape in metres: `{ role, tags, at, line?, polygon?, areaM2?, ownLevels, repeats, levels }`.
+ * `at` is a point on or in it, and `levels` joins its own levels with those that it repeats on.
+ */
+export function toFeature({ tags, type, coordinates }, plane) {
+  const project = (positions) => positions.map((position) => plane.toMetres(...position));
+  const feature = { role: roleOf(tags, type), tags };
+  if (type === 'Point') feature.at = plane.toMetres(...coordinates);
+  else if (type === 'LineString') {
+    feature.line = project(coordinates);
+    const middle = feature.line.length >> 1;
+    feature.at = between(feature.line[middle - 1], feature.line[middle]);
+  } else {
+    feature.polygon = coordinates.map(project);
+    feature.areaM2 = areaOf(feature.polygon);
+    feature.at = middleOf(feature.polygon);
+  }
+  const position = roundPosition(plane.toLngLat(...feature.at));
+  const usesLevels = !['building', 'barrier'].includes(feature.role);
+  feature.ownLevels = usesLevels ? readLevels(tags, 'level', position) : [];
+  feature.repeats = usesLevels ? readLevels(tags, 'repeat_on', position) : [];
+  feature.levels = unique([...feature.ownLevels, ...feature.repeats]).sort(ascending);
+  return feature;
+}
+
+/** The points that give a feature its extent. */
+export const pointsOf = ({ polygon, line, at }) => polygon?.[0] ?? line ?? [at];

@@ -1,0 +1,88 @@
+import path from 'node:path';
+import { localPlane } from '../../../src/utils/geo.js';
+import { assertReadable, fileError, readText } from '../../files.js';
+import { warning } from '../../findings.js';
+import { InputError } from '../../InputError.js';
+import { compareText } from '../collections.js';
+import { roleOf } from '../tags/roles.js';
+import { cleanTags } from './cleanTags.js';
+import { centreOf, checkCoordinates, checkSpread, positionsOf } from './coordinates.js';
+import { toFeature, toGeometry } from './features.js';
+import { readGeoJson } from './geojson.js';
+import { readOsm } from './osm.js';
+
+const READERS = { '.osm': readOsm, '.xml': readOsm, '.geojson': readGeoJson, '.json': readGeoJson };
+
+/** Runs `work`, and puts the file's name before any fault that it finds. */
+function blaming(file, work) {
+  try {
+    return work();
+  } catch (error) {
+    throw error instanceof InputError ? fileError(file, error.message) : error;
+  }
+}
+
+function readShapes(file) {
+  const read = READERS[path.extname(file).toLowerCase()];
+  if (!read) throw new InputError('it is not a map file. Save the map as .osm or .geojson.');
+  const text = readText(file).trim();
+  if (!text) throw new InputError('the file is empty.');
+  // A cut can fall inside the last letter; the reader reports that.
+  if (text.slice(0, -1).includes('\uFFFD')) {
+    throw new InputError('it is not UTF-8 text. Save it as OSM XML or GeoJSON, in UTF-8.');
+  }
+
+  const { shapes, incomplete, isFromOsm, crs } = read(text);
+  const geometries = shapes.flatMap(({ tags, ...shape }) => toGeometry(shape, cleanTags(tags)));
+  checkCoordinates(geometries, crs);
+  const known = geometries.filter(({ tags, type }) => roleOf(tags, type));
+  if (!known.length) {
+    throw new InputError(
+      'it holds no building, room, door or path. The tags that are read are in docs/map-tags.md.',
+    );
+  }
+  return { file, shapes: known, incomplete, isFromOsm };
+}
+
+const incompleteWarnings = ({ file, incomplete }) =>
+  incomplete
+    .map(({ id, tags }) => ({ id, tags: cleanTags(tags) }))
+    .filter(({ tags }) => tags.indoor || tags.building || tags.highway)
+    .map(({ id, tags }) =>
+      warning(
+        { id: `object ${id}`, name: tags.ref ?? tags.name, where: file },
+        'It is left out, because some of its points are not in the file',
+        'Download its missing members in the editor, and save again.',
+      ),
+    );
+
+/**
+ * Reads map files into features in metres, in an order that depends on their content alone.
+ * @returns {{ features: object[], plane: object, isFromOsm: boolean, warnings: object[] }}
+ */
+export function readMaps(files) {
+  if (!files.length) throw new InputError('No map file was given. Add an .osm or .geojson file.');
+  files.forEach(assertReadable);
+  const maps = files.map((file) => blaming(file, () => readShapes(file)));
+
+  const centre = centreOf(maps.flatMap(({ shapes }) => shapes.flatMap(positionsOf)));
+  const plane = localPlane(...centre.map((degrees) => Number(degrees.toFixed(2))));
+  // Files that overlap hold the same object twice.
+  const byContent = new Map();
+  for (const map of maps) {
+    blaming(map.file, () => {
+      checkSpread(map.shapes.flatMap(positionsOf), centre);
+      for (const shape of map.shapes) {
+        const { id, '@id': osmId, fid, ...tags } = shape.tags;
+        byContent.set(JSON.stringify([shape.coordinates, tags]), toFeature(shape, plane));
+      }
+    });
+  }
+  const features = [...byContent.keys()].sort(compareText).map((key) => byContent.get(key));
+  return {
+    features,
+    plane,
+    isFromOsm: maps.some((map) => map.isFromOsm),
+    warnings: maps.flatMap(incompleteWarnings),
+  };
+}
