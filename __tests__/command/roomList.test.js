@@ -20,7 +20,13 @@ function unnamedCampus() {
       place(`${buildingId}/${code}`, buildingId, 0, 0, { code, category: 'facility', ...names });
     }
   }
-  Object.assign(campus.places.at(-1), { type: 'toilets', audience: 'women' });
+  Object.assign(campus.places.at(-1), {
+    type: 'toilets',
+    audience: 'women',
+    nameAr: 'دورة مياه WC1 (سيدات)',
+    nameEn: 'Toilets WC1 (women)',
+  });
+  place('A', 'A', 0, 0, { code: '1020', type: 'building' });
   return campus;
 }
 
@@ -153,6 +159,7 @@ test.each([
     '\ncode,name_ar\n\nZ-9,قاعة',
     /^warning: .*row 4 "قاعة": Unmatched row: no room has the code Z-9/,
   ],
+  ['code,name_ar\n1020,قاعة', /^warning: .*no room has the code 1020/],
   ['code,name_ar\n,قاعة', /^warning: .*row 2 .*Unmatched row: it has no code/],
   ['code,building,name_ar\n007,B,قاعة', /^warning: .*row 2 .*no room in B has the code 007/],
   ['code,building,name_ar\n007,Annex,قاعة', /^warning: .*row 2: The map has no building "Annex"/],
@@ -204,5 +211,5 @@ test('a category alone rewrites a generated label', async () => {
 
 test("a toilet's listed name still says whom it is for", async () => {
   const { place } = await joined('code,name\nWC1,دورة المياه');
-  expect(place('B/WC1').nameAr).toBe('دورة المياه (سيدات)');
+  expect(place('B/WC1')).toMatchObject({ nameAr: 'دورة المياه (سيدات)', nameEn: undefined });
 });

@@ -5,6 +5,9 @@ import { APP_CAMPUS_DIR } from '../paths.js';
 
 const CAMPUS_FILE = 'campus.json';
 const MANIFEST_FILE = 'import.json';
+const OVERVIEW_FILE = 'overview.json';
+export const BUILT_JSON_FILES = [CAMPUS_FILE, MANIFEST_FILE, OVERVIEW_FILE];
+
 const LISTS = ['buildings', 'floors', 'places', 'nodes', 'edges', 'qrAnchors'];
 const LOADED_LATER = ['places', 'nodes', 'edges', 'qrAnchors'];
 
@@ -55,7 +58,7 @@ export function builtFiles(campus, images) {
   return new Map([
     ...images,
     ['plans.js', plansModule(images)],
-    ['overview.json', JSON.stringify(Object.fromEntries(overview))],
+    [OVERVIEW_FILE, JSON.stringify(Object.fromEntries(overview))],
     [CAMPUS_FILE, JSON.stringify(campus)],
   ]);
 }

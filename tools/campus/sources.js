@@ -4,6 +4,7 @@ import { assertReadable, fileError } from '../files.js';
 import { compareText } from '../importer/collections.js';
 import { InputError } from '../InputError.js';
 import { shownPath } from '../paths.js';
+import { BUILT_JSON_FILES } from './builtFolder.js';
 
 export const ISSUED_FILE = 'issued.json';
 const SETTINGS_FILE = 'settings.json';
@@ -39,6 +40,7 @@ function filesInFolder(folder) {
   return fs
     .readdirSync(folder, { withFileTypes: true })
     .filter((entry) => !entry.isDirectory() && !isHidden(entry.name))
+    .filter((entry) => !BUILT_JSON_FILES.includes(entry.name))
     .map((entry) => path.join(folder, entry.name))
     .map((file) => ({
       file,

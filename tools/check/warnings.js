@@ -51,7 +51,9 @@ function* buildingsWithoutEntrance(campus, describe) {
 
 function* strayMarkers(campus, describe) {
   for (const place of campus.places) {
-    if (place.outline && ringsContain(place.outline.coordinates, ...place.centroid)) continue;
+    const { outline } =
+      place.type === 'building' ? (describe.buildingById.get(place.buildingId) ?? place) : place;
+    if (outline && ringsContain(outline.coordinates, ...place.centroid)) continue;
     const doors = doorsOf(place).map((id) => describe.nodeById.get(id));
     const distanceM = Math.min(
       ...doors.map(({ lng, lat }) => haversineM(lng, lat, ...place.centroid)),
@@ -84,7 +86,7 @@ function* generatedLabels(campus, describe) {
     yield warning(
       describe.place(place),
       'It has no Arabic name, so this label was generated',
-      place.code
+      place.code && place.type !== 'building'
         ? `Add a row for ${place.code} to the room list.`
         : 'Give it a name:ar in the map.',
     );

@@ -4,16 +4,14 @@ import { leftOver, pairUp } from './pairing.js';
 import { spotOf } from './record.js';
 
 const SAME_SPOT_M = 5;
-
-const onFloor = ({ level }) => level ?? 'outdoors';
+// A proposal's node moves whenever the corridor in front of its lift or stairs is redrawn.
+const SAME_LIFT_OR_STAIRS_M = 10;
 
 const RULES = [
   { keyOf: (sign) => sign.code && [sign.code] },
-  {
-    keyOf: (sign) => !sign.isCoded && sign.proposed && [sign.proposed, onFloor(sign)],
-    withinM: SAME_SPOT_M,
-  },
-  { keyOf: (sign) => !sign.isCoded && [onFloor(sign)], withinM: SAME_SPOT_M },
+  { keyOf: (sign) => sign.code && [codeKey(sign.code) || sign.code] },
+  { keyOf: (sign) => sign.proposed && [sign.proposed, sign.level], withinM: SAME_LIFT_OR_STAIRS_M },
+  { keyOf: (sign) => !sign.isCodedInMap && [sign.level], withinM: SAME_SPOT_M },
 ];
 
 /**
@@ -40,7 +38,14 @@ export function issueQrCodes(campus, proposals, issued) {
   const entryFor = (anchor) => {
     const node = nodeById.get(anchor.nodeId);
     const { code, labelAr: name, proposed } = anchor;
-    return { anchor, code, isCoded: !!code, name, proposed, ...spotOf(node, [node.lng, node.lat]) };
+    return {
+      anchor,
+      code,
+      isCodedInMap: Boolean(code),
+      name,
+      proposed,
+      ...spotOf(node, [node.lng, node.lat]),
+    };
   };
   const mapped = campus.qrAnchors.map(entryFor);
   const proposed = proposals.map(entryFor);

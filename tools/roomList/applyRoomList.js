@@ -28,8 +28,9 @@ function withListing(place, listed) {
   const sorted = { ...place, category: listed.category ?? place.category };
   const isUnnamed = Boolean(place.generatedLabel && !listed.nameAr);
   const generated = isUnnamed ? generatedNames(sorted) : {};
-  // "Room 101" would hide a real Arabic name from English readers. "Toilets 101" tells them more.
-  const isFiller = !place.type && place.nameEn === generatedNames(place).nameEn;
+  // A generated "Room 101" would hide the room's real, Arabic name from English readers.
+  const asGenerated = withAudience({ ...place, ...generatedNames(place) });
+  const isFiller = place.generatedLabel && place.nameEn === asGenerated.nameEn;
   return withAudience({
     ...sorted,
     nameAr: listed.nameAr ?? generated.nameAr ?? place.nameAr,

@@ -18,7 +18,8 @@ const asDecimal = (code) => {
 
 /** Returns a function that gives the places which fit a code best, among those that `allows`. */
 function placeFinder(places) {
-  const coded = places.filter((place) => place.code);
+  // A building is named in the map, and its ref may be a room's code too.
+  const coded = places.filter((place) => place.code && place.type !== 'building');
   const indexes = [(code) => code, asDecimal, asWritten, codeKey].map((keyOf) => ({
     keyOf,
     placesByKey: groupBy(coded, (place) => keyOf(place.code)),
