@@ -10,6 +10,13 @@ export function file(itemsByTerm, term, item) {
   else if (items[items.length - 1] !== item) items.push(item);
 }
 
+/** The items filed under `term` so far, as a list that more can be added to. */
+export function listFor(itemsByTerm, term) {
+  let items = itemsByTerm.get(term);
+  if (items === undefined) itemsByTerm.set(term, (items = []));
+  return items;
+}
+
 /** The first position in a sorted list whose value is not below `value`. */
 function lowerBound(sorted, value) {
   let low = 0;
@@ -22,25 +29,13 @@ function lowerBound(sorted, value) {
   return low;
 }
 
-/**
- * Sorted terms, each with the items filed under it. Terms with one beginning lie side by side,
- * and so do their items. Look-ups return bit sets.
- */
+/** Sorted terms, each with the items filed under it. Look-ups return bit sets. */
 export class TermTable {
   /** @param {Map<string, number[]>} itemsByTerm @param {number} size Items are below this. */
   constructor(itemsByTerm, size) {
-    const terms = Array.from(itemsByTerm.keys()).sort();
-    const starts = new Int32Array(terms.length + 1);
-    const items = [];
-    terms.forEach((term, position) => {
-      const filed = itemsByTerm.get(term);
-      for (let i = 0; i < filed.length; i++) items.push(filed[i]);
-      starts[position + 1] = items.length;
-    });
     this.size = size;
-    this.terms = terms;
-    this.starts = starts;
-    this.items = new Int32Array(items);
+    this.terms = Array.from(itemsByTerm.keys()).sort();
+    this.itemLists = this.terms.map((term) => itemsByTerm.get(term));
     this.joined = null;
   }
 
@@ -54,6 +49,11 @@ export class TermTable {
 
   hasBeginning(beginning) {
     return this.terms[this.positionOf(beginning)]?.startsWith(beginning) === true;
+  }
+
+  /** The terms from `first` up to, but without, `last`. */
+  termsBetween(first, last) {
+    return this.terms.slice(this.positionOf(first), this.positionOf(last));
   }
 
   equalTo(term) {
@@ -96,10 +96,12 @@ export class TermTable {
 
   collect(from, to, into) {
     const set = into ?? blankSet(this.size);
-    const { items, starts } = this;
-    for (let i = starts[from], end = starts[to]; i < end; i++) {
-      const item = items[i];
-      set[item >> 5] |= 1 << item;
+    for (let position = from; position < to; position++) {
+      const items = this.itemLists[position];
+      for (let i = 0, count = items.length; i < count; i++) {
+        const item = items[i];
+        set[item >> 5] |= 1 << item;
+      }
     }
     return set;
   }

@@ -1,4 +1,5 @@
-import { membersOf, unionOf } from './bitSet.js';
+import { intersectionOf, membersOf, union, unionOf } from './bitSet.js';
+import { meaningOf } from './lexicon.js';
 import { beginningsOf, formsOf, stemOf } from './wordForms.js';
 
 /** The places in a set of buildings. */
@@ -33,6 +34,18 @@ export class WordFinder {
     const entry = this.entry(word);
     if (entry.whole === undefined) entry.whole = withWord(this.index.words, entry);
     return entry.whole;
+  }
+
+  /** The places with all of these words. */
+  wholePhrase(words) {
+    return intersectionOf(words, (word) => this.whole(word));
+  }
+
+  /** The places with this phrase, or with a synonym so close as to be the same word. */
+  soCalled(phrase) {
+    const synonym = meaningOf(phrase, 'synonym');
+    const own = this.wholePhrase(phrase.words);
+    return synonym ? union(own, this.index.words.equalTo(synonym.term)) : own;
   }
 
   /** The places with a word that begins with this one. */

@@ -1,57 +1,11 @@
-import { intersection, setOf, union, unionOf } from './bitSet.js';
+import { intersection, membersOf, setOf, union, unionOf } from './bitSet.js';
 import { codeKeysOf } from './codes.js';
-import { lexicon, meaningOf, phrasesOf } from './lexicon.js';
+import { lexicon, meaningOf } from './lexicon.js';
 import { normalise, wordsOf } from './normalise.js';
 import { file, TERM_END, TermTable } from './TermTable.js';
-import { filedFormsOf, stemOf } from './wordForms.js';
+import { createWordFiler } from './wordFiler.js';
 
 const namesOf = (named) => [named.nameAr, named.nameEn].concat(named.aliases ?? []);
-
-/** Files items under the words of their names, and under what those words mean. */
-function createWordFiler() {
-  const itemsByTerm = new Map();
-  // Names share most of their words, so each word is analysed once.
-  const known = new Map();
-
-  function analyse(word) {
-    const lists = filedFormsOf(word).map((form) => {
-      if (!itemsByTerm.has(form)) itemsByTerm.set(form, []);
-      return itemsByTerm.get(form);
-    });
-    const analysis = { stem: stemOf(word), lists };
-    known.set(word, analysis);
-    return analysis;
-  }
-
-  function fileWords(words, item) {
-    const stems = [];
-    for (let w = 0; w < words.length; w++) {
-      const { stem, lists } = known.get(words[w]) ?? analyse(words[w]);
-      stems.push(stem);
-      for (let i = 0; i < lists.length; i++) {
-        if (lists[i][lists[i].length - 1] !== item) lists[i].push(item);
-      }
-    }
-    return stems;
-  }
-
-  /** Returns the name's phrases, without its fillers. */
-  function fileName(name, item) {
-    const words = wordsOf(name);
-    const phrases = phrasesOf(words, fileWords(words, item));
-    const telling = [];
-    for (let p = 0; p < phrases.length; p++) {
-      const { meanings } = phrases[p];
-      for (let i = 0; i < meanings.length; i++) {
-        if (meanings[i].term) file(itemsByTerm, meanings[i].term, item);
-      }
-      if (meanings[0]?.role !== 'filler') telling.push(phrases[p]);
-    }
-    return telling;
-  }
-
-  return { fileWords, fileName, finish: (size) => new TermTable(itemsByTerm, size) };
-}
 
 function indexBuildings(buildings) {
   const filer = createWordFiler();
@@ -88,10 +42,13 @@ function indexTraits(places, words, byCategory, namedAs) {
   meanings
     .filter(({ role }) => role === 'quality')
     .forEach((quality) => {
-      const byField = groupBy(places, quality.field).get(quality.value) ?? null;
       const described = kinds.filter((kind) => quality.types.includes(kind.type));
       const eligible = unionOf(described, (kind) => traits.get(kind));
-      traits.set(quality, intersection(eligible, union(byField, words.equalTo(quality.term))));
+      const byField = membersOf(eligible).filter(
+        (item) => places[item][quality.field] === quality.value,
+      );
+      const byName = intersection(eligible, words.equalTo(quality.term));
+      traits.set(quality, union(setOf(byField, places.length), byName));
     });
   return traits;
 }
@@ -110,7 +67,7 @@ export function indexCampus({ places, buildings = [] }) {
     const code = normalise(place.code ?? '');
     const codeWords = wordsOf(code);
     if (codeWords.length > 0) file(codes, codeKeysOf(codeWords)[0], item);
-    filer.fileWords(codeWords, item);
+    codeWords.forEach((word) => filer.fileWord(word, item));
 
     const placeTexts = [code];
     namesOf(place).forEach((written, position) => {

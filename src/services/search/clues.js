@@ -28,6 +28,9 @@ const clue = (best, good, fair, weak, named, optional) => ({
 
 const lastOf = (list) => list[list.length - 1];
 
+/** The length of a word, not counting the article. */
+const lettersIn = (word) => lastOf(beginningsOf(word)).length;
+
 /** What an unfinished word may turn out to mean. */
 const completionsOf = (word) =>
   meaningsIn(withBeginning(lexicon().phrases, { word })).filter((meaning) => !isGrammar(meaning));
@@ -41,8 +44,6 @@ export function readPhrases(finder, typedWords) {
   return phrases;
 }
 
-const withOwnWords = (finder, words) => intersectionOf(words, (word) => finder.whole(word));
-
 const filedUnder = (table, meanings) =>
   unionOf(meanings, ({ term }) => (term ? table.equalTo(term) : null));
 
@@ -55,7 +56,7 @@ function placesMeant({ traits, words, byLevel }, meaning) {
 
 function mayBeCutShort({ words, meanings, isLast }) {
   if (words.length > 1) return false;
-  return isLast || (meanings.length === 0 && words[0].length >= MIN_ABBREVIATION);
+  return isLast || (meanings.length === 0 && lettersIn(words[0]) >= MIN_ABBREVIATION);
 }
 
 /** The buildings that a phrase names. A beginning counts only where no whole word does. */
@@ -71,7 +72,7 @@ function buildingsNamed(finder, phrase) {
 
 function completedPlaces({ index }, word) {
   // One letter begins too much of the vocabulary to say anything of a name.
-  const isOneLetter = lastOf(beginningsOf(word)).length === 1;
+  const isOneLetter = lettersIn(word) === 1;
   return unionOf(completionsOf(word), (meaning) =>
     isOneLetter ? (index.traits.get(meaning) ?? null) : placesMeant(index, meaning),
   );
@@ -80,7 +81,7 @@ function completedPlaces({ index }, word) {
 function wordClue(finder, phrase) {
   const { index } = finder;
   const { words, meanings, isLast } = phrase;
-  const own = withOwnWords(finder, words);
+  const own = finder.wholePhrase(words);
   const begun = mayBeCutShort(phrase) ? finder.begun(words[0]) : null;
   const meant = unionOf(meanings, (meaning) => placesMeant(index, meaning));
   const completed = isLast && words.length === 1 ? completedPlaces(finder, words[0]) : null;
@@ -91,8 +92,9 @@ function wordClue(finder, phrase) {
   const kind = meaningOf(phrase, 'kind');
   if (kind) {
     const ofKind = index.traits.get(kind);
-    const best = kind.anyWillDo ? ofKind : intersection(ofKind, own);
-    return clue(best, union(ofKind, own), fair, weak, null, false);
+    const best = kind.anyWillDo ? ofKind : intersection(ofKind, finder.soCalled(phrase));
+    // A name that only mentions the kind, like أمين المعامل, says little.
+    return clue(best, union(ofKind, own), begun, union(weak, meant), null, false);
   }
   const trait = meaningOf(phrase, 'quality') ?? meaningOf(phrase, 'level');
   if (trait) return clue(union(placesMeant(index, trait), own), null, fair, weak, null, false);
@@ -128,10 +130,8 @@ function locationClue(finder, marker, which, typed) {
     if (buildings === null) return null;
     located = placesIn(index, buildings);
   }
-  const lastWord = lastOf(which.words);
-  const ownWhich = union(finder.whole(lastWord), which.isLast ? finder.begun(lastWord) : null);
-  const own = intersection(withOwnWords(finder, marker.words), ownWhich);
-  return clue(own, located, null, null, own, false);
+  const own = finder.wholePhrase(marker.words.concat(which.words));
+  return clue(intersection(own, located), located, own, null, own, false);
 }
 
 const isMarker = (phrase) =>

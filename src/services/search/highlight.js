@@ -20,7 +20,7 @@ function readText(text) {
   const words = [...text.matchAll(WRITTEN_WORD)].flatMap(({ 0: written, index: start }) =>
     wordsOf(normalise(written)).map((word) => ({
       word,
-      forms: filedFormsOf(word),
+      forms: filedFormsOf(word, stemOf(word)),
       start,
       end: start + written.length,
     })),
@@ -34,8 +34,10 @@ function readText(text) {
 /** The range of `part` in a word. Arabic letters join, so an Arabic word is marked whole. */
 function rangeIn({ word, start, end }, part) {
   const at = word.indexOf(part);
-  const isExact = at >= 0 && !isArabic(word) && word.length === end - start;
-  return isExact ? [start + at, start + at + part.length] : [start, end];
+  const isPart = at >= 0 && stemOf(word) !== stemOf(part);
+  return isPart && !isArabic(word) && word.length === end - start
+    ? [start + at, start + at + part.length]
+    : [start, end];
 }
 
 /** The ranges of the words that answer a typed word most closely. */
@@ -49,7 +51,7 @@ function rangesFor(typed, meanings, words) {
     (word) => word.meanings.some(({ term }) => term && meanings.some((one) => one.term === term)),
     (word) => word.forms.some((form) => beginnings.some((start) => form.startsWith(start))),
     ({ word }) => word.includes(typed),
-    (word) => isLetters && meanings.length === 0 && word.forms.some(spellingOf),
+    (word) => isLetters && meanings.length === 0 && word.forms.some((form) => spellingOf(form)),
     ({ word }) => isLetters && word.length >= MIN_JOINED_PART && typed.includes(word),
   ];
   const test = tests.find((passes) => words.some(passes));

@@ -4,10 +4,13 @@ import { codeKeysOf } from './codes.js';
 import { otherLayoutReadings } from './keyboard.js';
 import { LooseMatches } from './looseMatches.js';
 import { cutToLimit, isDigits, normalise, wordsOf } from './normalise.js';
-import { repairsOf } from './repairs.js';
+import { repairRoundsOf } from './repairs.js';
 import { Shortlist } from './Shortlist.js';
 import { listExactCodes, listNamePrefixes, listSubstrings } from './tiers.js';
 import { WordFinder } from './WordFinder.js';
+
+// Nearly any shorter text is a typo away from some word on the other layout.
+const MIN_LENGTH_FOR_TWO_GUESSES = 6;
 
 function readQuery(finder, text) {
   const typed = normalise(text);
@@ -36,15 +39,28 @@ function listMatches(finder, query, shortlist) {
 /** Lists what the least repair of the query finds. Returns whether there is anything. */
 function listRepairedMatches(finder, { typed, words }, shortlist) {
   if (words.length === 0) return false;
-  const repairs = repairsOf(finder, words);
-  const matches = new LooseMatches(finder);
-  return repairs.some((repair, i) => {
-    matches.find(readPhrases(finder, repair.words), typed, repair.cost);
-    // Repairs with as many typos compete with each other.
-    if (repairs[i + 1]?.cost >> 1 === repair.cost >> 1 && i + 1 < repairs.length) return false;
+  return repairRoundsOf(finder, words).some((repairs) => {
+    const matches = new LooseMatches(finder);
+    repairs.forEach((repair) =>
+      matches.find(readPhrases(finder, repair.words), typed, repair.cost),
+    );
     matches.listIn(shortlist);
     return shortlist.results.length > 0;
   });
+}
+
+/** For a query that found nothing: the other keyboard layout, then repairs, then both. */
+function listGuesses(finder, text, asTyped, shortlist) {
+  const retyped = otherLayoutReadings(text)
+    .map((reading) => readQuery(finder, reading))
+    // Any two letters are part of some word; "wc" is a word of its own.
+    .filter(
+      ({ typed, phrases }) =>
+        typed.length > 2 || phrases.some(({ meanings }) => meanings.length > 0),
+    );
+  if (retyped.some((reading) => listMatches(finder, reading, shortlist))) return;
+  const longEnough = retyped.filter(({ typed }) => typed.length >= MIN_LENGTH_FOR_TWO_GUESSES);
+  [asTyped, ...longEnough].some((reading) => listRepairedMatches(finder, reading, shortlist));
 }
 
 /**
@@ -65,11 +81,8 @@ export function createSearch(campus) {
 
     if (asTyped.typed === '') {
       if (category) shortlist.add(allowed);
-    } else if (!listMatches(finder, asTyped, shortlist)) {
-      const retyped = otherLayoutReadings(text).map((reading) => readQuery(finder, reading));
-      if (!retyped.some((reading) => listMatches(finder, reading, shortlist))) {
-        [asTyped, ...retyped].some((reading) => listRepairedMatches(finder, reading, shortlist));
-      }
+    } else if (!listMatches(finder, asTyped, shortlist) && asTyped.words.length > 0) {
+      listGuesses(finder, text, asTyped, shortlist);
     }
     return shortlist.results;
   }

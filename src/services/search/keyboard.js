@@ -14,8 +14,13 @@ const retype = (text, layout) => text.replace(/\S/g, (key) => layout.get(key) ??
 /** What the same keys would have typed on the other layout: lulg is معمل, and مشلا is lab. */
 export function otherLayoutReadings(text) {
   const readings = /[ء-غف-ي]/.test(text)
-    ? // لا is one key, or two.
-      [text.replace(/لا/g, 'b'), text].map((keys) => retype(keys, LATIN_ON))
+    ? // لا is the key b, or g and then h, as in "light" and "high".
+      [/(هلا(?=ف|ثق| |$)|[خش]علا)|لا/g, /()لا/g].map((pattern) =>
+        retype(
+          text.replace(pattern, (keys, gh) => gh || 'b'),
+          LATIN_ON,
+        ),
+      )
     : [text, text.replace(/[YNT]/g, (key) => SHIFTED[key])].map((keys) =>
         retype(keys.toLowerCase(), ARABIC_ON),
       );

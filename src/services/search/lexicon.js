@@ -1,7 +1,7 @@
 import { membersOf } from './bitSet.js';
 import { isArabic, isDigits, normalise, wordsOf } from './normalise.js';
 import { NUMBER_WORDS, ORDINAL_ENDINGS } from './numberWords.js';
-import { file, TermTable } from './TermTable.js';
+import { file, listFor, TermTable } from './TermTable.js';
 import {
   BUILDING_WORDS,
   FILLERS,
@@ -11,7 +11,7 @@ import {
   QUALITIES,
   SYNONYMS,
 } from './vocabulary.js';
-import { stemOf } from './wordForms.js';
+import { stemOf, withoutArticle } from './wordForms.js';
 
 /**
  * @typedef Meaning An entry of the vocabulary, with its fields.
@@ -50,37 +50,37 @@ function compile() {
   const meanings = listMeanings();
   const byStems = new Map();
   const phrases = new Map();
-  const words = new Map();
-  const entryFor = (key) => {
-    if (!byStems.has(key)) byStems.set(key, { meanings: NO_MEANINGS, continues: false });
-    return byStems.get(key);
-  };
 
-  meanings.forEach((meaning, id) => {
-    normalise(meaning.words)
-      .split(/[,،]/)
-      .forEach((phrase) => {
-        let key = '';
-        const written = wordsOf(phrase);
-        if (written.length === 0) return;
-        written.forEach((word) => {
-          if (key) entryFor(key).continues = true;
-          key = key ? `${key} ${stemOf(word)}` : stemOf(word);
-          file(words, word, id);
-        });
-        const entry = entryFor(key);
-        if (!entry.meanings.includes(meaning)) entry.meanings = entry.meanings.concat(meaning);
-        file(phrases, written.join(' '), id);
-        file(phrases, key, id);
+  function entryFor(key) {
+    let entry = byStems.get(key);
+    if (entry === undefined) byStems.set(key, (entry = { meanings: [], continues: false }));
+    return entry;
+  }
+
+  function addPhrase(words, id) {
+    let key = stemOf(words[0]);
+    if (words.length > 1) {
+      // Its words mean nothing alone, but a typo can be corrected to them.
+      words.forEach((word) => listFor(phrases, withoutArticle(word)));
+      words.slice(1).forEach((word) => {
+        entryFor(key).continues = true;
+        key += ` ${stemOf(word)}`;
       });
-  });
+      file(phrases, key, id);
+    }
+    file(phrases, words.join(' '), id);
+    const entry = entryFor(key);
+    if (!entry.meanings.includes(meanings[id]))
+      entry.meanings = entry.meanings.concat(meanings[id]);
+  }
 
-  return {
-    meanings,
-    byStems,
-    phrases: new TermTable(phrases, meanings.length),
-    words: new TermTable(words, meanings.length),
-  };
+  meanings.forEach((meaning, id) =>
+    normalise(meaning.words.replace(/،/g, ',').replace(/\n */g, ' '))
+      .split(',')
+      .map(wordsOf)
+      .forEach((words) => words.length > 0 && addPhrase(words, id)),
+  );
+  return { meanings, byStems, phrases: new TermTable(phrases, meanings.length) };
 }
 
 let compiled;
@@ -97,6 +97,9 @@ export function meaningOf({ meanings }, role) {
   return undefined;
 }
 
+/** Whether a phrase is one like "the" or غرفة, which adds nothing to the length of a name. */
+export const isFiller = ({ meanings }) => meanings.length > 0 && meanings[0].role === 'filler';
+
 /** Whether a meaning only holds a query together: "floor", "building", "the". */
 export const isGrammar = (meaning) => GRAMMAR.includes(meaning.role);
 
@@ -109,7 +112,9 @@ function compoundNumber(first, nextStem) {
   return adds ? numberMeaning(units.number + tens.number) : undefined;
 }
 
-function phraseAt(words, stems, start, byStems) {
+/** The longest phrase that starts at a word, so that حمام السباحة is a pool and no toilet. */
+export function phraseAt(words, stems, start) {
+  const { byStems } = lexicon();
   if (isDigits(words[start])) {
     const end = start + (ORDINAL_ENDINGS.includes(words[start + 1]) ? 2 : 1);
     return { words: words.slice(start, end), meanings: [numberMeaning(Number(words[start]))] };
@@ -118,7 +123,7 @@ function phraseAt(words, stems, start, byStems) {
   let length = 1;
   let key = stems[start];
   for (let end = start + 1, entry = byStems.get(key); entry; entry = byStems.get(key)) {
-    if (entry.meanings !== NO_MEANINGS) {
+    if (entry.meanings.length > 0) {
       meanings = entry.meanings;
       length = end - start;
     }
@@ -130,15 +135,17 @@ function phraseAt(words, stems, start, byStems) {
   return { words: length === 1 ? [words[start]] : words.slice(start, start + length), meanings };
 }
 
-/**
- * Cuts words into phrases, the longest first, so that حمام السباحة is a pool and no toilet.
- * @returns {Phrase[]}
- */
+/** Whether the word after this one can change what it means. */
+export function mayStartPhrase(stem) {
+  const entry = lexicon().byStems.get(stem);
+  return isDigits(stem) || (!!entry && (entry.continues || entry.meanings[0].role === 'number'));
+}
+
+/** @returns {Phrase[]} */
 export function phrasesOf(words, stems = words.map(stemOf)) {
-  const { byStems } = lexicon();
   const phrases = [];
   for (let start = 0; start < words.length;) {
-    const phrase = phraseAt(words, stems, start, byStems);
+    const phrase = phraseAt(words, stems, start);
     phrases.push(phrase);
     start += phrase.words.length;
   }

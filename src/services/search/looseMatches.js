@@ -10,9 +10,9 @@ const fitting = ({ best, good, fair, weak }) => union(union(best, good), union(f
 
 function misfitOf({ best, good, fair, weak }, item) {
   if (has(best, item)) return 0;
-  if (has(good, item)) return 1;
-  if (has(fair, item)) return 2;
-  return has(weak, item) ? 3 : 4;
+  if (has(good, item)) return 2;
+  if (has(fair, item)) return 3;
+  return has(weak, item) ? 4 : 5;
 }
 
 /** The lengths of the places' names, in the language that the query starts in. */
@@ -47,12 +47,11 @@ export class LooseMatches {
     });
   }
 
-  /** Moves what was found to the shortlist, best first. */
+  /** Adds what was found to the shortlist, best first. */
   listIn(shortlist) {
     const { setsByScore } = this;
     Array.from(setsByScore.keys())
       .sort((a, b) => a - b)
       .some((score) => shortlist.add(setsByScore.get(score)));
-    setsByScore.clear();
   }
 }

@@ -27,9 +27,9 @@ export const SILENT =
 
 const SILENT_MARKS = new RegExp(`[${SILENT}]`, 'g');
 const VARIANTS = new RegExp(`[${[...PLAIN_FORM.keys()].join('')}]`, 'g');
+const BEYOND_ASCII = /[^ -~]/;
 const UNUSUAL = /[^ -~\u0621-\u063A\u0641-\u064A\u0660-\u0669]/;
 const HAMZA_ON_SEAT = /[ويىی][\u064B-\u0652]*\u0654/g;
-const ODD_SPACING = /^ | $| {2}/;
 
 const plainFormOf = (variant) => PLAIN_FORM.get(variant);
 
@@ -37,11 +37,17 @@ const plainFormOf = (variant) => PLAIN_FORM.get(variant);
 const withoutMarks = (text) =>
   text.normalize('NFKD').replace(HAMZA_ON_SEAT, 'ء').replace(SILENT_MARKS, '').replace(/\s/g, ' ');
 
+function plainLetters(text) {
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
+  const letters = UNUSUAL.test(text) ? withoutMarks(text) : text;
+  return letters.toLowerCase().replace(VARIANTS, plainFormOf);
+}
+
 /** One spelling for all the ways of typing the same text. Punctuation stays. */
 export function normalise(text) {
-  const letters = UNUSUAL.test(text) ? withoutMarks(text) : text;
-  const plain = letters.toLowerCase().replace(VARIANTS, plainFormOf);
-  return ODD_SPACING.test(plain) ? plain.trim().replace(/ +/g, ' ') : plain;
+  const plain = plainLetters(text);
+  const isTidy = plain[0] !== ' ' && !plain.endsWith(' ') && !plain.includes('  ');
+  return isTidy ? plain : plain.trim().replace(/ +/g, ' ');
 }
 
 const WORD =

@@ -1,3 +1,4 @@
+import { codeKeysOf } from './codes.js';
 import { isGrammar, lexicon, meaningsIn, meaningsOfStem } from './lexicon.js';
 import { isDigits } from './normalise.js';
 import { LAST_CHARACTER } from './TermTable.js';
@@ -11,14 +12,14 @@ import { beginningsOf, stemOf, withoutArticle, withoutParticle } from './wordFor
  * @property {number} cost How far that is from what was typed.
  */
 
-const SPACING_COST = 1;
+const SLIGHT_COST = 1;
 const TYPO_COST = 2;
 const MAX_REPAIRS = 16;
 const LONGEST_PHRASE = 3;
 
 const cheapest = (repairs) => repairs.sort((a, b) => a.cost - b.cost).slice(0, MAX_REPAIRS);
 
-const tablesOf = ({ index }) => [index.words, index.buildingWords, lexicon().words];
+const tablesOf = ({ index }) => [index.words, index.buildingWords, lexicon().phrases];
 
 function isWholeWord(finder, word) {
   const { stem, forms } = finder.entry(word);
@@ -45,10 +46,10 @@ function splitsOf(finder, word, isLast, cutsLeft = 2) {
     if (head === 'ال' || !tables.some((table) => table.has(bare))) continue;
     if (isKnown(finder, tail, isLast)) {
       // A letter or two left over are as likely a slip of the finger.
-      splits.push({ words: [head, tail], cost: tail.length > 2 ? SPACING_COST : TYPO_COST + 1 });
+      splits.push({ words: [head, tail], cost: tail.length > 2 ? SLIGHT_COST : TYPO_COST + 1 });
     } else if (cutsLeft > 1) {
       splitsOf(finder, tail, isLast, cutsLeft - 1).forEach(({ words, cost }) =>
-        splits.push({ words: [head, ...words], cost: cost + SPACING_COST }),
+        splits.push({ words: [head, ...words], cost: cost + SLIGHT_COST }),
       );
     }
   }
@@ -73,10 +74,10 @@ function respellingsOf(finder, word, isLast) {
 function repairsOfWord(finder, word, isLast) {
   if (isDigits(word)) return [];
   const repairs = splitsOf(finder, word, isLast).concat(respellingsOf(finder, word, isLast));
-  const bare = withoutParticle(word);
-  if (bare !== word && isKnown(finder, bare, isLast)) {
-    repairs.push({ words: [bare], cost: SPACING_COST });
-  }
+  // بمعمل and مدرجات: no stem can drop these letters, since many words need them.
+  [withoutParticle(word), word.replace(/(...)ات$/, '$1')]
+    .filter((shorter) => shorter !== word && isKnown(finder, shorter, isLast))
+    .forEach((shorter) => repairs.push({ words: [shorter], cost: SLIGHT_COST }));
   return repairs;
 }
 
@@ -88,7 +89,7 @@ function joinsOf(finder, words) {
     if (isDigits(words[i]) || !isKnown(finder, joined, i === words.length - 1)) continue;
     joins.push({
       words: [...words.slice(0, i - 1), joined, ...words.slice(i + 1)],
-      cost: SPACING_COST,
+      cost: SLIGHT_COST,
     });
   }
   return joins;
@@ -106,12 +107,21 @@ function endingsOf(words) {
     const opening = words.slice(start, -1).map(stemOf).join(' ');
     (word === 'ال' ? [''] : beginningsOf(word)).forEach((beginning) => {
       const begun = `${opening} ${beginning}`;
-      phrases.terms
-        .slice(phrases.positionOf(begun), phrases.positionOf(begun + LAST_CHARACTER))
+      phrases
+        .termsBetween(begun, begun + LAST_CHARACTER)
         .forEach((phrase) => endings.push(words.slice(0, start).concat(phrase.split(' '))));
     });
   }
-  return endings.map((ending) => ({ words: ending, cost: SPACING_COST }));
+  return endings.map((ending) => ({ words: ending, cost: SLIGHT_COST }));
+}
+
+/** A code after the wrong kind of room: people call a lab قاعة B204 too. */
+function codeAloneOf(finder, words) {
+  const rest = words.slice(1);
+  const isKind = meaningsOfStem(finder.entry(words[0]).stem).some(({ role }) => role === 'kind');
+  const isCode =
+    isKind && rest.some(isDigits) && codeKeysOf(rest).some((key) => finder.index.codes.has(key));
+  return isCode ? [{ words: rest, cost: SLIGHT_COST }] : [];
 }
 
 /** Every way to put a repair in place of each word that has a list of them. */
@@ -155,12 +165,19 @@ const repairsOfKnownWords = (finder, words) =>
         })),
   );
 
-/** @returns {Repair[]} The likeliest first. */
-export function repairsOf(finder, words) {
+/** @returns {Repair[][]} Repairs with as many typos compete in one round; the fewest come first. */
+export function repairRoundsOf(finder, words) {
   const respelled = repairsOfUnknownWords(finder, words) ?? repairsOfKnownWords(finder, words);
-  const repairs = joinsOf(finder, words).concat(respelled.filter(({ cost }) => cost > 0));
+  const repairs = joinsOf(finder, words).concat(
+    codeAloneOf(finder, words),
+    respelled.filter(({ cost }) => cost > 0),
+  );
   const finished = [{ words, cost: 0 }, ...cheapest(repairs)].flatMap((repair) =>
     endingsOf(repair.words).map((ending) => ({ ...ending, cost: ending.cost + repair.cost })),
   );
-  return cheapest(repairs.concat(finished));
+  const rounds = [];
+  cheapest(repairs.concat(finished)).forEach((repair) =>
+    (rounds[Math.floor(repair.cost / TYPO_COST)] ??= []).push(repair),
+  );
+  return rounds.filter(Boolean);
 }

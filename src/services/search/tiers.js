@@ -1,6 +1,6 @@
 import { intersection, intersectionOf, union, unionOf } from './bitSet.js';
 import { codeKeysOf } from './codes.js';
-import { lexicon, meaningOf, meaningsIn } from './lexicon.js';
+import { isFiller, lexicon, meaningOf, meaningsIn } from './lexicon.js';
 import { nameLengthsFor } from './looseMatches.js';
 import { normalise } from './normalise.js';
 import { TERM_END } from './TermTable.js';
@@ -17,9 +17,9 @@ export function listExactCodes({ index }, { typed, words }, shortlist) {
   });
 }
 
-// A filler at the end may be the beginning of a longer word, so it is not passed over.
-const tellingPhrases = (phrases) =>
-  phrases.filter((phrase) => phrase.isLast || !meaningOf(phrase, 'filler'));
+// The s of "women's". At the end it may be the beginning of a longer word.
+const withoutPossessives = (phrases) =>
+  phrases.filter(({ words, isLast }) => isLast || words[0] !== 's');
 
 /** For a query such as "lab" or حمام سيدات, the places that are that; else null. */
 function placesOfKind({ traits }, phrases) {
@@ -37,11 +37,15 @@ function listNumbered(finder, phrases, shortlist) {
   const placesFor = (phrase, orOfKind) => {
     const number = meaningOf(phrase, 'number');
     if (number) return index.words.equalTo(number.term);
-    const own = intersectionOf(phrase.words, (word) => finder.whole(word));
+    const own = finder.wholePhrase(phrase.words);
     return orOfKind ? union(own, index.traits.get(meaningOf(phrase, 'kind')) ?? null) : own;
   };
   const lengths = nameLengthsFor(index, phrases);
-  const isWholeName = (item) => phrases.length === 1 || lengths[item] <= phrases.length;
+  const length = phrases.filter((phrase) => !isFiller(phrase)).length;
+  // The b of b20 belongs to the code, and leaves a word of the name over.
+  const isWholeName = (item) =>
+    phrases.length === 1 ||
+    (lengths[item] <= length && !index.texts[item].startsWith(phrases[0].words[0]));
   return [false, true].some((orOfKind) =>
     shortlist.add(
       intersectionOf(phrases, (phrase) => placesFor(phrase, orOfKind)),
@@ -50,20 +54,18 @@ function listNumbered(finder, phrases, shortlist) {
   );
 }
 
-function listWholeNames(finder, { typed, words, phrases }, shortlist) {
+function listWholeNames(finder, { typed, phrases }, shortlist) {
   const { index } = finder;
-  const telling = tellingPhrases(phrases);
+  const telling = withoutPossessives(phrases);
   const named = index.names.equalTo(typed);
   const ofKind = placesOfKind(index, telling);
   if (ofKind === null) return shortlist.add(named) || listNumbered(finder, telling, shortlist);
   if (telling.some((phrase) => meaningOf(phrase, 'kind')?.anyWillDo)) {
     return shortlist.add(union(named, ofKind));
   }
-  const withOwnWords = intersectionOf(words, (word) => finder.whole(word));
+  const soCalled = intersectionOf(telling, (phrase) => finder.soCalled(phrase));
   return (
-    shortlist.add(named) ||
-    shortlist.add(intersection(ofKind, withOwnWords)) ||
-    shortlist.add(ofKind)
+    shortlist.add(named) || shortlist.add(intersection(ofKind, soCalled)) || shortlist.add(ofKind)
   );
 }
 

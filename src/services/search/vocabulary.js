@@ -1,6 +1,6 @@
 // What people call things. This file is data only: add words to a list, or a list of your own.
-// Words and phrases are separated by commas. The article, hamzas, vowel marks and plurals
-// in ـات or -s need no entry of their own.
+// Words and phrases are separated by commas. The article, hamzas, vowel marks, the English
+// -s and the ـات of a word in ـة need no entry of their own.
 
 /**
  * Kinds of place. A place is of a kind if it has that `category` or `type`, or if its Arabic name
@@ -9,21 +9,21 @@
 export const KINDS = [
   {
     category: 'lectureHall',
-    words: `قاعة، مدرج، قاعة محاضرات، محاضرة، قاعة دراسية، قاعة تدريس، غرفة صفية، فصل، فصول، صف،
+    words: `قاعة، مدرج، مدرجات، قاعة محاضرات، محاضرة، قاعة دراسية، قاعة تدريس، غرفة صفية، فصل، فصول، صف،
       سكشن، سكاشن، كلاس، هول، hall, lecture, lecture hall, lecture room, lecture theatre,
       classroom, class, class room, auditorium, amphitheatre, amphitheater, amphi`,
   },
   {
     category: 'lab',
     anyWillDo: true,
-    words: 'معمل، معامل، مختبر، مخبر، مخابر، لاب، lab, laboratory, labo',
+    words: 'معمل، معامل، مختبر، مختبرات، مخبر، مخابر، لاب، لابات، lab, laboratory, labo',
   },
   { category: 'office', anyWillDo: true, words: 'مكتب، مكاتب، أوفيس، office' },
   { category: 'facility', anyWillDo: true, words: 'مرفق، مرافق، facility' },
   {
     type: 'toilets',
     anyWillDo: true,
-    words: `دورة مياه، دورة مية، حمام، تواليت، توالت، مرحاض، مراحيض، بيت الراحة، بيت الخلاء،
+    words: `دورة مياه، دورة مية، حمام، حمامات، تواليت، توالت، مرحاض، مراحيض، بيت الراحة، بيت الخلاء،
       مرافق صحية، دبليو سي، wc, w.c., toilet, toilette, restroom, rest room, bathroom, washroom,
       lavatory, loo`,
   },
@@ -49,11 +49,14 @@ export const KINDS = [
   },
   {
     type: 'printing',
-    words: `طباعة، تصوير، مطبعة، طابعة، نسخ، برنت، فوتوكوبي، مركز تصوير، مركز طباعة، مركز نسخ، print,
+    words: `طباعة، تصوير، مطبعة، طابعة، نسخ، برنت، فوتوكوبي، مركز تصوير، مركز طباعة، مركز نسخ، تصوير ورق، تصوير أوراق، طباعة ورق، print,
       printing, printer, print shop, copy, copy shop, copy centre, copy center, photocopy`,
   },
   { type: 'gate', words: 'بوابة، باب، مدخل، مخرج، gate, entrance, exit' },
-  { type: 'atm', words: 'صراف، صراف آلي، صرافة، ماكينة صرف، ماكينة فلوس، atm, cash machine' },
+  {
+    type: 'atm',
+    words: 'صراف، صراف آلي، صرافة، ماكينة صرف، ماكينة فلوس، مكنة فلوس، سحب فلوس، atm, cash machine',
+  },
   { type: 'parking', words: 'موقف، مواقف، جراج، كراج، باركنج، باركينج، مصف، parking, car park' },
 ];
 
@@ -92,9 +95,10 @@ export const SYNONYMS = [
   'طلاب، طلبة، طالب، طلابي، student',
   'رعاية الشباب، رعاية الطلاب، نشاط طلابي، أنشطة طلابية، youth welfare, student activities',
   'اتحاد، union',
-  `خزينة، خزنة، مالية، حسابات، محاسبة، صندوق، رسوم، مصاريف، مصروفات، cashier, treasury, finance,
-    accounts, bursar, fees`,
-  'امتحان، اختبار، كنترول، exam, examination',
+  'حسابات، محاسبة، مالية، accounts, accounting, finance',
+  `خزينة، خزنة، مالية، محاسبة، صندوق، رسوم، مصاريف، مصروفات، cashier, treasury, finance,
+    bursar, fees`,
+  'امتحان، امتحانات، اختبار، كنترول، exam, examination',
   'دراسات عليا، ماجستير، دكتوراه، postgraduate, postgrad, graduate studies',
   'خريجين، خريجون، alumni, graduates',
   'عميد، عميدة، عمادة، dean, deanery',
@@ -111,12 +115,22 @@ export const SYNONYMS = [
   'مفقودات، lost and found, lost property',
   'إرشاد، مرشد، advising, adviser, advisor',
   'تدريب، training',
+  'كارنيه، كرنيه، بطاقة جامعية، هوية جامعية، student id, id card',
+  'موارد بشرية، شؤون الموظفين، شؤون العاملين، human resources, hr',
+  'فرقة، سنة، year',
+  'إعدادي، تحضيري، preparatory, prep',
+  'طالبات، بنات، سيدات، نساء، women, girls, ladies',
   // Rooms and grounds
+  'كافتيريا، كافيتريا، كافتريا، كافيتيريا، كفتيريا، cafeteria',
+  'مطعم، restaurant',
+  'مسجد، جامع، mosque, masjid',
+  'نادي، club',
+  'خوادم، خادم، سيرفر، سيرفرات، server',
   'ورشة، ورش، مشغل، مشاغل، workshop',
   'مرسم، مراسم، صالة رسم، قاعة رسم، استوديو، ستوديو، أتيليه، studio, drawing hall, drawing room',
   'قاعة، صالة، hall',
-  'اجتماع، meeting',
-  'مؤتمر، conference',
+  'اجتماع، اجتماعات، meeting',
+  'مؤتمر، مؤتمرات، conference',
   'ندوة، سيمنار، سمينار، seminar',
   'مسرح، theatre, theater',
   'مذاكرة، مطالعة، قراءة، استذكار، study, reading',
@@ -143,29 +157,40 @@ export const SYNONYMS = [
   'عمارة، معماري، architecture, architectural',
   'كهرباء، كهربائي، كهربي، electrical, electric, electricity',
   'ميكانيكا، ميكانيك، ميكانيكي، mechanics, mechanical',
-  'إلكترونيات، إلكترون، electronics',
-  'اتصالات، communications, telecom, telecommunications',
+  'إلكترونيات، إلكترون، إلكترونكس، electronics',
+  'اتصالات، communications, comms, telecom, telecommunications',
   'كيمياء، كيميائي، كيميا، كيماوي، chemistry, chemical',
   'فيزياء، فيزيائي، physics',
-  'رياضيات، math, mathematics',
-  'موائع، سوائل، fluid',
+  'موائع، سوائل، فلويد، fluid',
   'هيدروليكا، هيدروليك، هيدروليكي، hydraulics',
-  'دوائر، دارات، circuit',
-  'شبكة، network',
-  'برمجة، برمجيات، programming, software',
-  'تحكم، control',
-  'آلات، ماكينات، مكائن، machine',
-  'قوى، قدرة، power',
+  'دوائر، دارات، سيركت، سيركتس، circuit',
+  'شبكة، نتورك، network',
+  'برمجة، برمجيات، سوفتوير، programming, software',
+  'تحكم، كنترول، control',
+  'آلات، ماكينات، مكائن، مكن، ماشين، machine',
+  'قوى، قدرة، باور، power',
   'طاقة، energy',
-  'حرارة، حراري، heat, thermal',
+  'جهد، توتر، فولتية، فولت، فولتج، voltage',
+  'عالي، هاي، high',
+  'نظم، أنظمة، نظام، system',
+  'اصطناعي، صناعي، artificial',
+  'أمن المعلومات، أمن سيبراني، information security, cybersecurity, cyber security',
+  'إشارة، سيجنال، signal',
+  'قياس، قياسات، measurement',
+  'تصميم، ديزاين، design',
+  'إنتاج، تصنيع، production, manufacturing',
+  'بيئة، بيئي، environment, environmental',
+  'بترول، نفط، petroleum',
+  'أحياء، بيولوجيا، biology',
+  'حرارة، حراري، ثيرمو، heat, thermal',
   'خرسانة، بيتون، باطون، concrete',
   'تربة، soil',
   'مساحة، surveying, survey',
   'مواد، materials',
   'إنشاءات، إنشائي، منشآت، structures, structural',
-  'روبوت، روبوتكس، robot, robotics',
+  'روبوت، روبوتات، روبوتكس، robot, robotics',
   'رسم، drawing',
-  'مشروع، مشاريع، project',
+  'مشروع، مشروعات، مشاريع، project',
   'بحث، بحوث، أبحاث، research',
 ];
 
@@ -181,9 +206,9 @@ export const BUILDING_WORDS = 'مبنى، مبنا، بناية، بناء، ب�
 
 /** Words that a query may hold and a name may lack. */
 export const FILLERS = `ال، و، في، ف، من، إلى، على، عند، مع، بتاع، بتاعة، تبع، حق، مال، رقم، نمرة،
-  غرفة، حجرة، أوضة، روم، مكان، فين، وين، أين، أقرب، عايز، عاوز، عايزة، بدي، أبغى، أبغا، أبي، أريد،
+  غرفة، وحدة، دائرة، شعبة، الكلية، الجامعة، حجرة، أوضة، روم، مكان، فين، وين، أين، أقرب، عايز، عاوز، عايزة، بدي، أبغى، أبغا، أبي، أريد،
   أروح، دكتور، دكتورة، د، أ.د، أستاذ، أستاذة، مهندس، مهندسة، the, of, for, and, in, on, at, to, s,
-  al, el, no, number, room, where, is, nearest, closest, near me, dr, prof, professor`;
+  al, el, no, number, room, where, is, nearest, closest, near me, faculty, college, university, dr, prof, professor`;
 
 /** Words that start a personal name, written with a space after them or without. */
 export const NAME_PREFIXES = 'عبد، أبو';

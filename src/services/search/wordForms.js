@@ -5,6 +5,7 @@ import { NAME_PREFIXES } from './vocabulary.js';
 const ARTICLE = /^(?:[وب]?ال(?=..)|و?لل(?=...))/;
 const PARTICLES = 'وبل';
 const NAME_PREFIX = new RegExp(`^(${wordsOf(normalise(NAME_PREFIXES)).join('|')})(.{3,})`);
+const HAS_VARIANTS = new RegExp(`^[${PARTICLES}]|ء.|${NAME_PREFIX.source}`);
 
 /** A word without ال, وال, بال or لل. */
 export const withoutArticle = (word) => (isArabic(word) ? word.replace(ARTICLE, '') : word);
@@ -36,14 +37,17 @@ export function stemOf(word) {
   return withoutArabicEnding(bare === word ? word : withoutArticle(bare));
 }
 
-const addNew = (forms, form) => form && !forms.includes(form) && forms.push(form);
+const addNew = (forms, form) => !forms.includes(form) && forms.push(form);
 
 /** The spellings under which a typed word is looked up. */
 export function formsOf(word, stem) {
   const forms = [word];
-  if (stem !== word) addNew(forms, withoutArticle(word));
-  addNew(forms, stem);
-  addNew(forms, latinLetterFor(word));
+  if (stem !== word) {
+    forms.push(stem);
+    addNew(forms, withoutArticle(word));
+  }
+  const letter = latinLetterFor(word);
+  if (letter) forms.push(letter);
   return forms;
 }
 
@@ -51,13 +55,12 @@ export function formsOf(word, stem) {
 export const namePartsOf = (word) => (isArabic(word) && NAME_PREFIX.exec(word)?.slice(1)) || [word];
 
 /** The spellings under which a word of a name is filed: more than are looked up. */
-export function filedFormsOf(word) {
-  const forms = formsOf(word, stemOf(word));
-  if (!isArabic(word)) return forms;
-  const variants = [withoutParticle(word), ...namePartsOf(word)];
+export function filedFormsOf(word, stem) {
+  const forms = formsOf(word, stem);
+  if (!HAS_VARIANTS.test(word)) return forms;
+  const variants = [withoutParticle(word)].concat(namePartsOf(word));
   // A seat is often typed without its hamza: الموايع, مسوول.
-  if (word.slice(0, -1).includes('ء'))
-    variants.push(word.replace('ء', 'ي'), word.replace('ء', 'و'));
+  if (/ء./.test(word)) variants.push(word.replace('ء', 'ي'), word.replace('ء', 'و'));
   variants
     .filter((variant) => variant !== word)
     .forEach((variant) => formsOf(variant, stemOf(variant)).forEach((form) => addNew(forms, form)));
