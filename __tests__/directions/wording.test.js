@@ -111,8 +111,8 @@ describe('a whole route', () => {
 });
 
 describe('a name inside a sentence', () => {
-  const arrival = (place, language) =>
-    wordStep({ kind: 'arrive', side: 'left', place }, language).title;
+  const arrival = (label, language) =>
+    wordStep({ kind: 'arrive', side: 'left', place: { type: 'place', label } }, language).title;
 
   test('keeps its code in order', () => {
     expect(arrival({ nameAr: 'معمل الحاسب', code: '2-101' }, 'ar')).toBe(

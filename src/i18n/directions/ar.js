@@ -17,7 +17,7 @@ const COMPASS = [
   'إلى الشمال الغربي',
 ];
 const MANNERS = { slight: ' قليلًا', sharp: ' بزاوية حادة' };
-const RELATIONS = { after: 'بعد', at: 'عند', into: 'وادخل' };
+const RELATIONS = { after: 'بعد', at: 'عند', into: 'وادخل', towards: 'نحو' };
 const JUST_LEFT = {
   sign: 'وأنت تواجه اللافتة',
   room: 'والباب خلفك',
@@ -50,7 +50,7 @@ const floor = (step) => floorName(step.level, 'ar');
 function landmarkOf({ landmark }) {
   if (!landmark) return '';
   if (landmark.relation === 'door') return ' واعبر الباب';
-  return ` ${RELATIONS[landmark.relation]} ${room(landmark.label)}`;
+  return ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}`;
 }
 
 function nameGoal(goal) {
@@ -73,15 +73,16 @@ function take(step, means, by, flatVerb) {
 
 export function setOff(step) {
   if (step.from === 'sign') return `امضِ إلى الأمام ${JUST_LEFT.sign}`;
-  if (step.from === 'room') return `اخرج من ${room(step.place)}`;
+  if (step.from === 'room') return `اخرج من ${nameGoal(step.place)}`;
   return `اتجه${bearings(step)}`;
 }
 
 export function turn(step) {
   if (step.around && step.from === 'sign') return 'استدر لتصبح اللافتة خلفك';
   const way = step.kind === 'turnLeft' ? 'يسارًا' : 'يمينًا';
-  const action = step.around ? `استدر ${way} إلى الخلف` : `انعطف ${way}${MANNERS[step.turn] ?? ''}`;
-  return step.from ? `${action} ${JUST_LEFT[step.from]}` : action + landmarkOf(step);
+  const where = step.from ? ` ${JUST_LEFT[step.from]}` : landmarkOf(step);
+  if (step.around === 'twoTurns') return `انعطف ${way}${where}، ثم ${way} مرة أخرى`;
+  return `انعطف ${way}${MANNERS[step.turn] ?? ''}${where}`;
 }
 
 export function fork({ keep }) {
@@ -109,9 +110,9 @@ export const lift = (step) => take(step, GOALS.lift, 'ب', 'استخدم');
 export const ramp = (step) => take(step, GOALS.ramp, '', 'اسلك');
 
 export function arrive(step) {
-  if (step.doorCount) return `${room(step.place)}: ${countedDoor(step)}`;
-  if (step.side) return room(step.place) + side(step);
-  return `أنت عند ${room(step.place)}`;
+  if (step.doorCount) return `${nameGoal(step.place)}: ${countedDoor(step)}`;
+  if (step.side) return nameGoal(step.place) + side(step);
+  return `أنت عند ${nameGoal(step.place)}`;
 }
 
 function stretch({ walkM, goal }) {

@@ -19,8 +19,8 @@ const MANNERS = { slight: 'slightly ', sharp: 'sharply ' };
 const JUST_LEFT = {
   sign: 'Facing the sign',
   room: 'With the door behind you',
-  lift: 'Out of the lift',
-  stairs: 'Off the stairs',
+  lift: 'As you leave the lift',
+  stairs: 'As you leave the stairs',
   steps: 'After the steps',
   ramp: 'After the ramp',
   entrance: 'Once inside',
@@ -52,7 +52,7 @@ function floor(level) {
 function landmarkOf({ landmark }) {
   if (!landmark) return '';
   if (landmark.relation === 'door') return ' through the door';
-  return ` ${landmark.relation} ${room(landmark.label)}`;
+  return ` ${landmark.relation} ${nameGoal(landmark)}`;
 }
 
 function nameGoal(goal) {
@@ -73,15 +73,16 @@ function take(step, means) {
 
 export function setOff(step) {
   if (step.from === 'sign') return 'Facing the sign, go straight ahead';
-  if (step.from === 'room') return `Leave ${room(step.place)}`;
+  if (step.from === 'room') return `Leave ${nameGoal(step.place)}`;
   return `Head${bearings(step)}`;
 }
 
 export function turn(step) {
   if (step.around && step.from === 'sign') return 'Turn your back to the sign';
-  const manner = step.around ? 'back to your ' : (MANNERS[step.turn] ?? '');
-  const way = manner + (step.kind === 'turnLeft' ? 'left' : 'right');
-  return step.from ? `${JUST_LEFT[step.from]}, turn ${way}` : `Turn ${way}${landmarkOf(step)}`;
+  const verb = step.from ? `${JUST_LEFT[step.from]}, turn` : 'Turn';
+  const way = step.kind === 'turnLeft' ? 'left' : 'right';
+  if (step.around === 'twoTurns') return `${verb} ${way}${landmarkOf(step)}, then ${way} again`;
+  return `${verb} ${MANNERS[step.turn] ?? ''}${way}${landmarkOf(step)}`;
 }
 
 export const fork = ({ keep }) =>
@@ -106,9 +107,10 @@ export const lift = (step) => take(step, GOALS.lift);
 export const ramp = (step) => take(step, GOALS.ramp);
 
 export function arrive(step) {
-  if (step.doorCount) return `${room(step.place)} is ${countedDoor(step)}`;
-  if (step.side) return `${room(step.place)} is${side(step)}`;
-  return `You are at ${room(step.place)}`;
+  const place = nameGoal(step.place);
+  if (!step.side) return `You are at ${place}`;
+  const subject = step.place.type === 'entrance' ? place.replace('the', 'The') : place;
+  return step.doorCount ? `${subject} is ${countedDoor(step)}` : `${subject} is${side(step)}`;
 }
 
 function stretch({ walkM, goal }) {

@@ -1,13 +1,16 @@
 import { turnDeg } from '../../utils/geo.js';
 import { throughDoorDeg } from './departure.js';
-import { bearingIfApart, frameAt } from './walk.js';
+import { bearingIfApart, frameAt, spotFrom } from './walk.js';
 
 // A last turn this near to a door is not a step: the door is simply on that side.
 const LAST_PACES_M = 4;
 const TURNED_TO_SIDE_DEG = 40;
 const ALONG_WALL_DEG = 55;
+const BESIDE_CORRIDOR_DEG = 15;
 const BEHIND_DEG = 135;
 const SAME_WALL_M = 1.2;
+const ON_THE_LINE_M = 0.3;
+const STRAIGHT_WALK_M = 2.5;
 const SAME_DOORWAY_M = 0.6;
 const BESIDE_THE_CORNER_M = 1;
 const MOST_DOORS_WORTH_COUNTING = 6;
@@ -30,15 +33,44 @@ function sideAt(angle, aheadDeg) {
   return angle > 0 ? 'right' : 'left';
 }
 
+/** With no wall on the map, a short last edge or else the room's middle shows a door's side. */
+function unmappedSide(walk, aim, { place }, alongDeg, surroundings) {
+  const before = walk[aim.index - 1];
+  const edgeSide = sideAt(
+    turnDeg(alongDeg, bearingIfApart(before, aim) ?? alongDeg),
+    ALONG_WALL_DEG,
+  );
+  if (edgeSide !== 'ahead') {
+    const corridorDeg = bearingIfApart(spotFrom(walk, before, -LAST_PACES_M), before);
+    return { side: edgeSide, alongDeg: corridorDeg ?? alongDeg };
+  }
+  if (!place) return {};
+  const roomDeg = surroundings.towardsRoomDeg(aim, place);
+  const endsHere = surroundings.linkCount(aim.vertex) === 1;
+  if (roomDeg === undefined) return endsHere ? { side: 'ahead' } : {};
+  const angle = turnDeg(alongDeg, roomDeg);
+  // Where the corridor runs on past the door, a room at any slant is beside it.
+  const aheadDeg = endsHere ? ALONG_WALL_DEG : BESIDE_CORRIDOR_DEG;
+  return Math.abs(angle) > 180 - BESIDE_CORRIDOR_DEG
+    ? {}
+    : { side: sideAt(angle, aheadDeg), alongDeg };
+}
+
 /**
  * Finds on which side the walker meets the end of a leg, and takes off `bends` the last paces that
- * lead to it. The first `keep` bends always stay.
- * @returns {{ side?: string, alongDeg?: number, doorDeg?: number }} `alongDeg` is the way walked
- *   before those paces, and `doorDeg` the way through the door
+ * lead to it. A turn away from a sign always stays.
+ * @returns {{ side?: string, alongDeg?: number }} `alongDeg` is the way walked before those paces
  */
-export function approach(walk, aim, passage, { bends, lastDeg, keep }, surroundings) {
+export function approach(
+  walk,
+  { start, aim, departure },
+  passage,
+  { bends, lastDeg },
+  surroundings,
+) {
   if (lastDeg === undefined) return {};
   const mappedDeg = intoDeg(walk, aim, passage, surroundings);
+  const keep = departure.from === 'sign' ? 1 : 0;
   let alongDeg = lastDeg;
   let turned = false;
   while (bends.length > keep) {
@@ -53,44 +85,48 @@ export function approach(walk, aim, passage, { bends, lastDeg, keep }, surroundi
     const doorDeg = mappedDeg ?? lastDeg;
     const isSlope = passage.type === 'steps' || passage.type === 'ramp';
     const aheadDeg = turned || isSlope ? TURNED_TO_SIDE_DEG : ALONG_WALL_DEG;
-    return { side: sideAt(turnDeg(alongDeg, doorDeg), aheadDeg), alongDeg, doorDeg };
+    return { side: sideAt(turnDeg(alongDeg, doorDeg), aheadDeg), alongDeg };
   }
 
-  // With no wall on the map, a short last edge or the room's middle shows the side.
-  const before = walk[aim.index - 1];
-  const edgeDeg = before?.edge?.kind === 'walk' ? bearingIfApart(before, aim) : undefined;
-  const edgeSide = sideAt(turnDeg(alongDeg, edgeDeg ?? alongDeg), ALONG_WALL_DEG);
-  if (edgeSide !== 'ahead') return { side: edgeSide, alongDeg, doorDeg: edgeDeg };
-  if (passage.type !== 'door') return { alongDeg };
-  const roomDeg = surroundings.towardsRoomDeg(aim, passage.place);
-  const endsHere = surroundings.linkCount(aim.vertex) === 1;
-  if (roomDeg === undefined) return endsHere ? { side: 'ahead', alongDeg } : { alongDeg };
-  const angle = turnDeg(alongDeg, roomDeg);
-  if (Math.abs(angle) > BEHIND_DEG + 30) return { alongDeg };
-  return { side: sideAt(angle, endsHere ? ALONG_WALL_DEG : 25), alongDeg };
+  return aim === start ? {} : unmappedSide(walk, aim, passage, alongDeg, surroundings);
+}
+
+/** How far out from a door's wall the walk from point `from` runs: the least and the most. */
+function lane(walk, from, door, outFromWall) {
+  let least = outFromWall(from);
+  let most = least;
+  for (let index = from.index + 1; door.atM - walk[index].atM > LAST_PACES_M; index++) {
+    const metres = outFromWall(walk[index]);
+    if (metres < least) least = metres;
+    if (metres > most) most = metres;
+  }
+  return { least, most };
 }
 
 /**
  * Which door of its wall `door` is for someone who walks straight to it from `from`: 1 for the
- * first. Undefined where counting would not help.
+ * first. Undefined where counting would not help, or a curved wall could make it wrong.
  */
-export function countDoors(from, door, { side, alongDeg }, surroundings) {
+export function countDoors(walk, from, door, { side, alongDeg }, surroundings) {
   const { x, y, nodes } = surroundings.graph;
   const sign = side === 'right' ? 1 : -1;
   const { facingDeg } = door.node;
   const wallDeg = facingDeg == null ? alongDeg : facingDeg - sign * 90;
-  if (Math.abs(turnDeg(alongDeg, wallDeg)) > 25) return undefined;
+  if (from === door || Math.abs(turnDeg(alongDeg, wallDeg)) > 25) return undefined;
   const frame = frameAt(door, wallDeg);
   const startM = frame.ahead(from) + BESIDE_THE_CORNER_M;
-  const inTheWay = Math.abs(frame.right(from)) < 0.3;
+  const outFromWall = (point) => -sign * frame.right(point);
+  const { least, most } = lane(walk, from, door, outFromWall);
+  const inTheWay = least > -ON_THE_LINE_M && most < ON_THE_LINE_M;
+  if (!inTheWay && (least < ON_THE_LINE_M || most - least > STRAIGHT_WALK_M)) return undefined;
 
   const passedM = [];
   const other = { x: 0, y: 0 };
   for (const vertex of surroundings.doorsOnFloor(door.node)) {
     other.x = x[vertex];
     other.y = y[vertex];
-    const asideM = frame.right(other);
-    if (asideM > SAME_WALL_M || asideM < -SAME_WALL_M) continue;
+    const outM = -sign * frame.right(other);
+    if (outM < -SAME_WALL_M || outM > (inTheWay ? ON_THE_LINE_M : most)) continue;
     const aheadM = frame.ahead(other);
     if (aheadM < startM || aheadM > -SAME_DOORWAY_M) continue;
     // Doors drawn on the corridor's own line show their side only by their rooms.

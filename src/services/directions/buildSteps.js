@@ -1,48 +1,32 @@
 import { departFromPassage, departFromStart } from './departure.js';
 import { legSteps } from './legSteps.js';
 import { findPassages } from './passages.js';
-import { labelFor } from './surroundings.js';
+import { placeGoal } from './surroundings.js';
 import { textOf } from './wording.js';
 
 // A pace or two before the next step goes without saying.
 const WORTH_TELLING_M = 2;
 
-function arrivalAt(walk, place) {
-  const end = walk.length - 1;
-  const step = { kind: 'arrive', place: labelFor(place) };
-  return { type: 'door', first: end, last: end, endsAt: walk[end].node, step, place };
-}
-
 /** The step that gets a walker going, where the route does not open with a turn or a passage. */
 function openingStep({ from, room }) {
   const step = { kind: 'walk' };
   if (from) step.from = from;
-  if (room) step.place = labelFor(room);
+  if (room) step.place = placeGoal(room);
   return step;
-}
-
-/** What the walk before a passage leads to, so that the walker knows what to look out for. */
-function passageGoal({ type, step }) {
-  if (type === 'door') return { type: 'place', label: step.place };
-  if (type === 'entrance' && step.building) return { type, label: step.building };
-  if (step.escalator) return { type: 'escalator' };
-  return { type: step.bridge ? 'bridge' : type };
 }
 
 /** Tells the step before a turn which room marks that turn. */
 function foretellTurn(step, landmark) {
-  if (!landmark?.label || landmark.label.nameAr === step.towards?.label.nameAr) return;
+  if (!landmark?.label || landmark.relation === 'towards') return;
+  if (landmark.label.nameAr === step.towards?.label.nameAr) return;
   step.goal = { type: 'place', label: landmark.label };
   if (landmark.relation === 'after') step.goal.past = true;
 }
 
-/** Tells the step before a passage what it leads to. */
-function foretellPassage(step, passage, setsOff) {
-  const { side, doorCount } = passage.step;
-  if (setsOff && !step.towards && step.compassDeg === undefined)
-    step.towards = passageGoal(passage);
-  else if (doorCount && !setsOff) step.goal = { type: 'door', side, doorCount };
-  else step.goal = passageGoal(passage);
+/** Tells the step before a passage what it leads to. One that sets off names no side. */
+function foretellPassage(step, { goal, step: { side, doorCount } }, setsOff) {
+  if (setsOff && !step.towards && step.compassDeg === undefined) step.towards = goal;
+  else step.goal = doorCount && !setsOff ? { type: 'door', side, doorCount } : goal;
 }
 
 /**
@@ -53,7 +37,7 @@ function listMoves(walk, place, headingDeg, surroundings) {
   const moves = [];
   const ownRooms = [place, surroundings.placeAt(walk[0].vertex)];
   let departure = departFromStart(walk, headingDeg, surroundings);
-  for (const passage of [...findPassages(walk, surroundings), arrivalAt(walk, place)]) {
+  for (const passage of findPassages(walk, place, surroundings)) {
     const leg = legSteps(walk, departure, passage, ownRooms, surroundings);
     const opensWithTurn = departure.from === 'sign' && leg.moves[0]?.point.index === 0;
     if (!moves.length && passage.first > 0 && !opensWithTurn) {

@@ -3,40 +3,44 @@ import { turnDeg } from '../../utils/geo.js';
 import { bearing, frameAt, metresBetween, spotFrom } from './walk.js';
 
 const WOBBLE_M = 1;
+const ONE_MOVE_M = 3;
+const JOG_M = 3;
+const WIDEST_SWERVE_M = 3.5;
+const LONGEST_SWERVE_M = 20;
 const TIGHT_BEND_M = 2;
 const JUNCTION_M = 5;
-const JOG_M = 3;
-const ONE_MOVE_M = 3;
+const LONG_STRAIGHT_M = 15;
+
 const STRAIGHT_DEG = 20;
 const CURVE_DEG = 25;
 const SLIGHT_DEG = 45;
 const SHARP_DEG = 130;
-const AROUND_DEG = 160;
+const AROUND_DEG = 155;
 
 /**
- * @typedef {object} Corner
- * @property {import('./walk.js').Point} point where the turn begins
- * @property {import('./walk.js').Point} end where it ends, if it is made of several bends
+ * @typedef {object} Corner One bend, or several that a walker takes as one move.
+ * @property {import('./walk.js').Point} point where it begins
  * @property {import('./walk.js').Point} apex its sharpest bend
+ * @property {import('./walk.js').Point} end where it ends
  * @property {number} inDeg the compass direction walked before it
  * @property {number} outDeg the compass direction walked after it
+ * @property {number} angle degrees turned, to the right if positive
+ * @property {number} apexDeg degrees turned at the apex, either way
  */
 
-export const angleOf = (corner) => turnDeg(corner.inDeg, corner.outDeg);
-
-/** The fields of a step that turns by `angle` degrees, to the right if positive. */
-export function turnFields(angle) {
+/** The fields of the step that takes a corner. */
+export function turnFields({ angle, apexDeg }) {
   const size = Math.abs(angle);
-  const fields = { kind: angle > 0 ? 'turnRight' : 'turnLeft' };
-  if (size < SLIGHT_DEG) fields.turn = 'slight';
-  if (size > SHARP_DEG) fields.turn = 'sharp';
-  if (size > AROUND_DEG) fields.around = true;
-  return fields;
+  const step = { kind: angle > 0 ? 'turnRight' : 'turnLeft' };
+  if (size < SLIGHT_DEG) step.turn = 'slight';
+  if (size > SHARP_DEG) step.turn = 'sharp';
+  if (size > AROUND_DEG) step.around = apexDeg < SHARP_DEG ? 'twoTurns' : 'oneTurn';
+  return step;
 }
 
 /**
- * The bends of a line once its wobbles are ironed out, and the directions in which it begins and
- * ends. Where the walker starts out facing `facingDeg`, the first bend is at the first point.
+ * The bends of a line once its wobbles are ironed out, and the direction in which it ends. Where
+ * the walker starts out facing `facingDeg`, the first bend is at the first point.
  */
 export function findBends(points, facingDeg) {
   const line = simplify(points, WOBBLE_M, true);
@@ -44,49 +48,79 @@ export function findBends(points, facingDeg) {
   let inDeg = facingDeg;
   for (let i = 1; i < line.length; i++) {
     const point = line[i - 1];
-    if (metresBetween(point, line[i]) < 0.05) continue;
+    if (point.x === line[i].x && point.y === line[i].y) continue;
     const outDeg = bearing(point, line[i]);
-    if (inDeg !== undefined) bends.push({ point, apex: point, end: point, inDeg, outDeg });
+    if (inDeg !== undefined) {
+      const angle = turnDeg(inDeg, outDeg);
+      bends.push({
+        point,
+        apex: point,
+        end: point,
+        inDeg,
+        outDeg,
+        angle,
+        apexDeg: Math.abs(angle),
+      });
+    }
     inDeg = outDeg;
   }
   return { bends, lastDeg: inDeg };
 }
 
-/** Whether a bend and the next only shift the walker sideways by a pace or two. */
-function isJog(first, second) {
-  return (
-    Math.abs(turnDeg(first.inDeg, second.outDeg)) < STRAIGHT_DEG &&
-    Math.abs(frameAt(first.point, first.inDeg).right(second.end)) < JOG_M
-  );
+/**
+ * The index of the first of the `corners` that, with those after it and `bend`, only swerve or
+ * jog the walker sideways by a pace or two; -1 if there is none.
+ */
+function swerveStart(corners, bend) {
+  let found = -1;
+  let angle = bend.angle;
+  for (let i = corners.length - 1; i >= 0; i--) {
+    const first = corners[i];
+    if (bend.point.atM - first.point.atM > LONGEST_SWERVE_M) break;
+    angle += first.angle;
+    if (Math.abs(angle) >= STRAIGHT_DEG) continue;
+    const { right } = frameAt(first.point, first.inDeg);
+    const staysNear = ({ apex }, at) => at <= i || Math.abs(right(apex)) < WIDEST_SWERVE_M;
+    if (Math.abs(right(bend.point)) < JOG_M && corners.every(staysNear)) found = i;
+  }
+  return found;
 }
 
-/** Joins the bends that a walker takes as one move, and drops those that leave them going straight. */
+function absorb(corner, next) {
+  corner.end = next.end;
+  corner.outDeg = next.outDeg;
+  corner.angle += next.angle;
+  if (next.apexDeg <= corner.apexDeg) return;
+  corner.apex = next.apex;
+  corner.apexDeg = next.apexDeg;
+}
+
+/** Joins the bends that are one move, and drops those that leave the walker going straight. */
 export function joinBends(bends) {
   const corners = [];
-  let sharpestDeg = 0;
   for (const bend of bends) {
-    const bendDeg = Math.abs(angleOf(bend));
+    const swerve = swerveStart(corners, bend);
     const last = corners[corners.length - 1];
-    if (last && (metresBetween(last.point, bend.point) < ONE_MOVE_M || isJog(last, bend))) {
-      last.end = bend.end;
-      last.outDeg = bend.outDeg;
-      if (bendDeg <= sharpestDeg) continue;
-      last.apex = bend.point;
-    } else corners.push(bend);
-    sharpestDeg = bendDeg;
+    if (swerve >= 0) {
+      for (const next of [...corners.splice(swerve + 1), bend]) absorb(corners[swerve], next);
+    } else if (last && metresBetween(last.point, bend.point) < ONE_MOVE_M) absorb(last, bend);
+    else corners.push(bend);
   }
-  return corners.filter((corner) => Math.abs(angleOf(corner)) >= STRAIGHT_DEG);
+  return corners.filter(({ angle }) => Math.abs(angle) >= STRAIGHT_DEG);
 }
 
 /**
- * Whether a corner is only part of a curve. A path that bends gently leads the walker by itself,
- * so a turn has to be tight, or happen where there is another way to go.
+ * Whether the path leads the walker round a corner by itself. With no other way to go, a corner is
+ * worth a step only if it is tight, and a slight one only between two long straights: those from
+ * point `before` and to point `after`.
  */
-export function isCurve({ point, end }, walk, surroundings) {
+export function leadsRound({ point, end, angle }, before, after, walk, surroundings) {
   let hasChoice = false;
   for (let index = point.index; index <= end.index; index++) {
-    hasChoice ||= surroundings.linkCount(walk[index].vertex) > 2;
+    hasChoice ||= surroundings.branchesAt(walk, index);
   }
+  const shorterM = Math.min(point.atM - before.atM, after.atM - end.atM);
+  if (!hasChoice && Math.abs(angle) < SLIGHT_DEG && shorterM < LONG_STRAIGHT_M) return true;
   const reachM = hasChoice ? JUNCTION_M : TIGHT_BEND_M;
   const inDeg = bearing(spotFrom(walk, point, -reachM), point);
   const outDeg = bearing(end, spotFrom(walk, end, reachM));

@@ -8,8 +8,10 @@ const TEMPTING_DEG = 35;
 const ALIKE_DEG = 25;
 const TOLD_APART_DEG = 10;
 const NO_TURN_DEG = 10;
-// A cheap first test of a branch's first edge: the square of cos 60°.
-const ROUGHLY_ONWARD = 0.25;
+// A cheap first test of a branch's first edge: the square of cos 55°.
+const ROUGHLY_ONWARD = 0.33;
+// Two neighbours with this many links between them are part of the mesh that crosses a square.
+const MESH_LINKS = 9;
 
 /**
  * Where a branch has led after LOOK_AHEAD_M, always taking the straightest way. Undefined for one
@@ -57,10 +59,12 @@ export function forkAt(walk, point, surroundings) {
   const after = walk[point.index + 1];
   const inX = point.x - before.x;
   const inY = point.y - before.y;
+  const links = firstLink[point.vertex + 1] - firstLink[point.vertex];
   let step;
   for (let link = firstLink[point.vertex]; link < firstLink[point.vertex + 1]; link++) {
     const branch = linkTo[link];
     if (branch === before.vertex || branch === after.vertex) continue;
+    if (links + firstLink[branch + 1] - firstLink[branch] >= MESH_LINKS) continue;
     const outX = x[branch] - point.x;
     const outY = y[branch] - point.y;
     const onward = inX * outX + inY * outY;

@@ -1,7 +1,7 @@
 import { aimOf, approach, countDoors } from './approach.js';
-import { angleOf, findBends, isCurve, joinBends, turnFields } from './corners.js';
+import { findBends, joinBends, leadsRound, turnFields } from './corners.js';
 import { forkAt } from './forks.js';
-import { bearings, turnLandmark } from './landmarks.js';
+import { bearings, roomAtTurn, sightAfterTurn } from './landmarks.js';
 
 // A turn this soon is told by what the walker has just left: "Out of the lift, turn left".
 const AT_ONCE_M = 4.5;
@@ -23,8 +23,9 @@ function addForks(moves, walk, from, to, surroundings) {
   }
 }
 
-function turnMove(walk, corner, since, leg, surroundings) {
-  const step = turnFields(angleOf(corner));
+/** The move at a corner that lies between the points `since` and `until`. */
+function turnMove(walk, corner, since, until, leg, surroundings) {
+  const step = turnFields(corner);
   const { from, facingDeg } = leg.departure;
   const soonM = from === 'sign' ? 0 : AT_ONCE_M;
   const atOnce = since === leg.start && corner.point.atM - since.atM <= soonM;
@@ -36,10 +37,10 @@ function turnMove(walk, corner, since, leg, surroundings) {
   const fork =
     step.turn === 'slight' && corner.apex !== leg.start && forkAt(walk, corner.apex, surroundings);
   if (fork) return { point: corner.apex, step: fork };
-  if (corner.point.node.buildingId != null) {
-    const landmark = turnLandmark(walk, corner, since, leg, surroundings);
-    if (landmark) step.landmark = landmark;
-  }
+  const landmark =
+    roomAtTurn(walk, corner, since, leg, surroundings) ??
+    sightAfterTurn(corner, until, leg, surroundings);
+  if (landmark) step.landmark = landmark;
   return { point: corner.apex, step };
 }
 
@@ -51,10 +52,9 @@ function turnMove(walk, corner, since, leg, surroundings) {
 export function legSteps(walk, departure, passage, ownRooms, surroundings) {
   const start = walk[Math.min(departure.index, passage.first)];
   const aim = aimOf(walk, passage, start.index, surroundings);
-  const leg = { departure, start, aim, ownRooms };
+  const leg = { departure, start, aim, goal: passage.goal, ownRooms };
   const { bends, lastDeg } = findBends(walk.slice(start.index, aim.index + 1), departure.facingDeg);
-  const keep = departure.from === 'sign' ? 1 : 0;
-  const end = approach(walk, aim, passage, { bends, lastDeg, keep }, surroundings);
+  const end = approach(walk, leg, passage, { bends, lastDeg }, surroundings);
 
   const corners = joinBends(bends);
   const unoriented = departure.facingDeg === undefined && aim !== start;
@@ -64,10 +64,14 @@ export function legSteps(walk, departure, passage, ownRooms, surroundings) {
 
   const moves = [];
   let since = setsOffFrom;
-  for (const corner of corners) {
-    if (corner.point !== start && isCurve(corner, walk, surroundings)) continue;
+  for (let i = 0; i < corners.length; i++) {
+    const corner = corners[i];
+    const before = corners[i - 1]?.end ?? start;
+    const until = corners[i + 1]?.point ?? aim;
+    const isFirstMove = corner.point === start;
+    if (!isFirstMove && leadsRound(corner, before, until, walk, surroundings)) continue;
     addForks(moves, walk, since, corner.point, surroundings);
-    moves.push(turnMove(walk, corner, since, leg, surroundings));
+    moves.push(turnMove(walk, corner, since, until, leg, surroundings));
     since = corner.end;
   }
   addForks(moves, walk, since, aim, surroundings);
@@ -80,7 +84,7 @@ export function legSteps(walk, departure, passage, ownRooms, surroundings) {
   if (inWall && (end.side === 'left' || end.side === 'right')) {
     const lastMove = moves[moves.length - 1]?.point;
     const from = lastMove?.index > since.index ? lastMove : since;
-    result.doorCount = countDoors(from, aim, end, surroundings);
+    result.doorCount = countDoors(walk, from, aim, end, surroundings);
   }
   return result;
 }

@@ -1,7 +1,10 @@
+import { turnDeg } from '../../utils/geo.js';
 import { floorsClimbed } from '../routing/costs.js';
-import { nameFor } from './surroundings.js';
+import { nameFor, placeGoal } from './surroundings.js';
+import { bearing } from './walk.js';
 
 const LONGEST_LANDING_M = 8;
+const STRAIGHT_ON_DEG = 45;
 const LONGEST_HALF_BRIDGE_M = 60;
 
 /**
@@ -12,14 +15,21 @@ const LONGEST_HALF_BRIDGE_M = 60;
  * @property {number} last the index of the point from which the walker goes on
  * @property {object} endsAt the node whose building and floor the walker is in afterwards
  * @property {object} step the step's own fields
+ * @property {object} goal what to call it on the way there
  */
 
 const buildingAt = (point) => point.node.buildingId ?? null;
 const climbTo = (walk, index) => floorsClimbed(walk[index - 1].node, walk[index].node);
 
+function turnsOff(walk, point, surroundings) {
+  const { index } = point;
+  const angle = turnDeg(bearing(walk[index - 1], point), bearing(point, walk[index + 1]));
+  return Math.abs(angle) > STRAIGHT_ON_DEG && surroundings.branchesAt(walk, index);
+}
+
 /**
  * Follows a climb, ride or ramp from point `first`, across its landings. It ends where the kind of
- * edge, the building or the sense of the climb changes, and outdoors at a choice of ways.
+ * edge, the building or the sense of the climb changes, and outdoors where it turns off a path.
  */
 function followRun(walk, first, surroundings) {
   const { kind, escalator } = walk[first + 1].edge;
@@ -31,7 +41,7 @@ function followRun(walk, first, surroundings) {
     const { edge, atM } = walk[index];
     const from = walk[index - 1];
     if (buildingAt(from) !== building || buildingAt(walk[index]) !== building) break;
-    if (!building && kind === 'stairs' && surroundings.linkCount(from.vertex) > 2) break;
+    if (!building && kind === 'stairs' && turnsOff(walk, from, surroundings)) break;
     if (edge.kind === kind && !edge.escalator === !escalator) {
       const climb = climbTo(walk, index);
       if (kind !== 'elevator' && climb * floors < 0) break;
@@ -49,7 +59,7 @@ function followRun(walk, first, surroundings) {
 function runFrom(walk, first, surroundings) {
   const { kind, escalator } = walk[first + 1].edge;
   const { last, floors, flightStarts: nodeIds } = followRun(walk, first, surroundings);
-  const run = { type: 'ramp', first, last, endsAt: walk[last].node, step: null };
+  const run = { type: 'ramp', first, last, endsAt: walk[last].node, step: null, goal: null };
   if (kind === 'elevator') {
     run.type = 'lift';
     run.step = { kind: 'takeElevator', blockable: { kind: 'lift', nodeIds } };
@@ -59,6 +69,7 @@ function runFrom(walk, first, surroundings) {
     if (escalator) run.step.escalator = true;
   } else run.step = { kind: 'walk', ramp: true };
   if (floors) run.step.vertical = floors > 0 ? 'up' : 'down';
+  run.goal = { type: escalator ? 'escalator' : run.type };
   return run;
 }
 
@@ -87,13 +98,16 @@ function crossingTo(walk, index, earliest, surroundings) {
     if (from.level > 0 && to.level > 0) step.bridge = true;
     if (from.level !== to.level) step.newFloor = true;
     const at = bridgeHead(walk, index - 1, earliest);
-    return { type: 'link', first: at, last: at, endsAt: to, step };
+    const goal = { type: step.bridge ? 'bridge' : 'link' };
+    return { type: 'link', first: at, last: at, endsAt: to, step, goal };
   }
   if (!leaving && to.level) step.newFloor = true;
   // A campus may count its entrances as outdoors.
   const outerIsEntrance = inner.kind !== 'entrance' && (leaving ? to : from).kind === 'entrance';
   const at = leaving === outerIsEntrance ? index : index - 1;
-  return { type: leaving ? 'exit' : 'entrance', first: at, last: at, endsAt: to, step };
+  const type = leaving ? 'exit' : 'entrance';
+  const goal = !leaving && building ? { type, label: step.building } : { type };
+  return { type, first: at, last: at, endsAt: to, step, goal };
 }
 
 /** Adds a crossing, unless the path only touches an entrance or ends at it. */
@@ -104,8 +118,17 @@ function addCrossing(passages, crossing, walk) {
   else if (crossing.first < walk.length - 1) passages.push(crossing);
 }
 
-/** The passages of a route, in order. */
-export function findPassages(walk, surroundings) {
+function doorOf(place, walk) {
+  const end = walk.length - 1;
+  const endsAt = walk[end].node;
+  const isBuilding = place.type === 'building' && endsAt.kind === 'entrance';
+  const goal = isBuilding ? { type: 'entrance', label: nameFor(place) } : placeGoal(place);
+  const step = { kind: 'arrive', place: goal };
+  return { type: 'door', first: end, last: end, endsAt, step, goal, place };
+}
+
+/** The passages of a route, in order. The last is the door of `place`. */
+export function findPassages(walk, place, surroundings) {
   const passages = [];
   let runEnd = 0;
   for (let index = 1; index < walk.length; index++) {
@@ -128,5 +151,6 @@ export function findPassages(walk, surroundings) {
     }
     if (crossing && !crossesFirst) addCrossing(passages, crossing, walk);
   }
+  passages.push(doorOf(place, walk));
   return passages;
 }

@@ -6,11 +6,11 @@ const ON_WALL_M = 0.5;
 /** The names of a building or place, which a step keeps so that it can be worded alone. */
 export const nameFor = ({ nameAr, nameEn }) => (nameEn ? { nameAr, nameEn } : { nameAr });
 
-/** A place's names and the code on its door. */
-export function labelFor(place) {
+/** A place as something to walk to: its names and the code on its door. */
+export function placeGoal(place) {
   const label = nameFor(place);
   if (place.code) label.code = place.code;
-  return label;
+  return { type: 'place', label };
 }
 
 /** What a walker can see around the graph's nodes: doors, their rooms, walls and buildings. */
@@ -24,7 +24,7 @@ export function createSurroundings(campus, graph) {
     const place = campus.places[index];
     placeIndexAt[graph.indexOf(place.doorNodeId)] = index;
     place.otherDoorNodeIds?.forEach((id) => (placeIndexAt[graph.indexOf(id)] = index));
-    if (place.buildingId == null) outdoorPlaces.push(place);
+    if (place.buildingId == null && place.type !== 'building') outdoorPlaces.push(place);
   }
 
   const doorsByFloor = new Map(campus.buildings.map(({ id }) => [id, {}]));
@@ -54,19 +54,43 @@ export function createSurroundings(campus, graph) {
     return points;
   }
 
+  /** Whether another path leaves a walk at its point `index`. The way to a door is none. */
+  function branchesAt(walk, index) {
+    const { vertex } = walk[index];
+    for (let link = firstLink[vertex]; link < firstLink[vertex + 1]; link++) {
+      const to = linkTo[link];
+      const isOnWalk = to === walk[index - 1]?.vertex || to === walk[index + 1]?.vertex;
+      if (!isOnWalk && nodes[to].kind === 'path') return true;
+    }
+    return false;
+  }
+
   /** The direction from a door to the middle of its room, where the two are apart. */
   function towardsRoomDeg(door, place = placeAt(door.vertex)) {
     return place?.centroid ? bearingIfApart(door, toPoint(place.centroid)) : undefined;
+  }
+
+  const outlines = new Map();
+  /** A building's outer ring in metres, worked out when it is first needed. */
+  function outlineOf(buildingId) {
+    if (!outlines.has(buildingId)) {
+      const ring = buildingById.get(buildingId)?.outline?.coordinates[0] ?? [];
+      outlines.set(
+        buildingId,
+        ring.map(([lng, lat]) => graph.toMetres(lng, lat)),
+      );
+    }
+    return outlines.get(buildingId);
   }
 
   /** One of the two directions that go straight through the wall in which a door stands. */
   function throughWallDeg(door) {
     if (door.node.facingDeg != null) return door.node.facingDeg;
     if (door.node.kind !== 'entrance') return undefined;
-    const outline = buildingById.get(door.node.buildingId)?.outline?.coordinates[0] ?? [];
-    const ring = outline.map(([lng, lat]) => graph.toMetres(lng, lat));
+    const ring = outlineOf(door.node.buildingId);
+    const at = [door.x, door.y];
     for (let i = 1; i < ring.length; i++) {
-      if (nearestOnSegment([door.x, door.y], ring[i - 1], ring[i]).distance < ON_WALL_M) {
+      if (nearestOnSegment(at, ring[i - 1], ring[i]).distance < ON_WALL_M) {
         return compassDeg(ring[i][1] - ring[i - 1][1], ring[i - 1][0] - ring[i][0]);
       }
     }
@@ -95,6 +119,7 @@ export function createSurroundings(campus, graph) {
     pointAt,
     placeAt,
     neighbours,
+    branchesAt,
     towardsRoomDeg,
     throughWallDeg,
     sights,

@@ -45,6 +45,8 @@ export function frameAt(origin, deg) {
   const east = Math.sin((deg * Math.PI) / 180);
   const north = Math.cos((deg * Math.PI) / 180);
   return {
+    east,
+    north,
     ahead: (point) => (point.x - origin.x) * east + (point.y - origin.y) * north,
     right: (point) => (point.x - origin.x) * north - (point.y - origin.y) * east,
   };
