@@ -63,6 +63,7 @@ test.each([
 test.each([
   ['a stray marker', (c) => (c.places[1].centroid[1] += 0.001), /A-001 .*far from its room/],
   ['a short edge', (c) => (c.edges[0].lengthM = 10), /gate→avenue .*straight line of 60.0 m/],
+  ['an unnamed building', (c) => (c.buildings[0].generatedLabel = true), /A .*generated.*name:ar/],
   ['a generated label', (c) => (c.places[1].generatedLabel = true), /A-001 .*generated/],
   [
     'a door that only lets people in',

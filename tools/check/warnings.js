@@ -81,15 +81,15 @@ function* shortEdges(campus, describe) {
 }
 
 function* generatedLabels(campus, describe) {
+  const message = 'It has no Arabic name, so this label was generated';
+  const nameInMap = 'Give it a name:ar in the map.';
   for (const place of campus.places) {
-    if (!place.generatedLabel) continue;
-    yield warning(
-      describe.place(place),
-      'It has no Arabic name, so this label was generated',
-      place.code && place.type !== 'building'
-        ? `Add a row for ${place.code} to the room list.`
-        : 'Give it a name:ar in the map.',
-    );
+    if (!place.generatedLabel || place.type === 'building') continue;
+    const advice = place.code ? `Add a row for ${place.code} to the room list.` : nameInMap;
+    yield warning(describe.place(place), message, advice);
+  }
+  for (const building of campus.buildings) {
+    if (building.generatedLabel) yield warning(describe.building(building), message, nameInMap);
   }
 }
 

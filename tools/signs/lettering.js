@@ -61,12 +61,12 @@ export function writeCentred(pdf, text, box, style) {
   lines.forEach((line, index) => {
     const fromMiddle = (index - (lines.length - 1) / 2) * LINE_HEIGHT + BASELINE_BELOW_MIDDLE;
     pdf.save().translate(box.x + box.width / 2, box.y + box.height / 2 + fromMiddle * size);
-    const outlines = outlinesOf(isArabic ? rightToLeft(line) : line, style.font, size);
-    for (const outline of outlines) pdf.path(outline).fill(style.color);
-    if (!ARABIC.test(line)) {
-      // An invisible copy lets a reader search the PDF for a sign's code.
-      const start = -pdf.widthOfString(line) / 2;
-      pdf.fillOpacity(0).text(line, start, 0, { lineBreak: false, baseline: 'alphabetic' });
+    pdf.fillColor(style.color);
+    if (isArabic || ARABIC.test(line)) {
+      const outlines = outlinesOf(isArabic ? rightToLeft(line) : line, style.font, size);
+      for (const outline of outlines) pdf.path(outline).fill();
+    } else {
+      pdf.text(line, -pdf.widthOfString(line) / 2, 0, { lineBreak: false, baseline: 'alphabetic' });
     }
     pdf.restore();
   });
