@@ -42,16 +42,18 @@ function badge(name, symbol, color, size) {
 }
 
 const PLACE_BADGES = [
-  ['toilets', 'human-male-female', mapColors.toilets],
-  ['men', 'human-male', mapColors.toilets],
-  ['women', 'human-female', mapColors.toilets],
-  ['wheelchair', 'wheelchair-accessibility', mapColors.toilets],
+  ['toilets', 'human-male-female', mapColors.service],
+  ['men', 'human-male', mapColors.service],
+  ['women', 'human-female', mapColors.service],
+  ['wheelchair', 'wheelchair-accessibility', mapColors.service],
   ['prayer', 'mosque', mapColors.prayer],
   ['food', 'silverware-fork-knife', mapColors.food],
   ['clinic', 'medical-bag', mapColors.clinic],
   ['library', 'book-open-variant', mapColors.amenity],
   ['gate', 'gate', mapColors.amenity],
-  ['place', 'circle-medium', mapColors.amenity],
+  ['parking', 'parking', mapColors.service],
+  ['busStop', 'bus', mapColors.service],
+  ['atm', 'cash', mapColors.amenity],
 ];
 const FLOOR_CHANGE_BADGES = [
   ['stairsUp', 'stairs-up'],
@@ -61,6 +63,13 @@ const FLOOR_CHANGE_BADGES = [
 ];
 for (const [name, symbol, color] of PLACE_BADGES) badge(name, symbol, color, 24);
 for (const [name, symbol] of FLOOR_CHANGE_BADGES) badge(name, symbol, mapColors.route, 30);
+
+save(
+  'map/place',
+  [14, 14],
+  ICON_SCALE,
+  `<circle cx="7" cy="7" r="5" fill="${mapColors.amenity}" stroke="${WHITE}" stroke-width="2"/>`,
+);
 
 const PIN = 'M15 39C12 32 2 25 2 15a13 13 0 0 1 26 0C28 25 18 32 15 39Z';
 save(

@@ -1,14 +1,12 @@
 // Writes the map's fonts, in the form that Mapbox reads, into the folder that is its argument.
-import fontnik from 'fontnik';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { FONTS } from '../src/map/style/constants.js';
+import { glyphRange, RANGE_SIZE } from './glyphRanges.js';
 
 const require = createRequire(import.meta.url);
 const WEIGHTS = { [FONTS.regular]: '400Regular', [FONTS.bold]: '700Bold' };
-const RANGE_SIZE = 256;
 const LAST_CODE_POINT = 0xffff;
 
 for (const [name, weight] of Object.entries(WEIGHTS)) {
@@ -21,8 +19,7 @@ for (const [name, weight] of Object.entries(WEIGHTS)) {
   await mkdir(folder, { recursive: true });
   // Empty ranges are written too: Mapbox draws no label of a source while a range is missing.
   for (let start = 0; start < LAST_CODE_POINT; start += RANGE_SIZE) {
-    const end = start + RANGE_SIZE - 1;
-    const glyphs = await promisify(fontnik.range)({ font, start, end });
-    await writeFile(path.join(folder, `${start}-${end}.pbf`), glyphs);
+    const file = path.join(folder, `${start}-${start + RANGE_SIZE - 1}.pbf`);
+    await writeFile(file, await glyphRange(font, start));
   }
 }

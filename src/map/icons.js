@@ -1,5 +1,7 @@
 /** The images that the style names. scripts/draw-images.js draws them. */
 export const icons = {
+  atm: require('../../assets/map/atm.png'),
+  busStop: require('../../assets/map/busStop.png'),
   chevron: require('../../assets/map/chevron.png'),
   clinic: require('../../assets/map/clinic.png'),
   food: require('../../assets/map/food.png'),
@@ -7,6 +9,7 @@ export const icons = {
   library: require('../../assets/map/library.png'),
   lift: require('../../assets/map/lift.png'),
   men: require('../../assets/map/men.png'),
+  parking: require('../../assets/map/parking.png'),
   pin: require('../../assets/map/pin.png'),
   place: require('../../assets/map/place.png'),
   prayer: require('../../assets/map/prayer.png'),

@@ -14,7 +14,8 @@ import {
 import { planOf } from './scene/floors.js';
 import { collection } from './scene/geojson.js';
 import {
-  discAt,
+  markerAt,
+  chosenName,
   floorChangeMarkers,
   pinAt,
   positionDot,
@@ -22,6 +23,9 @@ import {
 } from './scene/routeFeatures.js';
 
 const NONE = [];
+
+// The chosen place's name is among the markers.
+const without = (places, chosen) => places.filter((place) => place !== chosen);
 
 function useCampusSources(language, floor, selectedPlace) {
   const places = useCampus((state) => state.campus?.places ?? NONE);
@@ -36,7 +40,6 @@ function useCampusSources(language, floor, selectedPlace) {
   const focusedId = floor?.buildingId;
   const planBuildingId = plan && focusedId;
 
-  // The pin carries the chosen place's name.
   const sources = {
     ...fixed,
     focus: useMemo(
@@ -60,8 +63,6 @@ function useCampusSources(language, floor, selectedPlace) {
   return { sources, plan, tappable: { rooms, outdoors, buildings: overview.buildings } };
 }
 
-const without = (places, chosen) => places.filter((place) => place !== chosen);
-
 function useJourneySources({ language, route, stepNodeId, position }, floor, selectedPlace) {
   const nodeById = useCampus((state) => state.nodeById);
   const { nodeIds, steps, approach } = route ?? {};
@@ -72,15 +73,16 @@ function useJourneySources({ language, route, stepNodeId, position }, floor, sel
     route: useMemo(() => routeLines(nodes, approach, floor), [nodes, approach, floor]),
     markers: useMemo(() => {
       const start = approach ? { lng: approach[0], lat: approach[1] } : nodes[0];
-      const door = nodes[nodes.length - 1] ?? nodeById?.get(selectedPlace?.doorNodeId);
+      const door = nodes[nodes.length - 1] ?? nodeById.get(selectedPlace?.doorNodeId);
       return collection([
-        ...(start ? [discAt('start', start, floor)] : []),
+        ...(start ? [markerAt('start', start, floor)] : []),
         ...floorChangeMarkers(steps ?? NONE, nodeById, floor, language),
-        ...(door ? [pinAt(door, selectedPlace, floor, language)] : []),
+        ...(door ? [pinAt(door, floor)] : []),
+        ...(selectedPlace ? [chosenName(selectedPlace, floor, language)] : []),
       ]);
     }, [nodes, steps, approach, nodeById, selectedPlace, floor, language]),
     step: useMemo(
-      () => collection(stepNodeId ? [discAt('step', nodeById.get(stepNodeId), floor)] : []),
+      () => collection(stepNodeId ? [markerAt('step', nodeById.get(stepNodeId), floor)] : []),
       [stepNodeId, nodeById, floor],
     ),
     position: useMemo(
@@ -97,7 +99,7 @@ function useJourneySources({ language, route, stepNodeId, position }, floor, sel
 export function useScene(props) {
   const { buildingId, level } = props.floor ?? {};
   const floor = useMemo(() => (buildingId ? { buildingId, level } : null), [buildingId, level]);
-  const selectedPlace = useCampus((state) => state.placeById?.get(props.selectedPlaceId));
+  const selectedPlace = useCampus((state) => state.placeById.get(props.selectedPlaceId));
   const { sources, plan, tappable } = useCampusSources(props.language, floor, selectedPlace);
   const journeySources = useJourneySources(props, floor, selectedPlace);
   return { sources: { ...sources, ...journeySources }, plan, tappable };

@@ -5,6 +5,7 @@ import { MAX_ZOOM } from '../style/constants.js';
 const METRES_PER_PIXEL_AT_ZOOM_0 = 40075016.686 / 512;
 const DEFAULT_PADDING = { top: 96, bottom: 96, horizontal: 20 };
 const DEFAULT_MAX_ZOOM = 20;
+const CAMPUS_MARGIN = 0.08;
 const SMALLEST_WINDOW = 80;
 
 export const metresPerPixel = (lat, zoom) =>
@@ -22,15 +23,26 @@ export function extentOf(points) {
   return { center, widthM: 2 * halfWidth, heightM: 2 * halfHeight };
 }
 
-/** Points that frame the whole campus. */
-export function campusPoints({ buildings, ground }) {
-  const outlines = buildings.flatMap((building) => building.outline.coordinates[0]);
-  if (outlines.length > 0) return outlines;
-  return ground?.features.flatMap(({ geometry }) => pointsOf(geometry.coordinates)) ?? [];
-}
-
 const pointsOf = (coordinates) =>
   typeof coordinates[0] === 'number' ? [coordinates] : coordinates.flatMap(pointsOf);
+
+/** Points that frame the buildings that have floors, with room for their names and the gates. */
+export function campusPoints({ buildings, ground }) {
+  const shapes =
+    [
+      buildings
+        .filter((building) => building.floors.length > 0)
+        .map((building) => building.outline),
+      buildings.map((building) => building.outline),
+      ground?.features.map((feature) => feature.geometry),
+    ].find((candidates) => candidates?.length) ?? [];
+  const points = shapes.flatMap((shape) => pointsOf(shape.coordinates));
+  const { center, widthM, heightM } = extentOf(points.length ? points : [[0, 0]]);
+  const reach = 0.5 + CAMPUS_MARGIN;
+  return [-reach, reach].map((side) =>
+    localPlane(...center).toLngLat(side * widthM, side * heightM),
+  );
+}
 
 /**
  * The centre and zoom that show `points` in the part of a view that `padding` leaves clear.

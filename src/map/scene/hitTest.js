@@ -1,5 +1,5 @@
 import { haversineM, ringsContain } from '../../utils/geo.js';
-import { ROOMS_ZOOM } from '../style/constants.js';
+import { OUTDOOR_PLACES_ZOOM, ROOMS_ZOOM } from '../style/constants.js';
 import { metresPerPixel } from './camera.js';
 
 const FINGER_RADIUS = 22;
@@ -18,11 +18,17 @@ export function hitTest({ rooms, outdoors, buildings }, [lng, lat], zoom) {
 
   const building = buildings.find(holdsTap);
   const visibleRooms = zoom >= ROOMS_ZOOM - 1 ? rooms : [];
+  const visibleOutdoors = outdoors.filter(
+    ({ type }) => type === 'gate' || zoom >= OUTDOOR_PLACES_ZOOM,
+  );
   const place =
     nearest(visibleRooms.filter((room) => !room.outline && isUnderFinger(room))) ??
     nearest(visibleRooms.filter(holdsTap)) ??
-    (building ? undefined : nearest(outdoors.filter(isUnderFinger)));
+    (building ? undefined : nearest(visibleOutdoors.filter(isUnderFinger)));
 
   if (place) return { placeId: place.id };
-  return building ? { buildingId: building.id } : {};
+  // A building's name can lie over its courtyard.
+  const around =
+    building ?? buildings.find(({ outline }) => ringsContain([outline.coordinates[0]], lng, lat));
+  return around ? { buildingId: around.id } : {};
 }

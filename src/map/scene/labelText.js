@@ -6,12 +6,11 @@ const LEFT_TO_RIGHT_MARK = '\u200E';
 // Map renderers set a vowel mark beside its letter, not over it.
 const VOWEL_MARKS = /[\u064B-\u065F\u0670]/g;
 const LINE_LENGTH = 14;
-const MAX_LINES = 3;
-const LETTER_WIDTH_EM = 0.52;
+const LINE_COUNTS = [1, 2, 3];
+const LETTER_WIDTH_EM = { arabic: 0.45, latin: 0.56 };
 
 /** Splits a name at its spaces into lines of about the same length. */
-function wrap(name) {
-  const lineCount = Math.min(MAX_LINES, Math.ceil(name.length / LINE_LENGTH));
+function wrap(name, lineCount) {
   const evenLength = name.length / lineCount;
   const [first, ...words] = name.split(' ');
   const lines = [first];
@@ -25,10 +24,16 @@ function wrap(name) {
 }
 
 /** The lines of a name, then its code unless the name holds it. */
-export function labelLines(name, code) {
+export function labelLines(name, code, lineCount) {
   const plain = name.replace(VOWEL_MARKS, '').replace(/\s+/g, ' ').trim();
-  return code && !plain.includes(code) ? [...wrap(plain), code] : wrap(plain);
+  const usualCount = Math.min(LINE_COUNTS.length, Math.ceil(plain.length / LINE_LENGTH));
+  const lines = wrap(plain, lineCount ?? usualCount);
+  return code && !plain.includes(code) ? [...lines, code] : lines;
 }
+
+/** The usual lines, then the other ways to break them, for a room that is narrow or low. */
+export const lineChoices = (name, code) =>
+  [undefined, ...LINE_COUNTS].map((lineCount) => labelLines(name, code, lineCount));
 
 /**
  * Lines as a renderer takes them. Left to itself, it would break a code at its hyphen and give each
@@ -41,8 +46,10 @@ export function labelText(lines) {
     .join('\n');
 }
 
+const widthEm = (line) => line.length * LETTER_WIDTH_EM[startsInArabic(line) ? 'arabic' : 'latin'];
+
 /** About how wide and high the lines are drawn, in pixels. */
 export const labelSize = (lines) => [
-  Math.max(...lines.map((line) => line.length)) * LETTER_WIDTH_EM * LABEL_SIZE,
+  Math.max(...lines.map(widthEm)) * LABEL_SIZE,
   lines.length * LABEL_LINE_HEIGHT * LABEL_SIZE,
 ];

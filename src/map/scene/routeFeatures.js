@@ -46,23 +46,25 @@ export function floorChangeMarkers(steps, nodeById, floor, language) {
   });
 }
 
-/** A round marker of `kind` at a node or a position. */
-export const discAt = (kind, located, floor, properties) =>
+/** A marker of `kind` at a node or a position. */
+export const markerAt = (kind, located, floor, properties) =>
   point(lngLatOf(located), {
     kind,
     elsewhere: isOnOtherLevel(located.level, floor),
     ...properties,
   });
 
-/** The pin at a place's door, under the place's name. */
-export const pinAt = (door, place, floor, language) =>
-  discAt('pin', door, floor, {
-    icon: 'pin',
-    name: place ? labelText(labelLines(nameOf(place, language))) : '',
-  });
+export const pinAt = (door, floor) => markerAt('pin', door, floor, { icon: 'pin' });
+
+/** The chosen place's name, which shows at every zoom and on every floor. */
+export function chosenName(place, floor, language) {
+  const [lng, lat] = place.centroid;
+  const name = labelText(labelLines(nameOf(place, language)));
+  return markerAt('chosenName', { lng, lat, level: place.level }, floor, { name });
+}
 
 export function positionDot(position, floor) {
   if (position?.lng == null) return collection([]);
   const radiusAtMaxZoom = (position.accuracyM ?? 0) / metresPerPixel(position.lat, MAX_ZOOM);
-  return collection([discAt('position', position, floor, { radiusAtMaxZoom })]);
+  return collection([markerAt('position', position, floor, { radiusAtMaxZoom })]);
 }

@@ -62,6 +62,21 @@ export const groundLayers = [
     paint: { 'fill-color': mapColors.building },
   },
   {
+    id: 'building-edge',
+    type: 'line',
+    source: 'buildings',
+    layout: ROUND_LINE,
+    paint: { 'line-color': mapColors.buildingEdge, 'line-width': byZoom(15, 0.75, 19, 1.5) },
+  },
+  // It hides the maroon edge, which beside a corridor would be taken for the route.
+  {
+    id: 'focused-building-edge',
+    type: 'line',
+    source: 'focus',
+    layout: ROUND_LINE,
+    paint: { 'line-color': mapColors.focusedBuildingEdge, 'line-width': byZoom(16, 5, 20, 12) },
+  },
+  {
     id: 'focused-building',
     type: 'fill',
     source: 'focus',

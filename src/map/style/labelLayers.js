@@ -5,9 +5,10 @@ import {
   LABEL_LINE_HEIGHT,
   LABEL_SIZE,
   NAME_ZOOMS,
+  OUTDOOR_PLACES_ZOOM,
   ROOMS_ZOOM,
 } from './constants.js';
-import { byZoom, dimmedElsewhere, flag, kindIs } from './expressions.js';
+import { byZoom, dimmedElsewhere, kindIs } from './expressions.js';
 
 const label = ({ field = 'name', font = FONTS.regular, color, layout, paint, ...layer }) => ({
   type: 'symbol',
@@ -34,6 +35,7 @@ const ICON = { 'icon-image': ['get', 'icon'], 'icon-size': 1 / ICON_SCALE, 'icon
 const TEXT_UNDER_ICON = { ...ICON, 'text-anchor': 'top', 'text-offset': [0, 0.95] };
 const LARGEST_FIRST = { 'symbol-sort-key': ['get', 'rank'] };
 const HAS_ICON = ['has', 'icon'];
+const IS_GATE = ['==', ['get', 'icon'], 'gate'];
 const NO_ICON = ['!', HAS_ICON];
 
 // A layer for each half zoom, because a filter on the zoom changes only at whole ones.
@@ -52,15 +54,15 @@ const roomNames = NAME_ZOOMS.map((zoom) =>
   }),
 );
 
-const buildingNames = (id, filter, zooms) =>
+const buildingLabel = (id, filter, options) =>
   label({
     id,
     source: 'buildingLabels',
     filter,
-    ...zooms,
     font: FONTS.bold,
     color: mapColors.buildingLabel,
-    layout: { ...LARGEST_FIRST, 'text-size': byZoom(16, LABEL_SIZE, 19, 17) },
+    layout: { ...LARGEST_FIRST, 'text-size': byZoom(16, LABEL_SIZE, 19, 15), 'text-padding': 2 },
+    ...options,
   });
 
 /**
@@ -68,6 +70,25 @@ const buildingNames = (id, filter, zooms) =>
  * the code or icon at the same spot, and those show wherever the name cannot.
  */
 export const labelLayers = [
+  buildingLabel('outline-names', kindIs('outline'), {
+    minzoom: 16,
+    font: FONTS.regular,
+    layout: { ...LARGEST_FIRST, 'text-padding': 8 },
+  }),
+  label({
+    id: 'outdoor-places',
+    source: 'outdoorLabels',
+    minzoom: OUTDOOR_PLACES_ZOOM,
+    filter: ['!', IS_GATE],
+    layout: TEXT_UNDER_ICON,
+  }),
+  label({
+    id: 'gates',
+    source: 'outdoorLabels',
+    minzoom: 14,
+    filter: IS_GATE,
+    layout: { ...TEXT_UNDER_ICON, 'text-optional': true },
+  }),
   label({
     id: 'room-codes',
     source: 'roomLabels',
@@ -85,22 +106,9 @@ export const labelLayers = [
     layout: ICON,
   },
   ...roomNames,
-  label({
-    id: 'outdoor-places',
-    source: 'outdoorLabels',
-    minzoom: 15,
-    layout: { ...TEXT_UNDER_ICON, 'text-optional': true },
-  }),
-  label({
-    id: 'building-codes',
-    source: 'buildingLabels',
-    filter: ['!', flag('planShown')],
-    field: 'code',
-    font: FONTS.bold,
-    color: mapColors.buildingLabel,
-  }),
-  buildingNames('focused-building-name', flag('planShown'), { maxzoom: ROOMS_ZOOM }),
-  buildingNames('building-names', ['!', flag('planShown')]),
+  buildingLabel('building-codes', kindIs('closed'), { field: 'code' }),
+  buildingLabel('building-names', kindIs('closed')),
+  buildingLabel('open-building-name', kindIs('open'), { maxzoom: ROOMS_ZOOM }),
 ];
 
 const marker = (id, layout) =>
@@ -110,7 +118,7 @@ const marker = (id, layout) =>
     filter: kindIs(id),
     font: FONTS.bold,
     color: mapColors.markerLabel,
-    layout: { ...ICON, 'icon-allow-overlap': true, 'text-optional': true, ...layout },
+    layout,
     paint: {
       'icon-opacity': dimmedElsewhere(0.6),
       'text-opacity': dimmedElsewhere(0.85),
@@ -118,15 +126,27 @@ const marker = (id, layout) =>
     },
   });
 
-/** Floor changes and the pin, which push other labels aside. */
+const ALWAYS_ICON = { ...ICON, 'icon-allow-overlap': true };
+const AROUND = ['top', 'bottom', 'left', 'right'];
+
+/** Floor changes, the chosen place's name and the pin, which push other labels aside. */
 export const markerLayers = [
   marker('floorChange', {
-    'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+    ...ALWAYS_ICON,
+    'text-optional': true,
+    'text-variable-anchor': AROUND,
     'text-radial-offset': 1.3,
   }),
-  marker('pin', {
-    'icon-anchor': 'bottom',
-    'text-anchor': 'bottom',
-    'text-offset': [0, -3.2],
+  marker('chosenName', {
+    'text-variable-anchor': ['center', ...AROUND],
+    'text-radial-offset': 0.6,
   }),
+  {
+    id: 'pin',
+    type: 'symbol',
+    source: 'markers',
+    filter: kindIs('pin'),
+    layout: { ...ALWAYS_ICON, 'icon-anchor': 'bottom' },
+    paint: { 'icon-opacity': dimmedElsewhere(0.6) },
+  },
 ];

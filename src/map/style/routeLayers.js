@@ -4,15 +4,8 @@ import { byZoom, dimmedElsewhere, flag, kindIs, ROUND_LINE } from './expressions
 
 const HERE = ['!', flag('elsewhere')];
 
-/** What lies on a floor plan, under the labels: edges, the chosen room and the route. */
+/** What lies on a floor plan, under the labels: the chosen room and the route. */
 export const routeLayers = [
-  {
-    id: 'building-edge',
-    type: 'line',
-    source: 'buildings',
-    layout: ROUND_LINE,
-    paint: { 'line-color': mapColors.buildingEdge, 'line-width': byZoom(15, 0.75, 19, 2) },
-  },
   {
     id: 'selected-room',
     type: 'fill',

@@ -1,0 +1,93 @@
+import { roomLabels } from '../../src/map/scene/campusFeatures.js';
+import { labelLines, labelText } from '../../src/map/scene/labelText.js';
+import { localPlane } from '../../src/utils/geo.js';
+import { loadMapboxShaper } from '../support/mapboxText.js';
+
+const plane = localPlane(31, 30);
+const room = (sideM, fields) => ({
+  id: 'room',
+  code: 'B-204',
+  nameAr: 'معمل ميكانيكا الموائع',
+  centroid: plane.toLngLat(sideM / 2, sideM / 2),
+  outline: {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [0, 0],
+        [sideM, 0],
+        [sideM, sideM],
+        [0, sideM],
+      ].map((corner) => plane.toLngLat(...corner)),
+    ],
+  },
+  ...fields,
+});
+const labelOf = (place, language = 'ar') => roomLabels([place], language).features[0].properties;
+
+describe('the lines of a label', () => {
+  it.each([
+    ['مدرج 3', 'H-003', ['مدرج 3', 'H-003']],
+    ['معمل ميكانيكا الموائع', '', ['معمل ميكانيكا', 'الموائع']],
+    ['مكتب A-101', 'A-101', ['مكتب A-101']],
+    ['مُدَرَّج  1', '', ['مدرج 1']],
+    ['Electronics Laboratory 2', '', ['Electronics', 'Laboratory 2']],
+    ['', '', ['']],
+  ])('of %s', (name, code, lines) => {
+    expect(labelLines(name, code)).toEqual(lines);
+  });
+
+  it('are three at most, and lose no word', () => {
+    const name = 'وحدة ضمان الجودة والاعتماد الأكاديمي والتخطيط الاستراتيجي وخدمة المجتمع';
+    expect(labelLines(name)).toHaveLength(3);
+    expect(labelLines(name).join(' ')).toBe(name);
+  });
+});
+
+describe('a room', () => {
+  it('shows its name sooner the larger it is, and in the end however small', () => {
+    const zooms = [30, 8, 4, 0.5].map((sideM) => labelOf(room(sideM)).nameZoom);
+    expect(zooms).toEqual([17.5, 19.5, 20.5, 21]);
+  });
+
+  it('is named in English, and in Arabic where it has no English name', () => {
+    expect(labelOf(room(30, { nameEn: 'Fluids Lab' }), 'en').name).toContain('Fluids Lab');
+    expect(labelOf(room(8), 'en').name).toContain('الموائع');
+  });
+
+  it.each([
+    [{ type: 'toilets', audience: 'women' }, 'women'],
+    [{ type: 'toilets', wheelchair: true }, 'wheelchair'],
+    [{ type: 'toilets' }, 'toilets'],
+    [{ type: 'prayer', audience: 'men' }, 'prayer'],
+    [{ type: 'constructor' }, undefined],
+  ])('with %j has the icon %s', (fields, icon) => {
+    expect(labelOf(room(4, fields)).icon).toBe(icon);
+  });
+});
+
+describe('Mapbox draws, from the left,', () => {
+  let shape;
+  beforeAll(async () => {
+    shape = await loadMapboxShaper();
+  });
+  const drawn = (lines) => shape(labelText(lines)).map((line) => line.normalize('NFKC'));
+  const leftward = (word) => [...word].reverse().join('');
+
+  it.each([
+    [['قاعة ١٨'], [`١٨ ${leftward('قاعة')}`]],
+    [['معمل الحاسب (B-204)'], [`(B-204) ${leftward('معمل الحاسب')}`]],
+    [['مكتب 2-101'], [`2-101 ${leftward('مكتب')}`]],
+    [['معمل C++'], [`C++ ${leftward('معمل')}`]],
+    [
+      ['مكتب', '204-B'],
+      [leftward('مكتب'), '204-B'],
+    ],
+    [
+      ['معمل', 'CAD المتقدم'],
+      [leftward('معمل'), `${leftward('المتقدم')} CAD`],
+    ],
+    [['Computer Lab (B-204)'], ['Computer Lab (B-204)']],
+  ])('%j', (lines, expected) => {
+    expect(drawn(lines).map((line) => line.replace('\u200E', ''))).toEqual(expected);
+  });
+});

@@ -1,0 +1,118 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { overview } from '../../src/data/campus.js';
+import { mapStyle } from '../../src/map/style/index.js';
+import { ensureCampus } from '../../src/store/campusStore.js';
+import { labOn, renderMap } from '../support/renderMap.js';
+import { page } from '../support/webViewStandIn.js';
+
+jest.mock('react-native-webview', () => require('../support/webViewStandIn.js'));
+
+const SOURCE_IDS = Object.keys(mapStyle.sources).sort();
+const sourcesIn = (update) => Object.keys(update.sources).sort();
+
+async function renderLoadedMap(props) {
+  const map = await renderMap(props);
+  page.load();
+  page.takeScripts();
+  return map;
+}
+
+it('draws the buildings before the campus has loaded, and adds the places after', async () => {
+  await renderMap();
+  expect(page.takeUpdates()).toEqual([]);
+
+  page.load();
+  const [first] = page.takeUpdates();
+  expect(sourcesIn(first)).toEqual(SOURCE_IDS);
+  expect(first.sources.buildings.features).toHaveLength(overview.buildings.length);
+  expect(first.sources.outdoorLabels.features).toEqual([]);
+
+  await act(ensureCampus);
+  const [second] = page.takeUpdates();
+  expect(second.sources.outdoorLabels.features.length).toBeGreaterThan(0);
+  expect(second.sources.ground).toBeUndefined();
+});
+
+describe('with no token, the open view', () => {
+  beforeAll(ensureCampus);
+
+  it('has the WebView settings that iOS needs to read the files beside the page', async () => {
+    await renderMap();
+    expect(screen.getByTestId('web-view').props).toMatchObject({
+      useExpoDOMWebView: false,
+      allowFileAccess: true,
+      allowFileAccessFromFileURLs: true,
+      allowingReadAccessToURL: 'file://',
+      originWhitelist: ['*'],
+      contentInsetAdjustmentBehavior: 'never',
+      scrollEnabled: false,
+    });
+  });
+
+  it('is sent only the dot on a GPS tick', async () => {
+    const { floor } = labOn(2);
+    const map = await renderLoadedMap({ floor });
+    await map.update({ floor: { ...floor }, position: { lng: 31.2, lat: 30, accuracyM: 5 } });
+    const scripts = page.takeScripts();
+    expect(scripts).toEqual([expect.stringContaining('"position"')]);
+    expect(scripts[0].length).toBeLessThan(400);
+  });
+
+  it("is sent one floor's plan and rooms on a floor switch", async () => {
+    const { room, floor } = labOn(2);
+    const map = await renderLoadedMap({ floor: { ...floor, level: 1 } });
+    await map.update({ floor });
+    const [update] = page.takeUpdates();
+    const { planImage } = overview.floors.find(
+      ({ buildingId, level }) => buildingId === floor.buildingId && level === 2,
+    );
+    expect(update.plan.image).toBe(planImage);
+    expect(update.sources.roomLabels.features.map((label) => label.properties.id)).toContain(
+      room.id,
+    );
+    for (const id of ['ground', 'buildings', 'buildingLabels', 'outdoorLabels']) {
+      expect(update.sources[id]).toBeUndefined();
+    }
+
+    await map.update({ floor: null });
+    expect(page.takeUpdates()).toEqual([expect.objectContaining({ plan: null })]);
+  });
+
+  it('moves the camera when its key changes, and only then', async () => {
+    const { room } = labOn(2);
+    const map = await renderLoadedMap({ camera: { key: 1, points: [[31, 30]] } });
+    await map.update({ camera: { key: 1, points: [room.centroid] } });
+    expect(page.takeUpdates()).toEqual([]);
+    await map.update({ camera: { key: 2, points: [room.centroid], maxZoom: 19 } });
+    expect(page.takeUpdates()).toMatchObject([{ viewpoint: { zoom: 19 } }]);
+  });
+
+  it('is sent everything again after the phone has reloaded its page', async () => {
+    await renderLoadedMap({ floor: labOn(2).floor });
+    page.load();
+    const [update] = page.takeUpdates();
+    expect(sourcesIn(update)).toEqual(SOURCE_IDS);
+    expect(update).toMatchObject({ plan: expect.any(Object), viewpoint: expect.any(Object) });
+  });
+
+  it('reports a tap on a building, on its rooms once it is shown, and on the ground', async () => {
+    const { room, floor } = labOn(2);
+    const map = await renderLoadedMap();
+    page.call('onTap', room.centroid, 19);
+    expect(map.onPressBuilding.mock.calls).toEqual([[room.buildingId]]);
+    await map.update({ floor });
+    page.call('onTap', room.centroid, 19);
+    expect(map.onPressPlace.mock.calls).toEqual([[room.id]]);
+    page.call('onTap', [0, 0], 19);
+    expect(map.onPressGround).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['the page cannot start the map', () => page.call('onFailure')],
+    ['the page does not load', () => fireEvent(screen.getByTestId('web-view'), 'error', {})],
+  ])('reports a failure when %s', async (_, fail) => {
+    const map = await renderMap();
+    fail();
+    expect(map.onFailure).toHaveBeenCalledTimes(1);
+  });
+});
