@@ -39,12 +39,21 @@ describe('on the way from the gate', () => {
     expect(cardNode()).toBe('courtyard');
   });
 
-  test('a turn that a wild fix skipped comes back', () => {
+  test('a turn that stray fixes skipped comes back', () => {
     walker.gps(-60, -80);
-    walker.gps(-35, -42);
+    walker.standAt(-35, -42, 2);
     expect(cardNode()).toBe('courtyard');
     walker.gps(-60, -78);
     expect(cardNode()).toBe('avenue');
+  });
+
+  test('one leap out of a steady stream moves nothing, and a second fix there does', () => {
+    walker.standAt(-60, -80, 5);
+    const before = walker.view();
+    walker.gps(-35, -40);
+    expect(walker.view()).toEqual(before);
+    walker.gps(-35, -40);
+    expect(cardNode()).toBe('courtyard');
   });
 
   test('poor and stale fixes move nothing', () => {
@@ -58,7 +67,7 @@ describe('on the way from the gate', () => {
   test('"enter the building" stays until it is confirmed, even under the room', () => {
     walker.standAt(0, 0, 3);
     walker.standAt(24, 8.5, 30);
-    walker.standAt(50, 40, 30);
+    walker.standAt(50, 35, 30, { accuracyM: 20 });
     expect(walker.card().kind).toBe('enterBuilding');
     expect(walker.navStates).toEqual([]);
   });
@@ -116,7 +125,7 @@ test('between two buildings GPS guides only the part outdoors', () => {
   expect(walker.card()).toBe(exit);
   walker.send('next');
   expect(walker.view().position.level).toBeUndefined();
-  walker.gps(90, -70);
+  walker.standAt(90, -70, 2);
   expect(walker.card()).toMatchObject({ kind: 'enterBuilding', buildingId: 'B' });
   walker.send('next');
   walker.standAt(-60, -40, 30);
@@ -139,9 +148,9 @@ describe('leaving the route', () => {
   });
 
   test('is forgotten at the first fix back on it', () => {
-    walker.standAt(-40, -40, 14);
-    walker.gps(-20, -40);
-    walker.standAt(-40, -40, 14);
+    walker.standAt(-35, -40, 14);
+    walker.gps(-25, -40);
+    walker.standAt(-35, -40, 14);
     expect(walker.navStates).toEqual([]);
   });
 
@@ -184,8 +193,7 @@ describe('leaving the route', () => {
     walker.standAt(500, -40, 90);
     expect(walker.view()).toMatchObject({ navState: 'navigating', route });
     expect(walker.notices).toEqual(['rerouteFailed']);
-    walker.gps(-60, -100);
-    walker.wait(1);
+    walker.standAt(-60, -100, 2);
     expect(walker.view().start.nodeId).toBe('gate');
   });
 

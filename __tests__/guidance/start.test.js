@@ -138,7 +138,7 @@ describe('a chosen start', () => {
     walker.standAt(90, -100, 11 * MINUTES);
     expect(walker.navStates).toEqual(['previewing', 'navigating']);
     expect(walker.view().position.nodeId).toBe('gate');
-    walker.gps(0, -20);
+    walker.standAt(0, -20, 2);
     expect(walker.card().kind).toBe('enterBuilding');
     expect(walker.view().position.source).toBe('gps');
   });

@@ -20,12 +20,15 @@ import {
   fixReplacesSpot,
   isRunning,
   isUsableFix,
+  metresBetween,
   recentFix,
   spotAtPlace,
   spotAtSign,
 } from './whereabouts.js';
 
 const STEADY_GAP_MS = 3000;
+const STEADY_STREAK = 5;
+const LEAP_M = 18;
 
 function takeFix(world, state, event, now) {
   if (!isUsableFix(event.fix, now)) return state;
@@ -34,8 +37,12 @@ function takeFix(world, state, event, now) {
   // A restarted watch begins with the phone's cached fix. A clock that was set back is no such case.
   if (last && fix.at < last.at && last.at <= now) return state;
 
-  const fixStreak = last && fix.at - last.at <= STEADY_GAP_MS ? state.fixStreak + 1 : 1;
-  const fixed = { ...state, fix, fixStreak };
+  const isPrompt = last !== null && fix.at - last.at <= STEADY_GAP_MS;
+  const isLeap = isPrompt && metresBetween(last, fix) > LEAP_M;
+  // One leap out of a steady stream is a reflection off a wall. If it is true, the next fix agrees.
+  if (isLeap && state.fixStreak >= STEADY_STREAK) return { ...state, fixStreak: 0 };
+
+  const fixed = { ...state, fix, fixStreak: isPrompt && !isLeap ? state.fixStreak + 1 : 1 };
   if (isRunning(state)) return trackFix(world, fixed, now);
   const moved = fixed.spot && fixReplacesSpot(world, fixed, now) ? { ...fixed, spot: null } : fixed;
   return state.navState === 'previewing' ? previewAfterFix(world, moved, now) : moved;

@@ -21,7 +21,8 @@ function measureLeg(world, route, first, last) {
     alongM.push(alongM[i - 1] + Math.hypot(points[i][0] - x, points[i][1] - y));
   }
   const pointIndexOf = (stepIndex) => route.steps[stepIndex].pathIndex - firstIndex;
-  return { first, last, plane, points, alongM, pointIndexOf };
+  const afterStepM = (stepIndex) => alongM[points.length - 1] - alongM[pointIndexOf(stepIndex)];
+  return { first, last, plane, points, alongM, pointIndexOf, afterStepM };
 }
 
 function outdoorLegs(world, route) {

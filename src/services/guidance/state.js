@@ -28,7 +28,7 @@ export const NO_JOURNEY = {
 
 export const INITIAL_STATE = {
   ...NO_JOURNEY,
-  // The last usable fix, and how many came in quick succession up to it.
+  // The last usable fix, and how many came in a steady stream up to it.
   fix: null,
   fixStreak: 0,
   // While there is a spot it is the position, and the fix is not.

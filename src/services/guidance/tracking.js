@@ -9,7 +9,6 @@ const OFF_ROUTE_MS = 15_000;
 const OFF_ROUTE_SHOWN_MS = 800;
 // Well over REACHED_M, so that noise cannot rock the card between two steps.
 const CLEARLY_BEFORE_M = 22;
-const STEADY_STREAK = 5;
 
 function hasReached(leg, where, stepIndex) {
   const metres = where.fromStepM(stepIndex);
@@ -20,7 +19,9 @@ function hasReached(leg, where, stepIndex) {
 }
 
 function hasDone(leg, where, stepIndex) {
-  const isFurtherOn = where.pastStepM(stepIndex) > REACHED_M;
+  // A leg may end too soon after a step for the walker ever to be 8 m past it.
+  const isFurtherOn =
+    where.pastStepM(stepIndex) > Math.min(REACHED_M, leg.afterStepM(stepIndex) / 2);
   if (stepIndex > 0) return isFurtherOn || hasReached(leg, where, stepIndex);
   // The first step says which way to set off, so it stays until the walker has set off.
   return (isFurtherOn && where.fromLineStartM > REACHED_M) || hasReached(leg, where, 1);
@@ -36,19 +37,11 @@ function comingStep(state, leg, where) {
   return index;
 }
 
-/** Someone who has gone in without confirming it still gets fixes, in and around the building. */
-function mayHaveGoneIn(world, state, leg) {
-  const { buildingId } = state.route.steps[leg.last];
-  if (buildingId == null) return false;
-  const metres = world.snapper().distanceToBuilding(state.fix, buildingId);
-  return metres <= (state.reachedEntrance ? OFF_ROUTE_M : 0);
-}
-
-function strayed(state, now) {
-  if (state.astray) return { ...state, astray: { ...state.astray, awaitsFix: false } };
-  // One far fix in a steady stream is more likely a reflection than a walk.
-  const awaitsFix = state.fixStreak >= STEADY_STREAK;
-  return { ...state, astray: { since: now, awaitsFix, rerouteFailed: false } };
+/** Metres from the fix to the building that the card says to enter, if it says so. */
+function metresToEnteredBuilding(world, { route, stepIndex, fix }, leg) {
+  const { buildingId } = route.steps[stepIndex];
+  const isEntering = stepIndex === leg.last && buildingId != null;
+  return isEntering ? world.snapper().distanceToBuilding(fix, buildingId) : Infinity;
 }
 
 /** When `passTime` next has something to do, or null. */
@@ -105,8 +98,15 @@ export function trackFix(world, state, now) {
     liveDistanceM: stepIndex === 0 ? null : where.toStepM(stepIndex),
     reachedEntrance: stepIndex === leg.last && (isAtEnd || state.reachedEntrance),
   };
-  if (isOnLine || mayHaveGoneIn(world, tracked, leg)) {
-    return { ...tracked, navState: 'navigating', astray: null };
+  const onRoute = { ...tracked, navState: 'navigating', astray: null };
+  if (isOnLine) return onRoute;
+
+  // Someone who has gone in without confirming it still gets fixes, in and around the building.
+  const outsideM = metresToEnteredBuilding(world, tracked, leg);
+  if (outsideM === 0) return onRoute;
+  if (tracked.reachedEntrance && outsideM <= fix.accuracyM) {
+    return { ...onRoute, astray: state.astray && { ...state.astray, awaitsFix: true } };
   }
-  return passTime(world, strayed(tracked, now), null, now);
+  const astray = { since: now, ...state.astray, awaitsFix: false };
+  return passTime(world, { ...tracked, astray }, null, now);
 }
