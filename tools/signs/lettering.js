@@ -30,22 +30,24 @@ function outlinesOf(line, font, size) {
   return [...outlined.matchAll(/ d="([^"]+)"/g)].map(([, outline]) => outline);
 }
 
-function wrap(words, fits) {
+/** Breaks text into lines: after a comma where that is enough, and else between words. */
+function wrap(text, fits) {
+  const phrases = text.split(/(?<=[,،]) /);
   const lines = [];
-  for (const word of words) {
-    const longer = lines.length > 0 && `${lines.at(-1)} ${word}`;
+  for (const piece of phrases.flatMap((phrase) => (fits(phrase) ? phrase : phrase.split(' ')))) {
+    const longer = lines.length > 0 && `${lines.at(-1)} ${piece}`;
     if (longer && fits(longer)) lines[lines.length - 1] = longer;
-    else lines.push(word);
+    else lines.push(piece);
   }
   return lines;
 }
 
-/** The largest size up to `size` at which all the words fit the box, and the lines at that size. */
-function fit(pdf, words, box, size) {
+/** The largest size up to `size` at which the text fits the box, and its lines at that size. */
+function fit(pdf, text, box, size) {
   const fits = (line) => pdf.fontSize(size).widthOfString(line) <= box.width;
-  const lines = wrap(words, fits);
+  const lines = wrap(text, fits);
   if (lines.every(fits) && lines.length * size * LINE_HEIGHT <= box.height) return { lines, size };
-  return fit(pdf, words, box, size * SHRINK);
+  return fit(pdf, text, box, size * SHRINK);
 }
 
 /**
@@ -55,8 +57,8 @@ function fit(pdf, words, box, size) {
  */
 export function writeCentred(pdf, text, box, style) {
   pdf.font(FONTS[style.font]);
-  const words = text.split(/[\s\p{Cc}\uFFFE\uFFFF]+/u).filter(Boolean);
-  const { lines, size } = fit(pdf, words, box, style.size);
+  const printable = text.replace(/[\s\p{Cc}\uFFFE\uFFFF]+/gu, ' ').trim();
+  const { lines, size } = fit(pdf, printable, box, style.size);
   const isArabic = style.language === 'ar' && ARABIC.test(text);
   lines.forEach((line, index) => {
     const fromMiddle = (index - (lines.length - 1) / 2) * LINE_HEIGHT + BASELINE_BELOW_MIDDLE;
