@@ -16,8 +16,13 @@ const COMPASS = [
   'غربًا',
   'إلى الشمال الغربي',
 ];
-const MANNERS = { slight: ' قليلًا', sharp: ' بزاوية حادة' };
-const RELATIONS = { after: 'بعد', at: 'عند', into: 'وادخل', towards: 'نحو' };
+const RELATIONS = {
+  after: 'بعد',
+  at: 'عند',
+  into: 'وادخل',
+  leaving: 'عند خروجك من',
+  towards: 'نحو',
+};
 const JUST_LEFT = {
   sign: 'وأنت تواجه اللافتة',
   room: 'والباب خلفك',
@@ -47,11 +52,10 @@ const side = (step) => SIDES[step.side] ?? '';
 const countedDoor = (door) => `الباب ${arabicOrdinal(door.doorCount)}${side(door)}`;
 const floor = (step) => floorName(step.level, 'ar');
 
-function landmarkOf({ landmark }) {
-  if (!landmark) return '';
-  if (landmark.relation === 'door') return ' واعبر الباب';
-  return ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}`;
-}
+const landmarkOf = ({ landmark }) =>
+  landmark ? ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}` : '';
+
+const through = (to) => (to.through ? `، عبر ${nameGoal(to.through)}` : '');
 
 function nameGoal(goal) {
   if (goal.doorCount) return countedDoor(goal);
@@ -78,11 +82,13 @@ export function setOff(step) {
 }
 
 export function turn(step) {
-  if (step.around && step.from === 'sign') return 'استدر لتصبح اللافتة خلفك';
+  if (step.around) return 'استدر لتصبح اللافتة خلفك';
   const way = step.kind === 'turnLeft' ? 'يسارًا' : 'يمينًا';
   const where = step.from ? ` ${JUST_LEFT[step.from]}` : landmarkOf(step);
-  if (step.around === 'twoTurns') return `انعطف ${way}${where}، ثم ${way} مرة أخرى`;
-  return `انعطف ${way}${MANNERS[step.turn] ?? ''}${where}`;
+  if (step.turn === 'slight')
+    return `انعطف قليلًا إلى ${step.kind === 'turnLeft' ? 'اليسار' : 'اليمين'}${where}`;
+  if (step.twice) return `انعطف ${way}${where}، ثم ${way} مرة أخرى`;
+  return `انعطف ${way}${step.turn ? ' بزاوية حادة' : ''}${where}`;
 }
 
 export function fork({ keep }) {
@@ -111,12 +117,14 @@ export const ramp = (step) => take(step, GOALS.ramp, '', 'اسلك');
 
 export function arrive(step) {
   if (step.doorCount) return `${nameGoal(step.place)}: ${countedDoor(step)}`;
-  if (step.side) return nameGoal(step.place) + side(step);
+  if (step.side) return nameGoal(step.place) + side(step) + through(step);
   return `أنت عند ${nameGoal(step.place)}`;
 }
 
 function stretch({ walkM, goal }) {
-  const until = goal ? ` ${goal.past ? 'حتى تتجاوز' : 'حتى'} ${nameGoal(goal)}` : '';
+  const until = goal
+    ? ` ${goal.past ? 'حتى تتجاوز' : 'حتى'} ${nameGoal(goal)}${through(goal)}`
+    : '';
   return formatDistanceWalked(walkM, 'ar') + until;
 }
 

@@ -16,6 +16,13 @@ const COMPASS = [
   'north-west',
 ];
 const MANNERS = { slight: 'slightly ', sharp: 'sharply ' };
+const RELATIONS = {
+  after: 'after',
+  at: 'at',
+  into: 'into',
+  leaving: 'as you leave',
+  towards: 'towards',
+};
 const JUST_LEFT = {
   sign: 'Facing the sign',
   room: 'With the door behind you',
@@ -49,11 +56,10 @@ function floor(level) {
   return level === 0 || level === -1 ? `the ${words}` : words;
 }
 
-function landmarkOf({ landmark }) {
-  if (!landmark) return '';
-  if (landmark.relation === 'door') return ' through the door';
-  return ` ${landmark.relation} ${nameGoal(landmark)}`;
-}
+const landmarkOf = ({ landmark }) =>
+  landmark ? ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}` : '';
+
+const through = (to) => (to.through ? `, through ${nameGoal(to.through)}` : '');
 
 function nameGoal(goal) {
   if (goal.doorCount) return countedDoor(goal);
@@ -78,10 +84,10 @@ export function setOff(step) {
 }
 
 export function turn(step) {
-  if (step.around && step.from === 'sign') return 'Turn your back to the sign';
+  if (step.around) return 'Turn your back to the sign';
   const verb = step.from ? `${JUST_LEFT[step.from]}, turn` : 'Turn';
   const way = step.kind === 'turnLeft' ? 'left' : 'right';
-  if (step.around === 'twoTurns') return `${verb} ${way}${landmarkOf(step)}, then ${way} again`;
+  if (step.twice) return `${verb} ${way}${landmarkOf(step)}, then ${way} again`;
   return `${verb} ${MANNERS[step.turn] ?? ''}${way}${landmarkOf(step)}`;
 }
 
@@ -110,11 +116,15 @@ export function arrive(step) {
   const place = nameGoal(step.place);
   if (!step.side) return `You are at ${place}`;
   const subject = step.place.type === 'entrance' ? place.replace('the', 'The') : place;
-  return step.doorCount ? `${subject} is ${countedDoor(step)}` : `${subject} is${side(step)}`;
+  return step.doorCount
+    ? `${subject} is ${countedDoor(step)}`
+    : `${subject} is${side(step)}${through(step)}`;
 }
 
 function stretch({ walkM, goal }) {
-  const until = goal ? `${goal.past ? ', just past' : ' to'} ${nameGoal(goal)}` : '';
+  const until = goal
+    ? `${goal.past ? ', just past' : ' to'} ${nameGoal(goal)}${through(goal)}`
+    : '';
   return formatDistanceWalked(walkM, 'en') + until;
 }
 

@@ -1,5 +1,5 @@
 import { turnDeg } from '../../utils/geo.js';
-import { throughDoorDeg } from './departure.js';
+import { runsOnward, throughDoorDeg } from './departure.js';
 import { bearingIfApart, frameAt, spotFrom } from './walk.js';
 
 // A last turn this near to a door is not a step: the door is simply on that side.
@@ -15,16 +15,9 @@ const SAME_DOORWAY_M = 0.6;
 const BESIDE_THE_CORNER_M = 1;
 const MOST_DOORS_WORTH_COUNTING = 6;
 
-/** The point that a leg aims for. For a stairwell or a lift, that is its door. */
-export function aimOf(walk, { type, first }, earliest, surroundings) {
-  const door = first > earliest && (type === 'stairs' || type === 'lift') && walk[first - 1];
-  const isItsDoor = door && door.node.facingDeg != null && !surroundings.placeAt(door.vertex);
-  return isItsDoor ? door : walk[first];
-}
-
 /** The direction in which the walker goes into a passage, where the map says so. */
 function intoDeg(walk, aim, { type }, surroundings) {
-  if (type === 'steps' || type === 'ramp') return bearingIfApart(aim, walk[aim.index + 1]);
+  if (runsOnward(type)) return bearingIfApart(aim, walk[aim.index + 1]);
   return throughDoorDeg(walk, aim, surroundings);
 }
 
@@ -83,8 +76,7 @@ export function approach(
   }
   if (mappedDeg !== undefined || turned) {
     const doorDeg = mappedDeg ?? lastDeg;
-    const isSlope = passage.type === 'steps' || passage.type === 'ramp';
-    const aheadDeg = turned || isSlope ? TURNED_TO_SIDE_DEG : ALONG_WALL_DEG;
+    const aheadDeg = turned || runsOnward(passage.type) ? TURNED_TO_SIDE_DEG : ALONG_WALL_DEG;
     return { side: sideAt(turnDeg(alongDeg, doorDeg), aheadDeg), alongDeg };
   }
 

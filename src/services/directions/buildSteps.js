@@ -17,16 +17,17 @@ function openingStep({ from, room }) {
 
 /** Tells the step before a turn which room marks that turn. */
 function foretellTurn(step, landmark) {
-  if (!landmark?.label || landmark.relation === 'towards') return;
-  if (landmark.label.nameAr === step.towards?.label.nameAr) return;
+  if (!landmark || landmark.relation === 'towards' || landmark.relation === 'leaving') return;
+  if (landmark.label.nameAr === step.towards?.label?.nameAr) return;
   step.goal = { type: 'place', label: landmark.label };
   if (landmark.relation === 'after') step.goal.past = true;
 }
 
 /** Tells the step before a passage what it leads to. One that sets off names no side. */
-function foretellPassage(step, { goal, step: { side, doorCount } }, setsOff) {
-  if (setsOff && !step.towards && step.compassDeg === undefined) step.towards = goal;
-  else step.goal = doorCount && !setsOff ? { type: 'door', side, doorCount } : goal;
+function foretellPassage(step, { goal, step: { side, doorCount, through } }, setsOff) {
+  if (through) step.goal = { ...goal, through };
+  else if (doorCount && !setsOff) step.goal = { type: 'door', side, doorCount };
+  else if (!setsOff || step.towards !== goal) step.goal = goal;
 }
 
 /**
@@ -52,7 +53,8 @@ function listMoves(walk, place, headingDeg, surroundings) {
     const { step } = passage;
     const tellsSide = passage.type === 'door' ? walk.length > 1 : leg.side !== 'ahead';
     if (leg.side && tellsSide) step.side = leg.side;
-    if (leg.doorCount) step.doorCount = leg.doorCount;
+    if (leg.through) step.through = leg.through;
+    else if (leg.doorCount) step.doorCount = leg.doorCount;
     if (moves.length) {
       foretellPassage(moves[moves.length - 1].step, passage, leg.setOff && !leg.moves.length);
     }

@@ -1,21 +1,17 @@
 import simplify from 'simplify-js';
 import { turnDeg } from '../../utils/geo.js';
-import { bearing, frameAt, metresBetween, spotFrom } from './walk.js';
+import { bearing, frameAt, metresBetween } from './walk.js';
 
 const WOBBLE_M = 1;
+const WANDER_IN_A_SQUARE_M = 6;
 const ONE_MOVE_M = 3;
 const JOG_M = 3;
 const WIDEST_SWERVE_M = 3.5;
 const LONGEST_SWERVE_M = 20;
-const TIGHT_BEND_M = 2;
-const JUNCTION_M = 5;
-const LONG_STRAIGHT_M = 15;
 
-const STRAIGHT_DEG = 20;
-const CURVE_DEG = 25;
-const SLIGHT_DEG = 45;
+export const STRAIGHT_DEG = 20;
+export const SLIGHT_DEG = 45;
 const SHARP_DEG = 130;
-const AROUND_DEG = 155;
 
 /**
  * @typedef {object} Corner One bend, or several that a walker takes as one move.
@@ -34,8 +30,26 @@ export function turnFields({ angle, apexDeg }) {
   const step = { kind: angle > 0 ? 'turnRight' : 'turnLeft' };
   if (size < SLIGHT_DEG) step.turn = 'slight';
   if (size > SHARP_DEG) step.turn = 'sharp';
-  if (size > AROUND_DEG) step.around = apexDeg < SHARP_DEG ? 'twoTurns' : 'oneTurn';
+  if (size > SHARP_DEG && size - apexDeg > SLIGHT_DEG) step.twice = true;
   return step;
+}
+
+/** The points of a leg, but for those where it only weaves across an open square. */
+export function acrossSquares(walk, start, aim, surroundings) {
+  if (start.node.buildingId != null && aim.node.buildingId != null) {
+    return walk.slice(start.index, aim.index + 1);
+  }
+  const points = [];
+  for (let index = start.index; index <= aim.index; index++) {
+    let last = index;
+    if (surroundings.isInSquare(walk, index)) {
+      while (last < aim.index && surroundings.isInSquare(walk, last + 1)) last++;
+    }
+    if (last === index) points.push(walk[index]);
+    else points.push(...simplify(walk.slice(index, last + 1), WANDER_IN_A_SQUARE_M, true));
+    index = last;
+  }
+  return points;
 }
 
 /**
@@ -103,26 +117,8 @@ export function joinBends(bends) {
     const last = corners[corners.length - 1];
     if (swerve >= 0) {
       for (const next of [...corners.splice(swerve + 1), bend]) absorb(corners[swerve], next);
-    } else if (last && metresBetween(last.point, bend.point) < ONE_MOVE_M) absorb(last, bend);
+    } else if (last && metresBetween(last.apex, bend.point) < ONE_MOVE_M) absorb(last, bend);
     else corners.push(bend);
   }
   return corners.filter(({ angle }) => Math.abs(angle) >= STRAIGHT_DEG);
-}
-
-/**
- * Whether the path leads the walker round a corner by itself. With no other way to go, a corner is
- * worth a step only if it is tight, and a slight one only between two long straights: those from
- * point `before` and to point `after`.
- */
-export function leadsRound({ point, end, angle }, before, after, walk, surroundings) {
-  let hasChoice = false;
-  for (let index = point.index; index <= end.index; index++) {
-    hasChoice ||= surroundings.branchesAt(walk, index);
-  }
-  const shorterM = Math.min(point.atM - before.atM, after.atM - end.atM);
-  if (!hasChoice && Math.abs(angle) < SLIGHT_DEG && shorterM < LONG_STRAIGHT_M) return true;
-  const reachM = hasChoice ? JUNCTION_M : TIGHT_BEND_M;
-  const inDeg = bearing(spotFrom(walk, point, -reachM), point);
-  const outDeg = bearing(end, spotFrom(walk, end, reachM));
-  return Math.abs(turnDeg(inDeg, outDeg)) < (hasChoice ? STRAIGHT_DEG : CURVE_DEG);
 }

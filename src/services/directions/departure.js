@@ -9,6 +9,9 @@ import { bearing, bearingIfApart, pointedAlong } from './walk.js';
  * @property {object} [room] the place that they step out of
  */
 
+/** Whether a type of passage is a stretch of the way, whose own edges show how it lies. */
+export const runsOnward = (type) => type === 'steps' || type === 'ramp' || type === 'link';
+
 /** The way that someone faces as they pass through the door at `point`, where the map tells. */
 export function throughDoorDeg(walk, point, surroundings) {
   const wallDeg = surroundings.throughWallDeg(point);
@@ -48,16 +51,16 @@ export function departFromStart(walk, headingDeg, surroundings) {
 export function departFromPassage(walk, { type, first, last }, arrivalDeg, surroundings) {
   const point = walk[last];
   if (type === 'lift' || type === 'stairs') {
-    const door = walk[last + 1];
-    const doorDeg = door?.node.kind === 'door' && throughDoorDeg(walk, door, surroundings);
-    const wallDeg = Number.isFinite(doorDeg) && !surroundings.placeAt(door.vertex);
-    if (wallDeg) return { index: last + 1, facingDeg: doorDeg, from: type };
     return { index: last, facingDeg: onlyWayDeg(walk, last, surroundings), from: type };
   }
-  if (type === 'steps' || type === 'ramp') {
+  if (runsOnward(type)) {
     const end = Math.max(last, first + 1);
-    return { index: last, facingDeg: bearingIfApart(walk[end - 1], walk[end]), from: type };
+    return {
+      index: last,
+      facingDeg: bearingIfApart(walk[end - 1], walk[end]) ?? arrivalDeg,
+      from: type === 'link' ? undefined : type,
+    };
   }
   const facingDeg = throughDoorDeg(walk, point, surroundings) ?? arrivalDeg;
-  return { index: last, facingDeg, from: type === 'link' ? undefined : type };
+  return { index: last, facingDeg, from: type };
 }

@@ -6,8 +6,10 @@ const DOOR_IN_VIEW_M = 6;
 const JUST_BEFORE_M = 11;
 const SAME_JUNCTION_M = 3;
 const PASSED_M = 1.5;
-const JUST_AFTER_M = 4;
+const A_FEW_PACES_M = 4;
 const CLEARLY_AHEAD_M = 2.5;
+const FIRST_STRETCH_M = 10;
+const ACROSS_A_SQUARE_M = 40;
 const NEAREST_SIGHT_M = 10;
 const FARTHEST_SIGHT_M = 150;
 const NEARLY_THERE_M = 30;
@@ -33,29 +35,47 @@ function eachRoomAt(point, own, surroundings, visit) {
   }
 }
 
-/** The door that a turn leads straight through, as a landmark. */
-function doorTaken(walk, corner, leg, surroundings) {
-  for (let index = corner.point.index; index < leg.aim.index; index++) {
-    const { node, vertex, atM } = walk[index];
-    if (atM - corner.end.atM > JUST_AFTER_M) break;
-    if (node.kind !== 'door' || node.facingDeg == null || index === leg.start.index) continue;
-    const angle = Math.abs(turnDeg(corner.outDeg, node.facingDeg));
-    if (angle > 45 && angle < 135) continue;
-    const place = surroundings.placeAt(vertex);
-    const entersRoom = angle <= 45 && canBeFound(place);
-    return entersRoom ? { relation: 'into', ...placeGoal(place) } : { relation: 'door' };
+/** Whether the walk goes `into` or is `leaving` a room at a point, where it passes through a door. */
+function passingAt(walk, { index, node }) {
+  const next = walk[index + 1];
+  if (node.kind !== 'door' || node.facingDeg == null || !index || !next) return undefined;
+  const angle = Math.abs(turnDeg(bearing(walk[index - 1], next), node.facingDeg));
+  return angle < 90 ? 'into' : 'leaving';
+}
+
+/** The room whose door a turn leads straight into, or follows straight out of. */
+function roomPassed(walk, { point, end }, since, leg, surroundings) {
+  let first = point.index;
+  while (first > since.index + 1 && point.atM - walk[first - 1].atM <= A_FEW_PACES_M) first--;
+  for (let index = first; index < leg.aim.index; index++) {
+    if (walk[index].atM - end.atM > A_FEW_PACES_M) break;
+    const relation = passingAt(walk, walk[index]);
+    if (relation !== (index < point.index ? 'leaving' : 'into')) continue;
+    const place = surroundings.placeAt(walk[index].vertex);
+    if (canBeFound(place)) return { relation, ...placeGoal(place) };
+  }
+  return undefined;
+}
+
+/** The room, such as an outer office, that the stretch after point `since` goes straight into. */
+export function roomOnTheWay(walk, since, leg, surroundings) {
+  for (let index = leg.aim.index - 1; index > since.index; index--) {
+    const point = walk[index];
+    if (point.node.kind !== 'door' || passingAt(walk, point) !== 'into') continue;
+    const place = surroundings.placeAt(point.vertex);
+    if (canBeFound(place) && !leg.ownRooms.includes(place)) return placeGoal(place);
   }
   return undefined;
 }
 
 /**
- * What marks an indoor turn: a door that it goes through, or the room nearest before it. Only
+ * What marks an indoor turn: a room that it enters or leaves, or the room nearest before it. Only
  * doors that the graph joins to the route are offered, so no wall hides them.
  */
 export function roomAtTurn(walk, corner, since, leg, surroundings) {
   if (corner.point.node.buildingId == null) return undefined;
-  const taken = doorTaken(walk, corner, leg, surroundings);
-  if (taken) return taken;
+  const passedThrough = roomPassed(walk, corner, since, leg, surroundings);
+  if (passedThrough) return passedThrough;
   let best;
   let bestM = Infinity;
   const consider = (door, place) => {
@@ -76,11 +96,13 @@ export function roomAtTurn(walk, corner, since, leg, surroundings) {
   return { relation: passed ? 'after' : 'at', ...placeGoal(best.place) };
 }
 
-/** The first room that someone passes between two points of an indoor walk. */
-function roomAhead(walk, from, to, ownRooms, surroundings) {
+/** The first room that someone passes between two points of an indoor walk, within `withinM`. */
+function roomAhead(walk, from, to, withinM, ownRooms, surroundings) {
   let found;
   for (let index = from.index + 1; index <= to.index && !found; index++) {
-    if (walk[index].atM - from.atM < CLEARLY_AHEAD_M) continue;
+    const aheadM = walk[index].atM - from.atM;
+    if (aheadM > withinM) break;
+    if (aheadM < CLEARLY_AHEAD_M) continue;
     eachRoomAt(walk[index], ownRooms, surroundings, (door, place) => (found ??= place));
   }
   return found && placeGoal(found);
@@ -111,28 +133,37 @@ function sightAhead(from, deg, surroundings) {
 
 /**
  * What a turn with no room beside it sends the walker towards, on the stretch up to point `until`.
- * The last turn of a leg needs nothing, since its walk names the leg's goal.
+ * The last turn of a leg needs no distant sight, since its walk names the leg's goal.
  */
-export function sightAfterTurn({ end, outDeg }, until, leg, surroundings) {
-  if (until === leg.aim) return undefined;
-  const isLongOutdoors = end.node.buildingId == null && until.atM - end.atM >= WORTH_AIMING_M;
-  const goal = nearestAhead([leg.aim], end, outDeg, NEARLY_THERE_M)
-    ? leg.goal
-    : isLongOutdoors && sightAhead(end, outDeg, surroundings);
-  return goal ? { relation: 'towards', ...goal } : undefined;
+export function sightAfterTurn(walk, { end, outDeg }, until, leg, surroundings) {
+  const isLast = until === leg.aim;
+  const stretchM = until.atM - end.atM;
+  let goal;
+  if (!isLast && nearestAhead([leg.aim], end, outDeg, NEARLY_THERE_M)) goal = leg.goal;
+  else if (stretchM < WORTH_AIMING_M) return undefined;
+  else if (end.node.buildingId != null) {
+    goal = roomAhead(walk, end, until, JUST_BEFORE_M, leg.ownRooms, surroundings);
+  } else if (!isLast) goal = sightAhead(end, outDeg, surroundings);
+  return goal && { relation: 'towards', ...goal };
 }
 
 /**
  * The fields that send off someone whose facing is unknown, on the stretch between two points:
- * `towards`, something to aim at, and `compassDeg` outdoors or where nothing can be named.
+ * `towards`, something to aim at, and `compassDeg` outdoors or where that is round a corner.
  */
 export function bearings(walk, from, to, leg, surroundings) {
-  const deg = bearing(from, spotFrom(walk, from, Math.min(10, to.atM - from.atM)));
-  const indoors = to.node.buildingId != null && from.node.buildingId != null;
-  const towards = indoors
-    ? roomAhead(walk, from, to, leg.ownRooms, surroundings)
-    : sightAhead(from, deg, surroundings);
-  const fields = towards ? { towards } : {};
-  if (!indoors || (!towards && to !== leg.aim)) fields.compassDeg = Math.round(deg) % 360;
-  return fields;
+  const reachM = surroundings.isInSquare(walk, from.index) ? ACROSS_A_SQUARE_M : FIRST_STRETCH_M;
+  const deg = bearing(from, spotFrom(walk, from, Math.min(reachM, to.atM - from.atM)));
+  const compassDeg = Math.round(deg) % 360;
+  const goal = to === leg.aim ? leg.goal : undefined;
+  const isNear = goal && to.atM - from.atM <= NEARLY_THERE_M;
+  let towards;
+  if (from.node.buildingId == null || to.node.buildingId == null) {
+    towards = isNear ? goal : sightAhead(from, deg, surroundings);
+  } else {
+    const inSight = roomAhead(walk, from, to, Infinity, leg.ownRooms, surroundings) ?? goal;
+    if (inSight) return { towards: inSight };
+    towards = roomAhead(walk, to, leg.aim, NEARLY_THERE_M, leg.ownRooms, surroundings) ?? leg.goal;
+  }
+  return towards ? { towards, compassDeg } : { compassDeg };
 }

@@ -1,10 +1,12 @@
-import { aimOf, approach, countDoors } from './approach.js';
-import { findBends, joinBends, leadsRound, turnFields } from './corners.js';
+import { approach, countDoors } from './approach.js';
+import { acrossSquares, findBends, joinBends, turnFields } from './corners.js';
+import { decisionsAmong } from './decisions.js';
 import { forkAt } from './forks.js';
-import { bearings, roomAtTurn, sightAfterTurn } from './landmarks.js';
+import { bearings, roomAtTurn, roomOnTheWay, sightAfterTurn } from './landmarks.js';
 
 // A turn this soon is told by what the walker has just left: "Out of the lift, turn left".
 const AT_ONCE_M = 4.5;
+const ABOUT_TURN_DEG = 150;
 const FIRST_PACES_M = 3;
 const CLEAR_OF_A_STEP_M = 4;
 
@@ -31,6 +33,7 @@ function turnMove(walk, corner, since, until, leg, surroundings) {
   const atOnce = since === leg.start && corner.point.atM - since.atM <= soonM;
   if (from && atOnce && facingDeg !== undefined) {
     step.from = from;
+    if (from === 'sign' && Math.abs(corner.angle) > ABOUT_TURN_DEG) step.around = true;
     return { point: from === 'sign' ? leg.start : corner.apex, step };
   }
   // "Turn slightly left" says too little where another way does so as well.
@@ -39,7 +42,7 @@ function turnMove(walk, corner, since, until, leg, surroundings) {
   if (fork) return { point: corner.apex, step: fork };
   const landmark =
     roomAtTurn(walk, corner, since, leg, surroundings) ??
-    sightAfterTurn(corner, until, leg, surroundings);
+    sightAfterTurn(walk, corner, until, leg, surroundings);
   if (landmark) step.landmark = landmark;
   return { point: corner.apex, step };
 }
@@ -51,12 +54,15 @@ function turnMove(walk, corner, since, until, leg, surroundings) {
  */
 export function legSteps(walk, departure, passage, ownRooms, surroundings) {
   const start = walk[Math.min(departure.index, passage.first)];
-  const aim = aimOf(walk, passage, start.index, surroundings);
+  const aim = walk[passage.first];
   const leg = { departure, start, aim, goal: passage.goal, ownRooms };
-  const { bends, lastDeg } = findBends(walk.slice(start.index, aim.index + 1), departure.facingDeg);
+  const { bends, lastDeg } = findBends(
+    acrossSquares(walk, start, aim, surroundings),
+    departure.facingDeg,
+  );
   const end = approach(walk, leg, passage, { bends, lastDeg }, surroundings);
 
-  const corners = joinBends(bends);
+  const corners = decisionsAmong(joinBends(bends), leg, walk, surroundings);
   const unoriented = departure.facingDeg === undefined && aim !== start;
   // Someone who could be facing any way is better told where to aim after the first few paces.
   const skipsTurn = unoriented && corners[0]?.point.atM - start.atM < FIRST_PACES_M;
@@ -66,10 +72,7 @@ export function legSteps(walk, departure, passage, ownRooms, surroundings) {
   let since = setsOffFrom;
   for (let i = 0; i < corners.length; i++) {
     const corner = corners[i];
-    const before = corners[i - 1]?.end ?? start;
     const until = corners[i + 1]?.point ?? aim;
-    const isFirstMove = corner.point === start;
-    if (!isFirstMove && leadsRound(corner, before, until, walk, surroundings)) continue;
     addForks(moves, walk, since, corner.point, surroundings);
     moves.push(turnMove(walk, corner, since, until, leg, surroundings));
     since = corner.end;
@@ -79,6 +82,10 @@ export function legSteps(walk, departure, passage, ownRooms, surroundings) {
   const result = { moves, side: end.side, lastDeg };
   if (unoriented) {
     result.setOff = bearings(walk, setsOffFrom, moves[0]?.point ?? aim, leg, surroundings);
+  }
+  if (passage.place && aim.node.buildingId != null) {
+    const isTold = moves[moves.length - 1]?.step.landmark?.relation === 'into';
+    if (!isTold) result.through = roomOnTheWay(walk, since, leg, surroundings);
   }
   const inWall = passage.type === 'door' && aim.node.kind === 'door' && !passage.place.doorless;
   if (inWall && (end.side === 'left' || end.side === 'right')) {

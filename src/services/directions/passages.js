@@ -73,14 +73,23 @@ function runFrom(walk, first, surroundings) {
   return run;
 }
 
-/** Where a bridge leaves its building: the last door before the edge that changes building. */
-function bridgeHead(walk, crossing, earliest) {
+/** Where a bridge leaves its building: the last point that is within its walls, or a door in them. */
+function bridgeHead(walk, crossing, earliest, surroundings) {
   for (let index = crossing; index >= earliest; index--) {
-    const { node, atM } = walk[index];
-    if (walk[crossing].atM - atM > LONGEST_HALF_BRIDGE_M) break;
-    if (node.kind === 'door' || node.kind === 'entrance') return index;
+    const point = walk[index];
+    if (walk[crossing].atM - point.atM > LONGEST_HALF_BRIDGE_M) break;
+    const { kind, buildingId } = point.node;
+    if (kind !== 'path' || surroundings.isWithin(point, buildingId)) return index;
   }
   return crossing;
+}
+
+/** Whether the edge between two buildings' points runs in the air, and not through a shared wall. */
+function isBridge(from, to, surroundings) {
+  const middle = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
+  return [from, to].every(
+    ({ node }) => node.level > 0 && !surroundings.isWithin(middle, node.buildingId),
+  );
 }
 
 /** The passage for an edge that leads to point `index` from another building or from outdoors. */
@@ -95,9 +104,9 @@ function crossingTo(walk, index, earliest, surroundings) {
   step.blockable = { kind: 'entrance', nodeIds: [inner.id] };
 
   if (!leaving && from.buildingId != null) {
-    if (from.level > 0 && to.level > 0) step.bridge = true;
+    if (isBridge(walk[index - 1], walk[index], surroundings)) step.bridge = true;
     if (from.level !== to.level) step.newFloor = true;
-    const at = bridgeHead(walk, index - 1, earliest);
+    const at = bridgeHead(walk, index - 1, earliest, surroundings);
     const goal = { type: step.bridge ? 'bridge' : 'link' };
     return { type: 'link', first: at, last: at, endsAt: to, step, goal };
   }

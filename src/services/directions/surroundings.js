@@ -1,7 +1,9 @@
-import { compassDeg, nearestOnSegment } from '../../utils/geo.js';
+import { compassDeg, nearestOnSegment, ringsContain } from '../../utils/geo.js';
 import { bearingIfApart } from './walk.js';
 
 const ON_WALL_M = 0.5;
+// Paths seldom meet five at a time, while the lines across a square nearly always do.
+const SQUARE_LINKS = 5;
 
 /** The names of a building or place, which a step keeps so that it can be worded alone. */
 export const nameFor = ({ nameAr, nameEn }) => (nameEn ? { nameAr, nameEn } : { nameAr });
@@ -52,6 +54,16 @@ export function createSurroundings(campus, graph) {
       if (kind === 'walk' || kind === 'ramp') points.push(pointAt(linkTo[link]));
     }
     return points;
+  }
+
+  const linkCount = (vertex) => firstLink[vertex + 1] - firstLink[vertex];
+
+  /** Whether point `index` of a walk is on the mesh that crosses an open space. */
+  function isInSquare(walk, index) {
+    const links = linkCount(walk[index].vertex);
+    if (links >= SQUARE_LINKS) return true;
+    const next = walk[index + 1];
+    return links > 2 && next !== undefined && linkCount(next.vertex) >= SQUARE_LINKS;
   }
 
   /** Whether another path leaves a walk at its point `index`. The way to a door is none. */
@@ -115,7 +127,10 @@ export function createSurroundings(campus, graph) {
 
   return {
     graph,
-    linkCount: (vertex) => firstLink[vertex + 1] - firstLink[vertex],
+    linkCount,
+    isInSquare,
+    isWithin: ({ x: east, y: north }, buildingId) =>
+      ringsContain([outlineOf(buildingId)], east, north),
     pointAt,
     placeAt,
     neighbours,
