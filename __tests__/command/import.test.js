@@ -97,6 +97,7 @@ describe('a bad file', () => {
     'headless.csv': 'B-101,معمل\n',
     'huge.osm': 'x',
     'typo/settings.json': { nameArabic: 'كلية' },
+    'ansi/settings.json': Buffer.from('{"nameAr": "\xDF\xE1\xED\xC9"}', 'latin1'),
     'cut/issued.json': '{"places": [',
     'twice.csv': 'code,name_ar\nB-101,مكتب\nB-101,معمل\n',
   });
@@ -117,6 +118,7 @@ describe('a bad file', () => {
     ['headless.csv', /headless\.csv: no row holds the titles/],
     ['huge.osm', /huge\.osm: .*limit of 100 MB/],
     ['typo/settings.json', /settings\.json: .*"nameArabic"/],
+    ['ansi/settings.json', /settings\.json: nameAr: save the file as UTF-8/],
     ['cut/issued.json', /issued\.json: this is not valid JSON/],
   ])('%s gets one message and leaves the previous build whole', (file, pattern) => {
     const { status, stderr } = space.run('import', 'mine/map.geojson', file, '--out', 'built');

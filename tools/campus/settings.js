@@ -4,7 +4,11 @@ import { readValidJson } from '../validJson.js';
 import { lngLat } from '../check/campusShape.js';
 
 const text = z.string().trim().min(1);
-const optionalText = z.string().trim().nullish();
+const optionalText = z
+  .string()
+  .trim()
+  .regex(/^[^\uFFFD]*$/, 'save the file as UTF-8')
+  .nullish();
 
 const ownPlan = z.strictObject({
   building: z.union([text, z.number().transform(String)]),
