@@ -10,9 +10,9 @@ import {
 import { createIndex } from './geometry/spatialIndex.js';
 import { assignIds, slugOf, slugOfName, slugOfPosition } from './ids.js';
 import { pointsOf } from './read/features.js';
-import { isSet } from './tags/access.js';
 import { isNamed, namesOf, typeOf } from './tags/placeKinds.js';
-import { isRoad, isSite } from './tags/roles.js';
+import { isSite } from './tags/roles.js';
+import { sortWays } from './ways.js';
 
 const INDOOR_AREAS = ['room', 'hall', 'slope', 'stairwell', 'lift'];
 const INDOOR_DETAILS = ['wall', 'obstacle', 'slab'];
@@ -36,14 +36,6 @@ export function createBuildingFinder(buildings) {
     const nearest = minBy(near, ({ polygon }) => distanceToPolygon(polygon, point));
     return nearest && distanceToPolygon(nearest.polygon, point) <= withinM ? nearest : undefined;
   };
-}
-
-function isIndoorWay({ tags, line, at, levels }, buildingAt) {
-  if (tags.indoor) return isSet(tags.indoor);
-  if (tags.highway === 'corridor') return true;
-  if (!levels.length || isRoad(tags) || isSet(tags.tunnel) || isSet(tags.covered)) return false;
-  const joinsBuildings = [line[0], line.at(-1)].every((end) => buildingAt(end, 1));
-  return joinsBuildings && (isSet(tags.bridge) || Boolean(buildingAt(at)));
 }
 
 /** Makes up outlines around rooms and corridors that were drawn with no building. */
@@ -88,7 +80,8 @@ export function findBuildings(features, plane, notes) {
   const outlines = withRole('building');
   const enclosed = outlines.filter(({ tags }) => tags.building !== 'roof');
   const drawnAt = createBuildingFinder(enclosed);
-  const indoorWays = new Set(withRole('way').filter((way) => isIndoorWay(way, drawnAt)));
+  const ways = sortWays(withRole('way'), drawnAt);
+  const indoorWays = ways.filter(({ isIndoors }) => isIndoors);
   const spaces = [...withRole(...INDOOR_AREAS).filter(({ polygon }) => polygon), ...indoorWays];
 
   const strays = placeInBuildings(spaces, drawnAt);
@@ -115,6 +108,6 @@ export function findBuildings(features, plane, notes) {
     enclosed: [...enclosed, ...madeUp],
     sites,
     indoorFeatures: [...spaces, ...details].filter(({ building }) => building),
-    outdoorWays: withRole('way').filter((way) => !indoorWays.has(way)),
+    outdoorWays: ways.filter(({ isIndoors }) => !isIndoors),
   };
 }

@@ -9,13 +9,6 @@ export function minBy(items, scoreOf) {
   return best;
 }
 
-/** A Map from each key to the items that have it: Map.groupBy, which Node 20 lacks. */
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) getOrAdd(groups, keyOf(item), () => []).push(item);
-  return groups;
-}
-
 export function getOrAdd(map, key, create) {
   if (!map.has(key)) map.set(key, create());
   return map.get(key);

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { groupBy } from './collections.js';
+import { groupBy } from '../groupBy.js';
 
-const LONGEST_SLUG = 24;
+const LONGEST_SLUG = 40;
 
 const shortHash = (text) => createHash('sha256').update(text).digest('hex').slice(0, 5);
 

@@ -1,4 +1,4 @@
-import { groupBy } from './collections.js';
+import { groupBy } from '../groupBy.js';
 import { findBuildings } from './buildings.js';
 import { Graph } from './graph/Graph.js';
 import { tidy } from './graph/tidy.js';
@@ -37,12 +37,12 @@ function survey(features, buildings, notes, onProgress) {
 
   onProgress('Joining the paths outdoors');
   const entrances = findEntrances(graph, features, buildings.own, storeys);
-  const outdoors = wireOutdoors(graph, features, buildings, entrances, notes);
+  const outdoors = wireOutdoors(graph, { features, buildings, storeys, entrances }, notes);
   openDoors(graph, storeys, notes);
   const entrancesByBuilding = settleEntrances(graph, entrances);
 
   const drafts = [
-    ...roomDrafts(graph, storeys),
+    ...roomDrafts(graph, blocks),
     ...pointDrafts(storeys, notes),
     ...buildingDrafts(entrancesByBuilding),
     ...outdoorDrafts(features, buildings, outdoors, entrancesByBuilding),

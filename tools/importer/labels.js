@@ -14,6 +14,7 @@ const TYPE_NAMES = {
   technical: { ar: 'غرفة خدمات', en: 'Service room' },
   meeting: { ar: 'قاعة اجتماعات', en: 'Meeting room' },
   reception: { ar: 'استقبال', en: 'Reception' },
+  outdoors: { ar: 'ساحة', en: 'Grounds' },
   gate: { ar: 'بوابة', en: 'Gate' },
   building: { ar: 'مبنى', en: 'Building' },
 };

@@ -8,7 +8,7 @@ const NOTES = {
     'Add a door node on its wall, with the same level.',
   ],
   guessedOpening: [
-    'It has no door on this floor, so it is entered through its longest wall on a corridor',
+    'It has no door on this floor, so the way into it is a guess',
     'Add a door node on its wall, with level or repeat_on.',
   ],
   strayDoor: [

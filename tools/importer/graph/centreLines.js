@@ -9,6 +9,9 @@ const KEPT_CLEARANCE = 0.45;
 const PARALLEL_FACING = 0.985;
 const SHORTEST_FIT_M = 0.6;
 const END_GAP_M = 0.35;
+const LONGEST_SWERVE_M = 9;
+const SHARPEST_SWERVE = Math.cos(Math.PI / 3);
+const ELBOW_ROOM_M = 0.55;
 
 /** The runs of the axis between its junctions and ends. A ring counts as one run. */
 function runsOf(axis) {
@@ -63,7 +66,8 @@ function fitLine(stretch) {
     [xx, xy, yy] = [xx + x * x, xy + x * y, yy + y * y];
   }
   const angle = Math.atan2(2 * xy, xx - yy) / 2;
-  return { through: mean, normal: leftOf([Math.cos(angle), Math.sin(angle)]) };
+  const lengthM = distance(centred[0], centred.at(-1));
+  return { through: mean, normal: leftOf([Math.cos(angle), Math.sin(angle)]), lengthM };
 }
 
 /** The point nearest to all `lines`, drawn weakly to `start` where they leave it free. */
@@ -108,6 +112,51 @@ function mergeCloseCorners(legs, walls) {
   }
 }
 
+const footOn = ({ through, normal }, at) => moved(at, normal, dot(normal, minus(through, at)));
+
+/** The leg that carries on from `corner` near enough to `line` for a walker to keep straight. */
+function swerveAhead(line, corner, heading, walls) {
+  const options = [...corner.legs].filter((leg) => {
+    const next = farEnd(leg, corner);
+    const foot = footOn(line, next.at);
+    const isLesser = (leg.line?.lengthM ?? 0) < Math.min(line.lengthM, LONGEST_SWERVE_M);
+    return (
+      !leg.isSettled &&
+      isLesser &&
+      dot(directionTo(corner.at, next.at), heading) > SHARPEST_SWERVE &&
+      distance(foot, next.at) < next.radius &&
+      walls.isClear(footOn(line, corner.at), foot, ELBOW_ROOM_M)
+    );
+  });
+  return minBy(options, (leg) => -dot(directionTo(corner.at, farEnd(leg, corner).at), heading));
+}
+
+/** The axis swerves into each bay and round each pillar; a walker holds the corridor's line. */
+function holdLines(legs, walls) {
+  const fitted = [...legs]
+    .filter(({ line }) => line)
+    .sort((a, b) => b.line.lengthM - a.line.lengthM);
+  for (const first of fitted) {
+    if (first.isSettled) continue;
+    first.isSettled = true;
+    const { line } = first;
+    for (const end of first.ends) {
+      const heading = directionTo(footOn(line, farEnd(first, end).at), footOn(line, end.at));
+      let corner = end;
+      for (let leg; (leg = swerveAhead(line, corner, heading, walls));) {
+        const next = farEnd(leg, corner);
+        const movable = [corner, next].filter((each) =>
+          canStandAt(each, footOn(line, each.at), walls, leg),
+        );
+        if (movable.length < 2) break;
+        for (const each of movable) each.at = footOn(line, each.at);
+        Object.assign(leg, { line, isSettled: true });
+        corner = next;
+      }
+    }
+  }
+}
+
 /** The axis sags towards a side corridor; a walker goes straight past it, and turns square. */
 function squareUp(corner, walls) {
   const lines = [...corner.legs].map((leg) => leg.line).filter(Boolean);
@@ -142,6 +191,7 @@ export function centreLines(polygon, walls) {
     legs.add(leg);
   }
   mergeCloseCorners(legs, walls);
+  holdLines(legs, walls);
   for (const corner of corners.values()) squareUp(corner, walls);
   for (const corner of corners.values()) if (corner.legs.size === 1) extendDeadEnd(corner, walls);
 

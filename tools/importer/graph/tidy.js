@@ -1,6 +1,7 @@
 import { nearestOnSegment } from '../../../src/utils/geo.js';
 import { connectedGroups, createJoins, minBy } from '../collections.js';
 import { between, directionTo, distance, moved } from '../geometry/vectors.js';
+import { removeDetours } from './detours.js';
 import { edgeBetween, endsOf, lengthOf, neighboursOf, otherEnd } from './Graph.js';
 
 // The limit is 15 m; coordinates are rounded after the edges are cut.
@@ -71,7 +72,12 @@ function markBuildingChanges(graph, edge) {
 /** Removes what no route uses, and keeps outdoor nodes close enough for GPS to snap to. */
 export function tidy(graph) {
   const isPrivateEnd = (node) => [...node.edges].every(({ traits }) => traits.isPrivate);
-  graph.prune(graph.nodes, (node) => Boolean(node.storey) || isPrivateEnd(node));
+  let nodeCount;
+  do {
+    nodeCount = graph.nodes.size;
+    graph.prune(graph.nodes, (node) => Boolean(node.storey) || isPrivateEnd(node));
+    removeDetours(graph);
+  } while (graph.nodes.size < nodeCount);
 
   const groups = connectedGroups(graph.nodes, neighboursOf);
   const largest = minBy(groups, (group) => -group.length);

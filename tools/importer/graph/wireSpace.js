@@ -3,7 +3,7 @@ import { areaOf, contains, grow, middleOf, straighten } from '../geometry/polygo
 import { createWalls } from '../geometry/spatialIndex.js';
 import { between, segmentsOfRings } from '../geometry/vectors.js';
 import { centreLines } from './centreLines.js';
-import { edgesOf, endsOf } from './Graph.js';
+import { edgesOf, endsOf, lengthOf, otherEnd } from './Graph.js';
 import { addSightLines, cornerBerths } from './sightLines.js';
 import { addSpur, approachNode, approachPoint, planSpur } from './spurs.js';
 import { createTracks } from './tracks.js';
@@ -36,11 +36,21 @@ const opensOnto = (foyer, terminal, walls) =>
   contains(foyer.floor, approachPoint(terminal, walls)) &&
   (!terminal.direction || walls.freeRun(terminal.inside, terminal.direction, 4) === 4);
 
+/** A centre line veers off as it enters a foyer from the side, so sight lines start before that. */
+function lastBendBefore(mouth, bends, foyerEdges) {
+  const leaving = [...mouth.edges].filter((edge) => !foyerEdges.has(edge));
+  const before = otherEnd(leaving[0], mouth);
+  return leaving.length === 1 && bends.has(before) && lengthOf(leaving[0]) < FOYER_RADIUS_M
+    ? before
+    : mouth;
+}
+
 /** Joins a hall's terminals: along the middle of its corridors, and straight across its foyers. */
 export function wireHall(graph, polygon, terminals, traits) {
   if (terminals.length < 2) return;
   const walls = createWalls(segmentsOfRings(polygon));
   const axis = addCentreLines(graph, polygon, walls, terminals[0].node.storey, traits);
+  const bends = new Set(axis);
   const tracks = createTracks(graph, edgesOf(axis));
   const joinToAxis = (terminal) => {
     const spur = planSpur(terminal, tracks, walls, LONGEST_SPUR_M);
@@ -69,7 +79,10 @@ export function wireHall(graph, polygon, terminals, traits) {
   const berths = foyers.length ? cornerBerths(polygon) : [];
   for (const foyer of foyers) {
     const ends = unique(foyer.edges.flatMap(({ from, to }) => [from, to]));
-    const nodes = [...ends.filter(isInCorridor), ...foyer.approaches];
+    const mouths = ends
+      .filter(isInCorridor)
+      .map((mouth) => lastBendBefore(mouth, bends, foyerEdges));
+    const nodes = unique([...mouths, ...foyer.approaches]);
     const ownBerths = berths.filter((point) => contains(foyer.floor, point));
     foyer.isCrossed = addSightLines(graph, nodes, ownBerths, walls, traits).isWhole;
     if (!foyer.isCrossed) foyer.approaches.forEach((node) => joinToAxis({ node, inside: node.at }));

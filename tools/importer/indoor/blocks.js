@@ -1,8 +1,10 @@
 // A block is one building, or several that a corridor or a door may join. A storey is one exact
 // level of a block, so a half level is a storey of its own.
 import { boxAround } from '../../../src/utils/geo.js';
+import { groupBy } from '../../groupBy.js';
 import { createBuildingFinder } from '../buildings.js';
-import { ascending, connectedGroups, getOrAdd, groupBy, minBy, unique } from '../collections.js';
+import { ascending, connectedGroups, getOrAdd, minBy, unique } from '../collections.js';
+import { nearestOnOutline } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { pointKey } from '../geometry/vectors.js';
 import { pointsOf } from '../read/features.js';
@@ -11,6 +13,8 @@ import { findFlights } from './flights.js';
 
 const TOUCHING_M = 1;
 const POINT_ROLES = ['door', 'lift', 'stairwell', 'gate', 'spot', 'sign'];
+
+const passes = ({ levels }, level) => level > levels[0] && level < levels.at(-1);
 
 function cornersAround(features) {
   const [west, south, east, north] = boxAround(features.flatMap(pointsOf));
@@ -37,9 +41,27 @@ function levelPoints(points, areas, levels) {
   for (const point of [...unlevelled.values()].flat()) {
     if (point.levels.length) continue;
     if (point.role === 'lift') point.levels = levels;
-    else point.levels = [point.tags.entrance && levels.includes(0) ? 0 : groundLevel];
+    else point.levels = [groundLevel];
     point.isLevelGuessed = true;
   }
+}
+
+/** A half level is a storey only if something is drawn that leads to it. Rooms alone join the floor below. */
+function storeyLevels(features, points) {
+  const walked = features.filter(({ role }) => !['slab', 'wall', 'obstacle'].includes(role));
+  const ledTo = new Set(
+    walked.filter(({ role }) => role !== 'room').flatMap(({ levels }) => levels),
+  );
+  const stairwells = walked.filter(({ role, polygon }) => role === 'stairwell' && polygon);
+  for (const { at, levels } of points.filter(({ role }) => role === 'door')) {
+    for (const level of levels.filter((each) => each % 1)) {
+      const isLanding = (well) =>
+        passes(well, level) && nearestOnOutline(well.polygon, at).distance < 0.5;
+      if (stairwells.some(isLanding)) ledTo.add(level);
+    }
+  }
+  const ofRooms = walked.flatMap(({ levels }) => levels.filter((level) => !ledTo.has(level)));
+  return unique([...ledTo, ...ofRooms.map(floorOf)]).sort(ascending);
 }
 
 function createBlock(members, points, notes) {
@@ -51,12 +73,7 @@ function createBlock(members, points, notes) {
   }
   const { flights, flatWays } = findFlights(features.filter(({ role }) => role === 'way'));
   const drawn = [...features.filter(({ role }) => role !== 'way'), ...flatWays];
-  const levels = unique(
-    [
-      ...drawn.filter(({ role }) => !['slab', 'wall', 'obstacle'].includes(role)),
-      ...flights,
-    ].flatMap((feature) => feature.levels),
-  ).sort(ascending);
+  const levels = storeyLevels([...drawn, ...flights], points);
   levelPoints(points, drawn, levels);
 
   const findBuilding = createBuildingFinder(buildings);
@@ -77,7 +94,7 @@ function createBlock(members, points, notes) {
 /** The storeys that a feature stands on. A stairwell also stops at the half levels that it passes. */
 export function storeysOf({ role, levels }, { storeys }) {
   const passed = [...storeys.keys()].filter(
-    (level) => role === 'stairwell' && level % 1 && level > levels[0] && level < levels.at(-1),
+    (level) => role === 'stairwell' && level % 1 && passes({ levels }, level),
   );
   const found = [...levels, ...passed].map(
     (level) => storeys.get(level) ?? storeys.get(floorOf(level)),

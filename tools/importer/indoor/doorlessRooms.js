@@ -1,10 +1,10 @@
-import { connectedGroups, groupBy, minBy } from '../collections.js';
-import { directionTo, distance, leftOf, moved, reversed } from '../geometry/vectors.js';
+import { connectedGroups, minBy } from '../collections.js';
+import { between, directionTo, distance, leftOf, moved, reversed } from '../geometry/vectors.js';
 import { farEnd } from './doors.js';
 import { sideOf } from './doorways.js';
 import { addLineSpur, sharedWalls } from './terminals.js';
 
-const BESIDE_M = 0.3;
+const BESIDE_M = 0.2;
 const FURTHEST_CORRIDOR_M = 15;
 
 /** A spot in the corridor beside a room: by its longest wall on one, or else the nearest. */
@@ -18,20 +18,10 @@ function spotBeside(room) {
   if (found) return found;
   const onCorridors = storey.edges
     .near(feature.at, FURTHEST_CORRIDOR_M)
-    .flatMap(({ segment, point }) => {
+    .flatMap(({ segment, fraction }) => {
       const direction = leftOf(directionTo(...segment));
-      const inside = moved(
-        moved(
-          point,
-          directionTo(
-            point,
-            segment[distance(point, segment[0]) > distance(point, segment[1]) ? 0 : 1],
-          ),
-          0.15,
-        ),
-        direction,
-        0.12,
-      );
+      // The nearest point is often a corner, and a step inwards from there would miss the hall.
+      const inside = moved(between(...segment, 0.02 + fraction * 0.96), direction, 0.12);
       const space = storey.spaceAt(inside);
       return space?.kind === 'hall' ? [{ space, inside, direction }] : [];
     });
@@ -48,24 +38,26 @@ function sealedRooms(storey) {
     .flat();
 }
 
+/** False where the room's floor has no corridor near it. */
+function addStop(graph, room) {
+  const side = spotBeside(room);
+  if (!side) return false;
+  const { storey } = room;
+  const { space, direction } = side;
+  const further = moved(side.inside, direction, BESIDE_M);
+  const inside = storey.spaceAt(further) === space ? further : side.inside;
+  const node = graph.addNode(moved(inside, direction, -0.05), { storey });
+  const terminal = { node, inside, direction };
+  if (space) space.terminals.push(terminal);
+  else addLineSpur(graph, storey, terminal, { ...side.spur, from: inside });
+  room.stop = { node, direction: reversed(direction) };
+  return true;
+}
+
 /** Gives each room with no way in a `stop` in the corridor beside it. */
-export function addCorridorStops(graph, storeys, isOnePlace) {
+export function addCorridorStops(graph, storeys, roomStacks) {
   const sealed = new Set(storeys.flatMap(sealedRooms));
-  const rooms = storeys.flatMap(({ spaces }) => spaces.filter(({ kind }) => kind === 'room'));
-  for (const [feature, floors] of groupBy(rooms, (room) => room.feature)) {
-    const isShared = isOnePlace(feature);
-    if (isShared && !floors.every((room) => sealed.has(room))) continue;
-    for (const room of floors.filter((each) => sealed.has(each))) {
-      const side = spotBeside(room);
-      if (!side) continue;
-      const stepped = moved(side.inside, side.direction, BESIDE_M - 0.12);
-      const inside = room.storey.spaceAt(stepped) === side.space ? stepped : side.inside;
-      const node = graph.addNode(moved(inside, side.direction, -0.05), { storey: room.storey });
-      const terminal = { node, inside, direction: side.direction };
-      if (side.space) side.space.terminals.push(terminal);
-      else addLineSpur(graph, room.storey, terminal, { ...side.spur, from: inside });
-      room.stop = { node, direction: reversed(side.direction) };
-      if (isShared) break;
-    }
+  for (const floors of roomStacks.filter((stack) => stack.every((room) => sealed.has(room)))) {
+    floors.some((room) => addStop(graph, room));
   }
 }

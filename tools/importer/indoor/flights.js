@@ -1,5 +1,6 @@
 // A flight is a line of steps or a ramp: `{ line, tags, levels: [start, end] }`.
-import { connectedGroups, groupBy } from '../collections.js';
+import { groupBy } from '../../groupBy.js';
+import { connectedGroups } from '../collections.js';
 import { contains, thicken } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {

@@ -1,5 +1,6 @@
 import FlatQueue from 'flatqueue';
-import { connectedGroups, groupBy, minBy } from '../collections.js';
+import { groupBy } from '../../groupBy.js';
+import { connectedGroups, minBy } from '../collections.js';
 import { contains } from '../geometry/polygons.js';
 import { distance } from '../geometry/vectors.js';
 import { current, neighboursOf, otherEnd } from '../graph/Graph.js';

@@ -1,6 +1,7 @@
 // A space is `{ kind, polygon, storey, terminals, doors }`: a room, a hall (corridors and foyers
 // that are open to each other), or one floor of a shaft.
-import { groupBy, minBy } from '../collections.js';
+import { groupBy } from '../../groupBy.js';
+import { minBy } from '../collections.js';
 import {
   areaOf,
   contains,

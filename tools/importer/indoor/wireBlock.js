@@ -1,10 +1,11 @@
-import { isOnePlace } from '../places/rooms.js';
 import { joinIndoorPoints } from '../places/indoorPoints.js';
 import { addCorridorStops } from './doorlessRooms.js';
 import { addDoors } from './doors.js';
 import { addFlights } from './flights.js';
 import { addLines, wireHallWithLines } from './lines.js';
+import { addOpenings } from './openings.js';
 import { openPublicRooms } from './passages.js';
+import { roomsByPlace } from './roomStacks.js';
 import { addPointStops, findShafts, linkStops, wireShaftFloor } from './shafts.js';
 import { addSpaces } from './spaces.js';
 
@@ -22,9 +23,11 @@ export function wireBlock(graph, block, notes, onProgress) {
     addDoors(graph, storey, notes);
     joinIndoorPoints(graph, storey);
   }
+  addOpenings(graph, storeys, notes);
   addFlights(graph, block, notes);
   addPointStops(graph, block);
-  addCorridorStops(graph, storeys, isOnePlace);
+  block.roomStacks = roomsByPlace(storeys);
+  addCorridorStops(graph, storeys, block.roomStacks);
 
   for (const storey of storeys) {
     onProgress(`Tracing the corridors of ${block.buildings[0].id}, level ${storey.level}`);

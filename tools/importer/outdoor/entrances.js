@@ -1,9 +1,10 @@
-// An entrance is `{ node, drawnAt, at, outward, tags }`; its node is the one that faces outdoors.
+// An entrance is `{ node, feature, building, level, at, outward, door? }`; its node faces outdoors.
+import { groupBy } from '../../groupBy.js';
 import { createBuildingFinder } from '../buildings.js';
-import { groupBy, minBy } from '../collections.js';
+import { minBy } from '../collections.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import { directionTo, leftOf, reversed, segmentsOfRings } from '../geometry/vectors.js';
-import { current } from '../graph/Graph.js';
+import { current, neighboursOf } from '../graph/Graph.js';
 import { accessOf, isSet, isStepFree } from '../tags/access.js';
 import { floorOf } from '../tags/levels.js';
 
@@ -18,6 +19,7 @@ const fromDoors = (storeys) =>
           node,
           door,
           feature: door.feature,
+          building: door.storey.block.buildingAt(door.at),
           at: door.at,
           outward: direction,
           level: door.storey.level,
@@ -45,6 +47,7 @@ function onOutlines(graph, features, buildings) {
         {
           node,
           feature,
+          building,
           at: wall.point,
           outward: reversed(leftOf(directionTo(...wall.segment))),
           level,
@@ -55,7 +58,7 @@ function onOutlines(graph, features, buildings) {
 
 export function findEntrances(graph, features, buildings, storeys) {
   const mapped = fromDoors(storeys);
-  const entered = new Set(mapped.map(({ door }) => door.storey.block.buildingAt(door.at)));
+  const entered = new Set(mapped.map(({ building }) => building));
   const used = new Set(mapped.map(({ feature }) => feature));
   const rest = features.filter((feature) => !used.has(feature));
   return [
@@ -70,19 +73,15 @@ export function findEntrances(graph, features, buildings, storeys) {
 
 /** Keeps the entrances that routes use, and returns those that lead in, by building. */
 export function settleEntrances(graph, entrances) {
-  const inUse = entrances
-    .map(({ node, outward, feature }) => ({ node: current(node), outward, tags: feature.tags }))
-    .filter(({ node }) => {
-      const isUsed = node.kind === 'entrance' && node.edges.size > 0;
-      if (!isUsed) graph.remove(node);
-      return isUsed;
-    });
-  for (const { node, outward } of inUse) {
-    node.building ??= node.storey.block.buildingAt(node.at);
-    Object.assign(node, { pinned: true, facing: reversed(outward) });
+  const inUse = [];
+  for (const { node: drawn, building, outward, feature } of entrances) {
+    const node = current(drawn);
+    if (node.kind === 'entrance' && neighboursOf(node).some(({ storey }) => !storey)) {
+      Object.assign(node, { building, pinned: true, facing: reversed(outward) });
+      inUse.push({ node, tags: feature.tags });
+    } else if (node.kind === 'entrance') node.kind = 'path';
+    else graph.remove(node);
   }
-  return groupBy(
-    inUse.filter(({ tags }) => tags.entrance !== 'exit'),
-    ({ node }) => node.building,
-  );
+  const waysIn = inUse.filter(({ tags }) => tags.entrance !== 'exit');
+  return groupBy(waysIn, ({ node }) => node.building);
 }

@@ -12,7 +12,7 @@ import { boxAround, compassDeg } from '../../../src/utils/geo.js';
 
 const EDGE_SLACK_M = 0.3;
 const FILLER_PITCH_M = 12;
-const SECTORS = 6;
+const SECTORS = 10;
 
 const isCrossable = ({ role, tags, ownLevels }) =>
   role === 'ground' &&

@@ -1,5 +1,6 @@
+import { groupBy } from '../../groupBy.js';
 import { createBuildingFinder } from '../buildings.js';
-import { groupBy, minBy } from '../collections.js';
+import { minBy } from '../collections.js';
 import { contains } from '../geometry/polygons.js';
 import { neighboursOf } from '../graph/Graph.js';
 import { accessOf } from '../tags/access.js';
@@ -70,15 +71,18 @@ export function outdoorDrafts(features, buildings, outdoors, entrancesByBuilding
   const gates = named.filter(isGate).flatMap((gate) => draftOf([gate], GATE_REACH_M, 'gate'));
   const isBusStop = ({ tags }) => typeOf(tags) === 'busStop';
   const nearStops = named.filter((stop) => isBusStop(stop) && ownAt(stop.at, BUS_STOP_WALK_M));
-  const busStops = [...groupBy(nearStops, ({ tags }) => JSON.stringify(namesOf(tags))).values()];
+
   const others = named.filter(
     (each) => ['spot', 'ground'].includes(each.role) && !isBusStop(each) && isOnCampus(each),
   );
+  // A bus stop stands on both sides of its road, and a sports ground has several courts.
+  const namesakes = groupBy([...nearStops, ...others], ({ tags }) =>
+    JSON.stringify([namesOf(tags), typeOf(tags)]),
+  );
   return [
     ...(gates.length ? gates : entranceDrafts(entrancesByBuilding)),
-    ...busStops.flatMap((bothSides) => draftOf(bothSides, PLACE_REACH_M)),
-    ...others.flatMap((feature) =>
-      draftOf([feature], PLACE_REACH_M, typeOf(feature.tags) ?? 'outdoors'),
+    ...[...namesakes.values()].flatMap((alike) =>
+      draftOf(alike, PLACE_REACH_M, typeOf(alike[0].tags) ?? 'outdoors'),
     ),
   ];
 }

@@ -6,7 +6,7 @@ const LONGEST_SIDE_PX = 2048;
 const SHARPEST_PX_PER_M = 32;
 const MARGIN_M = 0.6;
 
-const turnedTo = (axis) => (point) => [dot(point, axis), dot(point, leftOf(axis))];
+export const turnedTo = (axis) => (point) => [dot(point, axis), dot(point, leftOf(axis))];
 
 /** The direction, within 45° of east, along which a polygon fits the smallest box. */
 export function mainAxisOf(polygon) {

@@ -4,12 +4,11 @@ import {
   between,
   directionTo,
   distance,
-  dot,
   leftOf,
   moved,
   segmentsOfLine,
 } from '../geometry/vectors.js';
-import { mainAxisOf } from './frame.js';
+import { mainAxisOf, turnedTo } from './frame.js';
 import { planColors as colors } from './planColors.js';
 
 const WALL_M = 0.13;
@@ -19,6 +18,13 @@ const DOOR_M = 0.9;
 const ENTRANCE_M = 1.6;
 const TREAD_M = 0.32;
 const LINE_CORRIDOR_M = 2;
+const WIDEST_STAIRS_M = 6.5;
+const LONGEST_FLIGHT_M = 6;
+const LIFT_TRIANGLE = [
+  [-0.55, 0.15],
+  [0.55, 0.15],
+  [0, 0.95],
+];
 
 /** Draws shapes in metres as SVG in the frame's pixels. */
 function createPen({ toPixels, pxPerM }) {
@@ -59,32 +65,32 @@ function treadsAlong([a, b], widthM) {
 
 /** Two flights side by side along the stairwell's length, with a landing at each end. */
 function stairMark(pen, polygon) {
+  const spanAlong = (run) => boxAround(polygon[0].map(turnedTo(run)));
   const axis = mainAxisOf(polygon);
-  const spanAlong = (run) =>
-    boxAround(polygon[0].map((point) => [dot(point, run), dot(point, leftOf(run))]));
   const [west, south, east, north] = spanAlong(axis);
   const run = east - west >= north - south ? axis : leftOf(axis);
   const [start, right, end, left] = spanAlong(run);
-  const landingM = Math.min(1.3, (end - start) / 5);
-  const middle = [start + landingM, end - landingM].map((metres) =>
-    moved(moved([0, 0], run, metres), leftOf(run), (left + right) / 2),
-  );
-  const treads = pen.lines(treadsAlong(middle, left - right), colors.tread, FINE_LINE_M);
-  return pen.within(polygon, treads + pen.lines([middle], colors.tread, WALL_M));
+  const fillsWell = left - right <= WIDEST_STAIRS_M;
+  const centre = fillsWell
+    ? moved(moved([0, 0], run, (start + end) / 2), leftOf(run), (left + right) / 2)
+    : middleOf(polygon);
+  const widthM = fillsWell ? left - right : WIDEST_STAIRS_M * 0.6;
+  const lengthM = Math.min(LONGEST_FLIGHT_M, (end - start) * 0.6);
+  const divider = [-1, 1].map((side) => moved(centre, run, (side * lengthM) / 2));
+  const treads = pen.lines(treadsAlong(divider, widthM), colors.tread, FINE_LINE_M);
+  return pen.within(polygon, treads + pen.lines([divider], colors.tread, WALL_M));
 }
 
 /** The up and down triangles of a lift's buttons. */
 function liftMark(pen, polygon) {
   const middle = middleOf(polygon);
-  const sizeM = Math.min(0.75, nearestOnOutline(polygon, middle).distance * 0.7);
-  const triangle = (up) => [
-    [
-      [-0.55, 0.15],
-      [0.55, 0.15],
-      [0, 0.95],
-    ].map(([x, y]) => moved(middle, [x, y * up], sizeM)),
-  ];
-  return [1, -1].map((up) => pen.fill(triangle(up), colors.liftMark)).join('');
+  const axis = mainAxisOf(polygon);
+  const sizeM = Math.min(0.85, nearestOnOutline(polygon, middle).distance * 0.75);
+  const triangle = (up) =>
+    LIFT_TRIANGLE.map(([x, y]) =>
+      moved(moved(middle, axis, x * sizeM), leftOf(axis), y * up * sizeM),
+    );
+  return [1, -1].map((up) => pen.fill([triangle(up)], colors.liftMark)).join('');
 }
 
 function shaftSvg(pen, { polygon, role, isWalled }) {

@@ -1,4 +1,5 @@
-import { getOrAdd, groupBy, unique } from '../collections.js';
+import { groupBy } from '../../groupBy.js';
+import { getOrAdd, unique } from '../collections.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { widthOf } from '../indoor/flights.js';
 import { pointsOf } from '../read/features.js';

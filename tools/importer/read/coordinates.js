@@ -40,7 +40,10 @@ function looksSwapped(rings, [lng, lat]) {
   const cosine = (degrees) => Math.cos((degrees * Math.PI) / 180);
   const asGiven = squareness(rings, cosine(lat));
   const swapped = squareness(rings, 1 / cosine(lng));
-  return swapped.corners >= 8 && swapped.share > 0.5 && asGiven.share < swapped.share / 3;
+  // A GIS that works in degrees draws corners that are square only in degrees.
+  const inDegrees = squareness(rings, 1);
+  const rival = Math.max(asGiven.share, inDegrees.share);
+  return swapped.corners >= 8 && swapped.share > 0.5 && rival < swapped.share / 3;
 }
 
 /** Refuses one file's shapes unless they are in degrees, longitude first. */

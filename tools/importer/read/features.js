@@ -5,6 +5,9 @@ import { between, comparePoints } from '../geometry/vectors.js';
 import { parseLevels } from '../tags/levels.js';
 import { isAreaWhenClosed, roleOf } from '../tags/roles.js';
 
+// An extract holds the neighbours' shops too, and an odd level on one must not stop the import.
+const SURROUNDINGS = ['building', 'barrier', 'ground', 'gate', 'spot'];
+
 // OpenStreetMap's own precision, about a centimetre.
 export const roundPosition = (position) =>
   position.map((degrees) => (typeof degrees === 'number' ? Math.round(degrees * 1e7) / 1e7 : NaN));
@@ -40,10 +43,11 @@ export function toGeometry({ type, coordinates }, tags) {
   return isArea ? toPolygon([line], tags) : [{ tags, type, coordinates: line }];
 }
 
-function readLevels(tags, key, position) {
+function readLevels({ tags, role }, key, position) {
   try {
     return tags[key] ? parseLevels(tags[key]) : [];
   } catch (error) {
+    if (SURROUNDINGS.includes(role)) return [];
     const name = tags.ref ?? tags.name ?? 'the object';
     throw new InputError(
       `${name} at ${position.join(', ')} has ${key}=${tags[key]}: ${error.message}`,
@@ -69,9 +73,8 @@ export function toFeature({ tags, type, coordinates }, plane) {
     feature.at = middleOf(feature.polygon);
   }
   const position = roundPosition(plane.toLngLat(...feature.at));
-  const usesLevels = !['building', 'barrier'].includes(feature.role);
-  feature.ownLevels = usesLevels ? readLevels(tags, 'level', position) : [];
-  feature.repeats = usesLevels ? readLevels(tags, 'repeat_on', position) : [];
+  feature.ownLevels = readLevels(feature, 'level', position);
+  feature.repeats = readLevels(feature, 'repeat_on', position);
   feature.levels = unique([...feature.ownLevels, ...feature.repeats]).sort(ascending);
   return feature;
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { localPlane } from '../../../src/utils/geo.js';
 import { assertReadable, fileError, readText } from '../../files.js';
 import { warning } from '../../findings.js';
+import { groupBy } from '../../groupBy.js';
 import { InputError } from '../../InputError.js';
 import { compareText } from '../collections.js';
 import { roleOf } from '../tags/roles.js';
@@ -11,6 +12,7 @@ import { toFeature, toGeometry } from './features.js';
 import { readGeoJson } from './geojson.js';
 import { readOsm } from './osm.js';
 
+const IDENTIFYING_TAGS = ['level', 'repeat_on', 'ref', 'qr', 'highway', 'amenity'];
 const READERS = { '.osm': readOsm, '.xml': readOsm, '.geojson': readGeoJson, '.json': readGeoJson };
 
 /** Runs `work`, and puts the file's name before any fault that it finds. */
@@ -56,6 +58,18 @@ const incompleteWarnings = ({ file, incomplete }) =>
       ),
     );
 
+// Files that overlap hold the same object twice, perhaps with other metadata.
+const identityOf = ({ coordinates, type, tags }) =>
+  JSON.stringify([coordinates, roleOf(tags, type), IDENTIFYING_TAGS.map((key) => tags[key])]);
+
+/** The first copy in the order of their tags, with any tags that only the others have. */
+function fullestOf(copies) {
+  const [first, ...others] = copies
+    .map(({ feature }) => feature)
+    .sort((a, b) => compareText(JSON.stringify(a.tags), JSON.stringify(b.tags)));
+  return { ...first, tags: Object.assign({}, ...others.map(({ tags }) => tags), first.tags) };
+}
+
 /**
  * Reads map files into features in metres, in an order that depends on their content alone.
  * @returns {{ features: object[], plane: object, isFromOsm: boolean, warnings: object[] }}
@@ -67,18 +81,14 @@ export function readMaps(files) {
 
   const centre = centreOf(maps.flatMap(({ shapes }) => shapes.flatMap(positionsOf)));
   const plane = localPlane(...centre.map((degrees) => Number(degrees.toFixed(2))));
-  // Files that overlap hold the same object twice.
-  const byContent = new Map();
-  for (const map of maps) {
-    blaming(map.file, () => {
-      checkSpread(map.shapes.flatMap(positionsOf), centre);
-      for (const shape of map.shapes) {
-        const { id, '@id': osmId, fid, ...tags } = shape.tags;
-        byContent.set(JSON.stringify([shape.coordinates, tags]), toFeature(shape, plane));
-      }
-    });
-  }
-  const features = [...byContent.keys()].sort(compareText).map((key) => byContent.get(key));
+  const entries = maps.flatMap(({ file, shapes }) =>
+    blaming(file, () => {
+      checkSpread(shapes.flatMap(positionsOf), centre);
+      return shapes.map((shape) => ({ key: identityOf(shape), feature: toFeature(shape, plane) }));
+    }),
+  );
+  const copies = groupBy(entries, ({ key }) => key);
+  const features = [...copies.keys()].sort(compareText).map((key) => fullestOf(copies.get(key)));
   return {
     features,
     plane,
