@@ -35,7 +35,8 @@ export class TermTable {
   constructor(itemsByTerm, size) {
     this.size = size;
     this.terms = Array.from(itemsByTerm.keys()).sort();
-    this.itemLists = this.terms.map((term) => itemsByTerm.get(term));
+    // A copy drops the spare room of a list that grew, which is half of the memory.
+    this.itemLists = this.terms.map((term) => itemsByTerm.get(term).slice());
     this.joined = null;
   }
 

@@ -44,7 +44,7 @@ function rangeIn({ word, start, end }, part) {
 function rangesFor(typed, meanings, words) {
   const forms = formsOf(typed, stemOf(typed));
   const beginnings = beginningsOf(typed);
-  const { spellingOf } = typoMatcher(typed, true);
+  const { spellingOf } = typoMatcher(typed, { isLast: true, isAlone: false });
   const isLetters = !isDigits(typed);
   const tests = [
     (word) => word.forms.some((form) => forms.includes(form)),

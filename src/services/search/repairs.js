@@ -46,7 +46,8 @@ function splitsOf(finder, word, isLast, cutsLeft = 2) {
     if (head === 'ال' || !tables.some((table) => table.has(bare))) continue;
     if (isKnown(finder, tail, isLast)) {
       // A letter or two left over are as likely a slip of the finger.
-      splits.push({ words: [head, tail], cost: tail.length > 2 ? SLIGHT_COST : TYPO_COST + 1 });
+      const cost = tail.length > 2 ? SLIGHT_COST : TYPO_COST + 1;
+      if (head.length > 2 || tail.length > 2) splits.push({ words: [head, tail], cost });
     } else if (cutsLeft > 1) {
       splitsOf(finder, tail, isLast, cutsLeft - 1).forEach(({ words, cost }) =>
         splits.push({ words: [head, ...words], cost: cost + SLIGHT_COST }),
@@ -56,8 +57,7 @@ function splitsOf(finder, word, isLast, cutsLeft = 2) {
   return splits;
 }
 
-function respellingsOf(finder, word, isLast) {
-  const matcher = typoMatcher(word, isLast);
+function respellingsOf(finder, matcher) {
   // Forms of one word find the same places, so one of them is enough.
   const byStem = new Map();
   tablesOf(finder).forEach((table) =>
@@ -71,9 +71,12 @@ function respellingsOf(finder, word, isLast) {
   return Array.from(byStem.values());
 }
 
-function repairsOfWord(finder, word, isLast) {
+function repairsOfWord(finder, words, position) {
+  const word = words[position];
   if (isDigits(word)) return [];
-  const repairs = splitsOf(finder, word, isLast).concat(respellingsOf(finder, word, isLast));
+  const isLast = position === words.length - 1;
+  const matcher = typoMatcher(word, { isLast, isAlone: words.length === 1 });
+  const repairs = splitsOf(finder, word, isLast).concat(respellingsOf(finder, matcher));
   // بمعمل and مدرجات: no stem can drop these letters, since many words need them.
   [withoutParticle(word), word.replace(/(...)ات$/, '$1')]
     .filter((shorter) => shorter !== word && isKnown(finder, shorter, isLast))
@@ -145,7 +148,7 @@ function repairsOfUnknownWords(finder, words) {
   for (let i = 0; i < words.length; i++) {
     const isLast = i === words.length - 1;
     if (isKnown(finder, words[i], isLast)) continue;
-    const repairs = repairsOfWord(finder, words[i], isLast);
+    const repairs = repairsOfWord(finder, words, i);
     // It may be short for a longer word.
     if (finder.begun(words[i])) repairs.push({ words: [words[i]], cost: 0 });
     if (repairs.length === 0) return [];
@@ -159,7 +162,7 @@ const repairsOfKnownWords = (finder, words) =>
   words.flatMap((word, i) =>
     meaningsOfStem(finder.entry(word).stem).length > 0
       ? []
-      : repairsOfWord(finder, word, i === words.length - 1).map((repair) => ({
+      : repairsOfWord(finder, words, i).map((repair) => ({
           words: [...words.slice(0, i), ...repair.words, ...words.slice(i + 1)],
           cost: repair.cost,
         })),

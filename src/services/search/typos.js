@@ -51,17 +51,20 @@ function exceeds(bits, limit) {
  * Compares terms with a typed word. The article is set aside, but counts towards the word's length.
  * `spellingOf(term)` gives `{ word, edits, isWhole }`, or null if the term is too far off.
  */
-export function typoMatcher(typedWord, isUnfinished) {
+export function typoMatcher(typedWord, { isLast, isAlone }) {
   const bare = withoutArticle(typedWord);
   const mask = letterMask(bare);
-  const limit = isDigits(typedWord) ? 0 : typosAllowedIn(typedWord);
-  const openLimit = isUnfinished ? typosAllowedIn(bare) : 0;
+  // ممل الشبكات: three letters may be what is left of four, if other words back the guess.
+  const isRemnant = typedWord.length === 3 && !isAlone;
+  const limit = isDigits(typedWord) ? 0 : isRemnant ? 1 : typosAllowedIn(typedWord);
+  const leastSurplus = isRemnant ? 1 : -limit;
+  const openLimit = isLast ? typosAllowedIn(bare) : 0;
   // Four letters with the first one wrong would begin too many words.
   const sureLetters = bare.length === 4 ? bare[0] : '';
 
   function spellingOf(term, termMask = letterMask(term)) {
     const surplus = term.length - bare.length;
-    if (limit === 0 || surplus < -limit) return null;
+    if (limit === 0 || surplus < leastSurplus) return null;
     if (surplus <= limit && !exceeds(termMask & ~mask, limit)) {
       const edits = countEdits(bare, 0, term, 0, limit, false);
       if (edits <= limit) return { word: term, edits, isWhole: true };
