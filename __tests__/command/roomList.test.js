@@ -83,7 +83,7 @@ const ARABIC_HEADER = [
   'الفئة',
 ];
 const ENGLISH_HEADER = ['Room No.', 'BUILDING', 'Arabic Name', 'Name (English)', 'Alias', 'Type'];
-const ARABIC_CATEGORIES = { office: 'مكاتب', lectureHall: 'مدرّج', lab: 'مختبر', facility: 'مرفق' };
+const ARABIC_CATEGORIES = { office: 'مكاتب', lectureHall: 'مدرّج', lab: 'مختبر', facility: 'مخزن' };
 const TITLED = [['قاعات الكلية, 2027; الفصل الأول'], [''], ...CLEAN];
 
 test.each(

@@ -20,10 +20,12 @@ const COLUMN_TITLES = {
 
 const CATEGORY_WORDS = {
   lectureHall: `lecture halls, lecture, lecture room, lecture theatre, hall, classroom, auditorium,
-    seminar room, قاعة, قاعات, قاعات محاضرات, قاعة دراسية, قاعة تدريس, مدرج, فصل, فصل دراسي`,
+    seminar room, قاعة, قاعات, قاعات محاضرات, قاعة دراسية, قاعة تدريس, قاعة سمنار, مدرجات, مدرج, فصل, فصل دراسي`,
   lab: 'labs, laboratory, laboratories, workshop, معامل, مختبر, مختبرات, مخبر, ورشة',
   office: 'offices, مكاتب, إدارة',
-  facility: 'facilities, service, services, مرافق, خدمة, خدمات',
+  facility: `facilities, service, services, toilet, toilets, wc, store, storage, library, cafeteria,
+    clinic, prayer room, مرافق, خدمة, خدمات, دورة مياه, دورات مياه, حمام, مخزن, مستودع, مكتبة, مقصف,
+    كافتيريا, عيادة, مصلى`,
 };
 
 /** Equal for spellings that differ in case, spacing, punctuation or the Arabic article. */
