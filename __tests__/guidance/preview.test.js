@@ -21,7 +21,7 @@ describe('a preview', () => {
     for (const x of [-36, -24, -40, -31]) walker.gps(x, -43);
     expect(walker.view().route).toBe(route);
     expect(walker.view().approach).toBe(approach);
-    walker.gps(-55, -40);
+    walker.standAt(-55, -40, 2);
     expect(walker.view().route.startNodeId).toBe('avenue');
   });
 

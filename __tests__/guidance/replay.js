@@ -94,7 +94,7 @@ export function createReplay(campus, { seed, noiseM = 5 }) {
       const entrance = route?.steps.find((step) => step.buildingId != null);
       if (!entrance || entrance.index === 0) continue;
       const line = outdoorLine(route);
-      if (between(person.at, line.at(-1)) < SHORTEST_WALK_M) continue;
+      if (between(person.at, line[line.length - 1]) < SHORTEST_WALK_M) continue;
       person.walker.send('start');
       const drawnLine = [plane.toMetres(...approach), ...line];
       return { person, route, entrance, line, drawnLine };
@@ -140,7 +140,10 @@ export function createReplay(campus, { seed, noiseM = 5 }) {
       if (end < 0) continue;
       // Someone who passes the destination's own door has arrived there.
       const walked = [...line.slice(0, lastShared), ...detour.slice(0, end + 1)];
-      if (entrance.kind === 'arrive' && distanceToLine(line.at(-1), walked) < PASSES_DOOR_M)
+      if (
+        entrance.kind === 'arrive' &&
+        distanceToLine(line[line.length - 1], walked) < PASSES_DOOR_M
+      )
         continue;
 
       let leftAt = null;

@@ -136,11 +136,15 @@ describe('a chosen start', () => {
     walker.choose('gate');
     walker.go('A-203');
     walker.standAt(90, -100, 11 * MINUTES);
+    walker.send('next');
+    walker.standAt(90, -100, 20);
     expect(walker.navStates).toEqual(['previewing', 'navigating']);
     expect(walker.view().position.nodeId).toBe('gate');
     walker.standAt(0, -20, 2);
     expect(walker.card().kind).toBe('enterBuilding');
     expect(walker.view().position.source).toBe('gps');
+    walker.standAt(90, -100, 20);
+    expect(walker.view().start).toEqual({ source: 'gps', nodeId: 'corner' });
   });
 
   test('outdoors gives way to GPS when its route has ended', () => {

@@ -1,8 +1,11 @@
+import { doorsOf } from '../../utils/doors.js';
 import { snapFix } from './whereabouts.js';
 
 const NO_ROUTE = { route: null, approach: null };
 
-export const doorsOf = (place) => [place.doorNodeId, ...(place.otherDoorNodeIds ?? [])];
+/** The nodes that someone at a spot can set off from: a room has all its doors. */
+export const nodesAt = (world, spot) =>
+  spot.placeId ? doorsOf(world.placeById.get(spot.placeId)) : [spot.nodeId];
 
 const quicker = (a, b) => a.etaMin - b.etaMin || a.totalM - b.totalM;
 
@@ -12,7 +15,7 @@ function routeFrom(world, state, nodeId, stepFree, headingDeg) {
 }
 
 function fromSpot(world, state, spot, stepFree) {
-  const nodeIds = spot.placeId ? doorsOf(world.placeById.get(spot.placeId)) : [spot.nodeId];
+  const nodeIds = nodesAt(world, spot);
   const routes = nodeIds.map((id) => routeFrom(world, state, id, stepFree, spot.headingDeg));
   const [route] = routes.filter(Boolean).sort(quicker);
   return route ? { route, approach: null, problem: null } : { ...NO_ROUTE, problem: 'noRoute' };

@@ -1,4 +1,5 @@
-import { doorsOf, failureNotice, lacksStart, plan } from './planning.js';
+import { doorsOf } from '../../utils/doors.js';
+import { failureNotice, lacksStart, plan } from './planning.js';
 import { NO_JOURNEY } from './state.js';
 import { currentOrigin, metresBetween, snapFix, spotAtPlace } from './whereabouts.js';
 

@@ -1,4 +1,5 @@
-import { doorsOf, failureNotice, plan } from './planning.js';
+import { doorsOf } from '../../utils/doors.js';
+import { failureNotice, nodesAt, plan } from './planning.js';
 import { NO_PROGRESS } from './state.js';
 import { isUsableFix, metresBetween, spotAt } from './whereabouts.js';
 
@@ -45,10 +46,13 @@ export function previousStep(world, state, event, now) {
   return { ...showStep(state, stepIndex, spot ?? null), cardHeldUntil: now + READING_TIME_MS };
 }
 
+const isChosenOutdoors = (spot) => spot?.how === 'chosen' && !spot.indoors;
+
 /** Follows a newly planned route from its first step. */
 export const follow = (state, planned) => ({
   ...showStep(state, 0, planned.origin.spot ?? null),
   ...planned,
+  awaitsWalker: isChosenOutdoors(planned.origin.spot),
 });
 
 /** Replaces the running route with one from `origin`, or keeps the old line and says why. */
@@ -83,7 +87,7 @@ function metresAlong(world, route, fromIndex, toIndex) {
 /** Corrects a running route after a scan or a chosen place, which is now `state.spot`. */
 export function resumeFromSpot(world, state, now) {
   const { route, spot } = state;
-  const nodeIds = spot.placeId ? doorsOf(world.placeById.get(spot.placeId)) : [spot.nodeId];
+  const nodeIds = nodesAt(world, spot);
   const destinationDoors = doorsOf(world.placeById.get(state.destPlaceId));
   if (nodeIds.some((id) => destinationDoors.includes(id))) return arrive(world, state, now);
 
@@ -93,7 +97,11 @@ export function resumeFromSpot(world, state, now) {
   }
   const stepIndex = stepAt(world, route, pathIndex);
   const metresToStep = metresAlong(world, route, pathIndex, route.steps[stepIndex].pathIndex);
-  return { ...showStep(state, stepIndex, spot), liveDistanceM: metresToStep || null };
+  return {
+    ...showStep(state, stepIndex, spot),
+    liveDistanceM: metresToStep || null,
+    awaitsWalker: isChosenOutdoors(spot),
+  };
 }
 
 /** The node on the near side of a step: a locked door leaves the walker in front of it. */

@@ -7,7 +7,8 @@ export const NO_PROGRESS = {
   cardHeldUntil: 0,
   liveDistanceM: null,
   reachedEntrance: false,
-  // The current spell off the route: { since, awaitsFix, rerouteFailed }.
+  // The current spell off the route: { since, awaitsFix, rerouteFailed }. Time alone does not end a
+  // spell that awaits a fix.
   astray: null,
 };
 
@@ -23,6 +24,8 @@ export const NO_JOURNEY = {
   route: null,
   approach: null,
   problem: null,
+  // Set while the route runs from a chosen outdoor start that GPS has yet to see the walker on.
+  awaitsWalker: false,
   ...NO_PROGRESS,
 };
 

@@ -81,8 +81,7 @@ export function trackFix(world, state, now) {
 
   const where = locate(leg, fix, state.approach);
   const isOnLine = where.offLineM <= OFF_ROUTE_M;
-  // A chosen start holds until its walker turns up on the route.
-  if (spot?.how === 'chosen' && !isOnLine) return state;
+  if (state.awaitsWalker && !isOnLine) return state;
 
   const canMoveCard = isOnLine && now >= state.cardHeldUntil;
   const stepIndex = canMoveCard ? comingStep(state, leg, where) : state.stepIndex;
@@ -94,6 +93,7 @@ export function trackFix(world, state, now) {
   const tracked = {
     ...state,
     spot: null,
+    awaitsWalker: false,
     stepIndex,
     liveDistanceM: stepIndex === 0 ? null : where.toStepM(stepIndex),
     reachedEntrance: stepIndex === leg.last && (isAtEnd || state.reachedEntrance),
