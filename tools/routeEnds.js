@@ -1,7 +1,7 @@
 import { findAnchor } from '../src/services/guidance/signs.js';
-import { codeKey } from '../src/services/search/codes.js';
 import { floorDescriber } from './findings.js';
 import { InputError } from './InputError.js';
+import { placeFinder } from './placeFinder.js';
 
 const LNG_LAT = /^([-+]?\d+(?:\.\d+)?)\s*,\s*([-+]?\d+(?:\.\d+)?)$/;
 
@@ -23,11 +23,7 @@ function placeWritten(campus, text) {
   return campus.places.find(({ id }) => id === text) ?? onlyOne(coded, text, campus);
 }
 
-function placeAlike(campus, text) {
-  const key = codeKey(text);
-  const alike = campus.places.filter(({ code }) => key && code && codeKey(code) === key);
-  return onlyOne(alike, text, campus);
-}
+const placeAlike = (campus, text) => onlyOne(placeFinder(campus.places)(text), text, campus);
 
 /** The place that a code or id names. */
 export function findDestination(campus, text) {

@@ -4,6 +4,7 @@ import { toLngLat, workspace } from './helpers.js';
 const campus = smallCampus();
 campus.places.push({ ...campus.places[1], id: 'twin-1', code: 'T1' });
 campus.places.push({ ...campus.places[2], id: 'twin-2', code: 'T1' });
+campus.places.push({ ...campus.places[3], id: 'padded', code: 'T01' });
 const space = workspace({ 'built/campus.json': campus });
 const run = (...args) => space.run(...args, '--campus', 'built');
 const json = (...args) => JSON.parse(run(...args, '--json').stdout);
@@ -36,6 +37,7 @@ describe('route', () => {
     ['a QR code', 'A2', 'hall2'],
     ["a sign's link", 'campuswayfinding://qr/A0', 'hall0'],
     ["a place's code, as typed", 'a ١٠٢', 'door-A-102'],
+    ['the code that is most like what was typed', 't01', 'door-A-003'],
     ["a place's id", 'twin-2', 'door-A-002'],
     ['a node id', 'avenue', 'avenue'],
     ['a position', toLngLat(3, -42).join(), 'courtyard'],

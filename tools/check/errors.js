@@ -1,10 +1,10 @@
 import { codeKey } from '../../src/services/search/codes.js';
+import { doorsOf } from '../../src/utils/doors.js';
 import { error } from '../findings.js';
 import { groupBy } from '../groupBy.js';
 
 const REBUILD = 'Import the campus again from its map.';
 
-export const doorsOf = (place) => [place.doorNodeId, ...(place.otherDoorNodeIds ?? [])];
 export const isOutdoors = (located) => located.buildingId == null;
 
 function* duplicates(campus, describe) {

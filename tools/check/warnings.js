@@ -1,7 +1,7 @@
 import { isStepFree } from '../../src/services/routing/costs.js';
+import { doorsOf } from '../../src/utils/doors.js';
 import { haversineM, ringsContain } from '../../src/utils/geo.js';
 import { warning } from '../findings.js';
-import { doorsOf } from './errors.js';
 import { reachability } from './reachability.js';
 
 const FAR_FROM_DOOR_M = 50;

@@ -29,5 +29,5 @@ export const droppedCodeError = (sign) =>
   error(
     sign,
     'This QR code was issued, and the map no longer has it',
-    `To keep its sign working, add a node there with qr=${sign.id}. If the sign is taken down, import with --allow-removals.`,
+    `To keep its sign working, add a node there with qr=${sign.id}. If its sign is down or was never hung, import with --allow-removals.`,
   );

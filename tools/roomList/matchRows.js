@@ -1,37 +1,8 @@
-import { codeKey } from '../../src/services/search/codes.js';
-import { normalise } from '../../src/services/search/normalise.js';
 import { describer, error, warning } from '../findings.js';
-import { groupBy } from '../groupBy.js';
 import { getOrAdd } from '../importer/collections.js';
+import { placeFinder } from '../placeFinder.js';
 import { buildingFinder } from './buildingFinder.js';
 import { rowSubject } from './table.js';
-
-const DECIMAL = /^\d+[.,٫]\d+$/;
-
-const asWritten = (code) => normalise(code).replace(/\s/g, '');
-
-// Excel saves the code 2.10 as the number 2.1, which must not be taken for the room 2.01.
-const asDecimal = (code) => {
-  const written = code.replace(/[٠-٩۰-۹]/g, normalise);
-  return DECIMAL.test(written) ? String(Number(written.replace(/[,٫]/, '.'))) : '';
-};
-
-/** Returns a function that gives the places which fit a code best, among those that `allows`. */
-function placeFinder(places) {
-  // A building is named in the map, and its ref may be a room's code too.
-  const coded = places.filter((place) => place.code && place.type !== 'building');
-  const indexes = [(code) => code, asDecimal, asWritten, codeKey].map((keyOf) => ({
-    keyOf,
-    placesByKey: groupBy(coded, (place) => keyOf(place.code)),
-  }));
-  return (code, allows) => {
-    for (const { keyOf, placesByKey } of indexes) {
-      const fitting = (keyOf(code) && placesByKey.get(keyOf(code))?.filter(allows)) || [];
-      if (fitting.length > 0) return fitting;
-    }
-    return [];
-  };
-}
 
 const unknownBuilding = ({ id, building }) =>
   warning(
@@ -67,7 +38,8 @@ function ambiguous(row, places, describe) {
 export function matchRows(rows, campus) {
   const describe = describer(campus);
   const findBuildings = buildingFinder(campus.buildings);
-  const findPlaces = placeFinder(campus.places);
+  // A building is named in the map, and its ref may be a room's code too.
+  const findPlaces = placeFinder(campus.places.filter(({ type }) => type !== 'building'));
   const findings = [];
 
   const buildingIdsByName = new Map();
@@ -80,7 +52,7 @@ export function matchRows(rows, campus) {
   const namedIds = new Set([...buildingIdsByName.values()].flat());
 
   function placesFor({ code, building }) {
-    if (!building) return findPlaces(code, () => true);
+    if (!building) return findPlaces(code);
     const ids = buildingIdsByName.get(building);
     // A name that the map lacks cannot mean a building that the list calls something else.
     if (ids.length === 0) return findPlaces(code, ({ buildingId }) => !namedIds.has(buildingId));
