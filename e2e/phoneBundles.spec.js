@@ -125,6 +125,20 @@ test("a release's map page runs from files, draws a route and reports a tap", as
 
   await page.mouse.down();
   await page.mouse.move(width / 2, height / 4, { steps: 5 });
+  await page.mouse.up();
   await expect.poll(calls).toContainEqual(['onUserMove']);
+
+  // The phone takes the graphics context, the app goes on sending, and the context comes back.
+  await map.evaluate(async (element, changes) => {
+    const context = element.map.getCanvas().getContext('webgl2').getExtension('WEBGL_lose_context');
+    context.loseContext();
+    await element.map.once('webglcontextlost');
+    window._domRefProxy.update(changes);
+    window.calls = [];
+    setTimeout(() => context.restoreContext());
+  }, update);
+  await expect.poll(calls).toEqual([['onReady']]);
+  await page.evaluate((changes) => window._domRefProxy.update(changes), update);
+  await expect.poll(drawnLayers).toEqual(expect.arrayContaining(['route', 'pin']));
   expect(faults).toEqual([]);
 });

@@ -43,9 +43,13 @@ test.beforeAll(() => {
 });
 test.afterAll(() => rmSync(folder, { recursive: true }));
 
-for (const [name, start, fontFile] of [
-  ['the open view draws', 'startOpenView', '/font.ttf'],
-  ["Mapbox's glyph files draw", 'startLikeMapbox', '/glyphs/plex-regular/65024-65279.pbf'],
+for (const [name, start, needs] of [
+  ['the open view draws', 'startOpenView', ['/font.ttf']],
+  [
+    "Mapbox's glyph files draw",
+    'startLikeMapbox',
+    ['/icu.js', '/glyphs/plex-regular/65024-65279.pbf'],
+  ],
 ]) {
   test(`${name} Arabic labels joined and in order`, async ({ page, context }) => {
     const served = [];
@@ -73,7 +77,7 @@ for (const [name, start, fontFile] of [
       expect(drawn.equals(await draw(fromTheLeft(right))), `${label} is right`).toBe(true);
       expect(drawn.equals(await draw(fromTheLeft(wrong))), `${label} is not wrong`).toBe(false);
     }
-    expect(served).toContain(fontFile);
+    expect(served).toEqual(expect.arrayContaining(needs));
     expect(warnings).toEqual([]);
   });
 }

@@ -11,7 +11,8 @@ import { views } from './views.js';
 
 /** The campus map. It fills its parent, and is drawn by the first view that works. */
 export default function CampusMap(props) {
-  const { camera, onPressBuilding, onPressPlace, onPressGround, onUserMove, onFailure } = props;
+  const { camera, label, onPressBuilding, onPressPlace, onPressGround, onUserMove, onFailure } =
+    props;
   const [size, setSize] = useState(null);
   const [attempt, setAttempt] = useState(0);
   const { sources, plan, tappable } = useScene(props);
@@ -42,6 +43,7 @@ export default function CampusMap(props) {
               sources={sources}
               plan={plan}
               viewpoint={viewpoint}
+              label={label}
               onTap={handleTap}
               onUserMove={handleUserMove}
               onFailure={handleFailure}

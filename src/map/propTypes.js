@@ -4,6 +4,8 @@ const lngLat = PropTypes.arrayOf(PropTypes.number);
 
 export const campusMapPropTypes = {
   language: PropTypes.oneOf(['ar', 'en']).isRequired,
+  /** The map's name for screen readers. */
+  label: PropTypes.string,
   /** The focused building and the level shown. */
   floor: PropTypes.shape({ buildingId: PropTypes.string, level: PropTypes.number }),
   /** `approach` is the GPS fix that the line starts from. */
@@ -41,6 +43,7 @@ export const viewPropTypes = {
     zoom: PropTypes.number,
     coveredBottom: PropTypes.number,
   }).isRequired,
+  label: PropTypes.string,
   /** Called with `[lng, lat]` and the zoom. */
   onTap: PropTypes.func.isRequired,
   onUserMove: PropTypes.func.isRequired,

@@ -29,7 +29,8 @@ function useLoadTimeout(isLoaded, onFailure) {
 }
 
 /** Draws the scene with Mapbox, from the bundled style, glyphs and images alone. */
-export default function MapboxView({ sources, plan, viewpoint, onTap, onUserMove, onFailure }) {
+export default function MapboxView(props) {
+  const { sources, plan, viewpoint, label, onTap, onUserMove, onFailure } = props;
   const [isLoaded, setLoaded] = useState(false);
   const [firstStop] = useState(() => cameraStop(viewpoint));
   const camera = useRef(null);
@@ -55,6 +56,7 @@ export default function MapboxView({ sources, plan, viewpoint, onTap, onUserMove
   return (
     <MapView
       style={styles.view}
+      accessibilityLabel={label}
       styleJSON={STYLE_JSON}
       projection="mercator"
       rotateEnabled={false}

@@ -1,6 +1,5 @@
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { viewPropTypes } from '../propTypes.js';
-import { useStableCallback } from '../useStableCallback.js';
 import OpenMapPage from './OpenMapPage.js';
 
 // Expo sends a page all of its props on every render.
@@ -22,7 +21,7 @@ const changedEntries = (next, previous = {}) =>
   Object.fromEntries(Object.entries(next).filter(([key, value]) => value !== previous[key]));
 
 /** Draws the scene with MapLibre: in a WebView on a phone, directly in a browser. */
-export default function OpenView({ sources, plan, viewpoint, onTap, onUserMove, onFailure }) {
+export default function OpenView({ sources, plan, viewpoint, label, ...handlers }) {
   const page = useRef(null);
   const sent = useRef({});
   const [pageLoads, setPageLoads] = useState(0);
@@ -32,28 +31,19 @@ export default function OpenView({ sources, plan, viewpoint, onTap, onUserMove, 
     sent.current = {};
     setPageLoads((count) => count + 1);
   }, []);
-  const [dom] = useState({ ...WEB_VIEW, onError: useStableCallback(() => onFailure()) });
+  const [dom] = useState(() => ({ ...WEB_VIEW, onError: handlers.onFailure }));
 
   useEffect(() => {
     if (pageLoads === 0) return;
-    const { sources: sentSources, ...sentRest } = sent.current;
-    const changedSources = changedEntries(sources, sentSources);
-    const changedRest = changedEntries({ plan, viewpoint }, sentRest);
-    sent.current = { sources, plan, viewpoint };
-    if (Object.keys({ ...changedSources, ...changedRest }).length === 0) return;
-    page.current.update({ sources: changedSources, ...changedRest });
-  }, [pageLoads, sources, plan, viewpoint]);
+    const view = { plan, viewpoint, label };
+    const changedSources = changedEntries(sources, sent.current.sources);
+    const changedView = changedEntries(view, sent.current.view);
+    sent.current = { sources, view };
+    if (Object.keys({ ...changedSources, ...changedView }).length === 0) return;
+    page.current.update({ sources: changedSources, ...changedView });
+  }, [pageLoads, sources, plan, viewpoint, label]);
 
-  return (
-    <Page
-      ref={page}
-      dom={dom}
-      onReady={handleReady}
-      onTap={onTap}
-      onUserMove={onUserMove}
-      onFailure={onFailure}
-    />
-  );
+  return <Page ref={page} dom={dom} onReady={handleReady} {...handlers} />;
 }
 
 OpenView.propTypes = viewPropTypes;

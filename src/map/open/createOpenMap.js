@@ -43,14 +43,22 @@ export function createOpenMap(container, files, report) {
     const { data } = await map.loadImage(files.icons[name]);
     if (!map.hasImage(name)) map.addImage(name, data);
   });
-  map.once('style.load', () => report('onReady'));
+  // A phone may take the graphics context away. When it is back, the whole scene is sent again.
+  let isReady = false;
+  map.on('webglcontextlost', () => (isReady = false));
+  map.on('style.load', () => {
+    isReady = true;
+    report('onReady');
+  });
   map.on('click', ({ lngLat }) => report('onTap', lngLat.toArray(), map.getZoom()));
   map.on('movestart', ({ originalEvent }) => originalEvent && report('onUserMove'));
 
   let duration = 0;
   return {
     /** Applies the parts of the scene that have changed. */
-    update({ sources, plan, viewpoint }) {
+    update({ sources, plan, viewpoint, label }) {
+      if (!isReady) return;
+      if (label) map.getCanvas().setAttribute('aria-label', label);
       if (viewpoint) {
         map.easeTo({ center: viewpoint.center, zoom: viewpoint.zoom, duration });
         duration = CAMERA_MOVE_MS;
