@@ -1,6 +1,6 @@
 import { sketchCampus } from '../support/sketchCampus.js';
 import { smallCampus } from '../support/smallCampus.js';
-import { directions, inside, routeOn } from './trips.js';
+import { directions, inside, onward, routeOn } from './trips.js';
 
 const LEFT_OR_RIGHT = /left|right/i;
 
@@ -38,6 +38,51 @@ describe('setting off', () => {
     expect(directions(open, 'lift0', 'A-201')[0]).toBe(
       'Take the lift up to floor 2. Then head towards Room A-204 and walk 45 m to Room A-201.',
     );
+  });
+});
+
+test('doors along a curved corridor are not counted', () => {
+  const { campus, node, join, building, place } = sketchCampus();
+  building('A', [-40, -40, 40, 40]);
+  const stops = [0, 15, 30, 45, 60].map((deg) => {
+    node(`by${deg}`, ...onward([0, 0], deg, 30), inside());
+    node(`door${deg}`, ...onward([0, 0], deg, 28.5), {
+      ...inside(0, 'door'),
+      facingDeg: deg + 180,
+    });
+    join([`by${deg}`, `door${deg}`]);
+    place(`R${deg}`, `door${deg}`, ...onward([0, 0], deg, 25));
+    return `by${deg}`;
+  });
+  join(stops);
+  expect(directions(campus, 'by0', 'R60').at(-1)).toBe('Room R60 is on your right.');
+});
+
+describe('an inner office', () => {
+  const { campus, node, join, building, place } = sketchCampus();
+  building('A', [-30, -10, 30, 50]);
+  node('south', 0, 0, inside());
+  node('west', -20, 20, inside());
+  node('junction', 0, 20, inside());
+  node('outer', 1.5, 20, { ...inside(0, 'door'), facingDeg: 90 });
+  node('inner', 8, 20, { ...inside(0, 'door'), facingDeg: 90 });
+  join(['south', 'junction', 'outer', 'inner']);
+  join(['west', 'junction']);
+  place('O', 'outer', 4, 20);
+  place('I', 'inner', 12, 20);
+
+  test('is reached by way of the outer one, which is named', () => {
+    expect(directions(campus, 'south', 'I')[1]).toBe('Turn right into Room O. Walk 8 m to Room I.');
+    expect(directions(campus, 'west', 'I').at(-1)).toBe(
+      'Room I is straight ahead, through Room O.',
+    );
+  });
+
+  test('is left by way of the outer one', () => {
+    node('start', 0, -5, inside(0, 'door'));
+    join(['south', 'start']);
+    place('S', 'start', 0, -8);
+    expect(directions(campus, 'inner', 'S')[1]).toMatch(/^Turn left as you leave Room O\./);
   });
 });
 

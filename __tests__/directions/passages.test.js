@@ -122,16 +122,18 @@ test('a bridge is told where it starts, and names the building that it leads to'
   building('A', [-10, 0, 10, 20]);
   building('B', [-10, 50, 10, 70]);
   node('start', 0, 5, inside(2));
-  node('head', 0, 20, inside(2, 'door'));
+  node('head', 0, 19, inside(2));
   node('nearA', 0, 34, inside(2));
   node('nearB', 0, 36, inside(2, 'path', 'B'));
   node('far', 0, 65, inside(2, 'door', 'B'));
-  join(['start', 'head', 'nearA', 'nearB', 'far']);
+  node('room', 2, 5, inside(2, 'door'));
+  join(['room', 'start', 'head', 'nearA', 'nearB', 'far']);
   place('end', 'far', 0, 68);
   const { steps, floorChanges } = routeOn(campus, 'start', 'end');
   expect(steps[1]).toMatchObject({ nodeId: 'head', bridge: true, buildingId: 'B', level: 2 });
   expect(steps[1].text).toMatch(/^Cross the bridge to Building B\./);
   expect(floorChanges).toBe(0);
+  expect(routeOn(campus, 'room', 'end').steps.find((step) => step.bridge).nodeId).toBe('head');
 });
 
 describe('an entrance', () => {
@@ -160,6 +162,15 @@ describe('an entrance', () => {
       'Leave Building A.',
       'Once outside, turn right. Walk 30 m to Room end.',
     ]);
+  });
+
+  test('is behind a walker who turns in its doorway', () => {
+    const { campus, node, join, place } = besideAPath(0);
+    node('north', 2.5, 55);
+    join(['way-in', 'north']);
+    place('N', 'north', 2.5, 55);
+    const turn = routeOn(campus, 'door', 'N').steps.find((step) => step.kind === 'turnRight');
+    expect([turn.nodeId, turn.buildingId, turn.level]).toEqual(['way-in', undefined, undefined]);
   });
 
   test('up outdoor steps is no floor change, and says which floor it opens onto', () => {

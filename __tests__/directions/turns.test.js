@@ -59,9 +59,72 @@ describe('a sideways jog', () => {
     }
   });
 
+  test('there and back, round a pillar, is no turn', () => {
+    const swerve = [
+      [0, 0],
+      [0, 20],
+      [0.3, 22],
+      [-2.5, 25],
+      [-2.5, 29],
+      [0, 31],
+      [0, 60],
+    ];
+    expect(movesOn(pathThrough(swerve))).toEqual([]);
+  });
+
   test('of 15 m is a right and then a left', () => {
     expect(jog(30, 15)).toEqual(['turnRight', 'turnLeft']);
   });
+});
+
+test('two turns a pace apart are told together, on the side that they take', () => {
+  atAnyHeading((turnedDeg) => {
+    const { campus } = pathThrough(
+      [
+        [0, 0],
+        [0, 30],
+        [-2.5, 30],
+        [-2.5, 0],
+      ],
+      turnedDeg,
+    );
+    expect(directions(campus, 'p0', 'end')[1]).toMatch(/^Turn left, then left again\./);
+  });
+});
+
+test('a turn outdoors names the building that it leads towards', () => {
+  const { campus, building } = pathThrough([
+    [0, 0],
+    [0, 30],
+    [40, 30],
+    [40, 90],
+  ]);
+  building('L', [50, 20, 70, 40]);
+  expect(directions(campus, 'p0', 'end')[1]).toBe('Turn right towards Building L. Walk 40 m.');
+});
+
+test('the lines across an open square make neither forks nor turns', () => {
+  const sketch = pathThrough([
+    [0, 0],
+    [0, 20],
+  ]);
+  const range = [0, 1, 2, 3, 4, 5];
+  const id = (row, column) => `s${row}-${column}`;
+  for (const row of range) {
+    for (const column of range) {
+      sketch.node(id(row, column), column * 4 - 10 + (row % 2) * 2, 24 + row * 4);
+      if (column) sketch.join([id(row, column - 1), id(row, column)]);
+      const below = row ? [column, column + (row % 2 ? 1 : -1)] : [];
+      below
+        .filter((each) => range.includes(each))
+        .forEach((each) => sketch.join([id(row - 1, each), id(row, column)]));
+    }
+  }
+  sketch.node('far', 0, 90);
+  sketch.join([id(0, 2), 'p1', id(0, 3)]);
+  sketch.join([id(5, 2), 'far']);
+  sketch.campus.places[0].doorNodeId = 'far';
+  expect(movesOn(sketch)).toEqual([]);
 });
 
 describe('a quarter circle', () => {

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { wordStep } from '../../src/services/directions/wording.js';
 import { createRouter } from '../../src/services/index.js';
+import { doorsOf } from '../../src/utils/doors.js';
 import { randomCampus } from './randomCampus.js';
 import { costAlong, leastCosts, legalMoves } from './reference.js';
 
-const doorsOf = (place) => [place.doorNodeId, ...(place.otherDoorNodeIds ?? [])];
 const leastTo = (costs, place) =>
   Math.min(...doorsOf(place).map((id) => costs.get(id) ?? Infinity));
 
@@ -80,6 +80,15 @@ test('steps follow the path in order, end with arriving, and add up to the total
     );
     expect(steps.findIndex((step) => step.kind === 'arrive')).toBe(steps.length - 1);
     expect(steps.reduce((sum, step) => sum + step.distanceM, 0)).toBeCloseTo(route.totalM, 6);
+  });
+});
+
+test('a turn never moves the walker into or out of a building', () => {
+  forRandomTrips(({ route }) => {
+    const turns = route?.steps.filter(({ kind, index }) => index && kind.startsWith('turn')) ?? [];
+    expect(turns.map((step) => step.buildingId)).toEqual(
+      turns.map((step) => route.steps[step.index - 1].buildingId),
+    );
   });
 });
 

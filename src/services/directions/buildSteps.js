@@ -37,6 +37,7 @@ function foretellPassage(step, { goal, step: { side, doorCount, through } }, set
 function listMoves(walk, place, headingDeg, surroundings) {
   const moves = [];
   const ownRooms = [place, surroundings.placeAt(walk[0].vertex)];
+  let whereabouts = walk[0].node;
   let departure = departFromStart(walk, headingDeg, surroundings);
   for (const passage of findPassages(walk, place, surroundings)) {
     const leg = legSteps(walk, departure, passage, ownRooms, surroundings);
@@ -47,6 +48,8 @@ function listMoves(walk, place, headingDeg, surroundings) {
     if (leg.setOff) Object.assign(moves[moves.length - 1].step, leg.setOff);
     for (const move of leg.moves) {
       if (moves.length) foretellTurn(moves[moves.length - 1].step, move.step.landmark);
+      // An entrance belongs to its building, though one may turn there while staying outside.
+      if (move.point.node.buildingId !== whereabouts.buildingId) move.endsAt = whereabouts;
       moves.push(move);
     }
 
@@ -64,6 +67,7 @@ function listMoves(walk, place, headingDeg, surroundings) {
       endsAt: passage.endsAt,
       step,
     });
+    whereabouts = passage.endsAt;
     if (passage.type !== 'door') {
       departure = departFromPassage(walk, passage, leg.lastDeg, surroundings);
     }

@@ -12,6 +12,7 @@ const LONGEST_SWERVE_M = 20;
 export const STRAIGHT_DEG = 20;
 export const SLIGHT_DEG = 45;
 const SHARP_DEG = 130;
+const SPIN_DEG = 210;
 
 /**
  * @typedef {object} Corner One bend, or several that a walker takes as one move.
@@ -104,6 +105,8 @@ function absorb(corner, next) {
   corner.end = next.end;
   corner.outDeg = next.outDeg;
   corner.angle += next.angle;
+  // Stepping back from a wall is half a turn to either side, which must not add up to a spin.
+  if (Math.abs(corner.angle) > SPIN_DEG) corner.angle = turnDeg(corner.inDeg, corner.outDeg);
   if (next.apexDeg <= corner.apexDeg) return;
   corner.apex = next.apex;
   corner.apexDeg = next.apexDeg;

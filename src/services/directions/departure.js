@@ -5,7 +5,7 @@ import { bearing, bearingIfApart, pointedAlong } from './walk.js';
  * @typedef {object} Departure How a walker sets off on a leg.
  * @property {number} index the point from which turns are reckoned
  * @property {number} [facingDeg] the way they face there, where it is known
- * @property {string} [from] what they have just left: sign, room, lift, stairs, entrance or exit
+ * @property {string} [from] what they have just left: a sign, a room or a type of passage
  * @property {object} [room] the place that they step out of
  */
 
@@ -49,18 +49,17 @@ export function departFromStart(walk, headingDeg, surroundings) {
 
 /** The departure after a passage, which the walker came to heading `arrivalDeg`. */
 export function departFromPassage(walk, { type, first, last }, arrivalDeg, surroundings) {
-  const point = walk[last];
   if (type === 'lift' || type === 'stairs') {
     return { index: last, facingDeg: onlyWayDeg(walk, last, surroundings), from: type };
   }
   if (runsOnward(type)) {
+    // A level ramp or a bridge is still ahead of the walker, so no turn comes "after" it yet.
     const end = Math.max(last, first + 1);
-    return {
-      index: last,
-      facingDeg: bearingIfApart(walk[end - 1], walk[end]) ?? arrivalDeg,
-      from: type === 'link' ? undefined : type,
-    };
+    const facingDeg = bearingIfApart(walk[end - 1], walk[end]);
+    return { index: last, facingDeg, from: last > first ? type : undefined };
   }
-  const facingDeg = throughDoorDeg(walk, point, surroundings) ?? arrivalDeg;
+  // How someone faced a sign says nothing of how they face once through a door.
+  const facingDeg =
+    throughDoorDeg(walk, walk[last], surroundings) ?? (last ? arrivalDeg : undefined);
   return { index: last, facingDeg, from: type };
 }

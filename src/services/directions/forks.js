@@ -55,22 +55,23 @@ function forkStep(walk, point, branch, surroundings) {
 /** The step for a fork at `point`, if it has a branch that a walker could take for the way on. */
 export function forkAt(walk, point, surroundings) {
   const { nodes, x, y, firstLink, linkTo } = surroundings.graph;
+  const { linkCount } = surroundings;
   const before = walk[point.index - 1];
   const after = walk[point.index + 1];
   const inX = point.x - before.x;
   const inY = point.y - before.y;
-  const links = firstLink[point.vertex + 1] - firstLink[point.vertex];
   let step;
   for (let link = firstLink[point.vertex]; link < firstLink[point.vertex + 1]; link++) {
     const branch = linkTo[link];
     if (branch === before.vertex || branch === after.vertex) continue;
-    if (links + firstLink[branch + 1] - firstLink[branch] >= MESH_LINKS) continue;
     const outX = x[branch] - point.x;
     const outY = y[branch] - point.y;
     const onward = inX * outX + inY * outY;
     const lengths = (inX * inX + inY * inY) * (outX * outX + outY * outY);
     if (onward <= 0 || onward * onward < ROUGHLY_ONWARD * lengths) continue;
     if (nodes[branch].kind !== 'path' || nodes[branch].level !== point.node.level) continue;
+    const ourLinks = Math.max(linkCount(point.vertex), linkCount(after.vertex));
+    if (ourLinks + linkCount(branch) >= MESH_LINKS) continue;
     const found = forkStep(walk, point, branch, surroundings);
     if (found && step && found.keep !== step.keep) return { kind: 'walk', keep: 'middle' };
     step ??= found;

@@ -1,10 +1,12 @@
-import { approach, countDoors } from './approach.js';
+import { approach } from './approach.js';
 import { acrossSquares, findBends, joinBends, turnFields } from './corners.js';
 import { decisionsAmong } from './decisions.js';
+import { countDoors } from './doorCount.js';
 import { forkAt } from './forks.js';
-import { bearings, roomAtTurn, roomOnTheWay, sightAfterTurn } from './landmarks.js';
+import { roomAtTurn, roomOnTheWay } from './rooms.js';
+import { bearings, sightAfterTurn } from './sights.js';
 
-// A turn this soon is told by what the walker has just left: "Out of the lift, turn left".
+// A turn this soon is told by what the walker has just left: "Once inside, turn left".
 const AT_ONCE_M = 4.5;
 const ABOUT_TURN_DEG = 150;
 const FIRST_PACES_M = 3;
@@ -49,20 +51,17 @@ function turnMove(walk, corner, since, until, leg, surroundings) {
 
 /**
  * The turns and forks of one leg: the walk from a departure to the next passage.
- * @returns {{ moves: object[], setOff?: object, side?: string, doorCount?: number, lastDeg?: number }}
- *   each move is `{ point, step }`; `setOff` holds the bearings for a walker of unknown facing
+ * @returns {object} `moves`, each `{ point, step }`; `setOff`, the bearings for a walker of unknown
+ *   facing; `lastDeg`, the direction at its end; and the passage's `side`, `doorCount` and `through`
  */
 export function legSteps(walk, departure, passage, ownRooms, surroundings) {
   const start = walk[Math.min(departure.index, passage.first)];
   const aim = walk[passage.first];
   const leg = { departure, start, aim, goal: passage.goal, ownRooms };
-  const { bends, lastDeg } = findBends(
-    acrossSquares(walk, start, aim, surroundings),
-    departure.facingDeg,
-  );
-  const end = approach(walk, leg, passage, { bends, lastDeg }, surroundings);
+  const line = findBends(acrossSquares(walk, start, aim, surroundings), departure.facingDeg);
+  const end = approach(walk, leg, passage, line, surroundings);
 
-  const corners = decisionsAmong(joinBends(bends), leg, walk, surroundings);
+  const corners = decisionsAmong(joinBends(line.bends), leg, walk, surroundings);
   const unoriented = departure.facingDeg === undefined && aim !== start;
   // Someone who could be facing any way is better told where to aim after the first few paces.
   const skipsTurn = unoriented && corners[0]?.point.atM - start.atM < FIRST_PACES_M;
@@ -79,7 +78,7 @@ export function legSteps(walk, departure, passage, ownRooms, surroundings) {
   }
   addForks(moves, walk, since, aim, surroundings);
 
-  const result = { moves, side: end.side, lastDeg };
+  const result = { moves, side: end.side, lastDeg: line.lastDeg };
   if (unoriented) {
     result.setOff = bearings(walk, setsOffFrom, moves[0]?.point ?? aim, leg, surroundings);
   }

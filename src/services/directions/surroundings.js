@@ -1,3 +1,4 @@
+import { doorsOf } from '../../utils/doors.js';
 import { compassDeg, nearestOnSegment, ringsContain } from '../../utils/geo.js';
 import { bearingIfApart } from './walk.js';
 
@@ -24,8 +25,7 @@ export function createSurroundings(campus, graph) {
   const outdoorPlaces = [];
   for (let index = campus.places.length - 1; index >= 0; index--) {
     const place = campus.places[index];
-    placeIndexAt[graph.indexOf(place.doorNodeId)] = index;
-    place.otherDoorNodeIds?.forEach((id) => (placeIndexAt[graph.indexOf(id)] = index));
+    for (const door of doorsOf(place)) placeIndexAt[graph.indexOf(door)] = index;
     if (place.buildingId == null && place.type !== 'building') outdoorPlaces.push(place);
   }
 

@@ -1,3 +1,4 @@
+import { doorsOf } from '../../utils/doors.js';
 import { randomId } from '../../utils/randomId.js';
 import { buildSteps } from '../directions/buildSteps.js';
 import { createSurroundings } from '../directions/surroundings.js';
@@ -18,8 +19,6 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
   const placeById = new Map();
   for (const place of campus.places) placeById.set(place.id, place);
 
-  const doorsOf = (place) =>
-    [place.doorNodeId, ...(place.otherDoorNodeIds ?? [])].map(graph.indexOf);
   const surroundings = createSurroundings(campus, graph);
 
   /**
@@ -37,7 +36,12 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
     const start = graph.indexOf(startNodeId);
     const place = placeById.get(destPlaceId);
     if (!place) throw new Error(`Unknown place: ${destPlaceId}`);
-    const path = cheapestPath(start, doorsOf(place), stepFree, closedEdges(graph, avoid));
+    const path = cheapestPath(
+      start,
+      doorsOf(place).map(graph.indexOf),
+      stepFree,
+      closedEdges(graph, avoid),
+    );
     if (!path) return null;
 
     const walk = traceWalk(graph, start, path.links);
@@ -59,10 +63,11 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
   /** Returns `costTo(place)`: the cost of the route from a node, or Infinity where there is none. */
   function costsFrom(nodeId, stepFree = false) {
     const costs = costsToAll(graph.indexOf(nodeId), stepFree);
-    return (place) =>
-      place.otherDoorNodeIds
-        ? Math.min(...doorsOf(place).map((door) => costs[door]))
-        : costs[graph.indexOf(place.doorNodeId)];
+    return (place) => {
+      let least = Infinity;
+      for (const door of doorsOf(place)) least = Math.min(least, costs[graph.indexOf(door)]);
+      return least;
+    };
   }
 
   return { route, costsFrom };

@@ -1,0 +1,61 @@
+import { turnDeg } from '../../utils/geo.js';
+import { LAST_PACES_M } from './approach.js';
+import { frameAt } from './walk.js';
+
+const SAME_WALL_M = 1.2;
+const ON_THE_LINE_M = 0.3;
+const STRAIGHT_WALK_M = 2.5;
+const SAME_DOORWAY_M = 0.6;
+const BESIDE_THE_CORNER_M = 1;
+const MOST_DOORS_WORTH_COUNTING = 6;
+const ALONG_THE_WALL_DEG = 25;
+const SAME_FACING_DEG = 65;
+
+/** How far out from a door's wall the walk from point `from` runs: the least and the most. */
+function lane(walk, from, door, outFromWall) {
+  let least = outFromWall(from);
+  let most = least;
+  for (let index = from.index + 1; door.atM - walk[index].atM > LAST_PACES_M; index++) {
+    const metres = outFromWall(walk[index]);
+    if (metres < least) least = metres;
+    if (metres > most) most = metres;
+  }
+  return { least, most };
+}
+
+/**
+ * Which door of its wall `door` is for someone who walks straight to it from `from`: 1 for the
+ * first. Undefined where counting would not help, or a curved wall could make it wrong.
+ */
+export function countDoors(walk, from, door, { side, alongDeg }, surroundings) {
+  const { x, y, nodes } = surroundings.graph;
+  const sign = side === 'right' ? 1 : -1;
+  const { facingDeg } = door.node;
+  const wallDeg = facingDeg == null ? alongDeg : facingDeg - sign * 90;
+  if (from === door || Math.abs(turnDeg(alongDeg, wallDeg)) > ALONG_THE_WALL_DEG) return undefined;
+  const frame = frameAt(door, wallDeg);
+  const startM = frame.ahead(from) + BESIDE_THE_CORNER_M;
+  const outFromWall = (point) => -sign * frame.right(point);
+  const { least, most } = lane(walk, from, door, outFromWall);
+  const inTheWay = least > -ON_THE_LINE_M && most < ON_THE_LINE_M;
+  if (!inTheWay && (least < ON_THE_LINE_M || most - least > STRAIGHT_WALK_M)) return undefined;
+
+  const passedM = [];
+  const other = { x: 0, y: 0 };
+  for (const vertex of surroundings.doorsOnFloor(door.node)) {
+    other.x = x[vertex];
+    other.y = y[vertex];
+    const outM = -sign * frame.right(other);
+    if (outM < -SAME_WALL_M || outM > (inTheWay ? ON_THE_LINE_M : most)) continue;
+    const aheadM = frame.ahead(other);
+    if (aheadM < startM || aheadM > -SAME_DOORWAY_M) continue;
+    // Doors drawn on the corridor's own line show their side only by their rooms.
+    const opensDeg =
+      nodes[vertex].facingDeg ??
+      (inTheWay ? surroundings.towardsRoomDeg(surroundings.pointAt(vertex)) : wallDeg + sign * 90);
+    if (opensDeg === undefined) return undefined;
+    if (Math.abs(turnDeg(wallDeg + sign * 90, opensDeg)) > SAME_FACING_DEG) continue;
+    if (passedM.every((metres) => Math.abs(metres - aheadM) > SAME_DOORWAY_M)) passedM.push(aheadM);
+  }
+  return passedM.length < MOST_DOORS_WORTH_COUNTING ? passedM.length + 1 : undefined;
+}

@@ -1,0 +1,72 @@
+// What to send a walker towards.
+import { roomAhead } from './rooms.js';
+import { nameFor } from './surroundings.js';
+import { bearing, frameAt, spotFrom } from './walk.js';
+
+const FIRST_STRETCH_M = 10;
+const ACROSS_A_SQUARE_M = 40;
+const NEAREST_SIGHT_M = 10;
+const FARTHEST_SIGHT_M = 150;
+const NEARLY_THERE_M = 30;
+const WORTH_AIMING_M = 15;
+const SIGHT_SPREAD = Math.tan((20 * Math.PI) / 180);
+
+/** The nearest of `sights` that lies in a direction, up to `withinM` away. */
+function nearestAhead(sights, from, deg, withinM) {
+  const { east, north } = frameAt(from, deg);
+  const { x, y } = from;
+  let nearestM = withinM;
+  let found;
+  for (let i = 0; i < sights.length; i++) {
+    const sight = sights[i];
+    const aheadM = (sight.x - x) * east + (sight.y - y) * north;
+    if (aheadM < NEAREST_SIGHT_M || aheadM > nearestM) continue;
+    if (Math.abs((sight.x - x) * north - (sight.y - y) * east) > aheadM * SIGHT_SPREAD) continue;
+    nearestM = aheadM;
+    found = sight;
+  }
+  return found;
+}
+
+/** The building or outdoor place to aim at in a direction. */
+function sightAhead(from, deg, surroundings) {
+  const sight = nearestAhead(surroundings.sights(), from, deg, FARTHEST_SIGHT_M);
+  return sight && { type: 'place', label: nameFor(sight.named) };
+}
+
+/**
+ * What a turn with no room beside it sends the walker towards, on the stretch up to point `until`.
+ * The last turn of a leg needs no distant sight, since its walk names the leg's goal.
+ */
+export function sightAfterTurn(walk, { end, outDeg }, until, leg, surroundings) {
+  const isLast = until === leg.aim;
+  const stretchM = until.atM - end.atM;
+  let goal;
+  if (!isLast && nearestAhead([leg.aim], end, outDeg, NEARLY_THERE_M)) goal = leg.goal;
+  else if (stretchM < WORTH_AIMING_M) return undefined;
+  else if (end.node.buildingId != null) {
+    goal = roomAhead(walk, end, until, FIRST_STRETCH_M, leg.ownRooms, surroundings);
+  } else if (!isLast) goal = sightAhead(end, outDeg, surroundings);
+  return goal && { relation: 'towards', ...goal };
+}
+
+/**
+ * The fields that send off someone whose facing is unknown, on the stretch between two points:
+ * `towards`, something to aim at, and `compassDeg` outdoors or where that is round a corner.
+ */
+export function bearings(walk, from, to, leg, surroundings) {
+  const reachM = surroundings.isInSquare(walk, from.index) ? ACROSS_A_SQUARE_M : FIRST_STRETCH_M;
+  const deg = bearing(from, spotFrom(walk, from, Math.min(reachM, to.atM - from.atM)));
+  const compassDeg = Math.round(deg) % 360;
+  const goal = to === leg.aim ? leg.goal : undefined;
+  const isNear = goal && to.atM - from.atM <= NEARLY_THERE_M;
+  let towards;
+  if (from.node.buildingId == null || to.node.buildingId == null) {
+    towards = isNear ? goal : sightAhead(from, deg, surroundings);
+  } else {
+    const inSight = roomAhead(walk, from, to, Infinity, leg.ownRooms, surroundings) ?? goal;
+    if (inSight) return { towards: inSight };
+    towards = roomAhead(walk, to, leg.aim, NEARLY_THERE_M, leg.ownRooms, surroundings) ?? leg.goal;
+  }
+  return towards ? { towards, compassDeg } : { compassDeg };
+}
