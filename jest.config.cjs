@@ -30,6 +30,9 @@ const UNTRANSPILED_PACKAGES = [
   'flatbush',
   'flatqueue',
   'p-queue',
+  'polylabel',
+  'tinyqueue',
+  'react-error-boundary',
   'p-timeout',
   'uuid',
 ];
@@ -53,7 +56,13 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: inFolders(APP_FOLDERS),
       setupFiles: ['<rootDir>/__tests__/support/appSetup.js'],
-      moduleNameMapper: { '^#campus/(.*)$': '<rootDir>/build/test/demo/$1' },
+      moduleNameMapper: {
+        '^#campus/(.*)$': '<rootDir>/build/test/demo/$1',
+        // Metro builds these from source too, which is what turns their callbacks into worklets.
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+      },
       modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/build/(?!test/demo/|icons/)'],
       transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     },

@@ -5,6 +5,7 @@ const use = {
   viewport: { width: 390, height: 800 },
   launchOptions: browserOptions(),
   screenshot: 'only-on-failure',
+  actionTimeout: 30_000,
 };
 
 export default defineConfig({

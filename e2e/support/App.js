@@ -43,7 +43,9 @@ export class App {
   async scanSign(code, button = 'qr-button') {
     await this.pointCameraAt(await qrImage(signLink(code)));
     await this.tap(button);
-    await expect(this.el('toast')).toBeVisible();
+    const { labelAr, labelEn } = this.campus.qrAnchors.find((anchor) => anchor.code === code);
+    const toast = this.el('toast');
+    await expect(toast.getByText(labelAr).or(toast.getByText(labelEn))).toBeVisible();
     await expect(this.el('qr-screen')).toBeHidden();
   }
 
@@ -83,6 +85,12 @@ export class App {
       .locator('[role=button][data-testid^=step-]')
       .evaluateAll((rows) => rows.map((row) => row.dataset.testid.split('-')[2]));
 
+  /** Presses Next until the card shows the step at `index`. */
+  async goToStep(index) {
+    const shown = async () => (await this.el('progress').textContent()).match(/\d+/)[0] - 1;
+    while ((await shown()) < index) await this.tap('next-step');
+  }
+
   /** Runs `read` on the real map, once it has stopped moving and has drawn everything. */
   async onMap(read, argument) {
     const map = await this.page.waitForFunction(() => {
@@ -92,8 +100,31 @@ export class App {
     return map.evaluate(read, argument);
   }
 
+  /** Waits for sheets to stop sliding, and for the map if there is one. */
+  async settle() {
+    await this.page.waitForTimeout(500);
+    if ((await this.page.getByTestId('map-frame').count()) > 0) await this.onMap(() => {});
+  }
+
   /** How many features of a layer are on screen. */
-  drawn = (layer) => this.onMap((map, id) => map.queryRenderedFeatures({ layers: [id] }).length, layer);
+  drawn = (layer) =>
+    this.onMap((map, id) => map.queryRenderedFeatures({ layers: [id] }).length, layer);
+
+  /** The building and level of the plan image on the map. */
+  async shownPlan() {
+    const url = await this.onMap((map) => map.getSource('plan')?.url ?? '');
+    const floor = this.campus.floors.find(({ planImage }) =>
+      url.includes(`${planImage.replace('.png', '')}.`),
+    );
+    return floor && { buildingId: floor.buildingId, level: floor.level };
+  }
+
+  /** The points of the route line, from its start. */
+  routeLine = () =>
+    this.onMap(async (map) => {
+      const { features } = await map.getSource('route').getData();
+      return features.flatMap(({ geometry }) => geometry.coordinates);
+    });
 
   async tapMap(lngLat) {
     const { x, y } = await this.onMap((map, point) => ({ ...map.project(point) }), lngLat);

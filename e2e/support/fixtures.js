@@ -23,7 +23,12 @@ export const test = base.extend({
 
   launchOptions: [
     ({ cameraFile }, use) =>
-      use(browserOptions(['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${cameraFile}`])),
+      use(
+        browserOptions([
+          '--use-fake-device-for-media-stream',
+          `--use-file-for-fake-video-capture=${cameraFile}`,
+        ]),
+      ),
     WORKER,
   ],
 

@@ -33,6 +33,7 @@ export const ar = {
     skipLocation: 'ليس الآن',
   },
   map: {
+    label: 'خريطة الكلية',
     search: 'ابحث عن قاعة أو معمل',
     saved: 'المحفوظات',
     menu: 'الإعدادات',

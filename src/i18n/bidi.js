@@ -5,10 +5,17 @@ const END_ISOLATE = '\u2069';
 const ARABIC_LETTER = /[\u0621-\u064A\u066E-\u06D3\uFB50-\uFDFF\uFE70-\uFEFC]/;
 const STARTS_IN_ARABIC = new RegExp(`^[^A-Za-z]*${ARABIC_LETTER.source}`);
 const NOT_ONLY_ARABIC = /[^\u0600-\u06FF0-9 ]/;
-// Runs that Arabic text would reorder: 2-101, 204-B, C++ and −1.
-const DIGIT_OR_LATIN = '[0-9A-Za-z\\u00C0-\\u024F\\u0660-\\u0669]+';
+const LATIN = 'A-Za-z\\u00C0-\\u024F';
+const WORD = `[0-9${LATIN}]+`;
+const PART = `[0-9${LATIN}\\u0660-\\u0669]+`;
+// Runs that Arabic text would reorder. A Latin phrase is one run, or its words would swap.
 const FRAGILE_RUN = new RegExp(
-  `${DIGIT_OR_LATIN}(?:[-./_]${DIGIT_OR_LATIN})+|[A-Za-z]+[+#]+|\u2212[0-9]+`,
+  [
+    `(?=[0-9]*[${LATIN}])${WORD}(?:[-./_ +#&,|']+${WORD})+[+#]*`,
+    `${PART}(?:[-./_]${PART})+`,
+    `[${LATIN}]+[+#]+`,
+    '\u2212[0-9]+',
+  ].join('|'),
   'g',
 );
 
@@ -27,6 +34,7 @@ export const protectCodes = (text) => text.replace(FRAGILE_RUN, leftToRight);
  * Text that needs no help comes back as it is.
  */
 export function embed(text, language) {
+  if (text === '') return text;
   if (startsInArabic(text)) {
     if (language === 'ar' && !NOT_ONLY_ARABIC.test(text)) return text;
     return RIGHT_TO_LEFT_ISOLATE + protectCodes(text) + END_ISOLATE;

@@ -24,7 +24,7 @@ export const en = {
     },
     stepFree: {
       title: 'Routes without stairs',
-      body: 'Step-free routes use only elevators and ramps. You can change this for any route.',
+      body: 'Step-free routes use only lifts and ramps. You can change this for any route.',
     },
     location: 'Outdoors, your location shows where to start. It never leaves your phone.',
     next: 'Next',
@@ -32,6 +32,7 @@ export const en = {
     skipLocation: 'Not now',
   },
   map: {
+    label: 'Campus map',
     search: 'Search for a room',
     saved: 'Saved',
     menu: 'Settings',

@@ -19,7 +19,7 @@ function CrashMessage({ resetErrorBoundary }) {
   return (
     <SafeAreaView style={layout.screen}>
       <Message testID="crash" icon="warning" title={t('crash.title')} body={t('crash.body')}>
-        <Button title={t('crash.back')} onPress={resetErrorBoundary} />
+        <Button testID="crash-back" title={t('crash.back')} onPress={resetErrorBoundary} />
       </Message>
     </SafeAreaView>
   );

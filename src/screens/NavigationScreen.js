@@ -11,7 +11,9 @@ import RouteLayout from '../components/route/RouteLayout.js';
 import { useBackButton } from '../hooks/useBackButton.js';
 import { useFollowWalker } from '../hooks/useFollowWalker.js';
 import { useLocale } from '../hooks/useLocale.js';
+import { usePlaceText } from '../hooks/usePlaceText.js';
 import { formatDistance, formatMinutes } from '../i18n/quantities.js';
+import { useCampus } from '../store/campusStore.js';
 import { endJourney, nextStep, previousStep, useJourney } from '../store/journeyStore.js';
 import { useMapView } from '../store/mapViewStore.js';
 import { followWalker } from '../store/routeView.js';
@@ -23,6 +25,7 @@ export default function NavigationScreen() {
   const { language, t } = useLocale();
   const navigation = useNavigation();
   const { navState, route, stepIndex, remainingM, remainingMin } = useJourney();
+  const { where } = usePlaceText(useCampus((state) => state.placeById.get(route.destPlaceId)));
   const movedByUser = useMapView((view) => view.movedByUser);
   const [askingToEnd, setAskingToEnd] = useState(false);
   const askToEnd = useCallback(() => setAskingToEnd(true), []);
@@ -52,8 +55,10 @@ export default function NavigationScreen() {
           )
         }
         headline={
-          <View style={layout.grow}>
-            {!isLastStep && <AppText variant="strong">{remaining.join(t('separator'))}</AppText>}
+          <View style={layout.fill}>
+            <AppText variant={isLastStep ? 'label' : 'strong'}>
+              {isLastStep ? where : remaining.join(t('separator'))}
+            </AppText>
             <AppText testID="progress" variant="caption" color="textMuted">
               {t('navigation.progress', { step: stepIndex + 1, steps: route.steps.length })}
             </AppText>

@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
   grip: {
     width: TOUCH_SIZE,
     justifyContent: 'center',
-    paddingStart: space.xs,
+    alignItems: 'flex-start',
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },

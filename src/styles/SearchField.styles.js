@@ -18,13 +18,13 @@ export const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 48,
     paddingHorizontal: space.sm,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
+    fontFamily: typography.body.style.fontFamily,
+    fontSize: typography.body.style.fontSize,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
   // A TextInput's alignment is physical, unlike a Text's.
-  ltr: { textAlign: 'left' },
-  rtl: { textAlign: 'right' },
+  ltr: { textAlign: 'left', writingDirection: 'ltr' },
+  rtl: { textAlign: 'right', writingDirection: 'rtl' },
 });

@@ -6,14 +6,19 @@ export const fonts = {
   icons: 'icons',
 };
 
-// Phones scale points by the user's font size. Browsers do that only for rem.
-const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+// The user's font size can double body text. Headings start large, so they grow less.
+const LARGEST_SIZE = 34;
 
-const type = (fontFamily, size, lineHeight) => ({
-  fontFamily,
-  fontSize: scalable(size),
-  lineHeight: scalable(lineHeight),
-});
+function type(fontFamily, size, lineHeight) {
+  const maxScale = Math.min(2, LARGEST_SIZE / size);
+  // Phones scale points by themselves. Browsers do that only for rem.
+  const scalable = (points) =>
+    Platform.OS === 'web' ? `min(${points / 16}rem, ${points * maxScale}px)` : points;
+  return {
+    maxScale,
+    style: { fontFamily, fontSize: scalable(size), lineHeight: scalable(lineHeight) },
+  };
+}
 
 export const typography = {
   display: type(fonts.bold, 24, 38),

@@ -11,9 +11,9 @@ export default function AppText({ variant = 'body', color = 'text', centred, sty
   return (
     <Text
       dir={Platform.OS === 'web' ? direction : undefined}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={typography[variant].maxScale}
       style={[
-        typography[variant],
+        typography[variant].style,
         centred ? styles.centred : styles.start,
         { color: colors[color], writingDirection: direction },
         style,

@@ -12,7 +12,8 @@ import {
   useMapView,
 } from '../../store/mapViewStore.js';
 
-const MARGIN = { top: 40, bottom: 32, horizontal: 64 };
+// Room for the pin's label above, the credit below, and the floor switcher at the side.
+const MARGIN = { top: 56, bottom: 48, horizontal: 44, besideFloors: 80 };
 
 function pressBuilding(buildingId) {
   clearSelection();
@@ -26,22 +27,28 @@ function pressPlace(placeId) {
 
 /** The app's one map, drawing whatever the stores hold. */
 export default function LiveMap() {
-  const { language } = useLocale();
+  const { language, t } = useLocale();
   const { floor, selectedPlaceId, frame, covered, cameraKey } = useMapView();
   const { navState, position, route, approach, destPlaceId, stepIndex } = useJourney();
   const isGuiding = navState === 'navigating' || navState === 'offRoute';
+  const hasFloors = floor !== null;
 
   const camera = useMemo(
     () => ({
       ...frame,
       key: cameraKey,
-      padding: { ...MARGIN, top: covered.top + MARGIN.top, bottom: covered.bottom + MARGIN.bottom },
+      padding: {
+        top: covered.top + MARGIN.top,
+        bottom: covered.bottom + MARGIN.bottom,
+        horizontal: hasFloors ? MARGIN.besideFloors : MARGIN.horizontal,
+      },
     }),
-    [frame, cameraKey, covered],
+    [frame, cameraKey, covered, hasFloors],
   );
 
   return (
     <CampusMap
+      label={t('map.label')}
       language={language}
       floor={floor}
       route={route && { nodeIds: route.nodeIds, steps: route.steps, approach }}

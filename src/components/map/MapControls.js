@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { overview } from '../../data/campus.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { embed } from '../../i18n/bidi.js';
@@ -10,12 +10,15 @@ import AppText from '../common/AppText.js';
 import Notice from '../common/Notice.js';
 import FloorSwitcher from './FloorSwitcher.js';
 
+const LEAST_ROOM = 110;
+
 /**
  * What floats on the part of the map that a screen leaves free, between `top` and `bottom`:
  * the floor switcher, the map's credit, and the screen's own `rail` and `button`.
  */
 export default function MapControls({ top, bottom, rail, button }) {
   const { language, t } = useLocale();
+  const { height } = useWindowDimensions();
   const floor = useMapView((view) => view.floor);
   const failed = useMapView((view) => view.failed);
   useEffect(() => setCovered(top, bottom), [top, bottom]);
@@ -24,6 +27,7 @@ export default function MapControls({ top, bottom, rail, button }) {
     overview.attribution && embed(overview.attribution, language),
   ].filter(Boolean);
 
+  if (height - top - bottom < LEAST_ROOM) return null;
   return (
     <View style={[styles.area, { top, bottom }]}>
       {failed && <Notice testID="map-failed" text={t('map.failed')} />}

@@ -13,21 +13,17 @@ import PlaceIcon from './PlaceIcon.js';
 
 const LATIN_WORD = /[a-z]{2}/i;
 
-function PlaceRow({ place, query = '', onPress, ...props }) {
-  const { language, t } = useLocale();
+function PlaceRow({ place, query = '', onPress }) {
+  const { language } = useLocale();
   const { name, otherName, code, category, where } = usePlaceText(place);
   // English always shows the Arabic label. Arabic shows the English one to those who type it.
   const secondLine =
     language === 'en' ? otherName || category : LATIN_WORD.test(query) && otherName;
   return (
-    <Touchable
-      testID={`place-${place.id}`}
-      aria-label={[name, code, category, where].filter(Boolean).join(t('separator'))}
-      style={styles.row}
-      onPress={() => onPress(place)}
-      {...props}
-    >
-      <PlaceIcon place={place} />
+    <Touchable testID={`place-${place.id}`} style={styles.row} onPress={() => onPress(place)}>
+      <View role="img" aria-label={category}>
+        <PlaceIcon place={place} />
+      </View>
       <View style={layout.fill}>
         <View style={styles.titleLine}>
           <MatchedText variant="strong" text={name} query={query} testID="place-name" />

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -15,12 +16,18 @@ const renderBin = () => (
 /** Deletes a row that is swiped towards the start of the line. */
 export default function SwipeToDelete({ onDelete, children }) {
   const { direction } = useLocale();
+  const [isSwiping, setSwiping] = useState(false);
   const side = direction === 'rtl' ? 'renderLeftActions' : 'renderRightActions';
   // The library measures from the left, so it stays left-to-right and only the row mirrors.
   return (
     <DirectionRoot forced="ltr">
-      <Swipeable {...{ [side]: renderBin }} onSwipeableOpen={onDelete}>
-        <DirectionRoot>{children}</DirectionRoot>
+      <Swipeable
+        {...{ [side]: renderBin }}
+        onSwipeableOpen={onDelete}
+        onSwipeableOpenStartDrag={() => setSwiping(true)}
+        onSwipeableWillClose={() => setSwiping(false)}
+      >
+        <DirectionRoot style={isSwiping && styles.untappable}>{children}</DirectionRoot>
       </Swipeable>
     </DirectionRoot>
   );

@@ -14,6 +14,9 @@ import MapControls from '../map/MapControls.js';
 import { stepShape } from '../shapes.js';
 import StepRow from './StepRow.js';
 
+// With very large text, some of the map must still show.
+const MOST_OF_STAGE = 0.65;
+
 /**
  * The frame of Route Preview and Active Navigation, from the top: `header`, the map,
  * a sheet that shows `summary` and opens to the steps, and `actions` under the thumb.
@@ -36,7 +39,10 @@ export default function RouteLayout({
   const [isOpen, setOpen] = useState(false);
   const sheet = useRef(null);
   const list = useRef(null);
-  const peekHeight = Math.min(HANDLE_HEIGHT + summaryHeight, stageHeight - 1);
+  const peekHeight = Math.min(
+    HANDLE_HEIGHT + summaryHeight,
+    Math.round(stageHeight * MOST_OF_STAGE),
+  );
 
   const closeSheet = useCallback(() => {
     list.current?.scrollTo({ y: 0, animated: false });
@@ -62,6 +68,7 @@ export default function RouteLayout({
           animateOnMount={false}
           enableDynamicSizing={false}
           snapPoints={[peekHeight, stageHeight]}
+          onAnimate={(_, index) => setOpen(index === 1)}
           onChange={(index) => setOpen(index === 1)}
         >
           <BottomSheetScrollView ref={list} style={styles.card} testID="route-sheet">

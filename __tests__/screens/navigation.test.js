@@ -1,0 +1,98 @@
+import { COURTYARD, SECOND_FLOOR_LAB } from '../support/demoFacts.js';
+import { launchWith, location } from '../support/wholeApp.js';
+
+async function navigate(stored, prepare) {
+  location.setPermission('granted');
+  const app = await launchWith(stored, prepare);
+  await app.moveTo(COURTYARD);
+  await app.previewRouteTo(SECOND_FLOOR_LAB);
+  await app.tap('start-navigation');
+  return app;
+}
+
+test('Android’s back button asks before it ends a route', async () => {
+  let listen;
+  const app = await navigate({}, () => {
+    listen = jest.spyOn(require('react-native').BackHandler, 'addEventListener');
+  });
+  const pressBack = () => app.perform(listen.mock.calls.at(-1)[1]);
+
+  await pressBack();
+  await app.tap('dialog-cancel');
+  expect(app.journey().navState).toBe('navigating');
+  await pressBack();
+  await app.tap('dialog-confirm');
+  expect(app.journey().navState).toBe('idle');
+});
+
+test('each new step is spoken in the chosen language', async () => {
+  const app = await navigate({ language: 'ar' });
+  await app.tap('next-step');
+  const { announceForAccessibility } = require('react-native').AccessibilityInfo;
+  const title = app.screen.getByTestId('instruction').props.children;
+  expect(title).toMatch(/^[\u0600-\u06FF]/);
+  expect(announceForAccessibility).toHaveBeenLastCalledWith(expect.stringContaining(title));
+});
+
+test('the screen is kept awake only while navigating', async () => {
+  let isAwake = false;
+  const app = await navigate({}, () => {
+    const { useEffect } = require('react');
+    const stayAwake = () => {
+      isAwake = true;
+      return () => (isAwake = false);
+    };
+    jest.doMock('expo-keep-awake', () => ({ useKeepAwake: () => useEffect(stayAwake, []) }));
+  });
+  expect(isAwake).toBe(true);
+  await app.tap('end');
+  expect(isAwake).toBe(false);
+});
+
+test('a left turn points left in Arabic as in English', async () => {
+  const leftArrow = async (language) => {
+    const app = await navigate({ language });
+    const [glyph] = app.screen.getAllByTestId('glyph-turnLeft', { includeHiddenElements: true });
+    expect(glyph).not.toHaveStyle({ transform: [{ scaleX: -1 }] });
+    return glyph.findAll((node) => node.props.d)[0].props.d;
+  };
+  expect(await leftArrow('ar')).toBe(await leftArrow('en'));
+});
+
+test('every control on Preview and Navigation has its own Arabic name', async () => {
+  const app = await navigate({ language: 'ar' });
+  const {
+    computeAccessibleName,
+  } = require('@testing-library/react-native/build/helpers/accessibility');
+  const expectOwnNames = () => {
+    const names = app.screen
+      .getAllByRole(/button|switch|radio/)
+      .filter(({ props }) => !/^(step-\d|map-)/.test(props.testID))
+      .map((control) => computeAccessibleName(control));
+    expect(names.length).toBeGreaterThan(4);
+    expect(names.filter((name) => !/[\u0600-\u06FF]/.test(name))).toEqual([]);
+    expect(new Set(names).size).toBe(names.length);
+  };
+  expectOwnNames();
+  await app.tap('end');
+  await app.previewRouteTo(SECOND_FLOOR_LAB);
+  expectOwnNames();
+});
+
+test('a pan stops the map following until it is recentred', async () => {
+  const app = await navigate();
+  await app.perform(app.map().onUserMove);
+  const { key } = app.map().camera;
+  await app.moveTo({ lng: COURTYARD.lng + 0.00003, lat: COURTYARD.lat });
+  expect(app.map().camera.key).toBe(key);
+  await app.tap('recentre');
+  expect(app.map().camera.key).not.toBe(key);
+});
+
+test('GPS runs on the map and stops on a screen that does not need it', async () => {
+  location.setPermission('granted');
+  const app = await launchWith();
+  expect(location.watches()).toHaveLength(1);
+  await app.tap('menu-button');
+  expect(location.watches()).toHaveLength(0);
+});
