@@ -49,6 +49,7 @@ const inLatinLetters = (word) =>
 
 /** The keys of the codes that these words may spell, likeliest first: بي is B or P. */
 export function codeKeysOf(words) {
+  if (!words.some(isArabic)) return [withoutLeadingZeros(words.join(''))];
   let keys = [''];
   words.forEach((word) => {
     const letters = LATIN_FOR.get(word);

@@ -31,16 +31,16 @@ export function createWordFiler() {
   /** Files a normalised name. Returns its phrases, without the fillers. */
   function fileName(name, item) {
     const words = wordsOf(name);
-    const analysed = words.map((word) => fileWord(word, item));
+    const stems = [];
+    const alone = [];
+    for (let i = 0; i < words.length; i++) {
+      const analysis = fileWord(words[i], item);
+      stems[i] = analysis.stem;
+      alone[i] = analysis.phrase;
+    }
     const telling = [];
     for (let start = 0; start < words.length;) {
-      const phrase =
-        analysed[start].phrase ??
-        phraseAt(
-          words,
-          analysed.map(({ stem }) => stem),
-          start,
-        );
+      const phrase = alone[start] ?? phraseAt(words, stems, start);
       const { meanings } = phrase;
       for (let i = 0; i < meanings.length; i++) {
         if (meanings[i].term) file(itemsByTerm, meanings[i].term, item);
