@@ -2,16 +2,16 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { localPlane } from '../../src/utils/geo.js';
+import { PACKAGE_ROOT } from '../../tools/paths.js';
 
-const CLI = fileURLToPath(new URL('../../tools/cli.js', import.meta.url));
+const CLI = path.join(PACKAGE_ROOT, 'tools/cli.js');
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'campus-command-'));
 afterAll(() => fs.rmSync(scratch, { recursive: true, force: true }));
 
 /** A new folder holding `files`, in which the command can be run. Objects are written as JSON. */
-export function workspace(files = {}) {
+export function workspace(files = {}, cli = CLI) {
   const root = fs.mkdtempSync(path.join(scratch, 'case-'));
   const pathOf = (name) => path.join(root, name);
 
@@ -28,7 +28,7 @@ export function workspace(files = {}) {
     write,
     read,
     readJson: (name) => JSON.parse(read(name)),
-    run: (...args) => spawnSync(process.execPath, [CLI, ...args], { cwd: root, encoding: 'utf8' }),
+    run: (...args) => spawnSync(process.execPath, [cli, ...args], { cwd: root, encoding: 'utf8' }),
     /** The content of each file under a folder, by its name. */
     contents: (folder) =>
       Object.fromEntries(

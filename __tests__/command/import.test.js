@@ -76,6 +76,27 @@ test('a refresh follows the files that were imported last', () => {
   expect(codes.filter((code) => code.startsWith('B-0'))).toEqual(['B-001', 'B-002']);
 });
 
+test('a build that was damaged is made again', () => {
+  const space = campusFolder();
+  importMine(space);
+  const built = space.contents('built');
+  space.write('built/campus.json', '{}');
+  importMine(space);
+  expect(space.contents('built')).toEqual(built);
+});
+
+test('markup in a name stays text in the campus, and never reaches a plan', () => {
+  const markup = '=1+1 </text><rect width=9999 height=9999/> &amp;';
+  const [plain, marked] = ['معمل', markup].map((name) => {
+    const space = campusFolder({ 'mine/rooms.csv': `code,name_ar\nB-101,${name}` });
+    importMine(space);
+    return space;
+  });
+  const { places } = marked.readJson('built/campus.json');
+  expect(places.find(({ code }) => code === 'B-101').nameAr).toBe(markup);
+  expect(marked.contents('built/plans')).toEqual(plain.contents('built/plans'));
+});
+
 test('files in a campus folder that are not read are listed', () => {
   const space = campusFolder({
     'mine/old.xls': 'x',

@@ -32,18 +32,21 @@ const withPaths = (manifest, convert) => ({
   ...manifest,
   named: manifest.named.map(convert),
   bundled: convert(manifest.bundled),
-  alsoRead: manifest.alsoRead.map((read) => ({ ...read, file: convert(read.file) })),
+  watched: manifest.watched.map(({ file, hash }) => ({ file: convert(file), hash })),
 });
 
-/** What the last import into `folder` read, wrote and found. Null if that is missing or damaged. */
-export function readManifest(folder) {
+/** The part of the folder's manifest that `pick` takes. Null if that is missing or damaged. */
+function fromManifest(folder, pick) {
   try {
-    const manifest = readJson(path.join(folder, MANIFEST_FILE));
-    return withPaths(manifest, (file) => path.resolve(folder, file));
+    return pick(readJson(path.join(folder, MANIFEST_FILE)));
   } catch {
     return null;
   }
 }
+
+/** What the last import into `folder` read, wrote and found, or null. */
+export const readManifest = (folder) =>
+  fromManifest(folder, (manifest) => withPaths(manifest, (file) => path.resolve(folder, file)));
 
 function plansModule(images) {
   const entries = [...images.keys()].map(
@@ -73,8 +76,8 @@ const isInside = (folder, file) => !path.relative(folder, file).startsWith('..')
  */
 export function writeBuiltFolder(folder, files, manifest, alongside) {
   const inFolder = (name) => path.join(folder, name);
-  const previous = readManifest(folder);
-  const owned = new Set(previous ? [MANIFEST_FILE, ...previous.files] : []);
+  const previous = fromManifest(folder, (last) => [...last.files]);
+  const owned = new Set(previous ? [MANIFEST_FILE, ...previous] : []);
 
   // The app's own folder holds nothing but builds, so a damaged one never blocks a start.
   const foreign = [MANIFEST_FILE, ...files.keys()].find(
@@ -93,7 +96,7 @@ export function writeBuiltFolder(folder, files, manifest, alongside) {
     ...[...files].map(([name, content]) => [inFolder(name), content]),
     [inFolder(MANIFEST_FILE), JSON.stringify({ ...stored, files: [...files.keys()] })],
   ]);
-  const stale = (previous?.files ?? []).filter((name) => !files.has(name)).map(inFolder);
+  const stale = (previous ?? []).filter((name) => !files.has(name)).map(inFolder);
   for (const file of stale) {
     if (isInside(folder, file) && !alongside.has(file)) fs.rmSync(file, { force: true });
   }

@@ -25,19 +25,18 @@ function summaryOf({ buildings, floors, places, qrAnchors, dataVersion }) {
  */
 export async function updateFolder(folder, input, { allowRemovals, onProgress }) {
   const last = readManifest(folder);
-  const isThere = (name) => fs.existsSync(path.join(folder, name));
   const sources = findSources(input.named);
 
   // Loose files have no folder of their own, so their record stays with the build.
   const recordFile = path.join(sources.folder ?? folder, ISSUED_FILE);
-  const isRecordKept = !sources.folder && last?.files.includes(ISSUED_FILE) && isThere(ISSUED_FILE);
+  const isRecordKept =
+    !sources.folder && last?.files.includes(ISSUED_FILE) && fs.existsSync(recordFile);
   const sourceFiles = sources.entries.map(({ file }) => file).filter((file) => file !== recordFile);
   // Taken before the build, so that a file saved while it runs is not thought to be in it.
   const fingerprint = fingerprintOf(sourceFiles, input);
   const isUpToDate =
     last?.fingerprint === fingerprint &&
-    last.files.every(isThere) &&
-    last.alsoRead.every(({ file, hash }) => hash === hashOfFile(file));
+    last.watched.every(({ file, hash }) => hash === hashOfFile(file));
   if (isUpToDate) return { ...last, wasBuilt: false, removedPlaces: [], removedCodes: [] };
 
   const { buildCampus } = await import('./buildCampus.js');
@@ -49,18 +48,22 @@ export async function updateFolder(folder, input, { allowRemovals, onProgress })
   });
   if (!campus) return { errors: findings.filter(isError) };
 
+  const files = builtFiles(campus, images);
+  if (!sources.folder) files.set(ISSUED_FILE, record);
+  const written = [...files].map(([name, content]) => [path.join(folder, name), content]);
   const manifest = {
     ...input,
     fingerprint,
-    alsoRead: [
-      { file: recordFile, hash: hashOf(record) },
+    watched: [
+      ...[...written, [recordFile, record]].map(([file, content]) => ({
+        file,
+        hash: hashOf(content),
+      })),
       ...planSources.map((file) => ({ file, hash: hashOfFile(file) })),
     ],
     summary: summaryOf(campus),
     report: reportLines(findings),
   };
-  const files = builtFiles(campus, images);
-  if (!sources.folder) files.set(ISSUED_FILE, record);
   writeBuiltFolder(folder, files, manifest, new Map(sources.folder ? [[recordFile, record]] : []));
   return { ...manifest, ...removed, wasBuilt: true };
 }
