@@ -1,10 +1,9 @@
-import { createWalls } from './geometry/spatialIndex.js';
-import { between, distance, segmentsOfLine, segmentsOfRings } from './geometry/vectors.js';
+import { createWalls, cutAt } from './geometry/spatialIndex.js';
+import { between, segmentsOfLine, segmentsOfRings } from './geometry/vectors.js';
 import { edgeTraitsOf, isSet } from './tags/access.js';
 import { isRoad } from './tags/roles.js';
 
 const AT_WALL_M = 1;
-const SHORTEST_PART_M = 0.05;
 
 const isMarkedIndoors = ({ indoor, highway }) => (indoor ? isSet(indoor) : highway === 'corridor');
 
@@ -20,13 +19,7 @@ const mayBeIndoors = ({ tags, levels }) =>
 /** Cuts a way where it passes through a building's outer wall. */
 function cutAtOutline(way, building, buildingAt) {
   const outline = createWalls(segmentsOfRings(building.polygon));
-  const parts = segmentsOfLine(way.line).flatMap(([a, b]) => {
-    const crossings = outline
-      .meetings(a, b)
-      .map((fraction) => between(a, b, fraction))
-      .filter((at) => Math.min(distance(at, a), distance(at, b)) > SHORTEST_PART_M);
-    return segmentsOfLine([a, ...crossings, b]);
-  });
+  const parts = segmentsOfLine(way.line).flatMap((segment) => cutAt(outline, segment));
   return parts.map((line) => {
     const at = between(...line);
     return { ...way, line, at, isIndoors: Boolean(buildingAt(at)) };

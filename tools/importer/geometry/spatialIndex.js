@@ -1,7 +1,9 @@
 import Flatbush from 'flatbush';
 import { boxAround, nearestOnSegment } from '../../../src/utils/geo.js';
 import { ascending } from '../collections.js';
-import { distance, meetingFraction, moved } from './vectors.js';
+import { between, distance, meetingFraction, moved, segmentsOfLine } from './vectors.js';
+
+const SHORTEST_PART_M = 0.05;
 
 /** Finds items by the box around `pointsOf(item)`. Results keep the order of `items`. */
 export function createIndex(items, pointsOf) {
@@ -79,4 +81,13 @@ export function createWalls(segments) {
       return crossed.length % 2 === 1;
     },
   };
+}
+
+/** The parts of a segment between the walls that it crosses. */
+export function cutAt(walls, [a, b]) {
+  const points = [a];
+  for (const at of walls.meetings(a, b).map((fraction) => between(a, b, fraction))) {
+    if (Math.min(distance(at, points.at(-1)), distance(at, b)) > SHORTEST_PART_M) points.push(at);
+  }
+  return segmentsOfLine([...points, b]);
 }

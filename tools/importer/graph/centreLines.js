@@ -1,5 +1,5 @@
 import { nearestOnSegment } from '../../../src/utils/geo.js';
-import { getOrAdd, minBy } from '../collections.js';
+import { ascending, getOrAdd, minBy } from '../collections.js';
 import { between, directionTo, distance, dot, leftOf, minus, moved } from '../geometry/vectors.js';
 import { medialAxis } from './medialAxis.js';
 
@@ -7,6 +7,7 @@ import { medialAxis } from './medialAxis.js';
 const ALLOWED_DRIFT = 0.36;
 const KEPT_CLEARANCE = 0.45;
 const PARALLEL_FACING = 0.985;
+const SAME_WIDTH_M = 0.1;
 const SHORTEST_FIT_M = 0.6;
 const END_GAP_M = 0.35;
 const LONGEST_SWERVE_M = 9;
@@ -56,9 +57,14 @@ function straightStretches(run, walls) {
 
 /** The line that a stretch follows where it runs between parallel walls, if it does. */
 function fitLine(stretch) {
-  const centred = stretch
-    .filter((point, i) => point.links.get(stretch[i + 1]) / (2 * point.radius) >= PARALLEL_FACING)
-    .map((point) => point.at);
+  const parallel = stretch.filter(
+    (point, i) => point.links.get(stretch[i + 1]) / (2 * point.radius) >= PARALLEL_FACING,
+  );
+  // A bay is parallel to the far wall too, so only the corridor's usual width counts.
+  const usual = parallel.map(({ radius }) => radius).sort(ascending)[(parallel.length - 1) >> 1];
+  const centred = parallel
+    .filter(({ radius }) => Math.abs(radius - usual) < SAME_WIDTH_M)
+    .map(({ at }) => at);
   if (centred.length < 3 || distance(centred[0], centred.at(-1)) < SHORTEST_FIT_M) return null;
   const mean = centred.reduce((sum, at) => moved(sum, at, 1 / centred.length), [0, 0]);
   let [xx, xy, yy] = [0, 0, 0];

@@ -16,14 +16,16 @@ const MOUTH_INSET_M = 0.9;
 const LONGEST_SPUR_M = 200;
 
 /** Each foyer's `floor`, wall to wall, and its `middle`, where corridors' centre lines stop. */
-const foyersOf = (polygon) =>
-  grow([polygon], -FOYER_RADIUS_M, { rounded: true })
+function foyersOf(polygon) {
+  const cores = grow([polygon], -FOYER_RADIUS_M, { rounded: true })
     .filter((core) => areaOf(core) >= SMALLEST_FOYER_CORE_M2)
-    .map((core) => straighten(core, 0.1))
-    .map((core) => ({
-      floor: grow([core], FOYER_RADIUS_M).flat(),
-      middle: grow([core], FOYER_RADIUS_M - MOUTH_INSET_M, { rounded: true }).flat(),
-    }));
+    .map((core) => straighten(core, 0.1));
+  // Stairs or pillars split a foyer's core, but not its floor.
+  return grow(cores, FOYER_RADIUS_M).map((floor) => {
+    const own = cores.filter(([[corner]]) => contains(floor, corner));
+    return { floor, middle: grow(own, FOYER_RADIUS_M - MOUTH_INSET_M, { rounded: true }).flat() };
+  });
+}
 
 function addCentreLines(graph, polygon, walls, storey, traits) {
   const nodes = new Map();
@@ -58,10 +60,14 @@ export function wireHall(graph, polygon, terminals, traits) {
     return spur;
   };
 
-  const foyers = foyersOf(polygon).map((foyer) => ({ ...foyer, approaches: [] }));
-  for (const side of foyers.flatMap((foyer) => segmentsOfRings(foyer.middle))) {
+  const wideParts = foyersOf(polygon);
+  for (const side of wideParts.flatMap(({ middle }) => segmentsOfRings(middle))) {
     for (const mouth of tracks.crossings(...side)) axis.add(tracks.nodeAt(mouth, 0.05));
   }
+  // A bay that the centre line passes by is served from the line.
+  const isOnAxis = ({ middle }) =>
+    edgesOf(axis).some((edge) => contains(middle, between(...endsOf(edge))));
+  const foyers = wideParts.filter(isOnAxis).map((foyer) => ({ ...foyer, approaches: [] }));
   for (const terminal of terminals) {
     const foyer = foyers.find((candidate) => opensOnto(candidate, terminal, walls));
     if (foyer) foyer.approaches.push(approachNode(graph, terminal, walls, traits));

@@ -1,18 +1,19 @@
 // Ways through that the map implies but does not draw.
 import { groupBy } from '../../groupBy.js';
-import { reversed } from '../geometry/vectors.js';
+import { distance, reversed } from '../geometry/vectors.js';
 import { addDoor, farEnd } from './doors.js';
 import { findDoorway, sideOf } from './doorways.js';
 import { sharedWalls } from './terminals.js';
 
 const innerDoorsOf = (space) => space.doors.filter((end) => !farEnd(end).isOutdoors);
 
-/** A doorway to each hall beside a space that it has no door to, or else one to the drawn lines. */
+/** A doorway in each open side of a space that has no door yet, or else one to the drawn lines. */
 function possibleOpenings(space) {
   const { storey } = space;
-  const joined = new Set(space.doors.map((end) => farEnd(end).space));
+  const hasDoor = ({ at, lengthM }) =>
+    space.doors.some(({ door }) => distance(door.at, at) <= lengthM / 2);
   const doorways = sharedWalls(storey, space)
-    .filter(({ neighbour }) => !neighbour || (neighbour.kind === 'hall' && !joined.has(neighbour)))
+    .filter((side) => (side.neighbour?.kind ?? 'hall') === 'hall' && !hasDoor(side))
     .map(({ at, outward }) => ({
       at,
       sides: [outward, reversed(outward)].map((direction) => sideOf(storey, at, direction)),
@@ -46,6 +47,14 @@ function openWalledShaft(graph, space, mappedDoors, notes) {
   notes.add('guessedOpening', space.feature, space.storey.level);
 }
 
+/** Open stairs are met once from each hall, but steps that stay on a floor are walked across. */
+function openOpenShaft(graph, space, changesFloor) {
+  const doorways = possibleOpenings(space);
+  const byHall = [...groupBy(doorways, ({ sides }) => sides[0].space).values()];
+  for (const doorway of changesFloor ? byHall.map(([widest]) => widest) : doorways)
+    open(graph, space, doorway);
+}
+
 /** Opens shafts that have no door, and corridors of a kind of their own, onto the halls beside them. */
 export function addOpenings(graph, storeys, notes) {
   const spaces = storeys.flatMap((storey) => storey.spaces);
@@ -56,7 +65,7 @@ export function addOpenings(graph, storeys, notes) {
     const mappedDoors = floors.flatMap(innerDoorsOf);
     for (const space of floors.filter((floor) => !innerDoorsOf(floor).length)) {
       if (space.isWalled) openWalledShaft(graph, space, mappedDoors, notes);
-      else possibleOpenings(space).forEach((doorway) => open(graph, space, doorway));
+      else openOpenShaft(graph, space, floors.length > 1);
     }
   }
   for (const hall of spaces.filter(({ isSpecial }) => isSpecial)) {

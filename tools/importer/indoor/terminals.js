@@ -15,6 +15,7 @@ import { addSpur, planSpur } from '../graph/spurs.js';
 const WALL_DEPTHS_M = [0.12, 0.25, 0.45, 0.7];
 const GAP_DEPTHS_M = [1, 1.5, 2];
 const LINE_REACH_M = 8;
+const NARROWEST_OPENING_M = 0.45;
 const WALL_STEP_M = 0.25;
 
 /** The space that lies beyond a wall at `at`, and the first point inside it. */
@@ -74,35 +75,29 @@ export function joinPoint(graph, node, reachM, direction) {
 }
 
 /**
- * For each neighbour of a space, the middle of the longest wall between them, longest first.
- * The neighbour is undefined where nothing is drawn beyond the wall.
+ * The stretches of a space's outline, each with one neighbour beyond it, longest first.
+ * The neighbour is undefined where nothing is drawn there. Drawn walls are left out.
  * @returns {{ neighbour?: object, at: number[], outward: number[], lengthM: number }[]}
  */
 export function sharedWalls(storey, space) {
-  const longest = new Map();
+  const stretches = [];
   for (const [a, b] of segmentsOfRings(space.polygon)) {
     const outward = reversed(leftOf(directionTo(a, b)));
     const count = Math.ceil(distance(a, b) / WALL_STEP_M);
     const neighbours = Array.from({ length: count }, (_, i) => {
       const at = between(a, b, (i + 0.5) / count);
-      return storey.wallLines.near(at, 0.15).length && !space.isWalled
-        ? space
-        : spaceBeyond(storey, at, outward)?.space;
+      const isWalledOff = !space.isWalled && storey.wallLines.near(at, 0.15).length;
+      return isWalledOff ? space : spaceBeyond(storey, at, outward)?.space;
     });
     let start = 0;
     neighbours.forEach((neighbour, i) => {
       if (i + 1 < count && neighbours[i + 1] === neighbour) return;
       const lengthM = ((i + 1 - start) / count) * distance(a, b);
-      if (neighbour !== space && lengthM > (longest.get(neighbour)?.lengthM ?? 0.4) + 0.05) {
-        longest.set(neighbour, {
-          neighbour,
-          at: between(a, b, (start + i + 1) / 2 / count),
-          outward,
-          lengthM,
-        });
-      }
+      const at = between(a, b, (start + i + 1) / 2 / count);
+      if (neighbour !== space && lengthM > NARROWEST_OPENING_M)
+        stretches.push({ neighbour, at, outward, lengthM });
       start = i + 1;
     });
   }
-  return [...longest.values()].sort((x, y) => y.lengthM - x.lengthM);
+  return stretches.sort((x, y) => y.lengthM - x.lengthM);
 }

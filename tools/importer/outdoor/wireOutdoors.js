@@ -1,6 +1,6 @@
 import { connectedGroups, minBy } from '../collections.js';
 import { contains, grow } from '../geometry/polygons.js';
-import { createIndex, createWalls } from '../geometry/spatialIndex.js';
+import { createIndex, createWalls, cutAt } from '../geometry/spatialIndex.js';
 import {
   between,
   directionTo,
@@ -28,17 +28,22 @@ function outsideRooms(ways, storeys) {
     storeys.filter(({ level }) => level === 0),
     ({ block }) => block.buildings.flatMap(({ polygon }) => polygon[0]),
   );
-  const isIndoors = (at) =>
-    groundFloors
-      .around([at])
-      .some(
-        (storey) =>
-          storey.block.isInside(at) && storey.spaceAt(at) && !storey.facades.near(at, 0.2).length,
-      );
+  const outsideOf = (segments, storey) =>
+    segments
+      .flatMap((segment) => cutAt(storey.facades, segment))
+      .filter(([a, b]) => {
+        const middle = between(a, b);
+        const isUnderRoof =
+          storey.block.isInside(middle) && !storey.facades.near(middle, 0.2).length;
+        const isMapped = () =>
+          storey.spaceAt(middle) || !storey.walls.isClear(between(a, b, 0.02), between(a, b, 0.98));
+        return !isUnderRoof || !isMapped();
+      });
   return ways.flatMap(({ line, tags }) => {
     const passesOverOrUnder = [tags.bridge, tags.tunnel, tags.covered, tags.layer].some(isSet);
-    return segmentsOfLine(line)
-      .filter((segment) => passesOverOrUnder || !isIndoors(between(...segment)))
+    const floors = passesOverOrUnder ? [] : groundFloors.around(line);
+    return floors
+      .reduce(outsideOf, segmentsOfLine(line))
       .map((segment) => ({ line: segment, tags }));
   });
 }
@@ -76,7 +81,12 @@ function createPathFinder(graph, walls) {
         at,
         reachM,
         (near) => main.has(near.edge.from) && isOpen(near.edge) && isSeen(near),
-      ) ?? tracks.nearest(at, reachM, (near) => !near.edge.traits.isOffGround && isSeen(near));
+      ) ??
+      tracks.nearest(
+        at,
+        reachM,
+        (near) => (!near.edge.traits.isOffGround || near.distance < slackM) && isSeen(near),
+      );
     return spot && tracks.nodeAt(spot, 1);
   };
 }

@@ -32,7 +32,9 @@ export function parseLevels(text) {
     );
   }
   const parts = plain.split(/[;,؛،]/).map((part) => part.trim());
-  const levels = unique(parts.filter(Boolean).flatMap(expand)).sort(ascending);
+  const levels = unique((parts.some(Boolean) ? parts.filter(Boolean) : parts).flatMap(expand)).sort(
+    ascending,
+  );
   if (levels.length > MAX_LEVELS) {
     throw new InputError(`that is ${levels.length} levels; the limit is ${MAX_LEVELS}.`);
   }
