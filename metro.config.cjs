@@ -10,6 +10,8 @@ const campusFolder = path.resolve(__dirname, otherCampus || 'build/campus');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+// Metro's cache is shared by every checkout, and Expo caches the map page's absolute path in it.
+config.cacheVersion = __dirname;
 
 if (otherCampus) {
   // Metro sees only the files in watched folders, and this one may lie outside the project.
