@@ -15,7 +15,7 @@ const CLEAR_OF_A_STEP_M = 4;
 /** The forks on the stretch between two points, clear of both. */
 function addForks(moves, walk, from, to, surroundings) {
   const { firstLink } = surroundings.graph;
-  let clearFromM = from.index ? from.atM + CLEAR_OF_A_STEP_M : 0;
+  let clearFromM = from.atM + (from.index ? CLEAR_OF_A_STEP_M : FIRST_PACES_M);
   for (let index = from.index + 1; index < to.index; index++) {
     const point = walk[index];
     if (firstLink[point.vertex + 1] - firstLink[point.vertex] < 3) continue;
