@@ -123,6 +123,13 @@ describe('QR codes', () => {
     expect(update({ extra: [anchor('NEW', 5)] }).stderr).toMatch(/^error: ONE /);
   });
 
+  test('that were dropped do not displace the sign that now hangs there', () => {
+    const { update, codes } = campusWith({ extra: [anchor('ONE', 5)] });
+    update({ extra: [anchor('NEW', 7)] }, '--allow-removals');
+    expect(update({ extra: [anchor('yes', 5)] }).status).toBe(0);
+    expect(codes()).toEqual(['NEW']);
+  });
+
   test('of one campus do not hold back another that is built in its place', () => {
     const { space, codes } = campusWith({ extra: [anchor('ONE', 5)] }, 'mine/map.geojson');
     const elsewhere = JSON.stringify(blockMap()).replace(/\[31\./g, '[35.');

@@ -7,11 +7,17 @@ const SAME_SPOT_M = 5;
 // A proposal's node moves whenever the corridor in front of its lift or stairs is redrawn.
 const SAME_LIFT_OR_STAIRS_M = 10;
 
+// A code that was dropped comes back only where the map names it.
+const goesBySpot = (sign) => !sign.isCodedInMap && !sign.removed;
+
 const RULES = [
   { keyOf: (sign) => sign.code && [sign.code] },
   { keyOf: (sign) => sign.code && [codeKey(sign.code) || sign.code] },
-  { keyOf: (sign) => sign.proposed && [sign.proposed, sign.level], withinM: SAME_LIFT_OR_STAIRS_M },
-  { keyOf: (sign) => !sign.isCodedInMap && [sign.level], withinM: SAME_SPOT_M },
+  {
+    keyOf: (sign) => goesBySpot(sign) && sign.proposed && [sign.proposed, sign.level],
+    withinM: SAME_LIFT_OR_STAIRS_M,
+  },
+  { keyOf: (sign) => goesBySpot(sign) && [sign.level], withinM: SAME_SPOT_M },
 ];
 
 /**

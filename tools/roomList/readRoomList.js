@@ -27,7 +27,7 @@ function assertDecoded(text, file, encoding) {
   const row = text.slice(0, undecodedAt).split('\n').length;
   throw fileError(
     file,
-    `row ${row} is not ${encoding} text. Save the list as .xlsx or "CSV UTF-8", or name its code page, as in --encoding windows-1256.`,
+    `row ${row} is not ${encoding} text. Save the list as .xlsx or "CSV UTF-8", or name its code page, such as windows-1256, with --encoding or in settings.json.`,
   );
 }
 
