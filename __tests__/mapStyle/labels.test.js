@@ -50,7 +50,7 @@ describe('a room', () => {
   });
 
   it('is named in English, and in Arabic where it has no English name', () => {
-    expect(labelOf(room(30, { nameEn: 'Fluids Lab' }), 'en').name).toContain('Fluids Lab');
+    expect(labelOf(room(60, { nameEn: 'Fluids Lab' }), 'en').name).toContain('Fluids Lab');
     expect(labelOf(room(8), 'en').name).toContain('الموائع');
   });
 
@@ -86,6 +86,7 @@ describe('Mapbox draws, from the left,', () => {
       ['معمل', 'CAD المتقدم'],
       [leftward('معمل'), `${leftward('المتقدم')} CAD`],
     ],
+    [['مبنى Max-Planck Hall'], [`Max-Planck Hall ${leftward('مبنى')}`]],
     [['Computer Lab (B-204)'], ['Computer Lab (B-204)']],
   ])('%j', (lines, expected) => {
     expect(drawn(lines).map((line) => line.replace('\u200E', ''))).toEqual(expected);

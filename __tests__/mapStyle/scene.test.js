@@ -173,6 +173,8 @@ describe('a tap', () => {
     ['the building, between rooms', 5, 30, 19, { buildingId: 'A' }],
     ['the building, when its rooms are too small to aim at', 15, 5, 15, { buildingId: 'A' }],
     ['the building around a courtyard', 30, 30, 19, { buildingId: 'A' }],
+    ['a small building that the finger touches', 70, 30, 16, { buildingId: 'A' }],
+    ['nothing beside a building, close up', 61, 30, 19, {}],
     ['nothing on bare ground', 80, 30, 19, {}],
   ])('finds %s', (_, x, y, zoom, found) => {
     expect(hitTest(shown, at(x, y), zoom)).toEqual(found);

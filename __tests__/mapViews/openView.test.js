@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { overview } from '../../src/data/campus.js';
+import { icons } from '../../src/map/icons.js';
+import { outdoorLabels } from '../../src/map/scene/campusFeatures.js';
 import { mapStyle } from '../../src/map/style/index.js';
-import { ensureCampus } from '../../src/store/campusStore.js';
+import { ensureCampus, useCampus } from '../../src/store/campusStore.js';
 import { labOn, renderMap } from '../support/renderMap.js';
 import { page } from '../support/webViewStandIn.js';
 
@@ -85,6 +87,13 @@ describe('with no token, the open view', () => {
     expect(page.takeUpdates()).toEqual([]);
     await map.update({ camera: { key: 2, points: [room.centroid], maxZoom: 19 } });
     expect(page.takeUpdates()).toMatchObject([{ viewpoint: { zoom: 19 } }]);
+  });
+
+  it('has an image for every icon that a place of the campus is given', () => {
+    const labels = outdoorLabels(useCampus.getState().campus.places, 'ar').features;
+    const used = new Set(labels.map((label) => label.properties.icon));
+    expect(used.size).toBeGreaterThan(8);
+    expect(Object.keys(icons)).toEqual(expect.arrayContaining([...used]));
   });
 
   it('is sent everything again after the phone has reloaded its page', async () => {

@@ -5,7 +5,7 @@ import { MAX_ZOOM } from '../style/constants.js';
 const METRES_PER_PIXEL_AT_ZOOM_0 = 40075016.686 / 512;
 const DEFAULT_PADDING = { top: 96, bottom: 96, horizontal: 20 };
 const DEFAULT_MAX_ZOOM = 20;
-const CAMPUS_MARGIN = 0.08;
+const CAMPUS_MARGIN = 0.11;
 const SMALLEST_WINDOW = 80;
 
 export const metresPerPixel = (lat, zoom) =>

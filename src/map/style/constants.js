@@ -12,10 +12,10 @@ export const MAX_ZOOM = 22;
 export const CAMERA_MOVE_MS = 500;
 
 /** Rooms are labelled from this zoom, and the focused building loses its own label. */
-export const ROOMS_ZOOM = 17.5;
+export const ROOMS_ZOOM = 17;
 
 /** Outdoor places other than gates show from this zoom. */
 export const OUTDOOR_PLACES_ZOOM = 17;
 
 /** The zooms at which a room's code can give way to its name. By the last, every name shows. */
-export const NAME_ZOOMS = [17.5, 18, 18.5, 19, 19.5, 20, 20.5, 21];
+export const NAME_ZOOMS = [17, 17.5, 18, 18.5, 19, 19.5, 20, 20.5, 21];

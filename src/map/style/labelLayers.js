@@ -87,7 +87,7 @@ export const labelLayers = [
     source: 'outdoorLabels',
     minzoom: 14,
     filter: IS_GATE,
-    layout: { ...TEXT_UNDER_ICON, 'text-optional': true },
+    layout: { ...TEXT_UNDER_ICON, 'icon-allow-overlap': true, 'text-optional': true },
   }),
   label({
     id: 'room-codes',
