@@ -6,6 +6,7 @@ import {
   floor,
   footway,
   importShapes,
+  point,
   room,
 } from '../support/drawnMap.js';
 
@@ -129,6 +130,7 @@ describe('passages', () => {
   test.each([
     ['corridor', [corridor([10, 5, 20, 8], '0', { wheelchair: 'no' })]],
     ['door', [corridor([10, 5, 20, 8]), door(10, 6.5, '0', { wheelchair: 'limited' })]],
+    ['turnstile', [corridor([10, 5, 20, 8]), point(15, 6.5, { barrier: 'turnstile' })]],
     [
       'few steps',
       [

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { createRouter } from '../../src/services/index.js';
-import { localPlane } from '../../src/utils/geo.js';
+import { localPlane, nearestOnSegment } from '../../src/utils/geo.js';
 import { importMaps } from '../../tools/importer/index.js';
 
 export const plane = localPlane(31.2, 30);
@@ -141,3 +141,10 @@ export async function importShapes(shapes) {
   const messages = notes.map(({ message }) => message);
   return { campus, drawings, notes, messages, place, at, route, node: (id) => nodeById.get(id) };
 }
+
+/** The points at which a route changes direction, with its two ends. */
+export const bendsOf = ({ points }) =>
+  points.filter(
+    (at, i) =>
+      !i || !points[i + 1] || nearestOnSegment(at, points[i - 1], points[i + 1]).distance > 0.12,
+  );

@@ -80,7 +80,14 @@ export async function importMaps(files, { onProgress = () => {} } = {}) {
   for (const draft of drafts.filter(({ doorless }) => doorless))
     notes.add('doorless', draft, draft.storey.level);
 
-  const sketches = sketchFloors(storeys, drafts, geometry);
+  // Stairwells are often drawn down to a basement that nobody has mapped.
+  const walkedFloors = new Set(
+    [...nodes.values()].map(({ buildingId, level }) => `${level}@${buildingId}`),
+  );
+  const sketches = sketchFloors(storeys, drafts, geometry).filter(
+    ({ buildingId, level, halls, rooms }) =>
+      halls.length || rooms.length || walkedFloors.has(`${level}@${buildingId}`),
+  );
   const sketchesOf = groupBy(sketches, ({ buildingId }) => buildingId);
   const entrancesOf = groupBy(
     [...nodes.values()].filter(({ kind }) => kind === 'entrance'),

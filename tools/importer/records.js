@@ -80,17 +80,18 @@ function buildingNames(tags) {
     type: 'building',
     code: nameEn ?? buildingCodeOf(tags),
   });
-  return { nameAr: made.nameAr, nameEn: nameEn ?? made.nameEn };
+  return { nameAr: made.nameAr, nameEn: nameEn ?? made.nameEn, generatedLabel: true };
 }
 
 export function buildingRecord(building, floors, entrances, geometry) {
-  const { nameAr, nameEn } = buildingNames(building.tags);
+  const { nameAr, nameEn, generatedLabel } = buildingNames(building.tags);
   const aliases = aliasesOf(building.tags);
   return withoutBlanks({
     id: building.id,
     code: buildingCodeOf(building.tags),
     nameAr,
     nameEn: nameEn ?? nameAr,
+    generatedLabel,
     aliases: aliases.length ? aliases : undefined,
     outline: geometry.polygon(building.polygon),
     floors: unique(floors).sort(ascending),
@@ -114,7 +115,8 @@ function wordsOf({ tags, type, entranceOf, lodgers = [] }) {
     return {
       ...described,
       nameAr: `مدخل ${nameAr}`,
-      nameEn: nameEn && `Entrance of ${nameEn}`,
+      nameEn: nameEn && `${nameEn} entrance`,
+      generatedLabel: true,
       type,
     };
   }

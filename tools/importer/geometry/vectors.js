@@ -25,9 +25,6 @@ export const segmentsOfLine = (points) => points.slice(1).map((point, i) => [poi
 export const segmentsOfRings = (rings) =>
   rings.flatMap((ring) => segmentsOfLine([...ring, ring[0]]));
 
-export const lengthOfLine = (points) =>
-  segmentsOfLine(points).reduce((sum, [a, b]) => sum + distance(a, b), 0);
-
 /** How far along a–b (0 to 1) it meets c–d, or null. Touching counts. */
 export function meetingFraction(a, b, c, d) {
   const [ab, cd, ac] = [minus(b, a), minus(d, c), minus(c, a)];

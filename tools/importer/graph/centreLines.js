@@ -105,7 +105,12 @@ function mergeCloseCorners(legs, walls) {
       (other) => other !== leg && farEnd(other, kept) === dropped,
     );
     const at = between(kept.at, dropped.at);
-    if (isDoubled || legs.size === 1) continue;
+    // A rung between two parallel lines, as between pillars, is not a crossroads.
+    const isRung =
+      !leg.isSettled &&
+      leg.ends.every((end) => end.legs.size > 2) &&
+      distance(kept.at, dropped.at) > 1;
+    if (isDoubled || isRung || legs.size === 1) continue;
     if (!leg.ends.every((end) => canStandAt(end, at, walls, leg))) continue;
     legs.delete(leg);
     leg.ends.forEach((end) => end.legs.delete(leg));
@@ -196,8 +201,8 @@ export function centreLines(polygon, walls) {
     ends.forEach((end) => end.legs.add(leg));
     legs.add(leg);
   }
-  mergeCloseCorners(legs, walls);
   holdLines(legs, walls);
+  mergeCloseCorners(legs, walls);
   for (const corner of corners.values()) squareUp(corner, walls);
   for (const corner of corners.values()) if (corner.legs.size === 1) extendDeadEnd(corner, walls);
 

@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy.js';
 import { getOrAdd, unique } from '../collections.js';
 import { areaOf, contains, grow, middleOf, straighten } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
@@ -12,6 +13,7 @@ import { createTracks } from './tracks.js';
 const FOYER_RADIUS_M = 2.5;
 // Where two corridors cross there is room for that circle too, but little more.
 const SMALLEST_FOYER_CORE_M2 = 2;
+const FOYER_DEPTH_M = 4;
 const MOUTH_INSET_M = 0.9;
 const LONGEST_SPUR_M = 200;
 
@@ -34,9 +36,17 @@ function addCentreLines(graph, polygon, walls, storey, traits) {
   return new Set(nodes.values());
 }
 
-const opensOnto = (foyer, terminal, walls) =>
-  contains(foyer.floor, approachPoint(terminal, walls)) &&
-  (!terminal.direction || walls.freeRun(terminal.inside, terminal.direction, 4) === 4);
+const runsThrough = (foyer, edge) => contains(foyer.middle, between(...endsOf(edge)));
+
+/** Whether a terminal faces the open floor of a foyer, and not a centre line that runs past it. */
+function opensOnto(foyer, terminal, walls, tracks) {
+  const { inside, direction } = terminal;
+  if (!contains(foyer.floor, approachPoint(terminal, walls))) return false;
+  if (!direction) return true;
+  const passing = tracks.ahead(inside, direction, FOYER_RADIUS_M);
+  const isDeep = walls.freeRun(inside, direction, FOYER_DEPTH_M) === FOYER_DEPTH_M;
+  return isDeep && (!passing || contains(foyer.middle, passing.point));
+}
 
 /** A centre line veers off as it enters a foyer from the side, so sight lines start before that. */
 function lastBendBefore(mouth, bends, foyerEdges) {
@@ -47,54 +57,78 @@ function lastBendBefore(mouth, bends, foyerEdges) {
     : mouth;
 }
 
+const linesOf = (axis) => edgesOf(axis).filter((edge) => axis.has(edge.to));
+
+function joinToAxis({ graph, axis, walls, traits }, terminals, tracks) {
+  for (const terminal of terminals) {
+    const spur = planSpur(terminal, tracks, walls, LONGEST_SPUR_M);
+    if (spur) axis.add(addSpur(graph, terminal, spur, tracks, walls, traits));
+  }
+}
+
+/** Replaces the centre lines inside foyers by sight lines, wherever those join everything up. */
+function crossFoyers(hall, foyers) {
+  const { graph, polygon, axis, bends, walls, traits } = hall;
+  const lines = linesOf(axis);
+  const linesIn = new Map(
+    foyers.map((foyer) => [foyer, lines.filter((edge) => runsThrough(foyer, edge))]),
+  );
+  const foyerEdges = new Set([...linesIn.values()].flat());
+  const isInCorridor = (node) => [...node.edges].some((edge) => !foyerEdges.has(edge));
+  graph.prune(axis, (node) => axis.has(node) && isInCorridor(node));
+
+  const berths = cornerBerths(polygon);
+  const mouthsOf = (foyer) =>
+    unique(linesIn.get(foyer).flatMap(({ from, to }) => [from, to]))
+      .filter(isInCorridor)
+      .map((mouth) => lastBendBefore(mouth, bends, foyerEdges));
+  const stranded = [];
+  for (const [foyer, mouths] of foyers.map((each) => [each, mouthsOf(each)])) {
+    const approaches = foyer.terminals.map((terminal) =>
+      approachNode(graph, terminal, walls, traits),
+    );
+    const ownBerths = berths.filter((point) => contains(foyer.floor, point));
+    const { edges, isWhole } = addSightLines(
+      graph,
+      unique([...mouths, ...approaches]),
+      ownBerths,
+      walls,
+      traits,
+    );
+    if (isWhole)
+      linesIn
+        .get(foyer)
+        .filter((edge) => !edges.includes(edge))
+        .forEach((edge) => graph.unlink(edge));
+    else stranded.push(...approaches.map((node) => ({ node, inside: node.at })));
+  }
+  joinToAxis(hall, stranded, createTracks(graph, linesOf(axis)));
+}
+
 /** Joins a hall's terminals: along the middle of its corridors, and straight across its foyers. */
 export function wireHall(graph, polygon, terminals, traits) {
   if (terminals.length < 2) return;
   const walls = createWalls(segmentsOfRings(polygon));
   const axis = addCentreLines(graph, polygon, walls, terminals[0].node.storey, traits);
-  const bends = new Set(axis);
-  const tracks = createTracks(graph, edgesOf(axis));
-  const joinToAxis = (terminal) => {
-    const spur = planSpur(terminal, tracks, walls, LONGEST_SPUR_M);
-    if (spur) axis.add(addSpur(graph, terminal, spur, tracks, walls, traits));
-    return spur;
-  };
+  const hall = { graph, polygon, walls, traits, axis, bends: new Set(axis) };
+  const tracks = createTracks(graph, linesOf(axis));
 
   const wideParts = foyersOf(polygon);
   for (const side of wideParts.flatMap(({ middle }) => segmentsOfRings(middle))) {
     for (const mouth of tracks.crossings(...side)) axis.add(tracks.nodeAt(mouth, 0.05));
   }
-  // A bay that the centre line passes by is served from the line.
-  const isOnAxis = ({ middle }) =>
-    edgesOf(axis).some((edge) => contains(middle, between(...endsOf(edge))));
-  const foyers = wideParts.filter(isOnAxis).map((foyer) => ({ ...foyer, approaches: [] }));
-  for (const terminal of terminals) {
-    const foyer = foyers.find((candidate) => opensOnto(candidate, terminal, walls));
-    if (foyer) foyer.approaches.push(approachNode(graph, terminal, walls, traits));
-    else joinToAxis(terminal);
-  }
-
-  const axisEdges = edgesOf(axis).filter((edge) => axis.has(edge.to));
-  for (const foyer of foyers) {
-    foyer.edges = axisEdges.filter((edge) => contains(foyer.middle, between(...endsOf(edge))));
-  }
-  const foyerEdges = new Set(foyers.flatMap((foyer) => foyer.edges));
-  const isInCorridor = (node) => [...node.edges].some((edge) => !foyerEdges.has(edge));
-  graph.prune(axis, (node) => axis.has(node) && isInCorridor(node));
-
-  const berths = foyers.length ? cornerBerths(polygon) : [];
-  for (const foyer of foyers) {
-    const ends = unique(foyer.edges.flatMap(({ from, to }) => [from, to]));
-    const mouths = ends
-      .filter(isInCorridor)
-      .map((mouth) => lastBendBefore(mouth, bends, foyerEdges));
-    const nodes = unique([...mouths, ...foyer.approaches]);
-    const ownBerths = berths.filter((point) => contains(foyer.floor, point));
-    foyer.isCrossed = addSightLines(graph, nodes, ownBerths, walls, traits).isWhole;
-    if (!foyer.isCrossed) foyer.approaches.forEach((node) => joinToAxis({ node, inside: node.at }));
-  }
-  const stillNeeded = new Set(foyers.flatMap((foyer) => (foyer.isCrossed ? [] : foyer.edges)));
-  for (const edge of foyerEdges) if (!stillNeeded.has(edge)) graph.unlink(edge);
+  // A bay that the centre line only passes is served from the line.
+  const lines = linesOf(axis);
+  const foyers = wideParts.filter((part) => lines.some((edge) => runsThrough(part, edge)));
+  const byFoyer = groupBy(terminals, (terminal) =>
+    foyers.find((foyer) => opensOnto(foyer, terminal, walls, tracks)),
+  );
+  joinToAxis(hall, byFoyer.get(undefined) ?? [], tracks);
+  if (!foyers.length) return;
+  crossFoyers(
+    hall,
+    foyers.map((foyer) => ({ ...foyer, terminals: byFoyer.get(foyer) ?? [] })),
+  );
 }
 
 /** Joins the doors of a room, a stairwell or a lift by the straightest way through it. */

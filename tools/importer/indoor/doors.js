@@ -13,7 +13,10 @@ export const farEnd = (end) => end.door.ends.find((other) => other !== end);
 
 export function addDoor(graph, storey, feature, { at, sides }) {
   const { tags } = feature;
-  const isPrivate = accessOf(tags) === 'private' || sides.some(({ space }) => space?.isPrivate);
+  const isPrivate =
+    feature.isLastResort ||
+    accessOf(tags) === 'private' ||
+    sides.some(({ space }) => space?.isPrivate);
   // A door on a half level that is not drawn has steps to it that are not drawn either.
   const isOffFloor = feature.levels?.every((level) => level !== storey.level) ?? false;
   const stepped = !isStepFree(tags) || isOffFloor;

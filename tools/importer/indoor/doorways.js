@@ -1,5 +1,13 @@
 import { minBy } from '../collections.js';
-import { between, directionTo, distance, leftOf, moved, reversed } from '../geometry/vectors.js';
+import {
+  between,
+  directionTo,
+  distance,
+  dot,
+  leftOf,
+  moved,
+  reversed,
+} from '../geometry/vectors.js';
 import { isSet } from '../tags/access.js';
 import { planLineSpur, spaceBeyond } from './terminals.js';
 
@@ -17,11 +25,11 @@ export function sideOf(storey, at, direction, isEntrance = false) {
   if (next) return { direction, ...next };
   const onLines = (reachM) => {
     const spur = planLineSpur(storey, { ...bare, node: { at } }, reachM);
-    const isOnThisSide = spur && storey.facades.isClear(moved(at, direction, 0.2), spur.spot.point);
-    return isOnThisSide &&
-      distance(spur.spot.point, moved(at, direction, 0.1)) < distance(spur.spot.point, at) + 0.09
-      ? { ...bare, spur }
-      : undefined;
+    if (!spur) return undefined;
+    const { point } = spur.spot;
+    const isBehind = dot(directionTo(at, point), direction) < -0.9;
+    const isOnThisSide = !isBehind && storey.facades.isClear(moved(at, direction, 0.2), point);
+    return isOnThisSide ? { ...bare, spur } : undefined;
   };
   const close = onLines(LINE_AT_DOOR_M);
   if (close) return close;

@@ -23,8 +23,8 @@ function possibleOpenings(space) {
   return onHalls.length ? onHalls : doorways.slice(0, 1);
 }
 
-const open = (graph, { storey }, doorway, tags = {}) =>
-  addDoor(graph, storey, { role: 'door', at: doorway.at, tags }, doorway);
+const open = (graph, { storey }, doorway, isLastResort = false) =>
+  addDoor(graph, storey, { role: 'door', at: doorway.at, tags: {}, isLastResort }, doorway);
 
 /** The doorway on this floor that stands above or below one of the shaft's mapped doors. */
 function doorwayInLine(space, mappedDoors) {
@@ -42,7 +42,7 @@ function openWalledShaft(graph, space, mappedDoors, notes) {
   if (!doorway) return;
   // Stairs that have doors on other floors may truly have none here, so the guess is a last resort.
   const isDoubtful = space.shaft.role === 'stairwell' && mappedDoors.length > 0;
-  open(graph, space, doorway, isDoubtful ? { foot: 'private' } : {});
+  open(graph, space, doorway, isDoubtful);
   if (!isDoubtful) space.storey.doorways.push(doorway);
   notes.add('guessedOpening', space.feature, space.storey.level);
 }

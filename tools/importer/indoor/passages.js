@@ -6,7 +6,7 @@ import { distance } from '../geometry/vectors.js';
 import { current, neighboursOf, otherEnd } from '../graph/Graph.js';
 import { closePrivateWays } from '../graph/tidy.js';
 import { wireRoom } from '../graph/wireSpace.js';
-import { isSet } from '../tags/access.js';
+import { accessOf, isSet } from '../tags/access.js';
 import { farEnd } from './doors.js';
 import { floorPartsOf, isPassageRoom } from './spaces.js';
 
@@ -16,10 +16,10 @@ const THROUGH_PRIVATE_DOOR = 3;
 const doorPenalty = (door) => (door.isPrivate ? 0.5 : 0) + (door.stepped ? 0.25 : 0);
 
 /** Whether an end lies in a room that routes keep out of. */
-export const isInClosedRoom = ({ space }) => space?.kind === 'room' && !space.isPublic;
+const isInClosedRoom = ({ space }) => space?.kind === 'room' && !space.isPublic;
 
 /** Makes a door's two nodes one. */
-export function openDoor(graph, door) {
+function openDoor(graph, door) {
   const inner = door.ends.find((end) => !end.isOutdoors);
   graph.merge(inner.node, farEnd(inner).node);
   if (farEnd(inner).isOutdoors) current(inner.node).kind = 'entrance';
@@ -108,9 +108,29 @@ function findOnlyWays(graph, doors) {
   return { crossings, reached };
 }
 
-/**
- * Opens the doors that routes use, and sets each room's `entries`: the ends that it is reached by.
- */
+/** The ends of a room's doors by which routes arrive at it. */
+function entriesOf(room, exits, reached) {
+  const isWayIn = (end) => {
+    const outer = farEnd(end);
+    if (room.isPublic) return end.door.isOpen && outer.space?.kind !== 'room';
+    if (exits.includes(end) || isInClosedRoom(outer) || end.door.isPrivate) return false;
+    return reached.has(current(outer.node));
+  };
+  const usual = room.doors.filter(isWayIn);
+  const lastResort = room.isPublic ? room.doors[0] : room.entry;
+  return usual.length || !lastResort ? usual : [lastResort];
+}
+
+/** Joins the doors that lead on from a room to one of its entries: two would make a short cut. */
+function wirePassage(graph, room, exits) {
+  const isAsGood = (end) => end === room.entry || (!end.door.stepped && !farEnd(end).isOutdoors);
+  const nearest = minBy(room.entries.filter(isAsGood), ({ node }) =>
+    distance(node.at, exits[0].node.at),
+  );
+  wireThrough(graph, room, [nearest ?? room.entry, ...exits]);
+}
+
+/** Opens the doors that routes use, and sets each room's `entries`. */
 export function openDoors(graph, storeys, notes) {
   const doors = storeys.flatMap((storey) => storey.doors);
   for (const door of doors) {
@@ -118,39 +138,21 @@ export function openDoors(graph, storeys, notes) {
   }
   closePrivateWays(graph);
   const { crossings, reached } = findOnlyWays(graph, doors);
-  // An outside door of a room is a way in, but never a way on to a path that is cut off.
+  // A back door is a way in, but never a way on to a scrap of path that is cut off.
   const needed = crossings.filter((end) => !farEnd(end).isOutdoors);
   const exitsByRoom = groupBy(needed.filter(isInClosedRoom), ({ space }) => space);
-  const isCrossed = new Set(needed.map(({ door }) => door));
 
-  for (const room of storeys.flatMap(({ spaces }) =>
-    spaces.filter(({ kind }) => kind === 'room'),
-  )) {
+  const rooms = storeys.flatMap(({ spaces }) => spaces).filter(({ kind }) => kind === 'room');
+  for (const room of rooms) {
     const exits = exitsByRoom.get(room) ?? [];
-    const fromPublic = room.doors.filter((end) => {
-      const outer = farEnd(end);
-      if (exits.includes(end) || outer.space === room || isInClosedRoom(outer)) return false;
-      return room.isPublic
-        ? end.door.isOpen && outer.space?.kind !== 'room'
-        : !end.door.isPrivate && reached.has(current(outer.node));
-    });
-    const fallback = room.isPublic ? room.doors.slice(0, 1) : [room.entry].filter(Boolean);
-    room.entries = fromPublic.length ? fromPublic : fallback;
-    if (!exits.length) continue;
-    const equals = room.entries.filter(
-      (end) => end === room.entry || (!end.door.stepped && !farEnd(end).isOutdoors),
-    );
-    const entry = minBy(equals, ({ node }) => distance(node.at, exits[0].node.at)) ?? room.entry;
-    wireThrough(graph, room, [entry, ...exits]);
+    room.entries = entriesOf(room, exits, reached);
+    if (exits.length) wirePassage(graph, room, exits);
   }
-  for (const end of needed) {
-    if (end.door.isPrivate && !isInClosedRoom(farEnd(end)) && end.door.feature.tags.access) {
-      notes.add('privateWay', end.door.feature, end.door.storey.level);
-    }
+  for (const { door } of needed.filter((end) => !isInClosedRoom(farEnd(end)))) {
+    if (accessOf(door.feature.tags) === 'private')
+      notes.add('privateWay', door.feature, door.storey.level);
   }
-  const entryDoors = storeys.flatMap(({ spaces }) =>
-    spaces.flatMap(({ entries = [] }) => entries.map(({ door }) => door)),
-  );
-  for (const door of new Set([...isCrossed, ...entryDoors]))
+  for (const { door } of [...needed, ...rooms.flatMap(({ entries }) => entries)]) {
     if (!door.isOpen) openDoor(graph, door);
+  }
 }

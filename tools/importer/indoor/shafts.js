@@ -7,6 +7,7 @@ import { approachPoint } from '../graph/spurs.js';
 import { wireRoom } from '../graph/wireSpace.js';
 import { pointsOf } from '../read/features.js';
 import { accessOf, isSet, isStepFree } from '../tags/access.js';
+import { floorOf } from '../tags/levels.js';
 import { storeysOf } from './blocks.js';
 import { joinPoint } from './terminals.js';
 
@@ -72,13 +73,11 @@ export function addPointStops(graph, block) {
 export function wireShaftFloor(graph, { storey, shaft, polygon, terminals }) {
   if (!terminals.length) return;
   const middle = middleOf(polygon);
-  const onlyLevel = new Set(shaft.parts.flatMap(({ levels }) => levels)).size === 1;
-  const hasFlight = storey.block.flights.some(({ at }) => contains(polygon, at));
-  if (
-    onlyLevel &&
-    shaft.role === 'stairwell' &&
-    !shaft.parts.some((part) => storeysOf(part, storey.block).length > 1)
-  ) {
+  const staysOnFloor = shaft.parts
+    .flatMap((part) => storeysOf(part, storey.block))
+    .every((each) => each === storey);
+  if (staysOnFloor && shaft.role === 'stairwell') {
+    const hasFlight = storey.block.flights.some(({ at }) => contains(polygon, at));
     // With no other floor to reach, it is a landing for drawn flights or a few steps in the way.
     wireRoom(graph, polygon, terminals, hasFlight ? {} : { kind: 'stairs', stepFree: false });
     return;
@@ -102,17 +101,15 @@ export function linkStops(graph, { role, parts, stops }) {
   if (parts.every(({ tags }) => accessOf(tags) === 'closed')) return;
   const { kind, floorM } = TRAVEL[role];
   const rising = stops.toSorted((a, b) => a.storey.level - b.storey.level);
-  const isDrawnBetween = ([low, high]) =>
-    high.storey.floor - low.storey.floor <= 1 ||
-    parts.some(
-      ({ levels }) => levels[0] <= low.storey.level && levels.at(-1) >= high.storey.level,
-    ) ||
-    parts.filter(({ levels }) => levels[0] > low.storey.level && levels[0] < high.storey.level)
-      .length > 0;
+  const floors = new Set(parts.flatMap(({ levels }) => levels.map(floorOf)));
+  const hasGap = ([{ storey: low }, { storey: high }]) =>
+    high.floor - low.floor > 1 &&
+    !floors.has(low.floor + 1) &&
+    !parts.some(({ levels }) => levels.includes(low.level) && levels.includes(high.level));
   const pairs =
     role === 'lift'
       ? rising.flatMap((low, i) => rising.slice(i + 1).map((high) => [low, high]))
-      : segmentsOfLine(rising).filter(isDrawnBetween);
+      : segmentsOfLine(rising).filter((pair) => !hasGap(pair));
   for (const [low, high] of pairs.filter(([a, b]) => a.storey !== b.storey)) {
     graph.link(low, high, {
       kind,

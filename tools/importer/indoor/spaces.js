@@ -1,7 +1,6 @@
 // A space is `{ kind, polygon, storey, terminals, doors }`: a room, a hall (corridors and foyers
 // that are open to each other), or one floor of a shaft.
 import { groupBy } from '../../groupBy.js';
-import { minBy } from '../collections.js';
 import {
   areaOf,
   contains,
@@ -14,27 +13,18 @@ import {
   union,
 } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
-import {
-  directionTo,
-  distance,
-  leftOf,
-  moved,
-  reversed,
-  segmentsOfLine,
-  segmentsOfRings,
-} from '../geometry/vectors.js';
 import { accessOf, isStepFree } from '../tags/access.js';
 import { footprintOf } from './flights.js';
+import { ON_WALL_M, outlinesOf, wallLinesOf } from './wallLines.js';
 
 const WALL_THICKNESS_M = 0.1;
 const DRAWING_SLIP_M = 0.04;
 const NARROWEST_PASSAGE_M = 0.44;
-const ON_WALL_M = 0.4;
+
 const STRAIGHT_WITHIN_M = 0.02;
 const PASSAGE_ROOMS = ['corridor', 'entrance', 'lobby', 'foyer', 'hallway'];
 
 const polygonsOf = (features) => features.map(({ polygon }) => polygon);
-const outlinesOf = (polygons) => polygons.flatMap(segmentsOfRings);
 
 export const isPassageRoom = ({ tags }) => PASSAGE_ROOMS.includes(tags.room);
 
@@ -46,43 +36,6 @@ const createSpace = (storey, kind, polygon, fields) => ({
   doors: [],
   ...fields,
 });
-
-/** A wall for a door that not everyone may pass, where it stands in an open corridor or on a line. */
-function wallAround({ at }, hallEdges, lines) {
-  const shared = minBy(hallEdges.near(at, ON_WALL_M), ({ segment }) => distance(...segment));
-  if (shared) return [shared.segment];
-  const side = minBy(
-    [...hallEdges.near(at, 3), ...lines.near(at, ON_WALL_M)],
-    (near) => near.distance + (near.distance <= ON_WALL_M ? 3 : 0),
-  );
-  if (!side) return [];
-  const across = leftOf(directionTo(...side.segment));
-  const reach = (direction) =>
-    moved(at, direction, side.distance > ON_WALL_M ? hallEdges.freeRun(at, direction, 6) : 0.6);
-  return [[reach(across), reach(reversed(across))]];
-}
-
-function wallLinesOf(storey, closed, halls) {
-  const drawn = storey
-    .withRole('wall')
-    .flatMap(({ line, polygon }) => (line ? segmentsOfLine(line) : segmentsOfRings(polygon)));
-  const guarded = [...storey.withRole('door'), ...storey.withRole('gate')].filter(
-    ({ tags, role, isLevelGuessed }) =>
-      (accessOf(tags) !== 'public' || !isStepFree(tags)) && !(role === 'gate' && isLevelGuessed),
-  );
-  if (!guarded.length) return drawn;
-  const outlines = polygonsOf(storey.block.buildings);
-  const solid = createWalls([...drawn, ...outlinesOf(polygonsOf(closed))]);
-  const facades = createWalls(outlinesOf(outlines));
-  const hallEdges = createWalls(outlinesOf(halls.map(({ polygon }) => straighten(polygon, 0.05))));
-  const lines = createWalls(storey.withRole('way').flatMap(({ line }) => segmentsOfLine(line)));
-  const isInTheOpen = ({ at, tags }) =>
-    !solid.near(at, ON_WALL_M).length && !(tags.entrance && facades.near(at, ON_WALL_M).length);
-  return [
-    ...drawn,
-    ...guarded.filter(isInTheOpen).flatMap((door) => wallAround(door, hallEdges, lines)),
-  ];
-}
 
 /** Drops slivers, such as the gap that is left where a wall stops just short of another. */
 function walkableParts(polygons) {
@@ -154,6 +107,7 @@ function shaftSpaces(storey) {
 
 /** Works out a storey's spaces and walls, and adds the ways to look them up. */
 export function addSpaces(storey) {
+  storey.facades = createWalls(outlinesOf(storey.block.buildings));
   const doors = createIndex(storey.withRole('door'), ({ at }) => [at]);
   const hasDoor = ({ polygon }) =>
     doors
@@ -191,9 +145,8 @@ export function addSpaces(storey) {
   storey.spacesAround = index.around;
   storey.spaceAt = (point) => index.around([point]).find(({ polygon }) => contains(polygon, point));
   storey.wallLines = createWalls(wallLines);
-  storey.walls = createWalls([...wallLines, ...outlinesOf(polygonsOf(closed))]);
-  storey.edges = createWalls(outlinesOf(polygonsOf(storey.spaces)));
-  storey.facades = createWalls(outlinesOf(polygonsOf(storey.block.buildings)));
+  storey.walls = createWalls([...wallLines, ...outlinesOf(closed)]);
+  storey.edges = createWalls(outlinesOf(storey.spaces));
 }
 
 /** The floor of a closed space, less any smaller ones that are drawn inside it. */

@@ -53,8 +53,7 @@ export function pointDrafts(storeys, notes) {
         return [];
       }
       const { tags, at } = feature;
-      const building = storey.block.buildingAt(at);
-      current(node).building = building;
+      const building = (current(node).building ??= storey.block.buildingAt(at));
       return [{ tags, at, building, storey, doors: [current(node)] }];
     }),
   );

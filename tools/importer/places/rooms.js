@@ -1,5 +1,5 @@
 // A draft is a place before it has an id: `{ tags, at, doors, building?, storey?, polygon? }`.
-import { minBy } from '../collections.js';
+import { minBy, unique } from '../collections.js';
 import { current } from '../graph/Graph.js';
 import { farEnd } from '../indoor/doors.js';
 import { isPassageRoom } from '../indoor/spaces.js';
@@ -8,7 +8,7 @@ import { isNamed } from '../tags/placeKinds.js';
 function markDoor({ node: drawnNode, direction }, building) {
   const node = current(drawnNode);
   if (node.kind !== 'entrance') Object.assign(node, { kind: 'door', facing: direction });
-  node.building = building;
+  node.building ??= building;
   return node;
 }
 
@@ -44,9 +44,10 @@ function draftOf(graph, floors) {
     lodgers,
     at: feature.at,
     polygon,
-    building: feature.building,
+    // A door in a wall that two buildings share belongs to one of them, and takes its room along.
+    building: doors[0].building,
     storey: doors[0].storey,
-    doors: [...new Set(doors)],
+    doors: unique(doors).filter(({ building }) => building === doors[0].building),
     doorless: !entries.length && Boolean(stops.length),
     spaces: floors,
   };

@@ -112,11 +112,11 @@ function flightSvg(pen, { line, widthM, hasSteps }) {
   ].join('');
 }
 
-function doorwaySvg(pen, { at, normal, isEntrance }) {
+function doorwaySvg(pen, { at, normal, isEntrance, isInOuterWall }) {
   const gap = pen.lines(
     [across(at, normal, isEntrance ? ENTRANCE_M : DOOR_M)],
     colors.hall,
-    OUTER_WALL_M + 0.04,
+    (isInOuterWall ? OUTER_WALL_M : WALL_M) + 0.04,
   );
   return isEntrance
     ? gap + pen.lines([across(at, normal, ENTRANCE_M)], colors.entrance, FINE_LINE_M)
@@ -130,7 +130,10 @@ export function planSvg(sketch, frame, fillOf) {
   const rooms = sketch.rooms.toSorted((a, b) => areaOf(b.polygon) - areaOf(a.polygon));
   const layers = [
     slabs.map((slab) =>
-      pen.fill(slab, sketch.halls.length || sketch.lines.length ? colors.slab : colors.hall),
+      pen.fill(
+        slab,
+        sketch.halls.length || sketch.lines.length || !rooms.length ? colors.slab : colors.hall,
+      ),
     ),
     // Edges go under all the fills, so that no seam shows where two corridors meet.
     sketch.halls.map((hall) => pen.edge(hall, colors.hallEdge, 2 * WALL_M)),

@@ -83,6 +83,7 @@ function addDetails(storey, sketches) {
       sketch.doorways.push({
         at,
         normal: sides[0].direction,
+        isInOuterWall: storey.facades.near(at, 0.3).length > 0,
         isEntrance: isEntrance && sides.some((side) => side.isOutdoors),
       });
     }
