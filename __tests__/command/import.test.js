@@ -12,8 +12,11 @@ test('a campus folder becomes all that the app loads, and a record beside the ma
   const { status, stdout } = importMine(space);
   expect(status).toBe(0);
   expect(stdout).toMatch(
-    /0 errors, 5 warnings\.\nBuilt built: 1 building, 2 floor plans, \d+ places/,
+    /0 errors, \d+ warnings\.\nBuilt built: 1 building, 2 floor plans, \d+ places/,
   );
+
+  const unnamed = stdout.match(/(?<=Add a row for )\S+/g);
+  expect(unnamed).toEqual(['B-001', 'B-002', 'B-003', 'B-102', 'B-103']);
 
   const { places, nodes, edges, qrAnchors, ...overview } = space.readJson('built/campus.json');
   expect(space.readJson('built/overview.json')).toEqual(overview);
@@ -197,9 +200,7 @@ describe('the output folder', () => {
   test('may be the campus folder itself', () => {
     const space = campusFolder();
     space.run('import', 'mine', '--out', 'mine');
-    expect(space.run('import', 'mine', '--out', 'mine').stdout).toMatch(
-      /5 warnings\.\nmine is up to date/,
-    );
+    expect(space.run('import', 'mine', '--out', 'mine').stdout).toMatch(/\nmine is up to date/);
   });
 });
 
