@@ -24,10 +24,11 @@ describe('setting off', () => {
   });
 
   test("from a room starts with one's back to its door", () => {
-    expect(directions(campus, 'door-A-101', 'A-103').slice(0, 2)).toEqual([
-      'Leave Room A-101.',
-      'With the door behind you, turn right. Walk 15 m to the second door on your right.',
-    ]);
+    const opens = (language) => directions(campus, 'door-A-101', 'A-103', { language })[0];
+    expect(opens('en')).toBe(
+      'With your back to Room A-101, turn right. Walk 20 m to the second door on your right.',
+    );
+    expect(opens('ar')).toMatch(/^اجعل باب قاعة A-101 خلفك وانعطف يمينًا\./);
   });
 
   test('from a lift in the middle of a corridor names a room, not a side', () => {

@@ -154,14 +154,16 @@ describe('an entrance', () => {
 
   test('just off the path is told by its side, and left by name', () => {
     const { campus } = besideAPath(0);
-    expect(directions(campus, 'p0', 'A1')[1]).toMatch(/^Enter Building A on your right\./);
+    expect(directions(campus, 'p0', 'A1')[1]).toMatch(
+      /^Enter Building A by the door on your right\./,
+    );
     const exit = routeOn(campus, 'door', 'end').steps.find((step) => step.exit);
     expect(exit).toMatchObject({ kind: 'walk', nodeId: 'way-in' });
     expect([exit.buildingId, exit.level]).toEqual([undefined, undefined]);
-    expect(directions(campus, 'door', 'end').slice(1, 3)).toEqual([
-      'Leave Building A.',
-      'Once outside, turn right. Walk 30 m to Room end.',
-    ]);
+    expect(exit.text).toBe('Leave Building A and turn right. Then walk 35 m to Room end.');
+    expect(directions(campus, 'door', 'end', { language: 'ar' })[1]).toMatch(
+      /^اخرج من المبنى A وانعطف يمينًا\./,
+    );
   });
 
   test('is behind a walker who turns in its doorway', () => {
@@ -169,8 +171,9 @@ describe('an entrance', () => {
     node('north', 2.5, 55);
     join(['way-in', 'north']);
     place('N', 'north', 2.5, 55);
-    const turn = routeOn(campus, 'door', 'N').steps.find((step) => step.kind === 'turnRight');
-    expect([turn.nodeId, turn.buildingId, turn.level]).toEqual(['way-in', undefined, undefined]);
+    const { steps } = routeOn(campus, 'door', 'N');
+    expect(steps[1]).toMatchObject({ exit: true, nextTurn: { kind: 'turnRight' } });
+    expect(steps.map((step) => step.buildingId)).toEqual(['A', undefined, undefined]);
   });
 
   test('up outdoor steps is no floor change, and says which floor it opens onto', () => {

@@ -88,7 +88,9 @@ test('two turns a pace apart are told together, on the side that they take', () 
       ],
       turnedDeg,
     );
-    expect(directions(campus, 'p0', 'end')[1]).toMatch(/^Turn left, then left again\./);
+    expect(directions(campus, 'p0', 'end')[1]).toMatch(
+      /^Turn left at the corner, then left again\./,
+    );
   });
 });
 
@@ -100,7 +102,9 @@ test('a turn outdoors names the building that it leads towards', () => {
     [40, 90],
   ]);
   building('L', [50, 20, 70, 40]);
-  expect(directions(campus, 'p0', 'end')[1]).toBe('Turn right towards Building L. Walk 40 m.');
+  expect(directions(campus, 'p0', 'end')[1]).toBe(
+    'Turn right towards Building L. Walk 40 m to the corner.',
+  );
 });
 
 test('the lines across an open square make neither forks nor turns', () => {

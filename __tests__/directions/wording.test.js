@@ -81,9 +81,9 @@ describe('a whole route', () => {
 
   test('reads in Arabic', () => {
     expect(directions(campus, 'avenue', 'A-203', { language: 'ar', stepFree: true })).toEqual([
-      'اتجه شرقًا. امشِ 60 مترًا.',
-      'انعطف يسارًا. امشِ 40 مترًا حتى مدخل مبنى العمارة.',
-      'ادخل مبنى العمارة. ثم امشِ 10 أمتار.',
+      'اتجه شرقًا. امشِ 60 مترًا حتى الزاوية.',
+      'انعطف يسارًا عند الزاوية. امشِ 40 مترًا حتى مدخل مبنى العمارة.',
+      'ادخل مبنى العمارة. ثم امشِ 10 أمتار حتى نهاية الممر.',
       'انعطف يمينًا نحو قاعة A-001. امشِ 50 مترًا حتى المصعد.',
       'اصعد بالمصعد إلى الطابق الثاني. ثم امشِ 25 مترًا حتى الباب الأول على يسارك.',
       'معمل الفيزياء (A-203): الباب الأول على يسارك.',
@@ -92,10 +92,10 @@ describe('a whole route', () => {
 
   test('reads in English', () => {
     expect(directions(campus, 'avenue', 'A-203')).toEqual([
-      'Head east. Walk 60 m.',
-      'Turn left. Walk 40 m to the entrance of Architecture Building.',
-      'Enter Architecture Building. Then walk 10 m.',
-      'Turn left. Walk 10 m to the stairs.',
+      'Head east. Walk 60 m to the corner.',
+      'Turn left at the corner. Walk 40 m to the entrance of Architecture Building.',
+      'Enter Architecture Building. Then walk 10 m to the far end.',
+      'Turn left at the far end. Walk 10 m to the stairs.',
       'Take the stairs up to floor 2. Then walk 35 m to the third door on your right.',
       'Physics Lab (A-203) is the third door on your right.',
     ]);
@@ -106,7 +106,7 @@ describe('a whole route', () => {
     const arabic = routeOn(campus, 'door-A-104', 'gate', { language: 'ar' });
     const words = ({ steps }) => steps.map((step) => wordStep(step, 'ar'));
     expect(words(english)).toEqual(words(arabic));
-    expect(words(english)[2].title).toBe('انزل الدرج إلى الطابق الأرضي');
+    expect(words(english)[1].title).toBe('انزل الدرج إلى الطابق الأرضي');
   });
 });
 
@@ -117,6 +117,12 @@ describe('a name inside a sentence', () => {
   test('keeps its code in order', () => {
     expect(arrival({ nameAr: 'معمل الحاسب', code: '2-101' }, 'ar')).toBe(
       'معمل الحاسب (\u20662-101\u2069) على يسارك',
+    );
+  });
+
+  test('takes a plural verb for toilets', () => {
+    expect(arrival({ nameAr: 'دورة مياه', nameEn: "Men's Toilets" }, 'en')).toBe(
+      "Men's Toilets are on your left",
     );
   });
 

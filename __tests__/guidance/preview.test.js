@@ -61,10 +61,31 @@ describe('a preview', () => {
   });
 });
 
+test('outdoor paths that are given a level can still be snapped to', () => {
+  const campus = widerCampus();
+  for (const node of campus.nodes) node.level ??= 0;
+  walker = walkerOn(campus);
+  walker.gps(0, -40);
+  walker.preview('A-203');
+  expect(walker.view().route.startNodeId).toBe('courtyard');
+});
+
 describe('with no step-free route', () => {
   beforeEach(() => {
     walker.scan('A0');
     walker.preview('A-301', true);
+  });
+
+  test('a new start that has one takes the stairs out of the route again', () => {
+    walker.send('normalRoute');
+    walker.scan('GATE');
+    expect(walker.view()).toMatchObject({ stairsWarning: true, route: { hasStairs: true } });
+    walker.scan('ATTIC');
+    expect(walker.view()).toMatchObject({
+      stepFree: true,
+      stairsWarning: false,
+      route: { stepFree: true },
+    });
   });
 
   test('the normal route is offered, and shown with a warning', () => {

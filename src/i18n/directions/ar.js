@@ -5,6 +5,7 @@ import { compassPoint, nameWithCode } from './labels.js';
 
 // No phrase agrees with a name, since a name's gender is not known.
 const SIDES = { left: ' على يسارك', right: ' على يمينك', ahead: ' أمامك مباشرة' };
+const HANDS = { left: 'اليسار', right: 'اليمين' };
 // The fatha tells شَمال, north, from شِمال, an everyday word for left.
 const COMPASS = [
   'إلى جهة الشَّمال',
@@ -25,17 +26,15 @@ const RELATIONS = {
 };
 const JUST_LEFT = {
   sign: 'وأنت تواجه اللافتة',
-  room: 'والباب خلفك',
   lift: 'عند خروجك من المصعد',
   stairs: 'عند خروجك من الدرج',
-  steps: 'بعد الدرجات',
+  steps: 'بعد الدرج',
   ramp: 'بعد المنحدر',
   entrance: 'بعد دخولك',
-  exit: 'بعد خروجك',
 };
 const GOALS = {
   stairs: 'الدرج',
-  steps: 'الدرجات',
+  steps: 'الدرج',
   escalator: 'الدرج المتحرك',
   lift: 'المصعد',
   ramp: 'المنحدر',
@@ -43,6 +42,10 @@ const GOALS = {
   exit: 'المخرج',
   bridge: 'الجسر',
   link: 'المبنى المجاور',
+  corner: 'الزاوية',
+  junction: 'التقاطع',
+  pathEnd: 'نهاية الممر',
+  farEnd: 'نهاية الممر',
 };
 
 const name = (label) => embed(label.nameAr, 'ar');
@@ -52,8 +55,19 @@ const side = (step) => SIDES[step.side] ?? '';
 const countedDoor = (door) => `الباب ${arabicOrdinal(door.doorCount)}${side(door)}`;
 const floor = (step) => floorName(step.level, 'ar');
 
-const landmarkOf = ({ landmark }) =>
-  landmark ? ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}` : '';
+// A room may be named after its occupant, so one turns from its door and never "leaves" it.
+const backToDoor = (step) => `اجعل باب ${nameGoal(step.place)} خلفك و`;
+
+function wayOf({ kind, turn: manner }) {
+  const isLeft = kind === 'turnLeft';
+  if (manner === 'slight') return `قليلًا إلى ${HANDS[isLeft ? 'left' : 'right']}`;
+  return `${isLeft ? 'يسارًا' : 'يمينًا'}${manner ? ' بزاوية حادة' : ''}`;
+}
+
+function thenTurn({ kind, nextTurn }) {
+  if (!nextTurn) return '';
+  return `، ثم ${wayOf(nextTurn)}${nextTurn.kind === kind ? ' مرة أخرى' : ''}${thenTurn(nextTurn)}`;
+}
 
 const through = (to) => (to.through ? `، عبر ${nameGoal(to.through)}` : '');
 
@@ -71,30 +85,31 @@ function bearings({ compassDeg, towards }) {
 /** One climbs stairs, and goes up *by* a lift: `by` is the preposition that the means needs. */
 function take(step, means, by, flatVerb) {
   const which = step.side ? `${means} الذي${side(step)}` : means;
-  if (!step.vertical) return `${flatVerb} ${which}`;
-  return `${step.vertical === 'up' ? 'اصعد' : 'انزل'} ${by}${which} إلى ${floor(step)}`;
+  const sense = step.vertical ?? step.slope;
+  if (!sense) return `${flatVerb} ${which}`;
+  return `${sense === 'up' ? 'اصعد' : 'انزل'} ${by}${which}${step.vertical ? ` إلى ${floor(step)}` : ''}`;
 }
 
 export function setOff(step) {
   if (step.from === 'sign') return `امضِ إلى الأمام ${JUST_LEFT.sign}`;
-  if (step.from === 'room') return `اخرج من ${nameGoal(step.place)}`;
+  if (step.from === 'room') return `${backToDoor(step)}امضِ إلى الأمام`;
   return `اتجه${bearings(step)}`;
 }
 
 export function turn(step) {
+  const { from, landmark } = step;
+  const verb = `انعطف ${wayOf(step)}`;
+  const after = thenTurn(step);
   if (step.around) return 'استدر لتصبح اللافتة خلفك';
-  const way = step.kind === 'turnLeft' ? 'يسارًا' : 'يمينًا';
-  const where = step.from ? ` ${JUST_LEFT[step.from]}` : landmarkOf(step);
-  if (step.turn === 'slight')
-    return `انعطف قليلًا إلى ${step.kind === 'turnLeft' ? 'اليسار' : 'اليمين'}${where}`;
-  if (step.twice) return `انعطف ${way}${where}، ثم ${way} مرة أخرى`;
-  return `انعطف ${way}${step.turn ? ' بزاوية حادة' : ''}${where}`;
+  if (from === 'room') return backToDoor(step) + verb + after;
+  if (from) return `${verb} ${JUST_LEFT[from]}${after}`;
+  if (!landmark) return verb + after;
+  const mark = ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}`;
+  return verb + (landmark.relation === 'towards' ? after + mark : mark + after);
 }
 
-export function fork({ keep }) {
-  if (keep === 'middle') return 'اسلك الطريق الأوسط عند التفرّع';
-  return `الزم ${keep === 'left' ? 'اليسار' : 'اليمين'} عند التفرّع`;
-}
+export const fork = ({ keep }) =>
+  keep === 'middle' ? 'اسلك الطريق الأوسط عند التفرّع' : `الزم ${HANDS[keep]} عند التفرّع`;
 
 export function enter(step) {
   const onFloor = step.newFloor ? `، لتصل إلى ${floor(step)}` : '';
@@ -102,14 +117,16 @@ export function enter(step) {
   return `ادخل ${building(step)}${step.side ? ` من الباب الذي${side(step)}` : ''}${onFloor}`;
 }
 
-export const exit = (step) =>
-  `اخرج من ${building(step)}${step.side ? ` عبر الباب الذي${side(step)}` : ''}`;
-
-export function stairs(step) {
-  if (step.escalator) return take(step, GOALS.escalator, 'ب', 'استخدم');
-  if (step.vertical) return take(step, GOALS.stairs, '');
-  return `اسلك ${GOALS.steps}${step.side ? ` التي${side(step)}` : ''}`;
+export function exit(step) {
+  const { nextTurn } = step;
+  const andTurn = nextTurn ? ` وانعطف ${wayOf(nextTurn)}${thenTurn(nextTurn)}` : '';
+  return `اخرج من ${building(step)}${step.side ? ` عبر الباب الذي${side(step)}` : ''}${andTurn}`;
 }
+
+export const stairs = (step) =>
+  step.escalator
+    ? take(step, GOALS.escalator, 'ب', 'استخدم')
+    : take(step, GOALS.stairs, '', 'اسلك');
 
 export const lift = (step) => take(step, GOALS.lift, 'ب', 'استخدم');
 
@@ -121,11 +138,17 @@ export function arrive(step) {
   return `أنت عند ${nameGoal(step.place)}`;
 }
 
-function stretch({ walkM, goal }) {
+function onTheWay({ beside, curves }) {
+  if (beside) return `، بمحاذاة ${nameGoal(beside)}${side(beside)}`;
+  return curves ? `، مع انحناء الممر إلى ${HANDS[curves]}` : '';
+}
+
+function stretch(step) {
+  const { walkM, goal } = step;
   const until = goal
     ? ` ${goal.past ? 'حتى تتجاوز' : 'حتى'} ${nameGoal(goal)}${through(goal)}`
     : '';
-  return formatDistanceWalked(walkM, 'ar') + until;
+  return formatDistanceWalked(walkM, 'ar') + until + onTheWay(step);
 }
 
 export const walk = (step) => `امشِ ${stretch(step)}`;

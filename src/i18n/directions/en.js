@@ -15,6 +15,7 @@ const COMPASS = [
   'west',
   'north-west',
 ];
+const PLURAL_NAME = /\b(toilets|restrooms|showers|lockers)\b/i;
 const MANNERS = { slight: 'slightly ', sharp: 'sharply ' };
 const RELATIONS = {
   after: 'after',
@@ -25,13 +26,11 @@ const RELATIONS = {
 };
 const JUST_LEFT = {
   sign: 'Facing the sign',
-  room: 'With the door behind you',
   lift: 'As you leave the lift',
   stairs: 'As you leave the stairs',
   steps: 'After the steps',
   ramp: 'After the ramp',
   entrance: 'Once inside',
-  exit: 'Once outside',
 };
 const GOALS = {
   stairs: 'the stairs',
@@ -43,12 +42,17 @@ const GOALS = {
   exit: 'the exit',
   bridge: 'the bridge',
   link: 'the next building',
+  corner: 'the corner',
+  junction: 'the junction',
+  pathEnd: 'the end of the path',
+  farEnd: 'the far end',
 };
 
 const name = (label) => embed(nameOf(label, 'en'), 'en');
 const room = (label) => nameWithCode(label, 'en');
 const building = (step) => (step.building ? name(step.building) : 'the building');
 const side = (step) => SIDES[step.side] ?? '';
+const byTheDoor = (step) => (step.side ? ` by the door${side(step)}` : '');
 const countedDoor = (door) => `the ${ORDINALS[door.doorCount - 1]} door${side(door)}`;
 
 function floor(level) {
@@ -56,8 +60,16 @@ function floor(level) {
   return level === 0 || level === -1 ? `the ${words}` : words;
 }
 
-const landmarkOf = ({ landmark }) =>
-  landmark ? ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}` : '';
+const justLeft = (step) =>
+  step.from === 'room' ? `With your back to ${nameGoal(step.place)}` : JUST_LEFT[step.from];
+
+const wayOf = ({ kind, turn: manner }) =>
+  (MANNERS[manner] ?? '') + (kind === 'turnLeft' ? 'left' : 'right');
+
+function thenTurn({ kind, nextTurn }) {
+  if (!nextTurn) return '';
+  return `, then ${wayOf(nextTurn)}${nextTurn.kind === kind ? ' again' : ''}${thenTurn(nextTurn)}`;
+}
 
 const through = (to) => (to.through ? `, through ${nameGoal(to.through)}` : '');
 
@@ -73,22 +85,23 @@ function bearings({ compassDeg, towards }) {
 }
 
 function take(step, means) {
+  if (step.slope) return `Go ${step.slope} ${means}${side(step)}`;
   const climb = step.vertical ? ` ${step.vertical} to ${floor(step.level)}` : '';
   return `Take ${means}${side(step)}${climb}`;
 }
 
-export function setOff(step) {
-  if (step.from === 'sign') return 'Facing the sign, go straight ahead';
-  if (step.from === 'room') return `Leave ${nameGoal(step.place)}`;
-  return `Head${bearings(step)}`;
-}
+export const setOff = (step) =>
+  step.from ? `${justLeft(step)}, go straight ahead` : `Head${bearings(step)}`;
 
 export function turn(step) {
+  const { from, landmark } = step;
+  const way = wayOf(step);
+  const after = thenTurn(step);
   if (step.around) return 'Turn your back to the sign';
-  const verb = step.from ? `${JUST_LEFT[step.from]}, turn` : 'Turn';
-  const way = step.kind === 'turnLeft' ? 'left' : 'right';
-  if (step.twice) return `${verb} ${way}${landmarkOf(step)}, then ${way} again`;
-  return `${verb} ${MANNERS[step.turn] ?? ''}${way}${landmarkOf(step)}`;
+  if (from) return `${justLeft(step)}, turn ${way}${after}`;
+  if (!landmark) return `Turn ${way}${after}`;
+  const mark = ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}`;
+  return `Turn ${way}${landmark.relation === 'towards' ? after + mark : mark + after}`;
 }
 
 export const fork = ({ keep }) =>
@@ -97,11 +110,14 @@ export const fork = ({ keep }) =>
 export function enter(step) {
   const onFloor = step.newFloor ? `, on ${floor(step.level)}` : '';
   if (step.bridge) return `Cross the bridge${side(step)} to ${building(step)}${onFloor}`;
-  return `Enter ${building(step)}${side(step)}${onFloor}`;
+  return `Enter ${building(step)}${byTheDoor(step)}${onFloor}`;
 }
 
-export const exit = (step) =>
-  `Leave ${building(step)}${step.side ? ` by the door${side(step)}` : ''}`;
+export function exit(step) {
+  const { nextTurn } = step;
+  const andTurn = nextTurn ? ` and turn ${wayOf(nextTurn)}${thenTurn(nextTurn)}` : '';
+  return `Leave ${building(step)}${byTheDoor(step)}${andTurn}`;
+}
 
 export function stairs(step) {
   if (step.escalator) return take(step, GOALS.escalator);
@@ -116,16 +132,23 @@ export function arrive(step) {
   const place = nameGoal(step.place);
   if (!step.side) return `You are at ${place}`;
   const subject = step.place.type === 'entrance' ? place.replace('the', 'The') : place;
+  const verb = step.place.type === 'place' && PLURAL_NAME.test(place) ? 'are' : 'is';
   return step.doorCount
-    ? `${subject} is ${countedDoor(step)}`
-    : `${subject} is${side(step)}${through(step)}`;
+    ? `${subject} ${verb} ${countedDoor(step)}`
+    : `${subject} ${verb}${side(step)}${through(step)}`;
 }
 
-function stretch({ walkM, goal }) {
+function onTheWay({ beside, curves }) {
+  if (beside) return `, passing ${nameGoal(beside)}${side(beside)}`;
+  return curves ? `, as the path curves ${curves}` : '';
+}
+
+function stretch(step) {
+  const { walkM, goal } = step;
   const until = goal
     ? `${goal.past ? ', just past' : ' to'} ${nameGoal(goal)}${through(goal)}`
     : '';
-  return formatDistanceWalked(walkM, 'en') + until;
+  return formatDistanceWalked(walkM, 'en') + until + onTheWay(step);
 }
 
 export const walk = (step) => `Walk ${stretch(step)}`;

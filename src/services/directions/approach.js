@@ -1,9 +1,11 @@
 import { turnDeg } from '../../utils/geo.js';
+import { SHARP_DEG, SLIGHT_DEG } from './corners.js';
 import { runsOnward, throughDoorDeg } from './departure.js';
 import { bearingIfApart, spotFrom } from './walk.js';
 
 // A last turn this near to a door is not a step: the door is simply on that side.
 export const LAST_PACES_M = 4;
+const SHORT_WAY_IN_M = 5;
 const TURNED_TO_SIDE_DEG = 40;
 const ALONG_WALL_DEG = 55;
 const BESIDE_CORRIDOR_DEG = 15;
@@ -67,4 +69,17 @@ export function approach(walk, leg, passage, { bends, lastDeg }, surroundings) {
   }
 
   return aim === start ? {} : unmappedSide(walk, aim, passage, alongDeg, surroundings);
+}
+
+/**
+ * The side on which a leg's end lies, where its last corner only turns to face it from a few paces
+ * away. People say "it is on your left", not "turn left, and it is straight ahead".
+ */
+export function sideOfLastCorner(walk, { point, end, angle }, { start, aim }) {
+  const size = Math.abs(angle);
+  if (aim.atM - end.atM > SHORT_WAY_IN_M || size < SLIGHT_DEG || size > SHARP_DEG) return undefined;
+  if (point.atM - start.atM <= LAST_PACES_M) return undefined;
+  const passesDoor = walk.slice(point.index, aim.index).some(({ node }) => node.kind === 'door');
+  if (passesDoor) return undefined;
+  return angle > 0 ? 'right' : 'left';
 }

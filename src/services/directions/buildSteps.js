@@ -1,6 +1,7 @@
 import { departFromPassage, departFromStart } from './departure.js';
 import { legSteps } from './legSteps.js';
 import { findPassages } from './passages.js';
+import { describeStretch } from './sights.js';
 import { placeGoal } from './surroundings.js';
 import { textOf } from './wording.js';
 
@@ -15,12 +16,17 @@ function openingStep({ from, room }) {
   return step;
 }
 
-/** Tells the step before a turn which room marks that turn. */
-function foretellTurn(step, landmark) {
-  if (!landmark || landmark.relation === 'towards' || landmark.relation === 'leaving') return;
-  if (landmark.label.nameAr === step.towards?.label?.nameAr) return;
-  step.goal = { type: 'place', label: landmark.label };
-  if (landmark.relation === 'after') step.goal.past = true;
+/** Tells the step before a turn what marks that turn. Of many junctions, none is "the" junction. */
+function foretellTurn({ step, spot: ownSpot }, spot) {
+  if (!spot || spot.relation === 'leaving' || spot.type === 'junction') return;
+  if (spot.label && spot.label.nameAr === step.towards?.label?.nameAr) return;
+  const { relation, ...goal } = spot;
+  step.goal = goal;
+  if (relation === 'after') goal.past = true;
+  // One room is enough for one step.
+  if (!goal.label || step.landmark?.relation !== 'towards') return;
+  if (ownSpot) step.landmark = ownSpot;
+  else delete step.landmark;
 }
 
 /** Tells the step before a passage what it leads to. One that sets off names no side. */
@@ -41,13 +47,20 @@ function listMoves(walk, place, headingDeg, surroundings) {
   let departure = departFromStart(walk, headingDeg, surroundings);
   for (const passage of findPassages(walk, place, surroundings)) {
     const leg = legSteps(walk, departure, passage, ownRooms, surroundings);
-    const opensWithTurn = departure.from === 'sign' && leg.moves[0]?.point.index === 0;
+    const opensWithTurn = leg.moves[0]?.step.from && leg.moves[0].point.index === 0;
     if (!moves.length && passage.first > 0 && !opensWithTurn) {
       moves.push({ point: walk[0], step: openingStep(departure) });
     }
     if (leg.setOff) Object.assign(moves[moves.length - 1].step, leg.setOff);
     for (const move of leg.moves) {
-      if (moves.length) foretellTurn(moves[moves.length - 1].step, move.step.landmark);
+      const before = moves[moves.length - 1];
+      // GPS takes over at the exit, and would pass a turn that is right outside it unseen.
+      if (move.step.from === 'exit') {
+        const { from, ...turn } = move.step;
+        before.step.nextTurn = turn;
+        continue;
+      }
+      if (before) foretellTurn(before, move.spot);
       // An entrance belongs to its building, though one may turn there while staying outside.
       if (move.point.node.buildingId !== whereabouts.buildingId) move.endsAt = whereabouts;
       moves.push(move);
@@ -79,17 +92,20 @@ function listMoves(walk, place, headingDeg, surroundings) {
 export function buildSteps(walk, surroundings, { place, headingDeg, language }) {
   const moves = listMoves(walk, place, headingDeg, surroundings);
   return moves.map(({ point, goesOnFrom = point, endsAt = point.node, step }, index) => {
-    const nextM = (moves[index + 1]?.point ?? point).atM;
+    const next = moves[index + 1]?.point ?? point;
     step.index = index;
     step.nodeId = point.node.id;
     step.pathIndex = point.index;
-    step.distanceM = nextM - point.atM;
+    step.distanceM = next.atM - point.atM;
     if (endsAt.buildingId != null) {
       step.buildingId = endsAt.buildingId;
       if (endsAt.level != null) step.level = endsAt.level;
     }
-    const walkM = nextM - goesOnFrom.atM;
+    const walkM = next.atM - goesOnFrom.atM;
     if (walkM >= WORTH_TELLING_M && !moves[index + 1].step.from) step.walkM = walkM;
+    if (step.walkM && endsAt.buildingId == null) {
+      describeStretch(step, walk, goesOnFrom, next, surroundings);
+    }
     step.text = textOf(step, language);
     return step;
   });

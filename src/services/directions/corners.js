@@ -11,7 +11,7 @@ const LONGEST_SWERVE_M = 20;
 
 export const STRAIGHT_DEG = 20;
 export const SLIGHT_DEG = 45;
-const SHARP_DEG = 130;
+export const SHARP_DEG = 130;
 const SPIN_DEG = 210;
 
 /**
@@ -23,15 +23,19 @@ const SPIN_DEG = 210;
  * @property {number} outDeg the compass direction walked after it
  * @property {number} angle degrees turned, to the right if positive
  * @property {number} apexDeg degrees turned at the apex, either way
+ * @property {Corner} [second] a corner a few paces on, which is told with this one
  */
 
 /** The fields of the step that takes a corner. */
-export function turnFields({ angle, apexDeg }) {
+export function turnFields({ angle, apexDeg, second }) {
   const size = Math.abs(angle);
   const step = { kind: angle > 0 ? 'turnRight' : 'turnLeft' };
   if (size < SLIGHT_DEG) step.turn = 'slight';
   if (size > SHARP_DEG) step.turn = 'sharp';
-  if (size > SHARP_DEG && size - apexDeg > SLIGHT_DEG) step.twice = true;
+  if (second) step.nextTurn = turnFields(second);
+  else if (size > SHARP_DEG && size - apexDeg > SLIGHT_DEG) {
+    return { kind: step.kind, nextTurn: { kind: step.kind } };
+  }
   return step;
 }
 

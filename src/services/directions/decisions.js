@@ -9,6 +9,8 @@ const LONG_STRAIGHT_M = 15;
 const SOON_M = 25;
 const CURVE_DEG = 25;
 const BARELY_DEG = 30;
+// GPS cannot tell apart two turns that are this near.
+const ONE_STEP_OUTDOORS_M = 8;
 
 /** How far the walk bends within `reachM` of a corner, which on a wide curve is not far. */
 function bendNear({ point, end }, reachM, walk) {
@@ -50,4 +52,18 @@ export function decisionsAmong(corners, { start, aim, departure }, walk, surroun
     if (size < SLIGHT_DEG && Math.min(beforeM, afterM) < LONG_STRAIGHT_M) return false;
     return bendNear(corner, TIGHT_BEND_M, walk) >= CURVE_DEG;
   });
+}
+
+/** Makes one step of two outdoor corners that follow at once: "Turn right, then left". */
+export function pairCloseCorners(corners) {
+  const paired = [];
+  for (const corner of corners) {
+    const last = paired[paired.length - 1];
+    // The turn away from a sign is made on the spot, so it stays a step of its own.
+    const canPair =
+      last && !last.second && last.point.index > 0 && corner.point.node.buildingId == null;
+    if (canPair && corner.point.atM - last.end.atM <= ONE_STEP_OUTDOORS_M) last.second = corner;
+    else paired.push(corner);
+  }
+  return paired;
 }

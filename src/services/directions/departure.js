@@ -1,6 +1,8 @@
 import { turnDeg } from '../../utils/geo.js';
 import { bearing, bearingIfApart, pointedAlong } from './walk.js';
 
+const ONE_OPENING_DEG = 80;
+
 /**
  * @typedef {object} Departure How a walker sets off on a leg.
  * @property {number} index the point from which turns are reckoned
@@ -26,11 +28,19 @@ export function throughDoorDeg(walk, point, surroundings) {
   return inward(before, point) + inward(point, after) >= 0 ? wallDeg : (wallDeg + 180) % 360;
 }
 
-/** The direction of the only way on foot from a point, if it has just one. */
-function onlyWayDeg(walk, index, surroundings) {
-  const next = walk[index + 1];
-  if (!next || surroundings.neighbours(walk[index].vertex).length > 1) return undefined;
-  return bearingIfApart(walk[index], next);
+/** The way that someone faces on stepping out at a point, where all its ways on foot agree. */
+function wayOutDeg(walk, index, surroundings) {
+  const point = walk[index];
+  const ourDeg = walk[index + 1] && bearingIfApart(point, walk[index + 1]);
+  if (ourDeg === undefined) return undefined;
+  let least = 0;
+  let most = 0;
+  for (const way of surroundings.neighbours(point.vertex)) {
+    const angle = turnDeg(ourDeg, bearingIfApart(point, way) ?? ourDeg + 180);
+    least = Math.min(least, angle);
+    most = Math.max(most, angle);
+  }
+  return most - least <= ONE_OPENING_DEG ? (ourDeg + (least + most) / 2 + 360) % 360 : undefined;
 }
 
 /** The departure from a route's start. Only a sign or a room's door tells how the walker faces. */
@@ -41,7 +51,7 @@ export function departFromStart(walk, headingDeg, surroundings) {
   if (!room || !next || start.node.kind !== 'door' || room.doorless) return { index: 0 };
 
   const inwardDeg = start.node.facingDeg;
-  const facingDeg = inwardDeg == null ? onlyWayDeg(walk, 0, surroundings) : (inwardDeg + 180) % 360;
+  const facingDeg = inwardDeg == null ? wayOutDeg(walk, 0, surroundings) : (inwardDeg + 180) % 360;
   const goesOut =
     facingDeg !== undefined && pointedAlong(facingDeg, bearing(start, next)) === facingDeg;
   return goesOut ? { index: 0, facingDeg, from: 'room', room } : { index: 0 };
@@ -50,7 +60,7 @@ export function departFromStart(walk, headingDeg, surroundings) {
 /** The departure after a passage, which the walker came to heading `arrivalDeg`. */
 export function departFromPassage(walk, { type, first, last }, arrivalDeg, surroundings) {
   if (type === 'lift' || type === 'stairs') {
-    return { index: last, facingDeg: onlyWayDeg(walk, last, surroundings), from: type };
+    return { index: last, facingDeg: wayOutDeg(walk, last, surroundings), from: type };
   }
   if (runsOnward(type)) {
     // A level ramp or a bridge is still ahead of the walker, so no turn comes "after" it yet.

@@ -1,10 +1,12 @@
-import { approach } from './approach.js';
+import { approach, sideOfLastCorner } from './approach.js';
 import { acrossSquares, findBends, joinBends, turnFields } from './corners.js';
-import { decisionsAmong } from './decisions.js';
+import { decisionsAmong, pairCloseCorners } from './decisions.js';
 import { countDoors } from './doorCount.js';
 import { forkAt } from './forks.js';
+import { shapeOfCorner } from './junctions.js';
 import { roomAtTurn, roomOnTheWay } from './rooms.js';
 import { bearings, sightAfterTurn } from './sights.js';
+import { placeGoal } from './surroundings.js';
 
 // A turn this soon is told by what the walker has just left: "Once inside, turn left".
 const AT_ONCE_M = 4.5;
@@ -27,26 +29,33 @@ function addForks(moves, walk, from, to, surroundings) {
   }
 }
 
-/** The move at a corner that lies between the points `since` and `until`. */
+/** The move at a corner that lies between the points `since` and `until`. `spot` marks where. */
 function turnMove(walk, corner, since, until, leg, surroundings) {
   const step = turnFields(corner);
-  const { from, facingDeg } = leg.departure;
+  const { from, facingDeg, room } = leg.departure;
   const soonM = from === 'sign' ? 0 : AT_ONCE_M;
   const atOnce = since === leg.start && corner.point.atM - since.atM <= soonM;
   if (from && atOnce && facingDeg !== undefined) {
     step.from = from;
+    if (room) step.place = placeGoal(room);
     if (from === 'sign' && Math.abs(corner.angle) > ABOUT_TURN_DEG) step.around = true;
-    return { point: from === 'sign' ? leg.start : corner.apex, step };
+    return { point: from === 'sign' || room ? leg.start : corner.apex, step };
   }
+  const point = corner.apex;
   // "Turn slightly left" says too little where another way does so as well.
-  const fork =
-    step.turn === 'slight' && corner.apex !== leg.start && forkAt(walk, corner.apex, surroundings);
-  if (fork) return { point: corner.apex, step: fork };
-  const landmark =
-    roomAtTurn(walk, corner, since, leg, surroundings) ??
-    sightAfterTurn(walk, corner, until, leg, surroundings);
+  const mayFork = step.turn === 'slight' && !corner.second && point !== leg.start;
+  const fork = mayFork && forkAt(walk, point, surroundings);
+  if (fork) return { point, step: fork };
+
+  const spot = roomAtTurn(walk, corner, since, until, leg, surroundings);
+  if (spot) {
+    step.landmark = spot;
+    return { point, step, spot };
+  }
+  const shape = shapeOfCorner(walk, corner, surroundings);
+  const landmark = sightAfterTurn(walk, corner.second ?? corner, until, leg, surroundings) ?? shape;
   if (landmark) step.landmark = landmark;
-  return { point: corner.apex, step };
+  return { point, step, spot: shape };
 }
 
 /**
@@ -61,11 +70,15 @@ export function legSteps(walk, departure, passage, ownRooms, surroundings) {
   const line = findBends(acrossSquares(walk, start, aim, surroundings), departure.facingDeg);
   const end = approach(walk, leg, passage, line, surroundings);
 
-  const corners = decisionsAmong(joinBends(line.bends), leg, walk, surroundings);
+  const decisions = decisionsAmong(joinBends(line.bends), leg, walk, surroundings);
+  const last = decisions[decisions.length - 1];
+  const cornerSide = last && end.side === 'ahead' && sideOfLastCorner(walk, last, leg);
+  if (cornerSide) decisions.pop();
   const unoriented = departure.facingDeg === undefined && aim !== start;
   // Someone who could be facing any way is better told where to aim after the first few paces.
-  const skipsTurn = unoriented && corners[0]?.point.atM - start.atM < FIRST_PACES_M;
-  const setsOffFrom = skipsTurn ? corners.shift().end : start;
+  const skipsTurn = unoriented && decisions[0]?.point.atM - start.atM < FIRST_PACES_M;
+  const setsOffFrom = skipsTurn ? decisions.shift().end : start;
+  const corners = pairCloseCorners(decisions);
 
   const moves = [];
   let since = setsOffFrom;
@@ -74,11 +87,11 @@ export function legSteps(walk, departure, passage, ownRooms, surroundings) {
     const until = corners[i + 1]?.point ?? aim;
     addForks(moves, walk, since, corner.point, surroundings);
     moves.push(turnMove(walk, corner, since, until, leg, surroundings));
-    since = corner.end;
+    since = (corner.second ?? corner).end;
   }
   addForks(moves, walk, since, aim, surroundings);
 
-  const result = { moves, side: end.side, lastDeg: line.lastDeg };
+  const result = { moves, side: cornerSide || end.side, lastDeg: line.lastDeg };
   if (unoriented) {
     result.setOff = bearings(walk, setsOffFrom, moves[0]?.point ?? aim, leg, surroundings);
   }

@@ -56,6 +56,17 @@ function followRun(walk, first, surroundings) {
   return { last, floors, flightStarts };
 }
 
+/** Whether a run that stays on its floor goes up or down, where all its edges that say so agree. */
+function slopeOf(walk, first, last) {
+  const slopes = new Set();
+  for (let index = first + 1; index <= last; index++) {
+    const { edge, node } = walk[index];
+    if (edge.incline)
+      slopes.add((edge.incline === 'up') === (edge.toId === node.id) ? 'up' : 'down');
+  }
+  return slopes.size === 1 ? [...slopes][0] : undefined;
+}
+
 function runFrom(walk, first, surroundings) {
   const { kind, escalator } = walk[first + 1].edge;
   const { last, floors, flightStarts: nodeIds } = followRun(walk, first, surroundings);
@@ -67,8 +78,10 @@ function runFrom(walk, first, surroundings) {
     run.type = floors ? 'stairs' : 'steps';
     run.step = { kind: 'takeStairs', blockable: { kind: 'stairs', nodeIds } };
     if (escalator) run.step.escalator = true;
-  } else run.step = { kind: 'walk', ramp: true };
+  } else run.step = { kind: 'walk', ramp: true, blockable: { kind: 'ramp', nodeIds } };
+  const slope = floors ? undefined : slopeOf(walk, first, last);
   if (floors) run.step.vertical = floors > 0 ? 'up' : 'down';
+  else if (slope) run.step.slope = slope;
   run.goal = { type: escalator ? 'escalator' : run.type };
   return run;
 }

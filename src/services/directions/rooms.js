@@ -6,6 +6,7 @@ import { bearing, frameAt, metresBetween } from './walk.js';
 const DOOR_IN_VIEW_M = 6;
 const JUST_BEFORE_M = 11;
 const SAME_JUNCTION_M = 3;
+const FACING_THE_CORNER_M = 2;
 const PASSED_M = 1.5;
 const A_FEW_PACES_M = 4;
 const CLEARLY_AHEAD_M = 2.5;
@@ -66,7 +67,7 @@ export function roomOnTheWay(walk, since, leg, surroundings) {
  * What marks an indoor turn: a room that it enters or leaves, or the room nearest before it. Only
  * doors that the graph joins to the route are offered, so no wall hides them.
  */
-export function roomAtTurn(walk, corner, since, leg, surroundings) {
+export function roomAtTurn(walk, corner, since, until, leg, surroundings) {
   if (corner.point.node.buildingId == null) return undefined;
   const passedThrough = roomPassed(walk, corner, since, leg, surroundings);
   if (passedThrough) return passedThrough;
@@ -78,7 +79,12 @@ export function roomAtTurn(walk, corner, since, leg, surroundings) {
     bestM = metres;
     best = { door, place };
   };
-  for (let index = corner.end.index; index > since.index; index--) {
+  // A door that faces the walker at a corner opens onto the route just after it.
+  const nextTurnM = until === leg.aim ? until.atM : until.atM - A_FEW_PACES_M;
+  const reachM = Math.min(corner.end.atM + FACING_THE_CORNER_M, nextTurnM);
+  let last = corner.end.index;
+  while (last < until.index && walk[last + 1].atM <= reachM) last++;
+  for (let index = last; index > since.index; index--) {
     const backM = corner.point.atM - walk[index].atM;
     if (backM > Math.min(JUST_BEFORE_M, bestM)) break;
     // A room before an earlier junction would send the walker down that one.

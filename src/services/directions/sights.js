@@ -1,4 +1,5 @@
 // What to send a walker towards.
+import { turnDeg } from '../../utils/geo.js';
 import { roomAhead } from './rooms.js';
 import { nameFor } from './surroundings.js';
 import { bearing, frameAt, spotFrom } from './walk.js';
@@ -9,6 +10,9 @@ const NEAREST_SIGHT_M = 10;
 const FARTHEST_SIGHT_M = 150;
 const NEARLY_THERE_M = 30;
 const WORTH_AIMING_M = 15;
+const LONG_WALK_M = 25;
+const BESIDE_M = 18;
+const CURVE_DEG = 60;
 const SIGHT_SPREAD = Math.tan((20 * Math.PI) / 180);
 
 /** The nearest of `sights` that lies in a direction, up to `withinM` away. */
@@ -43,10 +47,10 @@ export function sightAfterTurn(walk, { end, outDeg }, until, leg, surroundings) 
   const stretchM = until.atM - end.atM;
   let goal;
   if (!isLast && nearestAhead([leg.aim], end, outDeg, NEARLY_THERE_M)) goal = leg.goal;
-  else if (stretchM < WORTH_AIMING_M) return undefined;
+  else if (isLast && stretchM < WORTH_AIMING_M) return undefined;
   else if (end.node.buildingId != null) {
     goal = roomAhead(walk, end, until, FIRST_STRETCH_M, leg.ownRooms, surroundings);
-  } else if (!isLast) goal = sightAhead(end, outDeg, surroundings);
+  } else if (!isLast && stretchM >= WORTH_AIMING_M) goal = sightAhead(end, outDeg, surroundings);
   return goal && { relation: 'towards', ...goal };
 }
 
@@ -69,4 +73,42 @@ export function bearings(walk, from, to, leg, surroundings) {
     towards = roomAhead(walk, to, leg.aim, NEARLY_THERE_M, leg.ownRooms, surroundings) ?? leg.goal;
   }
   return towards ? { towards, compassDeg } : { compassDeg };
+}
+
+/** The building whose wall is nearest to a spot, if one is beside it, with that wall's point. */
+function buildingBeside(spot, surroundings) {
+  let found;
+  let nearestM = BESIDE_M;
+  for (const { named, x, y, radiusM } of surroundings.sights()) {
+    const reachM = radiusM + nearestM;
+    if (!radiusM || (x - spot.x) ** 2 + (y - spot.y) ** 2 > reachM * reachM) continue;
+    const wall = surroundings.nearestWall(spot, named.id);
+    if (wall.distance >= nearestM) continue;
+    nearestM = wall.distance;
+    found = { named, x: wall.point[0], y: wall.point[1] };
+  }
+  return found;
+}
+
+/**
+ * Adds what keeps a walker sure of the way on a long outdoor walk between two points: the building
+ * `beside` it where the step names nothing else, or else the way that it `curves`.
+ */
+export function describeStretch(step, walk, from, to, surroundings) {
+  const lengthM = to.atM - from.atM;
+  if (lengthM < LONG_WALK_M) return;
+  const isOriented = step.compassDeg === undefined;
+  const at = (share) => spotFrom(walk, from, share * lengthM);
+  const middle = at(0.5);
+  const isNamed = step.goal?.label || step.towards || step.landmark?.label || step.building;
+  const building = !isNamed && buildingBeside(middle, surroundings);
+  if (building) {
+    step.beside = { type: 'place', label: nameFor(building.named) };
+    const side = turnDeg(bearing(middle, at(0.55)), bearing(middle, building));
+    if (isOriented) step.beside.side = side > 0 ? 'right' : 'left';
+  } else if (isOriented) {
+    // The chords to and from the middle of an arc show half of its whole bend.
+    const bendDeg = 2 * turnDeg(bearing(from, middle), bearing(middle, to));
+    if (Math.abs(bendDeg) >= CURVE_DEG) step.curves = bendDeg > 0 ? 'right' : 'left';
+  }
 }

@@ -1,5 +1,6 @@
 import { doorsOf } from '../../utils/doors.js';
-import { compassDeg, nearestOnSegment, ringsContain } from '../../utils/geo.js';
+import { boxAround, compassDeg, ringsContain } from '../../utils/geo.js';
+import { nearestOnRings } from '../../utils/rings.js';
 import { bearingIfApart } from './walk.js';
 
 const ON_WALL_M = 0.5;
@@ -66,15 +67,16 @@ export function createSurroundings(campus, graph) {
     return links > 2 && next !== undefined && linkCount(next.vertex) >= SQUARE_LINKS;
   }
 
-  /** Whether another path leaves a walk at its point `index`. The way to a door is none. */
-  function branchesAt(walk, index) {
+  /** The points that a walk could go on to at its point `index` but does not, doors apart. */
+  function waysOff(walk, index) {
     const { vertex } = walk[index];
+    const points = [];
     for (let link = firstLink[vertex]; link < firstLink[vertex + 1]; link++) {
       const to = linkTo[link];
       const isOnWalk = to === walk[index - 1]?.vertex || to === walk[index + 1]?.vertex;
-      if (!isOnWalk && nodes[to].kind === 'path') return true;
+      if (!isOnWalk && nodes[to].kind !== 'door') points.push(pointAt(to));
     }
-    return false;
+    return points;
   }
 
   /** The direction from a door to the middle of its room, where the two are apart. */
@@ -95,33 +97,32 @@ export function createSurroundings(campus, graph) {
     return outlines.get(buildingId);
   }
 
+  const nearestWall = (point, buildingId) =>
+    nearestOnRings([outlineOf(buildingId)], [point.x, point.y]);
+
   /** One of the two directions that go straight through the wall in which a door stands. */
   function throughWallDeg(door) {
     if (door.node.facingDeg != null) return door.node.facingDeg;
     if (door.node.kind !== 'entrance') return undefined;
-    const ring = outlineOf(door.node.buildingId);
-    const at = [door.x, door.y];
-    for (let i = 1; i < ring.length; i++) {
-      if (nearestOnSegment(at, ring[i - 1], ring[i]).distance < ON_WALL_M) {
-        return compassDeg(ring[i][1] - ring[i - 1][1], ring[i - 1][0] - ring[i][0]);
-      }
-    }
-    return undefined;
+    const { distance, from, to } = nearestWall(door, door.node.buildingId);
+    return distance < ON_WALL_M ? compassDeg(to[1] - from[1], from[0] - to[0]) : undefined;
+  }
+
+  function buildingSight(named) {
+    const [west, south, east, north] = boxAround(outlineOf(named.id));
+    const radiusM = Math.hypot(east - west, north - south) / 2;
+    return { named, x: (west + east) / 2, y: (south + north) / 2, radiusM };
   }
 
   let outdoorSights;
-  /** The buildings and outdoor places that one can be told to walk towards. */
+  /** The buildings and outdoor places that one can steer by. Only a building has a `radiusM`. */
   function sights() {
     outdoorSights ??= [
-      ...outdoorPlaces.map((named) => ({ named, ...pointAt(graph.indexOf(named.doorNodeId)) })),
-      ...campus.buildings
-        .filter((building) => building.outline?.coordinates[0]?.length)
-        .map((named) => {
-          const ring = named.outline.coordinates[0].slice(1);
-          const mean = (axis) => ring.reduce((sum, corner) => sum + corner[axis], 0) / ring.length;
-          return { named, ...toPoint([mean(0), mean(1)]) };
-        }),
-    ].filter(({ named }) => !named.generatedLabel);
+      ...outdoorPlaces
+        .filter((place) => !place.generatedLabel)
+        .map((named) => ({ named, ...pointAt(graph.indexOf(named.doorNodeId)), radiusM: 0 })),
+      ...campus.buildings.filter(({ id }) => outlineOf(id).length).map(buildingSight),
+    ];
     return outdoorSights;
   }
 
@@ -134,7 +135,9 @@ export function createSurroundings(campus, graph) {
     pointAt,
     placeAt,
     neighbours,
-    branchesAt,
+    waysOff,
+    branchesAt: (walk, index) => waysOff(walk, index).some(({ node }) => node.kind === 'path'),
+    nearestWall,
     towardsRoomDeg,
     throughWallDeg,
     sights,

@@ -3,8 +3,6 @@ import * as en from '../../i18n/directions/en.js';
 
 const PHRASES = { ar, en };
 
-const isPassage = (step) => Boolean(step.blockable || step.ramp);
-
 function titleOf(step, say) {
   if (step.keep) return say.fork(step);
   switch (step.kind) {
@@ -27,7 +25,7 @@ function titleOf(step, say) {
 
 function detailOf(step, say) {
   if (!step.walkM) return '';
-  if (!isPassage(step)) return say.walk(step);
+  if (!step.blockable) return say.walk(step);
   if (step.towards || step.compassDeg !== undefined) return say.thenHead(step);
   // The walk of a ramp that stays on its floor is the ramp itself.
   return step.ramp && !step.vertical ? say.walk(step) : say.thenWalk(step);

@@ -14,10 +14,17 @@ function placeAtStart(world, origin) {
   return world.campus.places.find((place) => doorsOf(place).includes(spot.nodeId))?.id ?? null;
 }
 
+/** Stairs were accepted only for want of a step-free route, so a new start looks for one again. */
+function planPreview(world, state, origin, now) {
+  const stepFree = state.stairsWarning && plan(world, { ...state, stepFree: true }, origin, now);
+  if (stepFree?.route) return { ...stepFree, stepFree: true, stairsWarning: false };
+  return plan(world, state, origin, now);
+}
+
 function previewFrom(world, state, origin, now) {
   return {
     ...state,
-    ...plan(world, state, origin, now),
+    ...planPreview(world, state, origin, now),
     spot: origin?.fix ? null : state.spot,
     startPlaceId: placeAtStart(world, origin),
   };

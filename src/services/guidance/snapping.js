@@ -41,7 +41,7 @@ function indexOf(points) {
 
 /** Relates GPS fixes to a campus's outdoor paths and walls. */
 export function createSnapper(campus) {
-  const nodes = campus.nodes.filter((node) => node.buildingId == null && node.level == null);
+  const nodes = campus.nodes.filter((node) => node.buildingId == null);
   const plane = localPlane(campus.nodes[0]?.lng ?? 0, campus.nodes[0]?.lat ?? 0);
   const points = nodes.map(({ lng, lat }) => plane.toMetres(lng, lat));
   const index = indexOf(points);

@@ -1,4 +1,5 @@
-import { boxAround, nearestOnSegment, ringsContain, segmentsCross } from '../../utils/geo.js';
+import { boxAround, ringsContain, segmentsCross } from '../../utils/geo.js';
+import { nearestOnRings } from '../../utils/rings.js';
 
 const CLEAR_OF_WALL_M = 0.3;
 
@@ -31,24 +32,15 @@ export const shapesNear = (shapes, [x, y], radiusM) =>
       y <= box[3] + radiusM,
   );
 
-function nearestWall(shape, point) {
-  let nearest = { distance: Infinity };
-  for (const [from, to] of shape.sides) {
-    const candidate = nearestOnSegment(point, from, to);
-    if (candidate.distance < nearest.distance) nearest = candidate;
-  }
-  return nearest;
-}
-
 /** Metres from a point to a shape: 0 inside it. */
 export const distanceToShape = (shape, point) =>
-  ringsContain(shape.rings, ...point) ? 0 : nearestWall(shape, point).distance;
+  ringsContain(shape.rings, ...point) ? 0 : nearestOnRings(shape.rings, point).distance;
 
 /** The shape that holds a point, how deep the point lies, and the nearest spot outside. */
 export function enclosure(shapes, point) {
   const shape = shapesNear(shapes, point, 0).find(({ rings }) => ringsContain(rings, ...point));
   if (!shape) return null;
-  const wall = nearestWall(shape, point);
+  const wall = nearestOnRings(shape.rings, point);
   const stretch = wall.distance ? 1 + CLEAR_OF_WALL_M / wall.distance : 1;
   const outside = point.map((value, axis) => value + (wall.point[axis] - value) * stretch);
   return { buildingId: shape.buildingId, depthM: wall.distance, outside };

@@ -1,4 +1,4 @@
-const KIND_OF_EDGE = { lift: 'elevator', stairs: 'stairs' };
+const KIND_OF_EDGE = { lift: 'elevator', stairs: 'stairs', ramp: 'ramp' };
 
 /** Closes every edge of one kind that can be reached from `start` over such edges. */
 function closeShaft({ edges, firstLink, linkTo, linkEdge }, start, kind, closed) {
