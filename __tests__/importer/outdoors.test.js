@@ -73,6 +73,20 @@ describe('paths', () => {
     expect([false, true].map((stepFree) => !goesRound(route('001', { stepFree })))).toEqual(isUsed);
   });
 
+  test.each([
+    [{ highway: 'steps', incline: 'up' }, 'up'],
+    [{ incline: '-5%' }, 'down'],
+    [{ incline: 'up', oneway: '-1' }, 'up'],
+  ])('edges of %j go %s eastwards', async (tags, expected) => {
+    const { campus, at } = await importShapes([...pathless, longWayRound, direct(tags)]);
+    const eastwards = campus.edges
+      .filter(({ kind }) => kind !== 'walk')
+      .map(({ fromId, toId, incline }) =>
+        at(fromId)[0] < at(toId)[0] ? incline : { up: 'down', down: 'up' }[incline],
+      );
+    expect(new Set(eastwards)).toEqual(new Set([expected]));
+  });
+
   test('a private road that is the only way is used', async () => {
     const { route } = await importShapes([
       ...pathless,

@@ -67,6 +67,7 @@ export function edgeRecords(nodes) {
           stepFree: traits.stepFree && !from.stepped && !to.stepped,
           bidirectional: !traits.oneWay,
           escalator: traits.escalator || undefined,
+          incline: traits.incline,
         });
       }),
   );

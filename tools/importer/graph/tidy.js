@@ -43,11 +43,12 @@ function removeNeedlessNode(graph, node) {
   if (node.pinned || node.stepped || node.kind !== 'path' || node.edges.size !== 2) return;
   const [first, second] = [...node.edges].sort((a, b) => (b.to === node) - (a.to === node));
   const [before, after] = [first, second].map((edge) => otherEnd(edge, node));
-  const isAlike = ['kind', 'stepFree', 'oneWay'].every(
+  const isAlike = ['kind', 'stepFree', 'oneWay', 'incline'].every(
     (key) => first.traits[key] === second.traits[key],
   );
   if (!isAlike || before.storey !== node.storey || after.storey !== node.storey) return;
-  if (first.traits.oneWay && (first.to !== node || second.from !== node)) return;
+  const hasDirection = first.traits.oneWay || first.traits.incline;
+  if (hasDirection && (first.to !== node || second.from !== node)) return;
   if (nearestOnSegment(node.at, before.at, after.at).distance > STRAIGHT_WITHIN_M) return;
   graph.remove(node);
   graph.link(before, after, first.traits);

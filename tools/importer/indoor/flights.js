@@ -13,7 +13,7 @@ import {
   segmentsOfLine,
   segmentsOfRings,
 } from '../geometry/vectors.js';
-import { accessOf, edgeTraitsOf, isRamp, isStepFree, oneWayOf } from '../tags/access.js';
+import { accessOf, edgeTraitsOf, inclineOf, isRamp, isStepFree, oneWayOf } from '../tags/access.js';
 import { joinPoint, spaceNear } from './terminals.js';
 
 const USUAL_WIDTH_M = 1.5;
@@ -22,7 +22,6 @@ const LANDING_REACH_M = 1.5;
 
 const isSloped = ({ tags }) => tags.highway === 'steps' || isRamp(tags);
 const endsOf = ({ line }) => [line[0], line.at(-1)];
-const descends = ({ incline = '' }) => incline === 'down' || parseFloat(incline) < 0;
 
 export const widthOf = ({ tags }) => Math.min(parseFloat(tags.width) || USUAL_WIDTH_M, 20);
 
@@ -55,7 +54,7 @@ function flightsOf(way) {
   const repeated = way.repeats.filter((low) => !pairs.some(([start]) => start === low));
   return [...pairs, ...repeated.map((low) => [low, low + rise])].map((pair) => ({
     ...way,
-    levels: descends(way.tags) ? pair.toReversed() : pair,
+    levels: inclineOf(way.tags) === 'down' ? pair.toReversed() : pair,
   }));
 }
 

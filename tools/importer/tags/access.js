@@ -48,12 +48,21 @@ export function oneWayOf(tags) {
   return value === '-1' || tags.conveying === 'backward' ? -1 : 0;
 }
 
+/** Whether a way goes 'up' or 'down' in the direction that it is drawn, where its tags say. */
+export function inclineOf({ incline }) {
+  if (incline === 'up' || parseFloat(incline) > 0) return 'up';
+  return incline === 'down' || parseFloat(incline) < 0 ? 'down' : undefined;
+}
+
 /** What the edges along a way are like. */
 export function edgeTraitsOf(tags) {
   const isRampForWalkers = FOOT_WAYS.includes(tags.highway) && isRamp(tags);
   const flatKind = isRampForWalkers ? 'ramp' : 'walk';
+  const kind = tags.highway === 'steps' ? 'stairs' : flatKind;
+  const drawn = kind === 'walk' ? undefined : inclineOf(tags);
   return {
-    kind: tags.highway === 'steps' ? 'stairs' : flatKind,
+    kind,
+    incline: oneWayOf(tags) < 0 ? { up: 'down', down: 'up' }[drawn] : drawn,
     stepFree: isStepFree(tags),
     oneWay: oneWayOf(tags) !== 0,
     escalator: isEscalator(tags),
