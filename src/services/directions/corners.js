@@ -3,6 +3,8 @@ import { turnDeg } from '../../utils/geo.js';
 import { bearing, frameAt, metresBetween } from './walk.js';
 
 const WOBBLE_M = 1;
+// The tangent of half a degree.
+const DEAD_STRAIGHT = 0.009;
 const WANDER_IN_A_SQUARE_M = 6;
 const ONE_MOVE_M = 3;
 const JOG_M = 3;
@@ -57,12 +59,33 @@ export function acrossSquares(walk, start, aim, surroundings) {
   return points;
 }
 
+/** A line without the points that it runs straight through, as it does past most doors. */
+function withoutStraights(points) {
+  const kept = [points[0]];
+  let { x, y } = points[0];
+  for (let i = 1; i < points.length - 1; i++) {
+    const point = points[i];
+    const next = points[i + 1];
+    const inX = point.x - x;
+    const inY = point.y - y;
+    const outX = next.x - point.x;
+    const outY = next.y - point.y;
+    const aside = inX * outY - inY * outX;
+    const slack = DEAD_STRAIGHT * (inX * outX + inY * outY);
+    if (aside < slack && -aside < slack) continue;
+    kept.push(point);
+    ({ x, y } = point);
+  }
+  if (points.length > 1) kept.push(points[points.length - 1]);
+  return kept;
+}
+
 /**
  * The bends of a line once its wobbles are ironed out, and the direction in which it ends. Where
  * the walker starts out facing `facingDeg`, the first bend is at the first point.
  */
 export function findBends(points, facingDeg) {
-  const line = simplify(points, WOBBLE_M, true);
+  const line = simplify(withoutStraights(points), WOBBLE_M, true);
   const bends = [];
   let inDeg = facingDeg;
   for (let i = 1; i < line.length; i++) {

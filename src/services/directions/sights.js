@@ -79,9 +79,13 @@ export function bearings(walk, from, to, leg, surroundings) {
 function buildingBeside(spot, surroundings) {
   let found;
   let nearestM = BESIDE_M;
-  for (const { named, x, y, radiusM } of surroundings.sights()) {
+  const sights = surroundings.sights();
+  for (let i = 0; i < sights.length; i++) {
+    const { named, x, y, radiusM } = sights[i];
+    const dx = x - spot.x;
+    const dy = y - spot.y;
     const reachM = radiusM + nearestM;
-    if (!radiusM || (x - spot.x) ** 2 + (y - spot.y) ** 2 > reachM * reachM) continue;
+    if (!radiusM || dx * dx + dy * dy > reachM * reachM) continue;
     const wall = surroundings.nearestWall(spot, named.id);
     if (wall.distance >= nearestM) continue;
     nearestM = wall.distance;

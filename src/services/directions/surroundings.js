@@ -100,12 +100,21 @@ export function createSurroundings(campus, graph) {
   const nearestWall = (point, buildingId) =>
     nearestOnRings([outlineOf(buildingId)], [point.x, point.y]);
 
+  const wallDegs = new Map();
   /** One of the two directions that go straight through the wall in which a door stands. */
   function throughWallDeg(door) {
-    if (door.node.facingDeg != null) return door.node.facingDeg;
-    if (door.node.kind !== 'entrance') return undefined;
-    const { distance, from, to } = nearestWall(door, door.node.buildingId);
-    return distance < ON_WALL_M ? compassDeg(to[1] - from[1], from[0] - to[0]) : undefined;
+    const { facingDeg, kind, buildingId } = door.node;
+    if (facingDeg != null) return facingDeg;
+    if (kind !== 'entrance') return undefined;
+    if (!wallDegs.has(door.vertex)) {
+      const { distance, from, to } = nearestWall(door, buildingId);
+      const isOnWall = distance < ON_WALL_M;
+      wallDegs.set(
+        door.vertex,
+        isOnWall ? compassDeg(to[1] - from[1], from[0] - to[0]) : undefined,
+      );
+    }
+    return wallDegs.get(door.vertex);
   }
 
   function buildingSight(named) {

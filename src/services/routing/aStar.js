@@ -33,52 +33,48 @@ export function aStar(graph, skeleton, found, { start, goals, access, closedEdge
   const leastTotal = scale * (Math.hypot(x[start] - goalX, y[start] - goalY) - radius);
 
   const bands = [[start]];
-  let band = 0;
-  function reach(node, cost, via) {
-    best[node] = cost;
-    cameBy[node] = via;
-    const dx = x[node] - goalX;
-    const dy = y[node] - goalY;
-    const excess = (cost + scale * (sqrt(dx * dx + dy * dy) - radius) - leastTotal) / BAND_M;
-    const into = excess < band ? band : excess < LAST_BAND ? excess | 0 : LAST_BAND;
-    waiting[node] = 1;
-    const queue = bands[into];
-    if (queue) queue[queue.length] = node;
-    else bands[into] = [node];
-  }
-
   best[start] = 0;
   cameBy[start] = NONE;
   waiting[start] = 1;
   let goal = NONE;
   let goalCost = Infinity;
-  for (; band < bands.length && leastTotal + band * BAND_M < goalCost; band++) {
+  for (let band = 0; band < bands.length && leastTotal + band * BAND_M < goalCost; band++) {
     const queue = bands[band];
     for (let i = 0; queue && i < queue.length; i++) {
       const node = queue[i];
       if (!waiting[node]) continue;
       waiting[node] = 0;
       const costSoFar = best[node];
-      let arc = firstArc[node];
-      const lastArc = firstArc[node + 1];
-      if (arc < lastArc && !opened[node] && !closedEdges) {
-        for (; arc < lastArc; arc++) {
-          const to = arcTo[arc];
-          const cost = costSoFar + arcCost[arc];
-          if (cost < best[to] && arcAccess[arc] & access) reach(to, cost, linkCount + arc);
-        }
-        continue;
-      }
       if (opened[node] && costSoFar < goalCost && goals.includes(node)) {
         goal = node;
         goalCost = costSoFar;
       }
-      for (let link = firstLink[node], end = firstLink[node + 1]; link < end; link++) {
-        const to = linkTo[link];
-        const cost = costSoFar + linkCost[link];
-        if (cost >= best[to] || !(linkAccess[link] & access)) continue;
-        const intoDeadEnd = wayOut[to] === linkBack[link] && !opened[to];
-        if (!intoDeadEnd && !closedEdges?.has(linkEdge[link])) reach(to, cost, link);
+
+      // A hop is an arc where the search may jump, and a link where it may not.
+      const jumps = firstArc[node] < firstArc[node + 1] && !opened[node] && !closedEdges;
+      const firstHop = jumps ? firstArc : firstLink;
+      const hopTo = jumps ? arcTo : linkTo;
+      const hopCost = jumps ? arcCost : linkCost;
+      const hopAccess = jumps ? arcAccess : linkAccess;
+      for (let hop = firstHop[node], end = firstHop[node + 1]; hop < end; hop++) {
+        const to = hopTo[hop];
+        const cost = costSoFar + hopCost[hop];
+        if (cost >= best[to] || !(hopAccess[hop] & access)) continue;
+        if (!jumps) {
+          const intoDeadEnd = wayOut[to] === linkBack[hop] && !opened[to];
+          if (intoDeadEnd || closedEdges?.has(linkEdge[hop])) continue;
+        }
+        best[to] = cost;
+        cameBy[to] = jumps ? linkCount + hop : hop;
+        waiting[to] = 1;
+
+        const dx = x[to] - goalX;
+        const dy = y[to] - goalY;
+        const excess = (cost + scale * (sqrt(dx * dx + dy * dy) - radius) - leastTotal) / BAND_M;
+        const into = excess < band ? band : excess < LAST_BAND ? excess | 0 : LAST_BAND;
+        const later = bands[into];
+        if (later) later[later.length] = to;
+        else bands[into] = [to];
       }
     }
   }
