@@ -19,6 +19,13 @@ test.each([
   ['joined words', 'مدرج عبد الرحمن', 'عبدالرحمن', ['عبد الرحمن']],
   ['the wrong layout', 'معمل الحاسب', 'lulg', ['معمل']],
   ['no direction marks', '\u2067معمل\u2069', 'معمل', ['معمل']],
+  ['a whole code typed without its separators', '2-101', '2101', ['2-101']],
+  ['no part of a code for a number in words', 'E2.101', 'معمل الثاني', []],
+  ['no word for the letter that ends a code', 'معمل الفيزياء', '2.101أ', []],
+  ['no letter inside a word', 'Machines Lab', 'مبنى b', []],
+  ['no longer word for a finished one', 'مكتبة الأطفال', 'مكتب العميد', []],
+  ['no stray letter of the other layout', 'Youth Welfare', 'مكتب ر', []],
+  ['no code for a letter of the other layout', 'G02', 'القبول و التسجيل', []],
   ['nothing for another word', 'معمل الحاسب', 'ورشة', []],
   ['nothing for a pattern', 'Lab (CAD)', '(.*', []],
 ])('marks %s', (_, text, query, parts) => {

@@ -154,6 +154,18 @@ describe('categories', () => {
     expect(search(CATEGORY_NAMES[category].en)).toEqual([id]);
   });
 
+  test.each(['lecture hall', 'قاعة محاضرات', 'مدرج', 'قاعة'])(
+    '%s lists the category before places that are only called so',
+    (query) => {
+      const halls = searchIn([
+        place('H', 'مبنى المدرجات', 'Lecture Halls', 'facility', { aliases: ['المدرجات'] }),
+        place('H-101', 'قاعة المجلس', 'Council Hall', 'facility'),
+        place('H-102', 'الخازني', 'Khazini', 'lectureHall'),
+      ]);
+      expect(halls(query)[0]).toBe('H-102');
+    },
+  );
+
   test('a blank query lists the chosen category, or nothing', () => {
     expect(search('', 'lab')).toEqual(['A-101']);
     expect(search(' \u200F')).toEqual([]);

@@ -35,9 +35,13 @@ export class TermTable {
   constructor(itemsByTerm, size) {
     this.size = size;
     this.terms = Array.from(itemsByTerm.keys()).sort();
-    // A copy drops the spare room of a list that grew, which is half of the memory.
-    this.itemLists = this.terms.map((term) => itemsByTerm.get(term).slice());
+    this.itemLists = this.terms.map(itemsByTerm.get, itemsByTerm);
     this.joined = null;
+  }
+
+  /** Drops the spare room of lists that grew long, which is half of their memory. */
+  compact() {
+    this.itemLists = this.itemLists.map((items) => items.slice());
   }
 
   positionOf(term) {
@@ -55,6 +59,10 @@ export class TermTable {
   /** The terms from `first` up to, but without, `last`. */
   termsBetween(first, last) {
     return this.terms.slice(this.positionOf(first), this.positionOf(last));
+  }
+
+  termsStartingWith(beginning) {
+    return this.termsBetween(beginning, beginning + LAST_CHARACTER);
   }
 
   equalTo(term) {

@@ -1,5 +1,5 @@
 import { intersectionOf, membersOf, union, unionOf } from './bitSet.js';
-import { meaningOf } from './lexicon.js';
+import { meaningOf, meaningsOfStem } from './lexicon.js';
 import { beginningsOf, formsOf, stemOf } from './wordForms.js';
 
 /** The places in a set of buildings. */
@@ -8,7 +8,7 @@ export const placesIn = (index, buildings) =>
 
 export const withWord = (table, { forms }) => unionOf(forms, (form) => table.equalTo(form));
 
-export const withBeginning = (table, { word }) =>
+export const withBeginning = (table, word) =>
   unionOf(beginningsOf(word), (beginning) => table.startingWith(beginning));
 
 /** Looks up the words of one query. Each is asked about several times, and looked up once. */
@@ -48,10 +48,17 @@ export class WordFinder {
     return synonym ? union(own, this.index.words.equalTo(synonym.term)) : own;
   }
 
+  /** The places with each of these words or a synonym of it: شؤون الطلبة for "student affairs". */
+  wordForWord(words) {
+    return intersectionOf(words, (word) =>
+      this.soCalled({ words: [word], meanings: meaningsOfStem(this.entry(word).stem) }),
+    );
+  }
+
   /** The places with a word that begins with this one. */
   begun(word) {
     const entry = this.entry(word);
-    if (entry.begun === undefined) entry.begun = withBeginning(this.index.words, entry);
+    if (entry.begun === undefined) entry.begun = withBeginning(this.index.words, word);
     return entry.begun;
   }
 }

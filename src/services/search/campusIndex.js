@@ -5,7 +5,8 @@ import { normalise, wordsOf } from './normalise.js';
 import { file, TERM_END, TermTable } from './TermTable.js';
 import { createWordFiler } from './wordFiler.js';
 
-const namesOf = (named) => [named.nameAr, named.nameEn].concat(named.aliases ?? []);
+const namesOf = ({ nameAr, nameEn, aliases }) =>
+  aliases?.length > 0 ? [nameAr, nameEn, ...aliases] : [nameAr, nameEn];
 
 function indexBuildings(buildings) {
   const filer = createWordFiler();

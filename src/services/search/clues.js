@@ -2,7 +2,7 @@ import { intersection, intersectionOf, union, unionOf } from './bitSet.js';
 import { isGrammar, lexicon, meaningOf, meaningsIn, phrasesOf } from './lexicon.js';
 import { isArabic, isDigits } from './normalise.js';
 import { placesIn, withBeginning, withWord } from './WordFinder.js';
-import { beginningsOf, namePartsOf, withoutArticle } from './wordForms.js';
+import { lettersIn, namePartsOf, withoutArticle } from './wordForms.js';
 
 /**
  * @typedef Clue What one part of a query says about the place, as sets from best fit to worst.
@@ -17,30 +17,20 @@ import { beginningsOf, namePartsOf, withoutArticle } from './wordForms.js';
 const MIN_ABBREVIATION = 3;
 const HIGHEST_FLOOR = 60;
 
-const clue = (best, good, fair, weak, named, optional) => ({
-  best,
-  good,
-  fair,
-  weak,
-  named,
-  optional,
-});
-
-const lastOf = (list) => list[list.length - 1];
-
-/** The length of a word, not counting the article. */
-const lettersIn = (word) => lastOf(beginningsOf(word)).length;
+function clue({ best, good = null, fair, weak = null, named = null, optional = false }) {
+  return { best, good, fair, weak, named, optional };
+}
 
 /** What an unfinished word may turn out to mean. */
 const completionsOf = (word) =>
-  meaningsIn(withBeginning(lexicon().phrases, { word })).filter((meaning) => !isGrammar(meaning));
+  meaningsIn(withBeginning(lexicon().phrases, word)).filter((meaning) => !isGrammar(meaning));
 
 /** The phrases of a query, the last one marked as perhaps unfinished. */
 export function readPhrases(finder, typedWords) {
   const words = typedWords.flatMap(namePartsOf);
   const stems = words.map((word) => finder.entry(word).stem);
   const phrases = phrasesOf(words, stems);
-  if (phrases.length > 0) lastOf(phrases).isLast = true;
+  if (phrases.length > 0) phrases[phrases.length - 1].isLast = true;
   return phrases;
 }
 
@@ -54,7 +44,8 @@ function placesMeant({ traits, words, byLevel }, meaning) {
   return meaning.term ? union(traits.get(meaning) ?? null, words.equalTo(meaning.term)) : null;
 }
 
-function mayBeCutShort({ words, meanings, isLast }) {
+/** Whether a phrase may be the beginning of a longer word: the last one, or the elec of "elec lab". */
+export function mayBeCutShort({ words, meanings, isLast }) {
   if (words.length > 1) return false;
   return isLast || (meanings.length === 0 && lettersIn(words[0]) >= MIN_ABBREVIATION);
 }
@@ -67,14 +58,16 @@ function buildingsNamed(finder, phrase) {
     filedUnder(buildingWords, phrase.meanings),
   );
   if (whole !== null || !mayBeCutShort(phrase) || isDigits(phrase.words[0])) return whole;
-  return withBeginning(buildingWords, finder.entry(phrase.words[0]));
+  return withBeginning(buildingWords, phrase.words[0]);
 }
 
 function completedPlaces({ index }, word) {
-  // One letter begins too much of the vocabulary to say anything of a name.
+  // One letter begins too many synonyms to say anything of a name.
   const isOneLetter = lettersIn(word) === 1;
   return unionOf(completionsOf(word), (meaning) =>
-    isOneLetter ? (index.traits.get(meaning) ?? null) : placesMeant(index, meaning),
+    isOneLetter && meaning.role !== 'number'
+      ? (index.traits.get(meaning) ?? null)
+      : placesMeant(index, meaning),
   );
 }
 
@@ -94,17 +87,18 @@ function wordClue(finder, phrase) {
     const ofKind = index.traits.get(kind);
     const best = kind.anyWillDo ? ofKind : intersection(ofKind, finder.soCalled(phrase));
     // A name that only mentions the kind, like أمين المعامل, says little.
-    return clue(best, union(ofKind, own), begun, union(weak, meant), null, false);
+    return clue({ best, good: union(ofKind, own), fair: begun, weak: union(weak, meant) });
   }
   const trait = meaningOf(phrase, 'quality') ?? meaningOf(phrase, 'level');
-  if (trait) return clue(union(placesMeant(index, trait), own), null, fair, weak, null, false);
+  if (trait) return clue({ best: union(placesMeant(index, trait), own), fair, weak });
   const number = meaningOf(phrase, 'number');
   if (number) {
     const inCode = union(own, index.words.equalTo(String(number.number)));
-    return clue(meant, inCode, fair, weak, meant, false);
+    return clue({ best: meant, good: inCode, fair, weak, named: meant });
   }
-  const optional = meanings.some(isGrammar);
-  return clue(own, null, fair, weak, optional ? null : union(union(own, begun), meant), optional);
+  if (meanings.some(isGrammar)) return clue({ best: own, fair, weak, optional: true });
+  const good = words.length > 1 ? finder.wordForWord(words) : null;
+  return clue({ best: own, good, fair, weak, named: union(union(own, good), union(begun, meant)) });
 }
 
 /** The levels that the phrase beside "floor" may name. */
@@ -131,7 +125,7 @@ function locationClue(finder, marker, which, typed) {
     located = placesIn(index, buildings);
   }
   const own = finder.wholePhrase(marker.words.concat(which.words));
-  return clue(intersection(own, located), located, own, null, own, false);
+  return clue({ best: intersection(own, located), good: located, fair: own, named: own });
 }
 
 const isMarker = (phrase) =>

@@ -1,9 +1,10 @@
 import { indexCampus } from './campusIndex.js';
 import { readPhrases } from './clues.js';
-import { codeKeysOf } from './codes.js';
 import { otherLayoutReadings } from './keyboard.js';
+import { listBegunCodes, listIntroducedCodes, placesCodedIn } from './looseCodes.js';
 import { LooseMatches } from './looseMatches.js';
-import { cutToLimit, isDigits, normalise, wordsOf } from './normalise.js';
+import { cutToLimit, normalise, wordsOf } from './normalise.js';
+import { listPartialMatches } from './partialMatches.js';
 import { repairRoundsOf } from './repairs.js';
 import { Shortlist } from './Shortlist.js';
 import { listExactCodes, listNamePrefixes, listSubstrings } from './tiers.js';
@@ -12,25 +13,26 @@ import { WordFinder } from './WordFinder.js';
 // Nearly any shorter text is a typo away from some word on the other layout.
 const MIN_LENGTH_FOR_TWO_GUESSES = 6;
 
+const BEST_FIRST = [
+  listExactCodes,
+  listNamePrefixes,
+  listSubstrings,
+  listIntroducedCodes,
+  listBegunCodes,
+];
+
 function readQuery(finder, text) {
   const typed = normalise(text);
   const words = wordsOf(typed);
   return { typed, words, phrases: readPhrases(finder, words) };
 }
 
-/** A code that is still being typed, with other separators than its own: b20 for B-204. */
-const listBegunCodes = ({ index }, { words }, shortlist) =>
-  words.some(isDigits) &&
-  codeKeysOf(words).some((key) => shortlist.add(index.codes.startingWith(key)));
-
 /** Lists what the query finds as it stands. Returns whether there is anything. */
 function listMatches(finder, query, shortlist) {
-  const isFull = [listExactCodes, listNamePrefixes, listSubstrings, listBegunCodes].some((list) =>
-    list(finder, query, shortlist),
-  );
+  const isFull = BEST_FIRST.some((list) => list(finder, query, shortlist));
   if (!isFull && query.words.length > 0) {
     const matches = new LooseMatches(finder);
-    matches.find(query.phrases, query.typed, 0);
+    matches.find(query.phrases, query.typed);
     matches.listIn(shortlist);
   }
   return shortlist.results.length > 0;
@@ -42,15 +44,18 @@ function listRepairedMatches(finder, { typed, words }, shortlist) {
   return repairRoundsOf(finder, words).some((repairs) => {
     const matches = new LooseMatches(finder);
     repairs.forEach((repair) =>
-      matches.find(readPhrases(finder, repair.words), typed, repair.cost),
+      matches.find(readPhrases(finder, repair.words), typed, { handicap: repair.cost }),
     );
     matches.listIn(shortlist);
     return shortlist.results.length > 0;
   });
 }
 
-/** For a query that found nothing: the other keyboard layout, then repairs, then both. */
+/** For a query that found nothing: a code, the other layout, repairs, both, then fewer words. */
 function listGuesses(finder, text, asTyped, shortlist) {
+  // People call a lab قاعة B204 too.
+  shortlist.add(placesCodedIn(finder.index, asTyped.phrases));
+  if (shortlist.results.length > 0) return;
   const retyped = otherLayoutReadings(text)
     .map((reading) => readQuery(finder, reading))
     // Any two letters are part of some word; "wc" is a word of its own.
@@ -60,7 +65,9 @@ function listGuesses(finder, text, asTyped, shortlist) {
     );
   if (retyped.some((reading) => listMatches(finder, reading, shortlist))) return;
   const longEnough = retyped.filter(({ typed }) => typed.length >= MIN_LENGTH_FOR_TWO_GUESSES);
-  [asTyped, ...longEnough].some((reading) => listRepairedMatches(finder, reading, shortlist));
+  const readings = [asTyped, ...longEnough];
+  if (readings.some((reading) => listRepairedMatches(finder, reading, shortlist))) return;
+  listPartialMatches(finder, asTyped, shortlist);
 }
 
 /**

@@ -24,6 +24,8 @@ import { stemOf, withoutArticle } from './wordForms.js';
  */
 
 const NO_MEANINGS = [];
+const COMMA = / ?[,،] ?/;
+const ONE_WORD = /^(?:[a-z]+|[ء-ي]+)$/;
 const GRAMMAR = ['floor', 'building', 'filler'];
 
 // These terms sort between digits and letters, where no typed word can begin.
@@ -53,33 +55,39 @@ function compile() {
 
   function entryFor(key) {
     let entry = byStems.get(key);
-    if (entry === undefined) byStems.set(key, (entry = { meanings: [], continues: false }));
+    if (entry === undefined)
+      byStems.set(key, (entry = { meanings: NO_MEANINGS, continues: false }));
     return entry;
   }
 
-  function addPhrase(words, id) {
-    let key = stemOf(words[0]);
-    if (words.length > 1) {
-      // Its words mean nothing alone, but a typo can be corrected to them.
-      words.forEach((word) => listFor(phrases, withoutArticle(word)));
-      words.slice(1).forEach((word) => {
-        entryFor(key).continues = true;
-        key += ` ${stemOf(word)}`;
-      });
-      file(phrases, key, id);
-    }
-    file(phrases, words.join(' '), id);
-    const entry = entryFor(key);
-    if (!entry.meanings.includes(meanings[id]))
-      entry.meanings = entry.meanings.concat(meanings[id]);
+  function addWord(word, id) {
+    file(phrases, word, id);
+    return entryFor(stemOf(word));
   }
 
-  meanings.forEach((meaning, id) =>
-    normalise(meaning.words.replace(/،/g, ',').replace(/\n */g, ' '))
-      .split(',')
-      .map(wordsOf)
-      .forEach((words) => words.length > 0 && addPhrase(words, id)),
-  );
+  function addPhrase(words, id) {
+    // Its words mean nothing alone, but a typo can be corrected to them.
+    words.forEach((word) => listFor(phrases, withoutArticle(word)));
+    let key = stemOf(words[0]);
+    for (let i = 1; i < words.length; i++) {
+      entryFor(key).continues = true;
+      key += ` ${stemOf(words[i])}`;
+    }
+    file(phrases, key, id);
+    file(phrases, words.join(' '), id);
+    return entryFor(key);
+  }
+
+  meanings.forEach((meaning, id) => {
+    // Most words have one meaning, and share this list.
+    const alone = [meaning];
+    for (const text of normalise(meaning.words.replace(/\n */g, ' ')).split(COMMA)) {
+      if (text === '') continue;
+      const entry = ONE_WORD.test(text) ? addWord(text, id) : addPhrase(wordsOf(text), id);
+      if (entry.meanings === NO_MEANINGS) entry.meanings = alone;
+      else if (!entry.meanings.includes(meaning)) entry.meanings = entry.meanings.concat(alone);
+    }
+  });
   return { meanings, byStems, phrases: new TermTable(phrases, meanings.length) };
 }
 

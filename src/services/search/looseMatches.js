@@ -8,12 +8,17 @@ const MISFIT_WEIGHT = MAX_SPARE_WORDS + 1;
 
 const fitting = ({ best, good, fair, weak }) => union(union(best, good), union(fair, weak));
 
+const MISFIT = { best: 0, good: 2, fair: 3, weak: 4, none: 5 };
+
 function misfitOf({ best, good, fair, weak }, item) {
-  if (has(best, item)) return 0;
-  if (has(good, item)) return 2;
-  if (has(fair, item)) return 3;
-  return has(weak, item) ? 4 : 5;
+  if (has(best, item)) return MISFIT.best;
+  if (has(good, item)) return MISFIT.good;
+  if (has(fair, item)) return MISFIT.fair;
+  return has(weak, item) ? MISFIT.weak : MISFIT.none;
 }
+
+/** Whether any place answers a phrase. */
+export const isAnswered = (finder, phrase) => fitting(cluesOf(finder, [phrase], '')[0]) !== null;
 
 /** The lengths of the places' names, in the language that the query starts in. */
 export const nameLengthsFor = (index, phrases) =>
@@ -26,17 +31,20 @@ export class LooseMatches {
     this.setsByScore = new Map();
   }
 
-  /** Adds the matches of one reading of the query. A `handicap` puts them further down. */
-  find(phrases, typed, handicap) {
+  /** Adds the matches of one reading that pass `accepts`. A `handicap` puts them further down. */
+  find(phrases, typed, { handicap = 0, accepts } = {}) {
     const { finder, setsByScore } = this;
     const clues = cluesOf(finder, phrases, typed);
     const required = clues.filter(({ optional }) => !optional);
-    const matches = intersectionOf(required.length > 0 ? required : clues, fitting);
+    // Words that only ask, such as وين ال, need not all be answered.
+    const matches =
+      required.length > 0 ? intersectionOf(required, fitting) : unionOf(clues, fitting);
     if (matches === null) return;
 
     const named = unionOf(clues, (clue) => clue.named);
     const lengths = nameLengthsFor(finder.index, phrases);
     forEachMember(matches, (item) => {
+      if (accepts && !accepts(item)) return;
       let misfit = handicap;
       for (let i = 0; i < clues.length; i++) misfit += misfitOf(clues[i], item);
       // Asked for by kind and location alone, places are equal however long their names are.

@@ -28,7 +28,9 @@ export const SILENT =
 const SILENT_MARKS = new RegExp(`[${SILENT}]`, 'g');
 const VARIANTS = new RegExp(`[${[...PLAIN_FORM.keys()].join('')}]`, 'g');
 const BEYOND_ASCII = /[^ -~]/;
-const UNUSUAL = /[^ -~\u0621-\u063A\u0641-\u064A\u0660-\u0669]/;
+const UNUSUAL = /[^ -~\u060C\u0621-\u063A\u0641-\u064A\u0660-\u0669]/;
+// Most text has only these, and a short list is several times quicker to scan for.
+const USUAL_VARIANTS = /[أإآةىؤئ\u0660-\u0669]/g;
 const HAMZA_ON_SEAT = /[ويىی][\u064B-\u0652]*\u0654/g;
 
 const plainFormOf = (variant) => PLAIN_FORM.get(variant);
@@ -39,15 +41,14 @@ const withoutMarks = (text) =>
 
 function plainLetters(text) {
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
-  const letters = UNUSUAL.test(text) ? withoutMarks(text) : text;
-  return letters.toLowerCase().replace(VARIANTS, plainFormOf);
+  if (!UNUSUAL.test(text)) return text.toLowerCase().replace(USUAL_VARIANTS, plainFormOf);
+  return withoutMarks(text).toLowerCase().replace(VARIANTS, plainFormOf);
 }
 
 /** One spelling for all the ways of typing the same text. Punctuation stays. */
 export function normalise(text) {
   const plain = plainLetters(text);
-  const isTidy = plain[0] !== ' ' && !plain.endsWith(' ') && !plain.includes('  ');
-  return isTidy ? plain : plain.trim().replace(/ +/g, ' ');
+  return (plain.includes('  ') ? plain.replace(/ +/g, ' ') : plain).trim();
 }
 
 const WORD =

@@ -1,9 +1,7 @@
-import { codeKeysOf } from './codes.js';
-import { isGrammar, lexicon, meaningsIn, meaningsOfStem } from './lexicon.js';
+import { endingsOf } from './endings.js';
+import { isFiller, lexicon, meaningsOfStem } from './lexicon.js';
 import { isDigits } from './normalise.js';
-import { LAST_CHARACTER } from './TermTable.js';
 import { spellingsIn, typoMatcher } from './typos.js';
-import { withBeginning } from './WordFinder.js';
 import { beginningsOf, stemOf, withoutArticle, withoutParticle } from './wordForms.js';
 
 /**
@@ -15,9 +13,11 @@ import { beginningsOf, stemOf, withoutArticle, withoutParticle } from './wordFor
 const SLIGHT_COST = 1;
 const TYPO_COST = 2;
 const MAX_REPAIRS = 16;
-const LONGEST_PHRASE = 3;
 
 const cheapest = (repairs) => repairs.sort((a, b) => a.cost - b.cost).slice(0, MAX_REPAIRS);
+
+const replaced = (words, start, count, others) =>
+  words.slice(0, start).concat(others, words.slice(start + count));
 
 const tablesOf = ({ index }) => [index.words, index.buildingWords, lexicon().phrases];
 
@@ -57,7 +57,13 @@ function splitsOf(finder, word, isLast, cutsLeft = 2) {
   return splits;
 }
 
-function respellingsOf(finder, matcher) {
+// البريد is a thing that was asked for, and no slip for أريد, which a search would ignore.
+const turnsIntoFiller = ({ index }, word, stem) =>
+  withoutArticle(word) !== word &&
+  isFiller({ meanings: meaningsOfStem(stem) }) &&
+  !index.words.has(stem);
+
+function respellingsOf(finder, word, matcher) {
   // Forms of one word find the same places, so one of them is enough.
   const byStem = new Map();
   tablesOf(finder).forEach((table) =>
@@ -65,6 +71,7 @@ function respellingsOf(finder, matcher) {
       const cost = spelling.edits * TYPO_COST + (spelling.isWhole ? 0 : 1);
       const stem = stemOf(spelling.word);
       if (spelling.edits === 0 || byStem.get(stem)?.cost <= cost) return;
+      if (turnsIntoFiller(finder, word, stem)) return;
       byStem.set(stem, { words: [spelling.word], cost });
     }),
   );
@@ -76,9 +83,10 @@ function repairsOfWord(finder, words, position) {
   if (isDigits(word)) return [];
   const isLast = position === words.length - 1;
   const matcher = typoMatcher(word, { isLast, isAlone: words.length === 1 });
-  const repairs = splitsOf(finder, word, isLast).concat(respellingsOf(finder, matcher));
-  // بمعمل and مدرجات: no stem can drop these letters, since many words need them.
-  [withoutParticle(word), word.replace(/(...)ات$/, '$1')]
+  const repairs = splitsOf(finder, word, isLast).concat(respellingsOf(finder, word, matcher));
+  // بمعمل, مدرجات and a half-typed وتك: no stem can drop these letters, since many words need them.
+  const withoutAnd = isLast && position > 0 ? word.replace(/^و(?=..?$)/, '') : word;
+  [withoutParticle(word), word.replace(/(...)ات$/, '$1'), withoutAnd]
     .filter((shorter) => shorter !== word && isKnown(finder, shorter, isLast))
     .forEach((shorter) => repairs.push({ words: [shorter], cost: SLIGHT_COST }));
   return repairs;
@@ -90,41 +98,9 @@ function joinsOf(finder, words) {
   for (let i = 1; i < words.length; i++) {
     const joined = words[i - 1] + words[i];
     if (isDigits(words[i]) || !isKnown(finder, joined, i === words.length - 1)) continue;
-    joins.push({
-      words: [...words.slice(0, i - 1), joined, ...words.slice(i + 1)],
-      cost: SLIGHT_COST,
-    });
+    joins.push({ words: replaced(words, i - 1, 2, [joined]), cost: SLIGHT_COST });
   }
   return joins;
-}
-
-/** The query with its last words finished (دورة مي), or without a half-typed "floor" or "the". */
-function endingsOf(words) {
-  const { phrases } = lexicon();
-  const word = words[words.length - 1];
-  const endings = [];
-  if (words.length > 1 && meaningsIn(withBeginning(phrases, { word })).some(isGrammar)) {
-    endings.push(words.slice(0, -1));
-  }
-  for (let start = Math.max(0, words.length - LONGEST_PHRASE); start < words.length - 1; start++) {
-    const opening = words.slice(start, -1).map(stemOf).join(' ');
-    (word === 'ال' ? [''] : beginningsOf(word)).forEach((beginning) => {
-      const begun = `${opening} ${beginning}`;
-      phrases
-        .termsBetween(begun, begun + LAST_CHARACTER)
-        .forEach((phrase) => endings.push(words.slice(0, start).concat(phrase.split(' '))));
-    });
-  }
-  return endings.map((ending) => ({ words: ending, cost: SLIGHT_COST }));
-}
-
-/** A code after the wrong kind of room: people call a lab قاعة B204 too. */
-function codeAloneOf(finder, words) {
-  const rest = words.slice(1);
-  const isKind = meaningsOfStem(finder.entry(words[0]).stem).some(({ role }) => role === 'kind');
-  const isCode =
-    isKind && rest.some(isDigits) && codeKeysOf(rest).some((key) => finder.index.codes.has(key));
-  return isCode ? [{ words: rest, cost: SLIGHT_COST }] : [];
 }
 
 /** Every way to put a repair in place of each word that has a list of them. */
@@ -143,6 +119,7 @@ function combine(words, repairsByWord) {
   );
 }
 
+/** Null if every word is known; empty if some word is beyond repair. */
 function repairsOfUnknownWords(finder, words) {
   const repairsByWord = [];
   for (let i = 0; i < words.length; i++) {
@@ -163,7 +140,7 @@ const repairsOfKnownWords = (finder, words) =>
     meaningsOfStem(finder.entry(word).stem).length > 0
       ? []
       : repairsOfWord(finder, words, i).map((repair) => ({
-          words: [...words.slice(0, i), ...repair.words, ...words.slice(i + 1)],
+          words: replaced(words, i, 1, repair.words),
           cost: repair.cost,
         })),
   );
@@ -171,12 +148,9 @@ const repairsOfKnownWords = (finder, words) =>
 /** @returns {Repair[][]} Repairs with as many typos compete in one round; the fewest come first. */
 export function repairRoundsOf(finder, words) {
   const respelled = repairsOfUnknownWords(finder, words) ?? repairsOfKnownWords(finder, words);
-  const repairs = joinsOf(finder, words).concat(
-    codeAloneOf(finder, words),
-    respelled.filter(({ cost }) => cost > 0),
-  );
+  const repairs = joinsOf(finder, words).concat(respelled.filter(({ cost }) => cost > 0));
   const finished = [{ words, cost: 0 }, ...cheapest(repairs)].flatMap((repair) =>
-    endingsOf(repair.words).map((ending) => ({ ...ending, cost: ending.cost + repair.cost })),
+    endingsOf(repair.words).map((ending) => ({ words: ending, cost: repair.cost + SLIGHT_COST })),
   );
   const rounds = [];
   cheapest(repairs.concat(finished)).forEach((repair) =>

@@ -2,19 +2,28 @@ import { intersection, intersectionOf, union, unionOf } from './bitSet.js';
 import { codeKeysOf } from './codes.js';
 import { isFiller, lexicon, meaningOf, meaningsIn } from './lexicon.js';
 import { nameLengthsFor } from './looseMatches.js';
-import { normalise } from './normalise.js';
+import { isDigits, normalise, wordsOf } from './normalise.js';
 import { TERM_END } from './TermTable.js';
 
 // The three tiers that lead every result list. Each function adds its groups, best first, and
 // returns true as soon as the list is full.
 
+const groupsOf = (words) => words.map((word) => codeKeysOf([word])[0]).join();
+
 /** The first tier: the code as typed, then the same code written another way. */
-export function listExactCodes({ index }, { typed, words }, shortlist) {
-  const isAsTyped = (item) => normalise(index.places[item].code) === typed;
-  return codeKeysOf(words).some((key) => {
-    const equal = index.codes.equalTo(key);
-    return shortlist.add(equal, isAsTyped) || shortlist.add(equal);
-  });
+export function listExactCodes(finder, { typed, words }, shortlist) {
+  const { codes, places } = finder.index;
+  const codeOf = (item) => normalise(places[item].code ?? '');
+  const isAsTyped = (item) => codeOf(item) === typed;
+  const equals = codeKeysOf(words).map((key) => codes.equalTo(key));
+  // Where a code has several numbers, 3-14 is 3.14 before it is 31.4, and 2-1 is 2-001.
+  const grouped = words.filter(isDigits).length > 1 ? finder.wholePhrase(words) : null;
+  const isGroupedAlike = (item) => groupsOf(wordsOf(codeOf(item))) === groupsOf(words);
+  return (
+    shortlist.add(equals[0], isAsTyped) ||
+    shortlist.add(grouped, isGroupedAlike) ||
+    equals.some((equal) => shortlist.add(equal))
+  );
 }
 
 // The s of "women's". At the end it may be the beginning of a longer word.
@@ -31,7 +40,7 @@ function placesOfKind({ traits }, phrases) {
 }
 
 /** Adds the places whose whole name is the query, with its number in words or in digits. */
-function listNumbered(finder, phrases, shortlist) {
+export function listNumbered(finder, phrases, shortlist) {
   if (!phrases.some((phrase) => meaningOf(phrase, 'number'))) return false;
   const { index } = finder;
   const placesFor = (phrase, orOfKind) => {
@@ -60,13 +69,16 @@ function listWholeNames(finder, { typed, phrases }, shortlist) {
   const named = index.names.equalTo(typed);
   const ofKind = placesOfKind(index, telling);
   if (ofKind === null) return shortlist.add(named) || listNumbered(finder, telling, shortlist);
-  if (telling.some((phrase) => meaningOf(phrase, 'kind')?.anyWillDo)) {
-    return shortlist.add(union(named, ofKind));
-  }
+  const kind = telling.map((phrase) => meaningOf(phrase, 'kind')).find(Boolean);
+  // A building known as المدرجات is no lecture hall, so the category itself leads.
+  const proper = kind.category
+    ? intersection(ofKind, index.byCategory.get(kind.category) ?? null)
+    : ofKind;
+  if (kind.anyWillDo) return shortlist.add(union(named, proper)) || shortlist.add(ofKind);
   const soCalled = intersectionOf(telling, (phrase) => finder.soCalled(phrase));
-  return (
-    shortlist.add(named) || shortlist.add(intersection(ofKind, soCalled)) || shortlist.add(ofKind)
-  );
+  const called = intersection(proper, soCalled);
+  const whole = kind.category ? intersection(proper, named) : named;
+  return [whole, called, named, proper, ofKind].some((group) => shortlist.add(group));
 }
 
 /** The second tier: a whole name or alias, then its first whole words, then any beginning. */

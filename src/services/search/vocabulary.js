@@ -49,7 +49,8 @@ export const KINDS = [
   },
   {
     type: 'printing',
-    words: `طباعة، تصوير، مطبعة، طابعة، نسخ، برنت، فوتوكوبي، مركز تصوير، مركز طباعة، مركز نسخ، تصوير ورق، تصوير أوراق، طباعة ورق، print,
+    words: `طباعة، تصوير، مطبعة، طابعة، نسخ، برنت، فوتوكوبي، مركز تصوير، مركز طباعة، مركز نسخ،
+      تصوير ورق، تصوير أوراق، طباعة ورق، أطبع، print,
       printing, printer, print shop, copy, copy shop, copy centre, copy center, photocopy`,
   },
   { type: 'gate', words: 'بوابة، باب، مدخل، مخرج، gate, entrance, exit' },
@@ -57,7 +58,11 @@ export const KINDS = [
     type: 'atm',
     words: 'صراف، صراف آلي، صرافة، ماكينة صرف، ماكينة فلوس، مكنة فلوس، سحب فلوس، atm, cash machine',
   },
-  { type: 'parking', words: 'موقف، مواقف، جراج، كراج، باركنج، باركينج، مصف، parking, car park' },
+  {
+    type: 'parking',
+    words: `موقف، مواقف، موقف سيارات، مواقف سيارات، جراج، كراج، باركنج، باركينج، مصف، parking,
+      car park`,
+  },
 ];
 
 /** What sets one toilet or prayer room apart: the place's own field, or the word in its name. */
@@ -96,7 +101,7 @@ export const SYNONYMS = [
   'رعاية الشباب، رعاية الطلاب، نشاط طلابي، أنشطة طلابية، youth welfare, student activities',
   'اتحاد، union',
   'حسابات، محاسبة، مالية، accounts, accounting, finance',
-  `خزينة، خزنة، مالية، محاسبة، صندوق، رسوم، مصاريف، مصروفات، cashier, treasury, finance,
+  `خزينة، خزنة، مالية، محاسبة، صندوق، رسوم، مصاريف، مصروفات، دفع، أدفع، cashier, treasury, finance,
     bursar, fees`,
   'امتحان، امتحانات، اختبار، كنترول، exam, examination',
   'دراسات عليا، ماجستير، دكتوراه، postgraduate, postgrad, graduate studies',
@@ -207,8 +212,10 @@ export const BUILDING_WORDS = 'مبنى، مبنا، بناية، بناء، ب�
 /** Words that a query may hold and a name may lack. */
 export const FILLERS = `ال، و، في، ف، من، إلى، على، عند، مع، بتاع، بتاعة، تبع، حق، مال، رقم، نمرة،
   غرفة، وحدة، دائرة، شعبة، الكلية، الجامعة، حجرة، أوضة، روم، مكان، فين، وين، أين، أقرب، عايز، عاوز، عايزة، بدي، أبغى، أبغا، أبي، أريد،
-  أروح، دكتور، دكتورة، د، أ.د، أستاذ، أستاذة، مهندس، مهندسة، the, of, for, and, in, on, at, to, s,
-  al, el, no, number, room, where, is, nearest, closest, near me, faculty, college, university, dr, prof, professor`;
+  أروح، كيف، إزاي، شلون، أوصل، ألاقي، ممكن، لو سمحت، من فضلك، يا، بروف،
+  دكتور، دكتورة، د، أ.د، أستاذ، أستاذة، مهندس، مهندسة، the, of, for, and, in, on, at, to, s,
+  al, el, no, number, room, where, is, nearest, closest, near me, please, how do i get, how to get,
+  faculty, college, university, dr, prof, professor`;
 
 /** Words that start a personal name, written with a space after them or without. */
 export const NAME_PREFIXES = 'عبد، أبو';

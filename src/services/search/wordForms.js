@@ -30,7 +30,7 @@ function withoutEnglishPlural(word) {
 
 /** What a word shares with its plural, its feminine and its form with the article. */
 export function stemOf(word) {
-  if (isDigits(word)) return withoutLeadingZeros(word);
+  if (isDigits(word)) return word[0] === '0' ? withoutLeadingZeros(word) : word;
   if (!isArabic(word)) return withoutEnglishPlural(word);
   const bare = withoutArticle(word);
   // Twice, since إلكترونيات begins as the article does and must agree with الإلكترونيات.
@@ -57,7 +57,7 @@ export const namePartsOf = (word) => (isArabic(word) && NAME_PREFIX.exec(word)?.
 /** The spellings under which a word of a name is filed: more than are looked up. */
 export function filedFormsOf(word, stem) {
   const forms = formsOf(word, stem);
-  if (!HAS_VARIANTS.test(word)) return forms;
+  if (!isArabic(word) || !HAS_VARIANTS.test(word)) return forms;
   const variants = [withoutParticle(word)].concat(namePartsOf(word));
   // A seat is often typed without its hamza: الموايع, مسوول.
   if (/ء./.test(word)) variants.push(word.replace('ء', 'ي'), word.replace('ء', 'و'));
@@ -72,3 +72,6 @@ export function beginningsOf(word) {
   const bare = word.length === 3 && word.startsWith('ال') ? word[2] : withoutArticle(word);
   return bare === word ? [word] : [word, bare];
 }
+
+/** The length of a word that is being typed, not counting the article. */
+export const lettersIn = (word) => beginningsOf(word).pop().length;
