@@ -160,7 +160,7 @@ describe('an entrance', () => {
     const exit = routeOn(campus, 'door', 'end').steps.find((step) => step.exit);
     expect(exit).toMatchObject({ kind: 'walk', nodeId: 'way-in' });
     expect([exit.buildingId, exit.level]).toEqual([undefined, undefined]);
-    expect(exit.text).toBe('Leave Building A and turn right. Then walk 35 m to Room end.');
+    expect(exit.text).toBe('Leave Building A and turn right. Walk 35 m to Room end.');
     expect(directions(campus, 'door', 'end', { language: 'ar' })[1]).toMatch(
       /^اخرج من المبنى A وانعطف يمينًا\./,
     );

@@ -163,6 +163,18 @@ describe('a junction', () => {
     expect(movesOn(withBranch(withBranch(bend(0), 25), -25))).toEqual(['walk middle']);
   });
 
+  test('whose other way soon comes back is no fork', () => {
+    const sketch = pathThrough([
+      [0, 0],
+      [0, 30],
+      [0, 48],
+      [0, 80],
+    ]);
+    sketch.node('island', 3, 39);
+    sketch.join(['p1', 'island', 'p2']);
+    expect(movesOn(sketch)).toEqual([]);
+  });
+
   test('whose other way ends within a few paces is no fork', () => {
     expect(movesOn(withBranch(bend(0), 20, 3))).toEqual([]);
   });

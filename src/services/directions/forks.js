@@ -15,7 +15,7 @@ const ROUGHLY_ONWARD = 0.33;
 // Two neighbours with this many links between them are part of the mesh that crosses a square.
 const MESH_LINKS = 9;
 
-/** Whether a branch soon leads back to the route, as the lines across a foyer do. */
+/** Whether a branch soon leads back to the route, as the lines across a foyer or round an island do. */
 function rejoins(walk, point, first, surroundings) {
   const onRoute = new Set(
     walk.slice(point.index + 1, point.index + MOST_HOPS).map((at) => at.vertex),
@@ -62,7 +62,7 @@ function forkStep(walk, point, branch, surroundings) {
   const theirs = turnDeg(inDeg, bearing(point, end));
   const tempting = Math.abs(theirs) < Math.max(TEMPTING_DEG, Math.abs(ours) + ALIKE_DEG);
   if (!tempting || Math.abs(ours - theirs) < TOLD_APART_DEG) return undefined;
-  if (point.node.buildingId != null && rejoins(walk, point, first, surroundings)) return undefined;
+  if (rejoins(walk, point, first, surroundings)) return undefined;
   const keep = ours > theirs ? 'right' : 'left';
   const bendsThatWay = Math.abs(ours) >= NO_TURN_DEG && ours > 0 === ours > theirs;
   if (!bendsThatWay) return { kind: 'walk', keep };

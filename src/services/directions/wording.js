@@ -25,7 +25,7 @@ function titleOf(step, say) {
 
 function detailOf(step, say) {
   if (!step.walkM) return '';
-  if (!step.blockable) return say.walk(step);
+  if (!step.blockable || step.nextTurn) return say.walk(step);
   if (step.towards || step.compassDeg !== undefined) return say.thenHead(step);
   // The walk of a ramp that stays on its floor is the ramp itself.
   return step.ramp && !step.vertical ? say.walk(step) : say.thenWalk(step);
