@@ -1,3 +1,4 @@
+import { pathThrough } from '../directions/trips.js';
 import { MINUTES, walkerOn, widerCampus } from './walker.js';
 
 let walker;
@@ -68,6 +69,25 @@ test('outdoor paths that are given a level can still be snapped to', () => {
   walker.gps(0, -40);
   walker.preview('A-203');
   expect(walker.view().route.startNodeId).toBe('courtyard');
+});
+
+test('a step-free route goes by the ramp where GPS cannot tell which end of the steps it is at', () => {
+  const { campus, node, join } = pathThrough([
+    [0, -30],
+    [0, 0],
+    [0, 3],
+    [0, 40],
+  ]);
+  Object.assign(campus.edges[1], { kind: 'stairs', stepFree: false });
+  node('bend', 12, 1.5);
+  join(['p1', 'bend', 'p2'], { kind: 'ramp' });
+  function startAt(y, stepFree) {
+    walker = walkerOn(campus);
+    walker.gps(0, y);
+    walker.preview('end', stepFree);
+    return walker.view().route.startNodeId;
+  }
+  expect([startAt(2.5, true), startAt(2.5, false), startAt(12, true)]).toEqual(['p1', 'p2', 'p2']);
 });
 
 describe('with no step-free route', () => {

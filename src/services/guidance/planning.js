@@ -21,11 +21,23 @@ function fromSpot(world, state, spot, stepFree) {
   return route ? { route, approach: null, problem: null } : { ...NO_ROUTE, problem: 'noRoute' };
 }
 
+/**
+ * GPS cannot tell the foot of a few steps from their top. A route from the easy side would leave a
+ * wheelchair facing them, while one from the far side passes the ramp and so serves both.
+ */
+function fromWorseSide(world, state, fix, route) {
+  const ends = world.snapper().endsOfBarriersAt(fix);
+  const routes = ends.map((nodeId) => routeFrom(world, state, nodeId, true));
+  return [route, ...routes].filter(Boolean).sort(quicker).pop();
+}
+
 function fromFix(world, state, fix, stepFree, now) {
   const { nodeIds, problem } = snapFix(world, state, fix, now, stepFree);
   for (const nodeId of nodeIds) {
-    const route = routeFrom(world, state, nodeId, stepFree);
-    if (route) return { route, approach: [fix.lng, fix.lat], problem: null };
+    const nearest = routeFrom(world, state, nodeId, stepFree);
+    if (!nearest) continue;
+    const route = stepFree ? fromWorseSide(world, state, fix, nearest) : nearest;
+    return { route, approach: [fix.lng, fix.lat], problem: null };
   }
   return { ...NO_ROUTE, problem: problem ?? 'noRoute' };
 }

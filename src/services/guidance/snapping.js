@@ -6,6 +6,7 @@ import { distanceToShape, enclosure, shapesNear, shapesOf, wallBetween } from '.
 
 const SNAP_RADIUS_M = 40;
 const WELL_INSIDE_M = 5;
+const EITHER_END_M = 8;
 const FAR_FROM_PATHS_M = 150;
 
 /** Numbers the pieces that the outdoor paths fall into. A node with no usable edge gets none. */
@@ -90,11 +91,23 @@ export function createSnapper(campus) {
     return { nodeIds: [], problem: isOffCampus(fix) ? 'farFromCampus' : 'needStart' };
   }
 
+  let barriers;
+  /** The ends of the outdoor steps and kerbs that a fix could lie on either side of. */
+  function endsOfBarriersAt({ lng, lat, accuracyM }) {
+    barriers ??= campus.edges.filter((edge) => !isStepFree(edge));
+    const [x, y] = plane.toMetres(lng, lat);
+    const near = index.neighbors(x, y, Infinity, Math.min(accuracyM, EITHER_END_M));
+    const nearIds = new Set(near.map((i) => nodes[i].id));
+    return barriers
+      .filter(({ fromId, toId }) => nearIds.has(fromId) && nearIds.has(toId))
+      .flatMap(({ fromId, toId }) => [fromId, toId]);
+  }
+
   /** Metres from a fix to a building: 0 inside it. */
   function distanceToBuilding({ lng, lat }, buildingId) {
     const shape = shapes.find((candidate) => candidate.buildingId === buildingId);
     return shape ? distanceToShape(shape, plane.toMetres(lng, lat)) : Infinity;
   }
 
-  return { snap, distanceToBuilding };
+  return { snap, endsOfBarriersAt, distanceToBuilding };
 }
