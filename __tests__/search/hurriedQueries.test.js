@@ -11,6 +11,7 @@ const search = searchIn([
   room('31.4', 'رئيس قسم الحاسوب', 'Head of Computing', 'office'),
   room('3.14', 'مختبر محركات الاحتراق', 'Combustion Engines Lab'),
   room('3.15', 'مختبر الطاقة الشمسية', 'Solar Energy Lab'),
+  room('3.16', 'أمين مختبرات الميكانيك', undefined, 'office'),
   room('G02', 'دائرة القبول والتسجيل', undefined, 'office'),
   room('G03', 'الدائرة المالية', undefined, 'office'),
   room('G12', 'عمادة شؤون الطلبة', undefined, 'office'),
@@ -73,6 +74,7 @@ describe('a word that no place answers', () => {
     ['it stands between a kind and its number', 'قاعة صيدلة 3'],
     ['one word of a longer name is left', 'solar eclipse'],
     ['most of the query is unknown', 'المالية العامة للدولة'],
+    ['the rest fits a place of another kind', 'مختبر ميكانيك الصخور'],
     ['it is a number', 'مختبر الاحتراق 7'],
     ['it is the letter of a code', 'z 2-101'],
   ])('is not set aside when %s', (_, query) => {

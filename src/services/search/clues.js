@@ -34,6 +34,13 @@ export function readPhrases(finder, typedWords) {
   return phrases;
 }
 
+/** The places of the kinds that the phrases name; every place if they name none. */
+export const placesOfKindsIn = ({ traits, everyPlace }, phrases) =>
+  intersectionOf(phrases, (phrase) => {
+    const kind = meaningOf(phrase, 'kind');
+    return kind ? traits.get(kind) : everyPlace;
+  });
+
 const filedUnder = (table, meanings) =>
   unionOf(meanings, ({ term }) => (term ? table.equalTo(term) : null));
 

@@ -1,4 +1,5 @@
-import { intersection, intersectionOf, unionOf } from './bitSet.js';
+import { intersection, unionOf } from './bitSet.js';
+import { placesOfKindsIn } from './clues.js';
 import { codeKeysOf } from './codes.js';
 import { meaningOf } from './lexicon.js';
 import { isDigits } from './normalise.js';
@@ -28,10 +29,5 @@ export function placesCodedIn({ codes }, phrases) {
 /** "Lab 2-101" is that room, ahead of labs that merely have a 2 and a 101. */
 export function listIntroducedCodes({ index }, { words, phrases }, shortlist) {
   const coded = words.some(isDigits) ? placesCodedIn(index, phrases) : null;
-  if (coded === null) return false;
-  const ofKind = intersectionOf(phrases, (phrase) => {
-    const kind = onlyIntroduces(phrase) && meaningOf(phrase, 'kind');
-    return kind ? index.traits.get(kind) : index.everyPlace;
-  });
-  return shortlist.add(intersection(coded, ofKind));
+  return coded !== null && shortlist.add(intersection(coded, placesOfKindsIn(index, phrases)));
 }

@@ -1,3 +1,5 @@
+import { has } from './bitSet.js';
+import { placesOfKindsIn } from './clues.js';
 import { isGrammar, meaningOf, phrasesOf } from './lexicon.js';
 import { placesCodedIn } from './looseCodes.js';
 import { isAnswered, LooseMatches, nameLengthsFor } from './looseMatches.js';
@@ -78,7 +80,9 @@ export function listPartialMatches(finder, { typed, phrases }, shortlist) {
     shortlist.add(placesCodedIn(index, rest));
     if (hasNumberedKind(phrases)) listNumbered(finder, rest.filter(says), shortlist);
     if (!rest.some(distinguishes)) continue;
+    const ofKind = placesOfKindsIn(index, rest);
     const isSingledOut = (item) =>
+      has(ofKind, item) &&
       index.texts[item]
         .split(TERM_END)
         .slice(1)
