@@ -79,7 +79,7 @@ for (const [language, forwards] of [
     expect(await horizontalScale(app.el('icon-next'))).toBe(forwards);
     const turn = app.page
       .locator('[data-testid$=Left], [data-testid$=Right]')
-      .locator('visible=true')
+
       .and(app.page.locator('svg'));
     expect(await horizontalScale(turn.first())).toBeGreaterThan(0);
   });

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { COURTYARD, SECOND_FLOOR_LAB } from '../__tests__/support/demoFacts.js';
+import { COURTYARD, SECOND_FLOOR_LAB, STAIRS_ONLY_ROOM } from '../__tests__/support/demoFacts.js';
 import { createRouter } from '../src/services/index.js';
 import { expect, test } from './support/fixtures.js';
 import { campusFolder, runCommand } from './support/webBuilds.js';
@@ -73,6 +73,16 @@ test('a swap keeps the route step-free', async ({ app }) => {
   await expect(app.el('destination-field')).toContainText('H-003');
   expect(await app.stepKinds()).toContain('takeElevator');
   expect(await app.stepKinds()).not.toContain('takeStairs');
+});
+
+test('a double tap does not press the button that takes its place', async ({ app, page }) => {
+  await app.moveTo(COURTYARD);
+  await app.open({ stepFreeDefault: true });
+  await app.previewRouteTo(STAIRS_ONLY_ROOM);
+  await app.el('show-normal-route').dblclick({ delay: 30 });
+  await expect(app.el('stairs-warning')).toBeInViewport({ ratio: 1 });
+  await page.waitForTimeout(500);
+  await expect(app.el('preview-screen')).toBeVisible();
 });
 
 test('far from the campus, the gates are offered as starts', async ({ app }) => {

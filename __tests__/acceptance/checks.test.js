@@ -164,7 +164,7 @@ test('10. 20 seconds at 40 m off the line pass through offRoute to a new route',
 
   for (let second = 0; second < 20; second++) {
     await app.moveTo(astray);
-    await app.wait(900);
+    await app.wait(500);
   }
   expect(states).toEqual(['navigating', 'offRoute', 'navigating']);
   expect(app.map().route.nodeIds[0]).not.toBe(first.nodeIds[0]);

@@ -89,6 +89,25 @@ test('a pan stops the map following until it is recentred', async () => {
   expect(app.map().camera.key).not.toBe(key);
 });
 
+test('looking at another floor holds until the next step', async () => {
+  const app = await navigate();
+  while (!app.map().floor) await app.tap('next-step');
+  await app.tap('floor-3');
+  expect(app.map().floor.level).toBe(3);
+  await app.tap('recentre');
+  expect(app.map().floor.level).toBe(0);
+});
+
+test('the language changes in mid-route', async () => {
+  const app = await navigate({ language: 'en' });
+  await app.tap('next-step');
+  const { stepIndex } = app.journey();
+  await app.fire('route-sheet', 'change', 1);
+  await app.tap('language-ar');
+  expect(app.screen.getByTestId('instruction')).toHaveTextContent(/^[\u0600-\u06FF]/);
+  expect(app.journey().stepIndex).toBe(stepIndex);
+});
+
 test('GPS runs on the map and stops on a screen that does not need it', async () => {
   location.setPermission('granted');
   const app = await launchWith();

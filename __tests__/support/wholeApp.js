@@ -41,7 +41,7 @@ export async function launch(prepare) {
   const { useJourney } = require('../../src/store/journeyStore.js');
   const screen = render(require('react').createElement(App));
 
-  const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+  const wait = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
   const perform = async (action) => {
     await act(async () => action());
     await wait();

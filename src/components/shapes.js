@@ -19,6 +19,8 @@ export const stepShape = shape({
   kind: string.isRequired,
   nodeId: string.isRequired,
   turn: string,
+  keep: string,
+  around: bool,
   vertical: string,
   ramp: bool,
   exit: bool,

@@ -9,14 +9,16 @@ export function usePlaceText(place) {
   const name = nameOf(place, language);
   const otherName = language === 'ar' ? place.nameEn : place.nameAr;
   const building = buildingById.get(place.buildingId);
+  const isBuilding = place.type === 'building';
   const where = building
     ? [embed(nameOf(building, language), language), floorName(place.level, language)]
     : [t('place.outdoors')];
   return {
     name: embed(name, language),
-    otherName: otherName && otherName !== name ? embed(otherName, language) : '',
+    otherName:
+      otherName && otherName !== name && otherName !== place.code ? embed(otherName, language) : '',
     code: place.code ? embed(place.code, language) : '',
-    category: CATEGORY_NAMES[place.category][language],
-    where: where.join(t('separator')),
+    category: isBuilding ? t('place.building') : CATEGORY_NAMES[place.category][language],
+    where: isBuilding ? '' : where.join(t('separator')),
   };
 }

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, useState } from 'react';
 import { Platform } from 'react-native';
+import { useGps } from '../hooks/useGps.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { useSignLinks } from '../hooks/useSignLinks.js';
 import MapScreen from '../screens/MapScreen.js';
@@ -44,7 +45,9 @@ export default function AppNavigator() {
   const { direction, t } = useLocale();
   const onboarded = useSettings((settings) => settings.onboarded);
   const isIdle = useJourney((journey) => journey.navState === 'idle');
-  const [isCovered, setCovered] = useState(false);
+  const [screen, setScreen] = useState(onboarded ? 'Map' : 'Onboarding');
+  // Search lists the nearest first, so it needs a position too.
+  useGps(!isIdle || screen === 'Map' || screen === 'Search');
   useSignLinks(returnToMap);
 
   return (
@@ -52,10 +55,10 @@ export default function AppNavigator() {
       ref={navigationRef}
       direction={direction}
       documentTitle={{ formatter: () => t('appName') }}
-      onStateChange={(state) => setCovered(state.index > 0)}
+      onStateChange={(state) => setScreen(state.routes[state.index].name)}
     >
       {/* Map Home alone has no maroon header behind the status bar. */}
-      <StatusBar style={onboarded && isIdle && !isCovered ? 'dark' : 'light'} />
+      <StatusBar style={isIdle && screen === 'Map' ? 'dark' : 'light'} />
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={frame}>
         {onboarded ? (
           <>

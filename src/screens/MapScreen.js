@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
 import LiveMap from '../components/map/LiveMap.js';
-import { useGps } from '../hooks/useGps.js';
 import { useJourney } from '../store/journeyStore.js';
 import { styles as layout } from '../styles/layout.styles.js';
 import MapHomeScreen from './MapHomeScreen.js';
@@ -22,7 +20,6 @@ const SCREENS = {
 export default function MapScreen() {
   const navState = useJourney((journey) => journey.navState);
   const Screen = SCREENS[navState];
-  useGps(useIsFocused() || navState !== 'idle');
   return (
     <View style={layout.screen}>
       <LiveMap />

@@ -8,6 +8,7 @@ import ConfirmDialog from '../components/common/ConfirmDialog.js';
 import IconButton from '../components/common/IconButton.js';
 import InstructionCard from '../components/route/InstructionCard.js';
 import RouteLayout from '../components/route/RouteLayout.js';
+import LanguageChoice from '../components/settings/LanguageChoice.js';
 import { useBackButton } from '../hooks/useBackButton.js';
 import { useFollowWalker } from '../hooks/useFollowWalker.js';
 import { useLocale } from '../hooks/useLocale.js';
@@ -25,7 +26,7 @@ export default function NavigationScreen() {
   const { language, t } = useLocale();
   const navigation = useNavigation();
   const { navState, route, stepIndex, remainingM, remainingMin } = useJourney();
-  const { where } = usePlaceText(useCampus((state) => state.placeById.get(route.destPlaceId)));
+  const destination = usePlaceText(useCampus((state) => state.placeById.get(route.destPlaceId)));
   const movedByUser = useMapView((view) => view.movedByUser);
   const [askingToEnd, setAskingToEnd] = useState(false);
   const askToEnd = useCallback(() => setAskingToEnd(true), []);
@@ -57,7 +58,7 @@ export default function NavigationScreen() {
         headline={
           <View style={layout.fill}>
             <AppText variant={isLastStep ? 'label' : 'strong'}>
-              {isLastStep ? where : remaining.join(t('separator'))}
+              {isLastStep ? destination.where || destination.name : remaining.join(t('separator'))}
             </AppText>
             <AppText testID="progress" variant="caption" color="textMuted">
               {t('navigation.progress', { step: stepIndex + 1, steps: route.steps.length })}
@@ -86,6 +87,8 @@ export default function NavigationScreen() {
             </View>
           )
         }
+        footer={<LanguageChoice />}
+        actionsKey={hasArrived ? 'end' : 'next'}
         actions={
           <View style={layout.row}>
             <IconButton

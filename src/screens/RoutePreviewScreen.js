@@ -66,17 +66,20 @@ export default function RoutePreviewScreen() {
             value={stepFree}
             onChange={setStepFree}
           />
-          {stairsWarning && <Notice testID="stairs-warning" text={t('preview.stairsWarning')} />}
         </>
       }
+      actionsKey={problem ?? 'start'}
       actions={
         route ? (
-          <Button
-            testID="start-navigation"
-            icon="directions"
-            title={t('preview.start')}
-            onPress={() => startNavigation()}
-          />
+          <>
+            {stairsWarning && <Notice testID="stairs-warning" text={t('preview.stairsWarning')} />}
+            <Button
+              testID="start-navigation"
+              icon="directions"
+              title={t('preview.start')}
+              onPress={() => startNavigation()}
+            />
+          </>
         ) : (
           <ProblemActions problem={problem} />
         )

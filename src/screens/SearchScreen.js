@@ -8,7 +8,6 @@ import SearchResults from '../components/places/SearchResults.js';
 import ShortcutRow from '../components/places/ShortcutRow.js';
 import Suggestions from '../components/places/Suggestions.js';
 import WhenCampusLoaded from '../components/places/WhenCampusLoaded.js';
-import { useGps } from '../hooks/useGps.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { useLocationProblem } from '../hooks/useLocationProblem.js';
 import { embed } from '../i18n/bidi.js';
@@ -44,7 +43,6 @@ export default function SearchScreen({ navigation, route }) {
   const [category, setCategory] = useState();
   const query = useDeferredValue(typed);
 
-  useGps(true);
   useEffect(() => {
     if (campus) prepareSearch();
   }, [campus]);
@@ -68,6 +66,13 @@ export default function SearchScreen({ navigation, route }) {
     [finishWith, purpose],
   );
 
+  // With several results the key only puts the keyboard away, so that they can be read.
+  const submit = () => {
+    if (query !== typed) return;
+    if (sign) finishWith(scanCode, sign.code);
+    else if (places.length === 1) pickResult(places[0]);
+  };
+
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.screen} testID="search-screen">
       <ScreenHeader onBack={navigation.goBack}>
@@ -75,6 +80,7 @@ export default function SearchScreen({ navigation, route }) {
           value={typed}
           placeholder={t(forStart ? 'search.startPlaceholder' : 'search.placeholder')}
           onChange={setTyped}
+          onSubmit={submit}
         />
       </ScreenHeader>
       <CategoryChips value={category} onChange={setCategory} />

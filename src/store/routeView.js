@@ -4,6 +4,7 @@ import { useJourney } from './journeyStore.js';
 import {
   floorOf,
   framePoints,
+  noteUserMove,
   selectPlace,
   showFloor,
   showWholeCampus,
@@ -41,9 +42,15 @@ function legOf(index) {
   return pointsOf(nodeIds.slice(steps[index].pathIndex, end + 1));
 }
 
+/** Notes that a walker has turned the map to something else, so that it stops following them. */
+export function lookAway() {
+  if (useJourney.getState().navState === 'navigating') noteUserMove();
+}
+
 /** One step and the walk after it. */
 export function showStep(index) {
   show(floorOf(useJourney.getState().route.steps[index]), legOf(index));
+  lookAway();
 }
 
 /** The step on the card, with the walker too while GPS is leading to it. */

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors } from '../theme/colors.js';
 import { radius, space } from '../theme/metrics.js';
 
@@ -11,7 +11,12 @@ export const styles = StyleSheet.create({
     borderTopStartRadius: radius.card,
     borderTopEndRadius: radius.card,
     backgroundColor: colors.surface,
+    // Chromium leaves the map undrawn where an opaque card would be if it were not slid away.
+    ...Platform.select({ web: { opacity: 0.999 } }),
   },
+  untappable: { pointerEvents: 'none' },
+  // A browser would scroll the closed sheet to a row that the keyboard reaches.
+  unfocusable: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
   summary: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
   headline: {
     flexDirection: 'row',

@@ -8,6 +8,4 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.error,
   },
-  // A browser would take the end of a swipe for a tap on the row.
-  untappable: { pointerEvents: 'none' },
 });

@@ -10,5 +10,5 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  switch: Platform.select({ web: { width: 48, height: 26 }, default: {} }),
+  switch: Platform.select({ web: { width: 48, height: 26 }, default: { alignSelf: 'center' } }),
 });

@@ -17,7 +17,7 @@ export default function SwitchRow({ icon, label, value, onChange, testID }) {
         <AppText>{label}</AppText>
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         testID={testID}
         value={value}
         onValueChange={onChange}

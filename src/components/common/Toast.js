@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIVE_REGION, useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -7,12 +7,14 @@ import { embed } from '../../i18n/bidi.js';
 import { labelOf, nameOf } from '../../i18n/names.js';
 import { findAnchor } from '../../services/guidance/signs.js';
 import { useCampus } from '../../store/campusStore.js';
+import { useMapView } from '../../store/mapViewStore.js';
 import { dismissToast, useToast } from '../../store/toastStore.js';
 import { styles } from '../../styles/Toast.styles.js';
+import { space } from '../../theme/metrics.js';
 import AppText from './AppText.js';
 
 const SHOWN_MS = 4500;
-const ABOVE_ACTION_BAR = 80;
+const ABOVE_BUTTONS = 136;
 
 function subjectOf({ anchorCode, placeId }, language) {
   const { campus, placeById } = useCampus.getState();
@@ -24,6 +26,9 @@ function subjectOf({ anchorCode, placeId }, language) {
 export default function Toast() {
   const { language, t } = useLocale();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const sheetTop = useMapView((view) => view.covered.bottom + space.sm);
+  const lift = Math.max(bottom + ABOVE_BUTTONS, Math.min(sheetTop, height / 2));
   const toast = useToast((state) => state.toast);
   const text =
     toast &&
@@ -40,7 +45,7 @@ export default function Toast() {
   }, [toast]);
 
   return (
-    <View style={[styles.place, { bottom: bottom + ABOVE_ACTION_BAR }]} {...LIVE_REGION}>
+    <View style={[styles.place, { bottom: lift }]} {...LIVE_REGION}>
       {toast && (
         <View style={styles.toast} testID="toast">
           <AppText color="onPrimary">{text}</AppText>

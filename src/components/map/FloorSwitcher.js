@@ -1,11 +1,13 @@
 import PropTypes from 'prop-types';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useHeight } from '../../hooks/useHeight.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { floorName, floorNumber } from '../../i18n/names.js';
 import { buildingById } from '../../store/campusStore.js';
 import { useJourney } from '../../store/journeyStore.js';
 import { showFloor } from '../../store/mapViewStore.js';
+import { lookAway } from '../../store/routeView.js';
 import { styles } from '../../styles/FloorSwitcher.styles.js';
 import AppText from '../common/AppText.js';
 import Touchable from '../common/Touchable.js';
@@ -18,10 +20,28 @@ export default function FloorSwitcher({ floor: { buildingId, level: shownLevel }
     () => [...buildingById.get(buildingId).floors].sort((a, b) => a - b),
     [buildingId],
   );
+  const scroller = useRef(null);
+  const [windowHeight, measureWindow] = useHeight();
+  const [listHeight, measureList] = useHeight();
+  const shownMiddle = listHeight * (1 - (levels.indexOf(shownLevel) + 0.5) / levels.length);
+
+  // A small screen has room for only a few floors.
+  useEffect(() => {
+    scroller.current.scrollTo({
+      y: Math.max(0, Math.min(listHeight - windowHeight, shownMiddle - windowHeight / 2)),
+      animated: false,
+    });
+  }, [shownMiddle, listHeight, windowHeight]);
+
+  const choose = (level) => {
+    showFloor({ buildingId, level });
+    lookAway();
+  };
 
   return (
-    <ScrollView style={styles.switcher} showsVerticalScrollIndicator={false}>
+    <ScrollView ref={scroller} style={styles.switcher} onLayout={measureWindow}>
       <View
+        onLayout={measureList}
         role="radiogroup"
         aria-label={t('map.floors')}
         style={styles.floors}
@@ -41,7 +61,7 @@ export default function FloorSwitcher({ floor: { buildingId, level: shownLevel }
               aria-checked={isShown}
               aria-label={isOnRoute ? t('map.floorOnRoute', { floor }) : floor}
               style={[styles.floor, isShown && styles.shownFloor]}
-              onPress={() => showFloor({ buildingId, level })}
+              onPress={() => choose(level)}
             >
               <AppText variant="strong" color={isShown ? 'onPrimary' : 'textSoft'} centred>
                 {floorNumber(level, language)}

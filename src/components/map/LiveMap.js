@@ -11,13 +11,15 @@ import {
   selectPlace,
   useMapView,
 } from '../../store/mapViewStore.js';
+import { lookAway } from '../../store/routeView.js';
 
 // Room for the pin's label above, the credit below, and the floor switcher at the side.
-const MARGIN = { top: 56, bottom: 48, horizontal: 44, besideFloors: 80 };
+const MARGIN = { top: 56, bottom: 48, horizontal: 56, besideFloors: 80 };
 
 function pressBuilding(buildingId) {
   clearSelection();
   focusBuilding(buildingById.get(buildingId));
+  lookAway();
 }
 
 function pressPlace(placeId) {

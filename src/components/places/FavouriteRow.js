@@ -35,41 +35,44 @@ export default function FavouriteRow({ place, index, total, editing, onPress, on
   return (
     <Animated.View style={following} onLayout={onLayout}>
       <SwipeToDelete key={place.id} onDelete={remove}>
-        <View style={styles.row}>
-          <View style={layout.fill}>
-            <PlaceRow place={place} onPress={onPress} />
-          </View>
-          <GestureDetector gesture={drag}>
-            <View aria-hidden collapsable={false} testID={`drag-${place.id}`} style={styles.grip}>
-              <Icon name="drag" color="textMuted" />
+        {(isSwiping) => (
+          <View style={styles.row}>
+            <View style={layout.fill}>
+              {/* A browser takes the end of a swipe for a tap. */}
+              <PlaceRow place={place} onPress={() => isSwiping || onPress(place)} />
             </View>
-          </GestureDetector>
-        </View>
-        {editing && (
-          <View style={styles.tools}>
-            <IconButton
-              testID={`up-${place.id}`}
-              icon="up"
-              label={t('saved.moveUp', { name })}
-              disabled={index === 0}
-              onPress={() => moveBy(-1)}
-            />
-            <IconButton
-              testID={`down-${place.id}`}
-              icon="down"
-              label={t('saved.moveDown', { name })}
-              disabled={index === total - 1}
-              onPress={() => moveBy(1)}
-            />
-            <IconButton
-              testID={`remove-${place.id}`}
-              icon="delete"
-              label={t('saved.remove', { name })}
-              onPress={remove}
-            />
+            <GestureDetector gesture={drag}>
+              <View aria-hidden collapsable={false} testID={`drag-${place.id}`} style={styles.grip}>
+                <Icon name="drag" color="textMuted" />
+              </View>
+            </GestureDetector>
           </View>
         )}
       </SwipeToDelete>
+      {editing && (
+        <View style={styles.tools}>
+          <IconButton
+            testID={`up-${place.id}`}
+            icon="up"
+            label={t('saved.moveUp', { name })}
+            disabled={index === 0}
+            onPress={() => moveBy(-1)}
+          />
+          <IconButton
+            testID={`down-${place.id}`}
+            icon="down"
+            label={t('saved.moveDown', { name })}
+            disabled={index === total - 1}
+            onPress={() => moveBy(1)}
+          />
+          <IconButton
+            testID={`remove-${place.id}`}
+            icon="delete"
+            label={t('saved.remove', { name })}
+            onPress={remove}
+          />
+        </View>
+      )}
     </Animated.View>
   );
 }

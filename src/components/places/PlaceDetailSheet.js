@@ -69,7 +69,7 @@ export default function PlaceDetailSheet({ place, onHeight }) {
             <View style={layout.row}>
               <PlaceIcon place={place} size={48} />
               <View style={styles.facts}>
-                <AppText color="textSoft">{where}</AppText>
+                {!!where && <AppText color="textSoft">{where}</AppText>}
                 <View style={layout.wrappingRow}>
                   {!!code && <Tag text={code} />}
                   <Tag text={category} />

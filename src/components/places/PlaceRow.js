@@ -18,7 +18,7 @@ function PlaceRow({ place, query = '', onPress }) {
   const { name, otherName, code, category, where } = usePlaceText(place);
   // English always shows the Arabic label. Arabic shows the English one to those who type it.
   const secondLine =
-    language === 'en' ? otherName || category : LATIN_WORD.test(query) && otherName;
+    language === 'en' ? otherName || (where && category) : LATIN_WORD.test(query) && otherName;
   return (
     <Touchable testID={`place-${place.id}`} style={styles.row} onPress={() => onPress(place)}>
       <View role="img" aria-label={category}>
@@ -33,7 +33,7 @@ function PlaceRow({ place, query = '', onPress }) {
           <MatchedText variant="small" color="textSoft" text={secondLine} query={query} />
         )}
         <AppText variant="caption" color="textMuted">
-          {where}
+          {where || category}
         </AppText>
       </View>
     </Touchable>

@@ -7,7 +7,7 @@ import { colors } from '../../theme/colors.js';
 import Icon from '../common/Icon.js';
 import IconButton from '../common/IconButton.js';
 
-export default function SearchField({ value, placeholder, onChange }) {
+export default function SearchField({ value, placeholder, onChange, onSubmit }) {
   const { direction, t } = useLocale();
   const input = useRef(null);
   const clear = () => {
@@ -33,6 +33,7 @@ export default function SearchField({ value, placeholder, onChange }) {
         style={[styles.input, styles[direction]]}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
       />
       {value !== '' && (
         <IconButton testID="search-clear" icon="close" label={t('search.clear')} onPress={clear} />
@@ -45,4 +46,5 @@ SearchField.propTypes = {
   value: PropTypes.string.isRequired,
   placeholder: PropTypes.string.isRequired,
   onChange: PropTypes.func.isRequired,
+  onSubmit: PropTypes.func.isRequired,
 };

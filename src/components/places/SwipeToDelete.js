@@ -13,7 +13,7 @@ const renderBin = () => (
   </View>
 );
 
-/** Deletes a row that is swiped towards the start of the line. */
+/** Deletes a row that is swiped towards the start of the line. `children(isSwiping)` draws it. */
 export default function SwipeToDelete({ onDelete, children }) {
   const { direction } = useLocale();
   const [isSwiping, setSwiping] = useState(false);
@@ -25,9 +25,9 @@ export default function SwipeToDelete({ onDelete, children }) {
         {...{ [side]: renderBin }}
         onSwipeableOpen={onDelete}
         onSwipeableOpenStartDrag={() => setSwiping(true)}
-        onSwipeableWillClose={() => setSwiping(false)}
+        onSwipeableClose={() => setSwiping(false)}
       >
-        <DirectionRoot style={isSwiping && styles.untappable}>{children}</DirectionRoot>
+        <DirectionRoot>{children(isSwiping)}</DirectionRoot>
       </Swipeable>
     </DirectionRoot>
   );
@@ -35,5 +35,5 @@ export default function SwipeToDelete({ onDelete, children }) {
 
 SwipeToDelete.propTypes = {
   onDelete: PropTypes.func.isRequired,
-  children: PropTypes.node.isRequired,
+  children: PropTypes.func.isRequired,
 };

@@ -21,7 +21,7 @@ export default function WhenCampusLoaded({ children }) {
   }
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       color={colors.primary}
       style={layout.padded}
     />

@@ -73,7 +73,9 @@ export default function RouteEnds() {
           icon={SOURCE_ICONS[start?.source ?? 'manual']}
           label={
             start
-              ? t('preview.fromSource', { source: t(`preview.sources.${start.source}`) })
+              ? t('preview.fromSource', {
+                  source: t(`preview.sources.${start.reached ? 'reached' : start.source}`),
+                })
               : t('preview.from')
           }
           value={startName()}

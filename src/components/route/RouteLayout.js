@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useHeight } from '../../hooks/useHeight.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useSettled } from '../../hooks/useSettled.js';
 import { showStep } from '../../store/routeView.js';
 import { styles } from '../../styles/RouteLayout.styles.js';
 import { styles as layout } from '../../styles/layout.styles.js';
@@ -28,6 +29,8 @@ export default function RouteLayout({
   steps = [],
   currentIndex,
   actions,
+  actionsKey,
+  footer,
   mapButton,
   testID,
 }) {
@@ -37,6 +40,7 @@ export default function RouteLayout({
   const [summaryHeight, measureSummary] = useHeight(130);
   const [barHeight, measureBar] = useHeight(72);
   const [isOpen, setOpen] = useState(false);
+  const isSettled = useSettled(actionsKey);
   const sheet = useRef(null);
   const list = useRef(null);
   const peekHeight = Math.min(
@@ -88,18 +92,23 @@ export default function RouteLayout({
               </View>
               {summary}
             </View>
-            {steps.map((step) => (
-              <StepRow
-                key={step.index}
-                step={step}
-                isCurrent={step.index === currentIndex}
-                onPress={pressStep}
-              />
-            ))}
+            <View aria-hidden={!isOpen} style={!isOpen && styles.unfocusable}>
+              {steps.map((step) => (
+                <StepRow
+                  key={step.index}
+                  step={step}
+                  isCurrent={step.index === currentIndex}
+                  onPress={pressStep}
+                />
+              ))}
+              {footer && <View style={layout.padded}>{footer}</View>}
+            </View>
           </BottomSheetScrollView>
         </Sheet>
       </View>
-      <ActionBar onLayout={measureBar}>{actions}</ActionBar>
+      <ActionBar onLayout={measureBar}>
+        <View style={[layout.stack, !isSettled && styles.untappable]}>{actions}</View>
+      </ActionBar>
     </View>
   );
 }
@@ -111,6 +120,9 @@ RouteLayout.propTypes = {
   steps: PropTypes.arrayOf(stepShape),
   currentIndex: PropTypes.number,
   actions: PropTypes.node.isRequired,
+  /** Changes when another action takes the place of the last. */
+  actionsKey: PropTypes.string.isRequired,
+  footer: PropTypes.node,
   mapButton: PropTypes.node,
   testID: PropTypes.string.isRequired,
 };

@@ -12,6 +12,7 @@ const GLYPHS = {
   slightRight: 'M8 21v-7l9-9M17 12V5h-7',
   sharpLeft: 'M18 21V5L6 17M6 10v7h7',
   sharpRight: 'M6 21V5l12 12M18 10v7h-7',
+  around: 'M17 21V9a5 5 0 0 0-10 0v9M3 14l4 4 4-4',
   enter: 'M12 4h8v16h-8M3 12h11M10 8l4 4-4 4',
   exit: 'M12 4H4v16h8M10 12h11M17 8l4 4-4 4',
   stairsUp: 'M3 21h5v-4h4v-4h4V9h5M4 11l7-7M6 4h5v5',
@@ -22,7 +23,10 @@ const GLYPHS = {
   arrive: 'M12 22s7-7 7-12a7 7 0 0 0-14 0c0 5 7 12 7 12zM12 8a2 2 0 1 0 0 4 2 2 0 0 0 0-4z',
 };
 
-function glyphOf({ kind, turn, vertical, ramp, exit, bridge }) {
+function glyphOf({ kind, turn, around, keep, vertical, ramp, exit, bridge }) {
+  if (around) return 'around';
+  if (keep === 'left') return 'slightLeft';
+  if (keep === 'right') return 'slightRight';
   if (kind === 'turnLeft' || kind === 'turnRight') return kind.replace('turn', turn ?? 'turn');
   if (kind === 'takeStairs') return vertical === 'down' ? 'stairsDown' : 'stairsUp';
   if (kind === 'takeElevator') return 'elevator';
