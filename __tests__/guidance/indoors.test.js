@@ -119,7 +119,7 @@ describe('a rescan', () => {
     expect(walker.view()).toMatchObject({ stepIndex: 0, route: { startNodeId: 'hallB' } });
     walker.choose('A-101');
     expect(walker.view()).toMatchObject({ navState: 'navigating', start: { placeId: 'A-101' } });
-    expect(walker.notices).toEqual(['positionSet', 'startSet']);
+    expect(walker.notices).toEqual(['positionSet', 'positionSet']);
   });
 
   test('with no step-free way on keeps the old line, moves the position and says why', () => {
@@ -152,7 +152,7 @@ describe('a blocked way', () => {
     const before = walker.view();
     walker.send('blocked');
     expect(walker.view()).toEqual(before);
-    expect(walker.notices).toEqual(['noOtherWay']);
+    expect(walker.notices).toEqual(['noOtherStepFreeWay']);
   });
 
   test.each([

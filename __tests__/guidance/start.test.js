@@ -81,11 +81,14 @@ describe('a scanned start', () => {
     expect(walker.view().position.source).toBe('gps');
   });
 
-  test('lapses after ten minutes, though the map still marks it', () => {
+  test('lapses after ten minutes, and leaves the map with any older fix', () => {
+    walker.gps(0, -40);
     walker.scan('A2');
-    walker.wait(10 * MINUTES);
-    expect(startOfNewRoute()).toBeNull();
+    walker.wait(10 * MINUTES - 1);
     expect(walker.view().position.nodeId).toBe('hall2');
+    walker.wait(1);
+    expect(walker.view().position).toEqual({ source: 'none' });
+    expect(startOfNewRoute()).toBeNull();
   });
 
   test('outdoors gives way to GPS once the walker has left the sign', () => {
@@ -122,6 +125,16 @@ describe('a chosen start', () => {
     walker.wait(10 * MINUTES);
     walker.gps(0, -40);
     expect(walker.view().start.source).toBe('gps');
+  });
+
+  test('is announced except in a preview, which shows it', () => {
+    walker.choose('gate');
+    walker.preview('A-203');
+    walker.choose('A-101');
+    walker.send('start');
+    walker.choose('A-102');
+    walker.send('myLocation');
+    expect(walker.notices).toEqual(['startSet', 'positionSet', 'noFix']);
   });
 
   test('and a scan replace each other', () => {
@@ -172,7 +185,12 @@ describe('the next route', () => {
     walker.nextUntil(ofKind('arrive'));
     walker.send('next');
     walker.gps(0, -40);
-    expect(startOfNewRoute()).toEqual({ source: 'manual', nodeId: 'door-A-101', placeId: 'A-101' });
+    expect(startOfNewRoute()).toEqual({
+      source: 'manual',
+      nodeId: 'door-A-101',
+      placeId: 'A-101',
+      reached: true,
+    });
   });
 
   test('starts at the top of stairs that were confirmed', () => {
@@ -180,6 +198,6 @@ describe('the next route', () => {
     walker.go('A-201');
     walker.nextUntil(ofKind('takeStairs'));
     walker.send('next');
-    expect(startOfNewRoute()).toEqual({ source: 'manual', nodeId: 'stairs2' });
+    expect(startOfNewRoute()).toEqual({ source: 'manual', nodeId: 'stairs2', reached: true });
   });
 });

@@ -42,7 +42,10 @@ function feelChange(before, after) {
 function scheduleWake(state) {
   clearTimeout(wakeTimer);
   const due = wakeTime(state);
-  if (due !== null) wakeTimer = setTimeout(() => dispatch({ type: 'tick' }), due - Date.now());
+  if (due === null) return;
+  wakeTimer = setTimeout(() => dispatch({ type: 'tick' }), due - Date.now());
+  // Under Node, a wait of ten minutes must not keep the process alive.
+  wakeTimer.unref?.();
 }
 
 function dispatch(event) {

@@ -17,6 +17,7 @@ import {
 import { NO_JOURNEY } from './state.js';
 import { passTime, trackFix } from './tracking.js';
 import {
+  dropLapsed,
   fixReplacesSpot,
   isRunning,
   isUsableFix,
@@ -62,13 +63,17 @@ function scanSign(world, state, { anchor }, now) {
 function chooseStart(world, state, { placeId }, now) {
   const place = world.placeById.get(placeId);
   if (!place) return state;
-  const notice = { kind: 'startSet', placeId };
+  // A preview shows its start, so it needs no message.
+  const kind = isRunning(state) ? 'positionSet' : 'startSet';
+  const notice = state.navState === 'previewing' ? null : { kind, placeId };
   return moveTo(world, state, spotAtPlace(world, 'chosen', place, now), notice, now);
 }
 
 function startFromFix(world, state, event, now) {
   const fix = recentFix(state, now);
-  if (isRunning(state)) return recompute(world, state, fix && { fix }, now);
+  if (isRunning(state)) {
+    return fix ? recompute(world, state, { fix }, now) : { ...state, notice: { kind: 'noFix' } };
+  }
   const released = { ...state, spot: null };
   return state.navState === 'previewing' ? refreshPreview(world, released, now) : released;
 }
@@ -81,7 +86,7 @@ function begin(world, state) {
 function end(world, state) {
   // A chosen start has served its route; outdoors, GPS may now take over from it.
   const hasServed = isRunning(state) && state.spot?.how === 'chosen';
-  const spot = hasServed ? { ...state.spot, how: 'confirmed' } : state.spot;
+  const spot = hasServed ? { ...state.spot, how: 'served' } : state.spot;
   return { ...state, ...NO_JOURNEY, spot };
 }
 
@@ -107,7 +112,7 @@ const WHILE_RUNNING = {
 };
 
 const TRANSITIONS = {
-  idle: {},
+  idle: { tick: dropLapsed },
   previewing: { stepFree: setStepFree, normalRoute: showNormalRoute, swap: swapEnds, start: begin },
   navigating: WHILE_RUNNING,
   offRoute: WHILE_RUNNING,

@@ -19,12 +19,13 @@ function startOf(state) {
   const { origin, route } = state;
   if (!origin || lacksStart(state)) return null;
   if (origin.fix) return { source: 'gps', nodeId: route?.startNodeId };
-  const { nodeId, placeId, anchorCode } = origin.spot;
+  const { how, nodeId, placeId, anchorCode } = origin.spot;
   return {
     source: sourceOf(origin.spot),
     nodeId: route?.startNodeId ?? nodeId,
     ...(placeId && { placeId }),
     ...(anchorCode && { anchorCode }),
+    ...(how === 'confirmed' && { reached: true }),
   };
 }
 

@@ -121,9 +121,12 @@ export function reportBlocked(world, state, event, now) {
   const avoiding = { ...state, avoid: [...state.avoid, step.blockable] };
   const atStep = { spot: spotAt(world, 'confirmed', nodeBefore(world, route, step), now) };
   const isOnGps = !spot && fix && isUsableFix(fix, now);
+  let problem;
   for (const origin of isOnGps ? [{ fix }, atStep] : [atStep]) {
     const planned = plan(world, avoiding, origin, now);
     if (planned.route) return { ...follow(avoiding, planned), notice: { kind: 'rerouted' } };
+    problem = planned.problem;
   }
-  return { ...state, notice: { kind: 'noOtherWay' } };
+  const kind = problem === 'noStepFreeRoute' ? 'noOtherStepFreeWay' : 'noOtherWay';
+  return { ...state, notice: { kind } };
 }

@@ -1,7 +1,7 @@
 import { legAt, locate } from './outdoorLeg.js';
 import { failureNotice, lacksStart, plan } from './planning.js';
 import { arrive, follow } from './progress.js';
-import { FRESH_FIX_MS, REACHED_M } from './whereabouts.js';
+import { FRESH_FIX_MS, lapseTime, REACHED_M } from './whereabouts.js';
 
 const OFF_ROUTE_M = 30;
 const OFF_ROUTE_MS = 15_000;
@@ -44,8 +44,10 @@ function metresToEnteredBuilding(world, { route, stepIndex, fix }, leg) {
   return isEntering ? world.snapper().distanceToBuilding(fix, buildingId) : Infinity;
 }
 
-/** When `passTime` next has something to do, or null. */
-export function wakeTime({ navState, astray, fix }) {
+/** When the next `tick` event has something to do, or null. */
+export function wakeTime(state) {
+  const { navState, astray, fix } = state;
+  if (navState === 'idle') return lapseTime(state);
   if (!astray || astray.awaitsFix) return null;
   const due = astray.since + OFF_ROUTE_MS;
   if (navState === 'offRoute') return due + OFF_ROUTE_SHOWN_MS;

@@ -8,7 +8,7 @@ import { haversineM } from '../../utils/geo.js';
  * @property {number} at When it was taken, in milliseconds.
  *
  * @typedef {object} Spot A node where the walker is known to be by something other than GPS.
- * @property {'scanned'|'chosen'|'confirmed'} how
+ * @property {'scanned'|'chosen'|'served'|'confirmed'} how A chosen start has served once its route ends.
  * @property {string} nodeId
  * @property {boolean} indoors
  * @property {number} at
@@ -75,6 +75,19 @@ export function fixReplacesSpot(world, state, now) {
 
 /** The last fix, while it can still start a route. */
 export const recentFix = ({ fix }, now) => (fix && now - fix.at < FIX_AS_START_MS ? fix : null);
+
+/** When the known position becomes too old to start a route, or null if there is none. */
+export function lapseTime({ spot, fix }) {
+  if (spot) return spot.at + SPOT_HOLDS_MS;
+  return fix && fix.at + FIX_AS_START_MS;
+}
+
+/** Forgets a position that is too old to start a route, so that the map stops marking it. */
+export const dropLapsed = (world, state, event, now) => ({
+  ...state,
+  spot: state.spot && !hasLapsed(state.spot, now) ? state.spot : null,
+  fix: recentFix(state, now),
+});
 
 /** @returns {?Origin} Where a new route would start. */
 export function currentOrigin(state, now) {
