@@ -1,4 +1,3 @@
-import { floorName, nameOf } from '../src/i18n/names.js';
 import { counted } from './terminal.js';
 
 /**
@@ -41,58 +40,4 @@ export function reportLines(findings) {
     ...[...warnings, ...errors].map(findingLine),
     `${counted(errors.length, 'error')}, ${counted(warnings.length, 'warning')}.`,
   ];
-}
-
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
-
-/** Returns a function that names the building and floor of a place or node. */
-export function floorDescriber(campus, language = 'en') {
-  const buildingById = byId(campus.buildings);
-  return ({ buildingId, level }) => {
-    if (buildingId == null) return language === 'ar' ? 'في الخارج' : 'outdoors';
-    const building = buildingById.get(buildingId);
-    const parts = [building ? nameOf(building, language) : buildingId];
-    if (level != null) parts.push(floorName(level, language));
-    return parts.join(language === 'ar' ? '، ' : ', ');
-  };
-}
-
-/** Returns functions that say where things are, and that make the subjects of findings. */
-export function describer(campus) {
-  const buildingById = byId(campus.buildings);
-  const nodeById = byId(campus.nodes);
-  const floorOf = floorDescriber(campus);
-
-  const spotOf = (located, [lng, lat]) =>
-    `${floorOf(located)}, at ${lng.toFixed(6)},${lat.toFixed(6)}`;
-
-  function whereNode(nodeId) {
-    const node = nodeById.get(nodeId);
-    return node && spotOf(node, [node.lng, node.lat]);
-  }
-
-  return {
-    buildingById,
-    nodeById,
-    floorOf,
-    spotOf,
-    building: (building) => ({
-      id: building.id,
-      name: building.nameAr,
-      where: whereOutline(building.outline),
-    }),
-    floor: (floor) => ({ id: `${floor.buildingId}/${floor.level}`, where: floorOf(floor) }),
-    place: (place) => ({ id: place.id, name: place.nameAr, where: spotOf(place, place.centroid) }),
-    node: (node) => ({ id: node.id, where: spotOf(node, [node.lng, node.lat]) }),
-    edge: ({ fromId, toId }) => ({
-      id: `${fromId}→${toId}`,
-      where: whereNode(fromId) ?? whereNode(toId),
-    }),
-    anchor: ({ code, labelAr, nodeId }) => ({ id: code, name: labelAr, where: whereNode(nodeId) }),
-  };
-}
-
-function whereOutline(outline) {
-  const corner = outline?.coordinates[0]?.[0];
-  return corner && `at ${corner[0].toFixed(6)},${corner[1].toFixed(6)}`;
 }

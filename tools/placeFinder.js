@@ -1,6 +1,6 @@
 import { codeKey } from '../src/services/search/codes.js';
 import { normalise } from '../src/services/search/normalise.js';
-import { groupBy } from './groupBy.js';
+import { groupBy } from './collections.js';
 
 const DECIMAL = /^\d+[.,٫]\d+$/;
 

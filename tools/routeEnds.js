@@ -1,5 +1,5 @@
 import { findAnchor } from '../src/services/guidance/signs.js';
-import { floorDescriber } from './findings.js';
+import { floorDescriber } from './describe.js';
 import { InputError } from './InputError.js';
 import { placeFinder } from './placeFinder.js';
 
@@ -13,8 +13,8 @@ const SNAP_PROBLEMS = {
 
 function onlyOne(places, text, campus) {
   if (places.length <= 1) return places[0];
-  const floorOf = floorDescriber(campus);
-  const choices = places.map((place) => `${place.id} (${floorOf(place)})`).join('; ');
+  const floorText = floorDescriber(campus);
+  const choices = places.map((place) => `${place.id} (${floorText(place)})`).join('; ');
   throw new InputError(`"${text}" fits ${places.length} places. Give one's id: ${choices}.`);
 }
 

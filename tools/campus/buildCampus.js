@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { checkCampus } from '../check/checkCampus.js';
-import { describer, isError, warning } from '../findings.js';
+import { describer } from '../describe.js';
+import { isError, warning } from '../findings.js';
 import { drawPlans, importMaps } from '../importer/index.js';
 import { isAbout, NOTHING_ISSUED, readRecord, recordText } from '../issued/record.js';
 import { droppedCodeError, reissue } from '../issued/reissue.js';

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { compareText } from '../collections.js';
 import { assertReadable, fileError } from '../files.js';
-import { compareText } from '../importer/collections.js';
 import { InputError } from '../InputError.js';
 import { shownPath } from '../paths.js';
 import { BUILT_JSON_FILES } from './builtFolder.js';

@@ -1,4 +1,4 @@
-import { describer } from '../findings.js';
+import { describer } from '../describe.js';
 import { findErrors } from './errors.js';
 import { findWarnings } from './warnings.js';
 

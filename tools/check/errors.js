@@ -1,7 +1,7 @@
 import { codeKey } from '../../src/services/search/codes.js';
 import { doorsOf } from '../../src/utils/doors.js';
+import { groupBy } from '../collections.js';
 import { error } from '../findings.js';
-import { groupBy } from '../groupBy.js';
 
 const REBUILD = 'Import the campus again from its map.';
 
@@ -58,7 +58,7 @@ function* misplacedDoors(campus, describe) {
   for (const place of campus.places) {
     for (const door of doorsOf(place).map((id) => describe.nodeById.get(id))) {
       if (!door) continue;
-      const found = `${door.id}, ${describe.floorOf(door)}`;
+      const found = `${door.id}, ${describe.floorText(door)}`;
       // A room on several levels may have its other doors on any of them.
       const isMainDoor = door.id === place.doorNodeId;
       if ((door.buildingId ?? null) !== (place.buildingId ?? null)) {

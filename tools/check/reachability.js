@@ -1,4 +1,4 @@
-import { connectedGroups, getOrAdd, minBy } from '../importer/collections.js';
+import { connectedGroups, getOrAdd, longest } from '../collections.js';
 import { isOutdoors } from './errors.js';
 
 /** The ids of the nodes that `edges` lead to, by the id of the node that they lead from. */
@@ -24,7 +24,7 @@ function mainGrounds(nodes, edges) {
   const paths = edges.filter(({ fromId, toId }) => outdoors.has(fromId) && outdoors.has(toId));
   const neighboursOf = neighboursOver(paths.map((path) => ({ ...path, bidirectional: true })));
   const networks = connectedGroups(outdoors, (id) => neighboursOf.get(id) ?? []);
-  return minBy(networks, (network) => -network.length) ?? [];
+  return longest(networks) ?? [];
 }
 
 /** The ids of the nodes that have a way in from the grounds, and of those that have a way out. */

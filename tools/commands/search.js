@@ -1,6 +1,6 @@
 import { createSearch } from '../../src/services/search/index.js';
 import { readBuiltCampus } from '../campus/builtFolder.js';
-import { floorDescriber } from '../findings.js';
+import { floorDescriber } from '../describe.js';
 import { print, printJson } from '../terminal.js';
 
 /** The `search` command. */
@@ -11,7 +11,12 @@ export function run(words, options) {
   if (places.length === 0)
     return print('No places match. Try the room code or the other language.');
 
-  const floorOf = floorDescriber(campus);
-  const fieldsOf = (place) => [place.code || place.id, place.nameAr, place.nameEn, floorOf(place)];
+  const floorText = floorDescriber(campus);
+  const fieldsOf = (place) => [
+    place.code || place.id,
+    place.nameAr,
+    place.nameEn,
+    floorText(place),
+  ];
   print(places.map((place) => fieldsOf(place).filter(Boolean).join(' | ')));
 }

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { labelOf } from '../../src/i18n/names.js';
 import { campusFileIn, readBuiltCampus } from '../campus/builtFolder.js';
+import { compareText, mapById } from '../collections.js';
 import { fileError, writeTogether } from '../files.js';
-import { compareText } from '../importer/collections.js';
 import { shownPath } from '../paths.js';
 import { hangingDescriber } from '../signs/hanging.js';
 import { signsPdf } from '../signs/signsPdf.js';
@@ -10,7 +10,7 @@ import { counted, print, progressPrinter } from '../terminal.js';
 
 /** The anchors in the order of a walk with the stack of signs: by building, then by floor. */
 function inHangingOrder({ qrAnchors, nodes }) {
-  const nodeById = new Map(nodes.map((node) => [node.id, node]));
+  const nodeById = mapById(nodes);
   const nodeOf = ({ nodeId }) => nodeById.get(nodeId) ?? {};
   return qrAnchors.toSorted(
     (a, b) =>

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../collections.js';
+import { hashOf } from '../hash.js';
 
 const LONGEST_SLUG = 40;
 
-const shortHash = (text) => createHash('sha256').update(text).digest('hex').slice(0, 5);
+const shortHash = (text) => hashOf(text).slice(0, 5);
 
 export const slugOf = (text = '') =>
   (text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? []).join('-').slice(0, LONGEST_SLUG);

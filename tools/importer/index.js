@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy.js';
+import { mapById } from '../collections.js';
 import { findBuildings } from './buildings.js';
 import { Graph } from './graph/Graph.js';
 import { tidy } from './graph/tidy.js';
@@ -15,14 +15,7 @@ import { buildingDrafts, outdoorDrafts } from './places/outdoorPlaces.js';
 import { roomDrafts } from './places/rooms.js';
 import { sketchFloors } from './plans/sketches.js';
 import { readMaps } from './read/readMaps.js';
-import {
-  buildingRecord,
-  byId,
-  edgeRecords,
-  geometryIn,
-  nodeRecords,
-  placeRecords,
-} from './records.js';
+import { buildingRecords, edgeRecords, geometryIn, nodeRecords, placeRecords } from './records.js';
 
 export { drawPlans } from './plans/drawPlans.js';
 
@@ -58,6 +51,15 @@ function survey(features, buildings, notes, onProgress) {
   return { graph, storeys, drafts, anchors };
 }
 
+/** Stairwells are often drawn down to a basement that nobody has mapped. */
+function withoutEmptyFloors(sketches, nodes) {
+  const floorKey = ({ buildingId, level }) => `${level}@${buildingId}`;
+  const walked = new Set([...nodes.values()].map(floorKey));
+  return sketches.filter(
+    (sketch) => sketch.halls.length || sketch.rooms.length || walked.has(floorKey(sketch)),
+  );
+}
+
 /**
  * Turns OpenStreetMap XML and GeoJSON files into a campus, less its plans and its version.
  * @param {string[]} files
@@ -76,41 +78,22 @@ export async function importMaps(files, { onProgress = () => {} } = {}) {
 
   const geometry = geometryIn(plane);
   const nodes = nodeRecords(graph, geometry);
-  const places = placeRecords(drafts, nodes, plane).sort(byId);
+  const places = placeRecords(drafts, nodes, plane);
   for (const draft of drafts.filter(({ doorless }) => doorless))
     notes.add('doorless', draft, draft.storey.level);
 
-  // Stairwells are often drawn down to a basement that nobody has mapped.
-  const walkedFloors = new Set(
-    [...nodes.values()].map(({ buildingId, level }) => `${level}@${buildingId}`),
-  );
-  const sketches = sketchFloors(storeys, drafts, geometry).filter(
-    ({ buildingId, level, halls, rooms }) =>
-      halls.length || rooms.length || walkedFloors.has(`${level}@${buildingId}`),
-  );
-  const sketchesOf = groupBy(sketches, ({ buildingId }) => buildingId);
-  const entrancesOf = groupBy(
-    [...nodes.values()].filter(({ kind }) => kind === 'entrance'),
-    ({ buildingId }) => buildingId,
-  );
-  const records = new Map(
-    buildings.own.toSorted(byId).map((building) => {
-      const floors = (sketchesOf.get(building.id) ?? []).map(({ level }) => level);
-      return [
-        building.id,
-        buildingRecord(building, floors, entrancesOf.get(building.id) ?? [], geometry),
-      ];
-    }),
-  );
+  const sketches = withoutEmptyFloors(sketchFloors(storeys, drafts, geometry), nodes);
+  const records = buildingRecords(buildings.own, sketches, nodes, geometry);
+  const buildingById = mapById(records);
   const campus = {
     ...(isFromOsm && { attribution: OSM_ATTRIBUTION }),
-    buildings: [...records.values()],
+    buildings: records,
     places,
     nodes: [...nodes.values()],
     edges: edgeRecords(nodes),
     qrAnchors: anchors.map((anchor) => {
       const node = nodes.get(anchor.node);
-      return toAnchor(anchor, node, records.get(node.buildingId));
+      return toAnchor(anchor, node, buildingById.get(node.buildingId));
     }),
     ground: groundOf(features, buildings, geometry),
   };

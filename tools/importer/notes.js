@@ -1,3 +1,4 @@
+import { atText } from '../describe.js';
 import { warning } from '../findings.js';
 import { namesOf } from './tags/placeKinds.js';
 
@@ -54,8 +55,7 @@ export function createNotes(plane) {
     list: () =>
       entries.map(({ kind, feature: { id, tags, at, role }, level }) => {
         const { nameAr, nameEn } = namesOf(tags);
-        const position = plane.toLngLat(...at).map((degrees) => degrees.toFixed(6));
-        const where = `${level === undefined ? '' : `level ${level}, `}at ${position}`;
+        const where = `${level === undefined ? '' : `level ${level}, `}${atText(plane.toLngLat(...at))}`;
         const subject = { id: id ?? tags.qr ?? tags.ref ?? role, name: nameAr ?? nameEn, where };
         return warning(subject, ...NOTES[kind]);
       }),

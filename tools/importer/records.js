@@ -1,7 +1,7 @@
 // Turns what the importer built, in metres, into the records of campus.json.
 import { compassDeg, haversineM } from '../../src/utils/geo.js';
+import { ascending, compareText, groupBy, unique } from '../collections.js';
 import { buildingCodeOf } from './buildings.js';
-import { ascending, compareText, unique } from './collections.js';
 import { assignIds, slugOf, slugOfName, slugOfPosition } from './ids.js';
 import { generatedNames, withLabels } from './labels.js';
 import { roundPosition } from './read/features.js';
@@ -10,7 +10,7 @@ import { aliasesOf, describePlace, namesOf } from './tags/placeKinds.js';
 const withoutBlanks = (record) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined));
 
-export const byId = (a, b) => compareText(a.id, b.id);
+const byId = (a, b) => compareText(a.id, b.id);
 
 /** Writes shapes in metres as GeoJSON. */
 export function geometryIn(plane) {
@@ -84,7 +84,7 @@ function buildingNames(tags) {
   return { nameAr: made.nameAr, nameEn: nameEn ?? made.nameEn, generatedLabel: true };
 }
 
-export function buildingRecord(building, floors, entrances, geometry) {
+function buildingRecord(building, floors, entrances, geometry) {
   const { nameAr, nameEn, generatedLabel } = buildingNames(building.tags);
   const aliases = aliasesOf(building.tags);
   return withoutBlanks({
@@ -95,9 +95,26 @@ export function buildingRecord(building, floors, entrances, geometry) {
     generatedLabel,
     aliases: aliases.length ? aliases : undefined,
     outline: geometry.polygon(building.polygon),
-    floors: unique(floors).sort(ascending),
+    floors: unique(floors.map(({ level }) => level)).sort(ascending),
     entranceNodeIds: entrances.map(({ id }) => id),
   });
+}
+
+/** The buildings, each with the levels of its `floors` and with its entrances among `nodes`. */
+export function buildingRecords(buildings, floors, nodes, geometry) {
+  const byBuilding = (items) => groupBy(items, ({ buildingId }) => buildingId);
+  const floorsOf = byBuilding(floors);
+  const entrancesOf = byBuilding([...nodes.values()].filter(({ kind }) => kind === 'entrance'));
+  return buildings
+    .toSorted(byId)
+    .map((building) =>
+      buildingRecord(
+        building,
+        floorsOf.get(building.id) ?? [],
+        entrancesOf.get(building.id) ?? [],
+        geometry,
+      ),
+    );
 }
 
 function wordsOf({ tags, type, entranceOf, lodgers = [] }) {
@@ -140,7 +157,7 @@ export function placeRecords(drafts, nodes, plane) {
     const first = type === 'building' ? scope : `${scope}/${own}`;
     return [first, String(draft.storey?.floor ?? 0), slugOfPosition(plane, draft.at)];
   });
-  return drafts.map((draft) => {
+  return drafts.toSorted(byId).map((draft) => {
     const [doorNodeId, ...others] = draft.doors.map((node) => nodes.get(node).id);
     return withoutBlanks({
       id: draft.id,

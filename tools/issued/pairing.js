@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { localPlane } from '../../src/utils/geo.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../collections.js';
 
 /** Every pair of an old and a new entry within `withinM` of each other. */
 function nearPairs(olds, news, withinM) {

@@ -1,4 +1,5 @@
 import { codeKey } from '../../src/services/search/codes.js';
+import { mapById } from '../collections.js';
 import { hashOf } from '../hash.js';
 import { leftOver, pairUp } from './pairing.js';
 import { spotOf } from './record.js';
@@ -40,7 +41,7 @@ function newCode({ at, level }, usedKeys) {
  * @returns {{ qrAnchors: object[], entries: object[], dropped: object[] }} `entries` are for the record
  */
 export function issueQrCodes(campus, proposals, issued) {
-  const nodeById = new Map(campus.nodes.map((node) => [node.id, node]));
+  const nodeById = mapById(campus.nodes);
   const entryFor = (anchor) => {
     const node = nodeById.get(anchor.nodeId);
     const { code, labelAr: name, proposed } = anchor;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { boxAround } from '../../src/utils/geo.js';
 import { lngLat } from '../check/campusShape.js';
-import { compareText } from '../importer/collections.js';
+import { compareText } from '../collections.js';
 import { readValidJson } from '../validJson.js';
 
 const spot = {

@@ -1,4 +1,5 @@
-import { describer, error } from '../findings.js';
+import { describer } from '../describe.js';
+import { error } from '../findings.js';
 import { proposeAnchors } from '../signs/proposeAnchors.js';
 import { keepPlaceIds } from './placeIds.js';
 import { issueQrCodes } from './qrCodes.js';

@@ -1,5 +1,6 @@
-import { describer, error, warning } from '../findings.js';
-import { getOrAdd } from '../importer/collections.js';
+import { getOrAdd } from '../collections.js';
+import { describer } from '../describe.js';
+import { error, warning } from '../findings.js';
 import { placeFinder } from '../placeFinder.js';
 import { buildingFinder } from './buildingFinder.js';
 import { rowSubject } from './table.js';

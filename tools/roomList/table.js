@@ -1,11 +1,8 @@
 import { error, warning } from '../findings.js';
+import { hasArabic, tidyText } from '../text.js';
 import { categoryCalled, columnTitled } from './vocabulary.js';
 
-// Soft hyphens, zero-width characters and direction marks, which pasting leaves behind.
-// The joiner inside an emoji is no stray mark.
-const INVISIBLE = /(?!\u200D\p{Extended_Pictographic})\p{Cf}/gu;
 const ALIAS_SEPARATOR = /[|;؛،,\n]/;
-const ARABIC_LETTER = /\p{Script=Arabic}/u;
 const EMPTY_MARK = /^(|-+|—|–|n\/a|#n\/a|null)$/i;
 const LOST_LETTERS = /^\?\?/;
 
@@ -14,11 +11,7 @@ export const HEADER_ADVICE =
   'The columns are titled code, building, name_ar, name_en, aliases and category.';
 
 function clean(cell) {
-  const text = String(cell ?? '')
-    .normalize('NFC')
-    .replace(INVISIBLE, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  const text = tidyText(String(cell ?? ''));
   return EMPTY_MARK.test(text) ? '' : text;
 }
 
@@ -50,8 +43,8 @@ function readRow(cells, columns) {
   return {
     code: valueOf('code'),
     building: valueOf('building'),
-    nameAr: valueOf('nameAr') || (ARABIC_LETTER.test(name) ? name : ''),
-    nameEn: valueOf('nameEn') || (ARABIC_LETTER.test(name) ? '' : name),
+    nameAr: valueOf('nameAr') || (hasArabic(name) ? name : ''),
+    nameEn: valueOf('nameEn') || (hasArabic(name) ? '' : name),
     aliases: aliases
       .split(aliases.includes('|') ? '|' : ALIAS_SEPARATOR)
       .map(clean)

@@ -1,4 +1,4 @@
-import { describer } from '../findings.js';
+import { describer } from '../describe.js';
 
 const COMPASS_POINTS = [
   { en: 'north', ar: 'الشمالي' },

@@ -1,8 +1,8 @@
 import { isStepFree } from '../../src/services/routing/costs.js';
 import { boxAround, compassDeg, haversineM, localPlane } from '../../src/utils/geo.js';
 import { neighboursOver, reachability } from '../check/reachability.js';
-import { floorDescriber } from '../findings.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy, mapById } from '../collections.js';
+import { floorDescriber } from '../describe.js';
 import { compassPoint } from './hanging.js';
 
 const ONE_SIGN_WITHIN_M = 5;
@@ -18,7 +18,7 @@ const apartM = (a, b) => haversineM(a.lng, a.lat, b.lng, b.lat);
 
 /** The entrances, and the ground in front of each lift and flight of stairs, best spots first. */
 function candidateSpots({ buildings, nodes, edges }) {
-  const nodeById = new Map(nodes.map((node) => [node.id, node]));
+  const nodeById = mapById(nodes);
   const levelWays = neighboursOver(
     edges.filter((edge) => edge.kind === 'walk' && isStepFree(edge)),
   );
@@ -84,7 +84,7 @@ function titled(spots, { outline }) {
  */
 export function proposeAnchors(campus) {
   const { wayOut } = reachability(campus.nodes, campus.edges);
-  const buildingById = new Map(campus.buildings.map((building) => [building.id, building]));
+  const buildingById = mapById(campus.buildings);
   const [floorAr, floorEn] = ['ar', 'en'].map((language) => floorDescriber(campus, language));
 
   const usable = candidateSpots(campus).filter(({ node }) => wayOut.has(node.id));

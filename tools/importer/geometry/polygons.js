@@ -2,7 +2,7 @@
 import { Clipper, ClipType, EndType, FillRule, JoinType, PolyTree64 } from 'clipper2-ts';
 import polylabel from 'polylabel';
 import { nearestOnSegment, ringsContain } from '../../../src/utils/geo.js';
-import { minBy } from '../collections.js';
+import { minBy } from '../../collections.js';
 import { cross, minus, segmentsOfRings } from './vectors.js';
 
 const UNITS_PER_M = 1000;

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { boxAround, nearestOnSegment } from '../../../src/utils/geo.js';
-import { ascending } from '../collections.js';
+import { ascending } from '../../collections.js';
 import { between, distance, meetingFraction, moved, segmentsOfLine } from './vectors.js';
 
 const SHORTEST_PART_M = 0.05;

@@ -1,5 +1,5 @@
 import { nearestOnSegment } from '../../../src/utils/geo.js';
-import { ascending, getOrAdd, minBy } from '../collections.js';
+import { ascending, getOrAdd, minBy } from '../../collections.js';
 import { between, directionTo, distance, dot, leftOf, minus, moved } from '../geometry/vectors.js';
 import { medialAxis } from './medialAxis.js';
 

@@ -1,4 +1,4 @@
-import { getOrAdd } from '../collections.js';
+import { getOrAdd } from '../../collections.js';
 import { pointKey, segmentsOfLine } from '../geometry/vectors.js';
 import { edgeTraitsOf, walkingOrder } from '../tags/access.js';
 import { current, edgesOf, endsOf } from './Graph.js';

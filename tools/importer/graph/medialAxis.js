@@ -1,7 +1,7 @@
 import { Delaunay } from 'd3-delaunay';
 import FlatQueue from 'flatqueue';
 import { boxAround } from '../../../src/utils/geo.js';
-import { getOrAdd } from '../collections.js';
+import { getOrAdd } from '../../collections.js';
 import { between, distance, segmentsOfRings } from '../geometry/vectors.js';
 
 const SAMPLE_M = 0.3;

@@ -1,5 +1,5 @@
 import { nearestOnSegment } from '../../../src/utils/geo.js';
-import { connectedGroups, createJoins, minBy } from '../collections.js';
+import { connectedGroups, createJoins, longest } from '../../collections.js';
 import { between, directionTo, distance, moved } from '../geometry/vectors.js';
 import { removeDetours } from './detours.js';
 import { edgeBetween, endsOf, lengthOf, neighboursOf, otherEnd } from './Graph.js';
@@ -81,7 +81,7 @@ export function tidy(graph) {
   } while (graph.nodes.size < nodeCount);
 
   const groups = connectedGroups(graph.nodes, neighboursOf);
-  const largest = minBy(groups, (group) => -group.length);
+  const largest = longest(groups);
   for (const group of groups) {
     if (group !== largest && !group.some(({ pinned }) => pinned))
       group.forEach((node) => graph.remove(node));

@@ -1,5 +1,4 @@
-import { groupBy } from '../../groupBy.js';
-import { getOrAdd, unique } from '../collections.js';
+import { getOrAdd, groupBy, unique } from '../../collections.js';
 import { areaOf, contains, grow, middleOf, straighten } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import { between, segmentsOfRings } from '../geometry/vectors.js';

@@ -1,9 +1,8 @@
 // A block is one building, or several that a corridor or a door may join. A storey is one exact
 // level of a block, so a half level is a storey of its own.
 import { boxAround } from '../../../src/utils/geo.js';
-import { groupBy } from '../../groupBy.js';
+import { ascending, connectedGroups, getOrAdd, groupBy, minBy, unique } from '../../collections.js';
 import { createBuildingFinder } from '../buildings.js';
-import { ascending, connectedGroups, getOrAdd, minBy, unique } from '../collections.js';
 import { nearestOnOutline } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { pointKey } from '../geometry/vectors.js';

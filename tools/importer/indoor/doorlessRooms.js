@@ -1,4 +1,4 @@
-import { connectedGroups, minBy } from '../collections.js';
+import { connectedGroups, minBy } from '../../collections.js';
 import { between, directionTo, distance, leftOf, moved, reversed } from '../geometry/vectors.js';
 import { farEnd } from './doors.js';
 import { sideOf } from './doorways.js';

@@ -1,6 +1,6 @@
 // A door is `{ at, storey, ends, isPrivate, isOpen }`. Each end has a node of its own, on its side
 // of the wall; opening the door makes the two nodes one.
-import { minBy } from '../collections.js';
+import { minBy } from '../../collections.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { segmentsOfLine, segmentsOfRings } from '../geometry/vectors.js';
 import { accessOf, isEmergencyExit, isSet, isStepFree } from '../tags/access.js';

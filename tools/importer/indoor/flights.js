@@ -1,6 +1,5 @@
 // A flight is a line of steps or a ramp: `{ line, tags, levels: [start, end] }`.
-import { groupBy } from '../../groupBy.js';
-import { connectedGroups } from '../collections.js';
+import { connectedGroups, groupBy } from '../../collections.js';
 import { contains, thicken } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {

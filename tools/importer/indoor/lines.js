@@ -1,4 +1,4 @@
-import { connectedGroups } from '../collections.js';
+import { connectedGroups } from '../../collections.js';
 import { contains } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import {

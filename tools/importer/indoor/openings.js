@@ -1,5 +1,5 @@
 // Ways through that the map implies but does not draw.
-import { groupBy } from '../../groupBy.js';
+import { groupBy } from '../../collections.js';
 import { distance, reversed } from '../geometry/vectors.js';
 import { addDoor, farEnd } from './doors.js';
 import { findDoorway, sideOf } from './doorways.js';

@@ -1,5 +1,4 @@
-import { groupBy } from '../../groupBy.js';
-import { connectedGroups } from '../collections.js';
+import { connectedGroups, groupBy } from '../../collections.js';
 import { contains } from '../geometry/polygons.js';
 import { describePlace, typeOf } from '../tags/placeKinds.js';
 

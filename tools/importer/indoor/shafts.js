@@ -1,5 +1,5 @@
 // A shaft is a stairwell, a lift or a ramp between floors, drawn once or floor by floor.
-import { connectedGroups, minBy } from '../collections.js';
+import { connectedGroups, minBy } from '../../collections.js';
 import { contains, distanceToPolygon, middleOf } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { distance, segmentsOfLine, segmentsOfRings } from '../geometry/vectors.js';

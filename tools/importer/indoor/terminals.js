@@ -1,4 +1,4 @@
-import { minBy } from '../collections.js';
+import { minBy } from '../../collections.js';
 import { nearestOnOutline } from '../geometry/polygons.js';
 import {
   between,

@@ -1,4 +1,4 @@
-import { minBy } from '../collections.js';
+import { minBy } from '../../collections.js';
 import { straighten } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {

@@ -1,6 +1,5 @@
 // A doorstep is the outdoor node that an entrance is joined to.
-import { groupBy } from '../../groupBy.js';
-import { minBy } from '../collections.js';
+import { groupBy, minBy } from '../../collections.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { directionTo, distance, moved, pointKey, segmentsOfLine } from '../geometry/vectors.js';
 import { isSet } from '../tags/access.js';

@@ -1,7 +1,6 @@
 // An entrance is `{ node, feature, building, level, at, outward, door? }`; its node faces outdoors.
-import { groupBy } from '../../groupBy.js';
+import { groupBy, minBy } from '../../collections.js';
 import { createBuildingFinder } from '../buildings.js';
-import { minBy } from '../collections.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import { directionTo, leftOf, reversed, segmentsOfRings } from '../geometry/vectors.js';
 import { current, neighboursOf } from '../graph/Graph.js';

@@ -1,4 +1,4 @@
-import { minBy, unique } from '../collections.js';
+import { minBy, unique } from '../../collections.js';
 import { areaOf, contains, grow, subtract, thicken } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { distance, minus, segmentsOfRings } from '../geometry/vectors.js';

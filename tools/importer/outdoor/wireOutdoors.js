@@ -1,4 +1,4 @@
-import { connectedGroups, minBy } from '../collections.js';
+import { connectedGroups, longest } from '../../collections.js';
 import { contains, grow } from '../geometry/polygons.js';
 import { createIndex, createWalls, cutAt } from '../geometry/spatialIndex.js';
 import {
@@ -70,7 +70,7 @@ const barrierLinesOf = (features) =>
 function createPathFinder(graph, walls) {
   const nodes = [...graph.nodes].filter((node) => !node.storey);
   const tracks = createTracks(graph, edgesOf(nodes));
-  const main = new Set(minBy(connectedGroups(nodes, neighboursOf), (group) => -group.length));
+  const main = new Set(longest(connectedGroups(nodes, neighboursOf)));
   const isOpen = ({ traits }) =>
     !traits.isPrivate && !traits.isOffGround && traits.kind !== 'stairs';
   return (at, reachM, slackM = 0) => {

@@ -1,6 +1,5 @@
-import { groupBy } from '../../groupBy.js';
+import { groupBy, minBy } from '../../collections.js';
 import { createBuildingFinder } from '../buildings.js';
-import { minBy } from '../collections.js';
 import { contains } from '../geometry/polygons.js';
 import { neighboursOf } from '../graph/Graph.js';
 import { accessOf } from '../tags/access.js';

@@ -1,5 +1,5 @@
 // A draft is a place before it has an id: `{ tags, at, doors, building?, storey?, polygon? }`.
-import { minBy, unique } from '../collections.js';
+import { minBy, unique } from '../../collections.js';
 import { current } from '../graph/Graph.js';
 import { farEnd } from '../indoor/doors.js';
 import { isPassageRoom } from '../indoor/spaces.js';

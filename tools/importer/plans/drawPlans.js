@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import PQueue from 'p-queue';
 import sharp from 'sharp';
-import { compareText } from '../collections.js';
+import { compareText } from '../../collections.js';
 import { slugOfName } from '../ids.js';
 import { frameAround } from './frame.js';
 import { planColors } from './planColors.js';

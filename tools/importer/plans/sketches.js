@@ -1,5 +1,4 @@
-import { groupBy } from '../../groupBy.js';
-import { getOrAdd, unique } from '../collections.js';
+import { getOrAdd, groupBy, unique } from '../../collections.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { widthOf } from '../indoor/flights.js';
 import { pointsOf } from '../read/features.js';

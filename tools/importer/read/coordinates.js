@@ -1,6 +1,6 @@
 import { boxAround, haversineM } from '../../../src/utils/geo.js';
+import { ascending } from '../../collections.js';
 import { InputError } from '../../InputError.js';
-import { ascending } from '../collections.js';
 import { directionTo, distance, dot, segmentsOfRings } from '../geometry/vectors.js';
 
 const MAX_SPREAD_KM = 50;

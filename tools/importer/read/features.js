@@ -1,5 +1,5 @@
+import { ascending, unique } from '../../collections.js';
 import { InputError } from '../../InputError.js';
-import { ascending, unique } from '../collections.js';
 import { areaOf, middleOf, signedArea } from '../geometry/polygons.js';
 import { between, comparePoints } from '../geometry/vectors.js';
 import { parseLevels } from '../tags/levels.js';

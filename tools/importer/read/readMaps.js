@@ -1,10 +1,9 @@
 import path from 'node:path';
 import { localPlane } from '../../../src/utils/geo.js';
+import { compareText, groupBy } from '../../collections.js';
 import { assertReadable, fileError, readText } from '../../files.js';
 import { warning } from '../../findings.js';
-import { groupBy } from '../../groupBy.js';
 import { InputError } from '../../InputError.js';
-import { compareText } from '../collections.js';
 import { roleOf } from '../tags/roles.js';
 import { cleanTags } from './cleanTags.js';
 import { centreOf, checkCoordinates, checkSpread, positionsOf } from './coordinates.js';

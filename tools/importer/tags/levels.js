@@ -1,5 +1,5 @@
+import { ascending, unique } from '../../collections.js';
 import { InputError } from '../../InputError.js';
-import { ascending, unique } from '../collections.js';
 
 export const MAX_LEVELS = 200;
 

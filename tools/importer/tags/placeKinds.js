@@ -1,3 +1,5 @@
+import { hasArabic } from '../../text.js';
+
 // Each kind of place, with the values of `room`, `amenity` and their like that mean it.
 const TYPES = {
   toilets: ['toilets', 'toilet', 'restroom', 'wc', 'bathroom'],
@@ -34,7 +36,6 @@ const CATEGORY_WORDS = {
   lab: /^(معمل|مختبر|ورشة)( |$)|\b(lab|laboratory|workshop)\b/i,
   office: /^مكتب( |$)|\boffice\b/i,
 };
-const ARABIC = /\p{Script=Arabic}/u;
 
 const keyWith = (table, values) =>
   values.map((value) => Object.keys(table).find((key) => table[key].includes(value))).find(Boolean);
@@ -44,7 +45,7 @@ export const typeOf = (tags) =>
 
 /** A feature's names. A `name` in Arabic letters is its Arabic name; any other serves as English. */
 export function namesOf(tags) {
-  const isArabic = ARABIC.test(tags.name ?? '');
+  const isArabic = hasArabic(tags.name ?? '');
   return {
     nameAr: tags['name:ar'] ?? (isArabic ? tags.name : undefined),
     nameEn: tags['name:en'] ?? (isArabic ? undefined : tags.name),

@@ -14,6 +14,18 @@ export function getOrAdd(map, key, create) {
   return map.get(key);
 }
 
+/** Map.groupBy, which Node 20 lacks. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) getOrAdd(groups, keyOf(item), () => []).push(item);
+  return groups;
+}
+
+export const mapById = (records) => new Map(records.map((record) => [record.id, record]));
+
+/** The first of the longest lists, or undefined. */
+export const longest = (lists) => minBy(lists, (list) => -list.length);
+
 export const unique = (items) => [...new Set(items)];
 
 export const ascending = (a, b) => a - b;
