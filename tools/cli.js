@@ -25,7 +25,7 @@ program
   .option('--encoding <name>', 'the code page of CSV room lists, such as windows-1256')
   .option('--allow-removals', 'let QR codes that were issued be dropped')
   .option('--refresh', 'import again whatever was imported last')
-  .option('--quiet', 'print errors and removed places only')
+  .option('--quiet', 'print only errors, and what was removed or moved')
   .action(lazily('import'));
 
 program

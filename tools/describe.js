@@ -1,6 +1,9 @@
 import { floorName, nameOf } from '../src/i18n/names.js';
 import { mapById } from './collections.js';
 
+/** Equal for records that are on one floor of one building. */
+export const floorKey = ({ buildingId, level }) => JSON.stringify([buildingId, level]);
+
 /** A position as messages give it, which can be pasted into QGIS. */
 export const atText = ([lng, lat]) => `at ${lng.toFixed(6)},${lat.toFixed(6)}`;
 
@@ -44,7 +47,7 @@ export function describer(campus) {
       name: building.nameAr,
       where: whereOutline(building),
     }),
-    floor: (floor) => ({ id: `${floor.buildingId}/${floor.level}`, where: floorText(floor) }),
+    floor: (floor) => ({ id: floor.buildingId, where: floorText(floor) }),
     place: (place) => ({ id: place.id, name: place.nameAr, where: spotOf(place, place.centroid) }),
     node: (node) => ({ id: node.id, where: spotOf(node, [node.lng, node.lat]) }),
     edge: ({ fromId, toId }) => ({

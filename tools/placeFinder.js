@@ -2,17 +2,20 @@ import { codeKey } from '../src/services/search/codes.js';
 import { normalise } from '../src/services/search/normalise.js';
 import { groupBy } from './collections.js';
 
-const DECIMAL = /^\d+[.,٫]\d+$/;
+const DECIMAL = /^\d+([.,٫]\d+)?$/;
+
+const inWesternDigits = (code) => code.replace(/[٠-٩۰-۹]/g, normalise);
 
 const asWritten = (code) => normalise(code).replace(/\s/g, '');
 
-// Excel saves the code 2.10 as the number 2.1, which must not be taken for the room 2.01.
+// Excel saves the code 2.10 as the number 2.1, which must not be taken for the room 2.01,
+// and a GIS table saves 105 as 105.0.
 const asDecimal = (code) => {
-  const written = code.replace(/[٠-٩۰-۹]/g, normalise);
+  const written = inWesternDigits(code);
   return DECIMAL.test(written) ? String(Number(written.replace(/[,٫]/, '.'))) : '';
 };
 
-const STRICTEST_FIRST = [(code) => code, asDecimal, asWritten, codeKey];
+const STRICTEST_FIRST = [(code) => code, inWesternDigits, asDecimal, asWritten, codeKey];
 
 /** Returns a function that gives the places which fit a code best, among those that it `allows`. */
 export function placeFinder(places) {

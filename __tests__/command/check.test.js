@@ -1,7 +1,7 @@
 import { checkCampus } from '../../tools/check/checkCampus.js';
 import { findingLine } from '../../tools/findings.js';
 import { smallCampus } from '../support/smallCampus.js';
-import { workspace } from './helpers.js';
+import { blockMap, footway, point, toLngLat, workspace } from './helpers.js';
 
 const withId = (records, id) => records.find((record) => record.id === id);
 const edgeBetween = ({ edges }, fromId, toId) =>
@@ -30,8 +30,8 @@ const idsOf = (lines, pattern) =>
 
 test('a warning gives the id, the name, where it is and what to do', () => {
   expect(linesOf(smallCampus())).toEqual([
-    'warning: A/1 "مبنى العمارة" (Architecture Building, Floor 1): The floor has no QR anchor. Add a node with qr=yes and level=1 where a sign will hang.',
-    'warning: A/3 "مبنى العمارة" (Architecture Building, Floor 3): The floor has no QR anchor. Add a node with qr=yes and level=3 where a sign will hang.',
+    'warning: A "مبنى العمارة" (Architecture Building, Floor 1): The floor has no QR anchor. Add a node with qr=yes and level=1 where a sign will hang.',
+    'warning: A "مبنى العمارة" (Architecture Building, Floor 3): The floor has no QR anchor. Add a node with qr=yes and level=3 where a sign will hang.',
     'warning: A-301 "قاعة A-301" (Architecture Building, Floor 3, at 31.200083,30.020045): No step-free way in or out. If a lift or ramp serves it, add that to the map.',
   ]);
 });
@@ -132,5 +132,42 @@ describe('the check command', () => {
     const { status, stderr } = check(content);
     expect(status).toBe(1);
     expect(stderr).toMatch(pattern);
+  });
+});
+
+describe('a place that is cut off', () => {
+  const reportOn = (map) =>
+    workspace({ 'map.geojson': blockMap(map) }).run('import', 'map.geojson', '--out', 'built')
+      .stdout;
+
+  test('is told where its path stops short of the others', () => {
+    const extra = [
+      footway([
+        [-42, -200],
+        [-42, 7.5],
+        [-42, 200],
+      ]),
+      point(-42, 200, { barrier: 'gate', name: 'البوابة' }),
+    ];
+    const [lng, lat] = toLngLat(-40, 7.5).map((degrees) => degrees.toFixed(6));
+    expect(reportOn({ extra })).toMatch(
+      new RegExp(
+        `B-001" .*Unreachable.*Look for a gap in the way to it: outdoors, at ${lng},${lat}`,
+      ),
+    );
+  });
+
+  test('outside a one-way turnstile is reported', () => {
+    const extra = [
+      footway(
+        [
+          [-50, 7.5],
+          [-40, 7.5],
+        ],
+        { oneway: 'yes' },
+      ),
+      point(-50, 7.5, { barrier: 'gate', name: 'بوابة الطلاب' }),
+    ];
+    expect(reportOn({ extra })).toMatch(/"بوابة الطلاب" .*can be left but not reached.*one-way/);
   });
 });

@@ -50,6 +50,13 @@ const feature = (type, coordinates, properties) => ({
 
 export const point = (x, y, tags) => feature('Point', toLngLat(x, y), tags);
 
+export const footway = (points, tags) =>
+  feature(
+    'LineString',
+    points.map((at) => toLngLat(...at)),
+    { highway: 'footway', ...tags },
+  );
+
 /** The corners of a box in metres, from its top left clockwise. */
 export const cornersOf = (west, south, east, north) => [
   toLngLat(west, north),
@@ -83,7 +90,10 @@ export function blockMap({ edit = (each) => each, extra = [] } = {}) {
       'name:ar': 'مبنى الكهرباء',
       'name:en': 'Electrical Building',
     }),
-    feature('LineString', [toLngLat(-40, 7.5), toLngLat(0, 7.5)], { highway: 'footway' }),
+    footway([
+      [-40, 7.5],
+      [0, 7.5],
+    ]),
     point(0, 7.5, { entrance: 'main', level: '0' }),
     ...floor('0'),
     ...floor('1'),

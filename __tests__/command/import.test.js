@@ -90,7 +90,7 @@ test('a build that was damaged is made again', () => {
 
 test('markup in a name stays text in the campus, and never reaches a plan', () => {
   const markup = '=1+1 </text><rect width=9999 height=9999/> &amp;';
-  const [plain, marked] = ['معمل', markup].map((name) => {
+  const [plain, marked] = ['غرفة', markup].map((name) => {
     const space = campusFolder({ 'mine/rooms.csv': `code,name_ar\nB-101,${name}` });
     importMine(space);
     return space;

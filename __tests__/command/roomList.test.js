@@ -83,7 +83,7 @@ const ARABIC_HEADER = [
   'الفئة',
 ];
 const ENGLISH_HEADER = ['Room No.', 'BUILDING', 'Arabic Name', 'Name (English)', 'Alias', 'Type'];
-const ARABIC_CATEGORIES = { office: 'مكاتب', lectureHall: 'مدرّج', lab: 'مختبر', facility: 'مخزن' };
+const ARABIC_CATEGORIES = { office: 'مكاتب', lectureHall: 'مدرّج', lab: 'مختبر', facility: 'مرافق' };
 const TITLED = [['قاعات الكلية, 2027; الفصل الأول'], [''], ...CLEAN];
 
 test.each(
@@ -212,4 +212,25 @@ test('a category alone rewrites a generated label', async () => {
 test("a toilet's listed name still says whom it is for", async () => {
   const { place } = await joined('code,name\nWC1,دورة المياه');
   expect(place('B/WC1')).toMatchObject({ nameAr: 'دورة المياه (سيدات)', nameEn: undefined });
+});
+
+test.each([
+  ['B-204', 'معمل الدوائر', '', { category: 'lab' }],
+  ['B-204', 'Lecture Hall 4', '', { category: 'lectureHall' }],
+  ['B-204', 'مكتب الأمن', 'مرفق', { category: 'facility' }],
+  ['WC1', 'مكتب سابق', '', { category: 'facility', type: 'toilets' }],
+  ['B-204', '', 'مصلى', { category: 'facility', type: 'prayer', nameAr: 'مصلى B-204' }],
+])('%s, listed as %j with the category %j, is %j', async (code, name, category, kind) => {
+  const { place } = await joined(
+    csv([
+      ['code', 'name', 'category'],
+      [code, name, category],
+    ]),
+  );
+  expect(place(`B/${code}`)).toMatchObject(kind);
+});
+
+test('a whole number saved as a decimal finds its room', async () => {
+  const { place, lines } = await joined('code,building,name\n12.0,B,المخزن');
+  expect([place('B/12').nameAr, lines]).toEqual(['المخزن', []]);
 });

@@ -1,5 +1,5 @@
 import { keepPlaceIds } from '../../tools/issued/placeIds.js';
-import { blockMap, point, retag, toLngLat, workspace } from './helpers.js';
+import { blockMap, footway, point, retag, toLngLat, workspace } from './helpers.js';
 
 describe('place ids', () => {
   const room = (id, code, x, fields) => ({
@@ -97,6 +97,18 @@ describe('QR codes', () => {
     expect(codes()).toEqual(['LOBBY', ...proposed]);
   });
 
+  test('that were proposed outlive a gap that cuts their building off', () => {
+    const { update, codes } = campusWith();
+    const proposed = codes();
+    const road = footway([
+      [-42, -200],
+      [-42, 200],
+    ]);
+    const gate = point(-42, 200, { barrier: 'gate', name: 'البوابة' });
+    expect(update({ extra: [road, gate] }).stdout).toMatch(/Unreachable.*Look for a gap/);
+    expect(codes()).toEqual(proposed);
+  });
+
   test('are issued once for qr=yes, and stay when the anchor is nudged', () => {
     const { update, codes } = campusWith({ extra: [anchor('yes', 5)] });
     const issued = codes();
@@ -116,6 +128,17 @@ describe('QR codes', () => {
 
     expect(update(without, '--allow-removals').stdout).toMatch(/Removed QR code TWO/);
     expect(codes()).toEqual(['ONE']);
+  });
+
+  test.each([
+    ['along its corridor', point(25, 7.5, { qr: 'ONE', level: '0' }), /Ground floor/],
+    ['to another floor', point(5, 7.5, { qr: 'ONE', level: '1' }), /Floor 1/],
+  ])('that move %s are listed, since the sign must follow', (_, moved, floor) => {
+    const { update } = campusWith({ extra: [anchor('ONE', 5)] });
+    expect(update({ extra: [anchor('ONE', 7)] }, '--quiet').stdout).toBe('');
+    const [from, to] = update({ extra: [moved] }, '--quiet').stdout.split(' to ');
+    expect(from).toMatch(/^Moved QR code ONE "البهو"/);
+    expect(to).toMatch(floor);
   });
 
   test('are dropped when an anchor on the same spot is given another code', () => {
@@ -138,4 +161,21 @@ describe('QR codes', () => {
     expect({ status, stdout }).toEqual({ status: 0, stdout: '' });
     expect(codes()).not.toContain('ONE');
   });
+});
+
+test('an import says where the campus lies, and refuses a later export that is swapped', () => {
+  const space = workspace({ 'mine/map.geojson': blockMap() });
+  const run = () => space.run('import', 'mine', '--out', 'built', '--allow-removals');
+  expect(run().stdout).toMatch(/lies at latitude 30\.020\d+, longitude 31\.200\d+/);
+
+  const swapped = JSON.stringify(blockMap()).replace(/\[(31\.[\d]+),(30\.\d+)\]/g, '[$2,$1]');
+  space.write('mine/map.geojson', swapped);
+  expect(run().stderr).toMatch(/issued\.json: .*swapped since the last import/);
+});
+
+test("a warning about a room is not put down to a building whose id is the room's code", () => {
+  const extra = [point(90, 90, { indoor: 'room', ref: 'b' })];
+  const space = workspace({ 'map.geojson': blockMap({ extra }) });
+  const { stdout } = space.run('import', 'map.geojson', '--out', 'built');
+  expect(stdout).toMatch(/^warning: b \(at .*is left out/m);
 });

@@ -1,21 +1,16 @@
 import fs from 'node:fs';
-import path from 'node:path';
 import { createRouter } from '../../src/services/index.js';
 import { haversineM, localPlane } from '../../src/utils/geo.js';
 import { importMaps } from '../../tools/importer/index.js';
 import { readOsm } from '../../tools/importer/read/osm.js';
 import { parseLevels } from '../../tools/importer/tags/levels.js';
 import { mapPositions } from '../support/drawnMap.js';
-import { describeWithSamples, importSample } from '../support/sampleCampus.js';
+import { describeWithSamples, importSample, sampleFile } from '../support/sampleCampus.js';
 import { wallCrossings } from '../support/wallCrossings.js';
-
-const SOURCES = { Aachen: 'rwth-aachen/rwth-aachen.osm', Dresden: 'tu-dresden-apb/apb.osm' };
-
-const sampleFile = (file) => path.join(process.env.CAMPUS_SAMPLES, file);
 
 /** The rooms, wall lines and doors as the file draws them, with nothing snapped or merged. */
 function sourceOf(name, plane) {
-  const shapes = readOsm(fs.readFileSync(sampleFile(SOURCES[name]), 'utf8')).shapes.map(
+  const shapes = readOsm(fs.readFileSync(sampleFile(name), 'utf8')).shapes.map(
     ({ tags, type, coordinates }) => ({
       type,
       tags: Object.fromEntries(tags),
@@ -95,8 +90,16 @@ describeWithSamples('real buildings (skipped where CAMPUS_SAMPLES is unset)', ()
     },
   );
 
+  test('Aachen: the step-free way from the entrance to S03 takes the corridor by the lift', () => {
+    const { places } = campuses.Aachen;
+    const { doorNodeId } = places.find(({ id }) => id === '1385');
+    expect(createRouter(campuses.Aachen).route(doorNodeId, '1385/s03', true).totalM).toBeLessThan(
+      90,
+    );
+  });
+
   test("Dresden's GeoJSON gives the same graph and rooms as its .osm", async () => {
-    const { campus } = await importMaps([sampleFile('tu-dresden-apb/apb.geojson')]);
+    const { campus } = await importMaps([sampleFile('Dresden').replace(/osm$/, 'geojson')]);
     // The GeoJSON misspells the umlaut in the building's alias.
     const gist = ({ nodes, edges, places }) =>
       JSON.parse(JSON.stringify({ nodes, edges, rooms: places.filter(({ outline }) => outline) }));

@@ -8,6 +8,8 @@ const SAMPLES = process.env.CAMPUS_SAMPLES;
 const COMMAND = fileURLToPath(new URL('../../tools/cli.js', import.meta.url));
 const MAP_FILES = { Aachen: 'rwth-aachen/rwth-aachen.osm', Dresden: 'tu-dresden-apb/apb.osm' };
 
+export const sampleFile = (name) => path.join(SAMPLES, MAP_FILES[name]);
+
 /** `describe`, skipped where CAMPUS_SAMPLES does not name the folder of real maps. */
 export const describeWithSamples = SAMPLES ? describe : describe.skip;
 
@@ -15,8 +17,7 @@ export const describeWithSamples = SAMPLES ? describe : describe.skip;
 export function importSample(name) {
   const out = fs.mkdtempSync(path.join(os.tmpdir(), 'campus-sample-'));
   try {
-    const source = path.join(SAMPLES, MAP_FILES[name]);
-    execFileSync(process.execPath, [COMMAND, 'import', source, '--out', out, '--quiet']);
+    execFileSync(process.execPath, [COMMAND, 'import', sampleFile(name), '--out', out, '--quiet']);
     return JSON.parse(fs.readFileSync(path.join(out, 'campus.json'), 'utf8'));
   } finally {
     fs.rmSync(out, { recursive: true });

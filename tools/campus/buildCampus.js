@@ -3,8 +3,14 @@ import { checkCampus } from '../check/checkCampus.js';
 import { describer } from '../describe.js';
 import { isError, warning } from '../findings.js';
 import { drawPlans, importMaps } from '../importer/index.js';
-import { isAbout, NOTHING_ISSUED, readRecord, recordText } from '../issued/record.js';
-import { droppedCodeError, reissue } from '../issued/reissue.js';
+import {
+  isAbout,
+  NOTHING_ISSUED,
+  readRecord,
+  readRecordFor,
+  recordText,
+} from '../issued/record.js';
+import { reissue } from '../issued/reissue.js';
 import { shownPath } from '../paths.js';
 import { applyRoomList } from '../roomList/applyRoomList.js';
 import { readRoomLists } from '../roomList/readRoomList.js';
@@ -20,7 +26,7 @@ const unreadFiles = ({ entries }) =>
 
 function previousRecord(sources, keptRecordFile, campus) {
   const [file] = filesOfKind(sources, 'issued');
-  if (file) return readRecord(file);
+  if (file) return readRecordFor(file, campus);
   const kept = keptRecordFile && readRecord(keptRecordFile);
   return kept && isAbout(kept, campus) ? kept : NOTHING_ISSUED;
 }
@@ -29,8 +35,8 @@ function previousRecord(sources, keptRecordFile, campus) {
 function currentNotes(mapped, campus) {
   const describe = describer(campus);
   const placeById = new Map(mapped.campus.places.map(({ id }, i) => [id, campus.places[i]]));
-  return mapped.notes.map((note) =>
-    placeById.has(note.id) ? { ...note, ...describe.place(placeById.get(note.id)) } : note,
+  return mapped.notes.map(({ placeId, ...note }) =>
+    placeById.has(placeId) ? { ...note, ...describe.place(placeById.get(placeId)) } : note,
   );
 }
 
@@ -63,7 +69,7 @@ export async function buildCampus(
 
   onProgress('Checking the campus');
   const listed = applyRoomList(mapped.campus, list.rows);
-  const { campus, entries, removedPlaces, removedCodes } = reissue(
+  const { campus, entries, changes, droppedCodeErrors } = reissue(
     { ...mapped.campus, ...settings.campusFields, floors: [], places: listed.places },
     issued,
   );
@@ -73,7 +79,7 @@ export async function buildCampus(
     ...unreadFiles(sources),
     ...list.findings,
     ...listed.findings,
-    ...(allowRemovals ? [] : removedCodes.map(droppedCodeError)),
+    ...(allowRemovals ? [] : droppedCodeErrors),
   ];
   if (findings.some(isError)) return { findings };
 
@@ -86,7 +92,6 @@ export async function buildCampus(
     record: recordText({ dataVersion, ...entries }),
     planSources: settings.plans.map(({ image }) => image),
     findings,
-    removedPlaces,
-    removedCodes,
+    changes,
   };
 }

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { boxAround } from '../../src/utils/geo.js';
+import { floorKey } from '../describe.js';
 import { assertReadable, fileError } from '../files.js';
 import { buildingFinder } from '../roomList/buildingFinder.js';
 import { hashOf } from '../hash.js';
@@ -7,7 +8,7 @@ import { hashOf } from '../hash.js';
 // Larger textures fail to load on cheap phones.
 const MAX_SIDE_PX = 2048;
 
-const isSameFloor = (a, b) => a.buildingId === b.buildingId && a.level === b.level;
+const isSameFloor = (a, b) => floorKey(a) === floorKey(b);
 
 function overlap(pointsA, pointsB) {
   const [a, b] = [boxAround(pointsA), boxAround(pointsB)];

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { boxAround } from '../../src/utils/geo.js';
 import { isError, reportLines } from '../findings.js';
 import { hashOf } from '../hash.js';
 import { counted } from '../terminal.js';
@@ -17,11 +18,21 @@ function summaryOf({ buildings, floors, places, qrAnchors, dataVersion }) {
   return `${counts.join(', ')}; version ${dataVersion.version}`;
 }
 
+/** Swapped coordinates can be a true place too, as Cairo's are, so the user is shown which. */
+function locationLine({ buildings, nodes }) {
+  const corners = buildings.flatMap(({ outline }) => outline.coordinates[0]);
+  const [west, south, east, north] = boxAround(
+    corners.length ? corners : nodes.map(({ lng, lat }) => [lng, lat]),
+  );
+  const [lng, lat] = [(west + east) / 2, (south + north) / 2].map((degrees) => degrees.toFixed(5));
+  return `The campus lies at latitude ${lat}, longitude ${lng}: https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}`;
+}
+
 /**
  * Brings the campus in `folder` up to date with its sources. With an error, nothing is written.
  * @param {{ named: string[], bundled: string, encoding?: string }} input kept for a later refresh
  * @returns {Promise<{ errors: object[] } | { wasBuilt: boolean, report: string[], summary: string,
- *   removedPlaces: object[], removedCodes: object[] }>}
+ *   location: string, changes: string[] }>} `changes` are lines on what was removed or moved
  */
 export async function updateFolder(folder, input, { allowRemovals, onProgress }) {
   const last = readManifest(folder);
@@ -37,10 +48,10 @@ export async function updateFolder(folder, input, { allowRemovals, onProgress })
   const isUpToDate =
     last?.fingerprint === fingerprint &&
     last.watched.every(({ file, hash }) => hash === hashOfFile(file));
-  if (isUpToDate) return { ...last, wasBuilt: false, removedPlaces: [], removedCodes: [] };
+  if (isUpToDate) return { ...last, wasBuilt: false, changes: [] };
 
   const { buildCampus } = await import('./buildCampus.js');
-  const { campus, images, record, planSources, findings, ...removed } = await buildCampus(sources, {
+  const { campus, images, record, planSources, findings, changes } = await buildCampus(sources, {
     encoding: input.encoding,
     allowRemovals,
     keptRecordFile: isRecordKept ? recordFile : undefined,
@@ -62,8 +73,9 @@ export async function updateFolder(folder, input, { allowRemovals, onProgress })
       ...planSources.map((file) => ({ file, hash: hashOfFile(file) })),
     ],
     summary: summaryOf(campus),
+    location: locationLine(campus),
     report: reportLines(findings),
   };
   writeBuiltFolder(folder, files, manifest, new Map(sources.folder ? [[recordFile, record]] : []));
-  return { ...manifest, ...removed, wasBuilt: true };
+  return { ...manifest, changes, wasBuilt: true };
 }

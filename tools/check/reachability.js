@@ -18,11 +18,14 @@ function spread(startIds, neighboursOf) {
   return reached;
 }
 
-/** The largest connected network of outdoor paths. An enclosed court is not the way in. */
+/** The largest network of two-way paths outdoors, which leaves out an enclosed court. */
 function mainGrounds(nodes, edges) {
   const outdoors = new Set(nodes.filter(isOutdoors).map(({ id }) => id));
-  const paths = edges.filter(({ fromId, toId }) => outdoors.has(fromId) && outdoors.has(toId));
-  const neighboursOf = neighboursOver(paths.map((path) => ({ ...path, bidirectional: true })));
+  const paths = edges.filter(
+    ({ fromId, toId, bidirectional }) =>
+      bidirectional && outdoors.has(fromId) && outdoors.has(toId),
+  );
+  const neighboursOf = neighboursOver(paths);
   const networks = connectedGroups(outdoors, (id) => neighboursOf.get(id) ?? []);
   return longest(networks) ?? [];
 }

@@ -1,27 +1,36 @@
 import { isStepFree } from '../../src/services/routing/costs.js';
 import { doorsOf } from '../../src/utils/doors.js';
 import { haversineM, ringsContain } from '../../src/utils/geo.js';
+import { floorKey } from '../describe.js';
 import { warning } from '../findings.js';
+import { findBreaks } from './breaks.js';
 import { reachability } from './reachability.js';
 
 const FAR_FROM_DOOR_M = 50;
 const LENGTH_ROUNDING_M = 0.05;
+const NAME_IN_MAP = 'Give it a name:ar in the map.';
 
 function* cutOffPlaces(campus, describe) {
   const onFoot = reachability(campus.nodes, campus.edges);
   const stepFree = reachability(campus.nodes, campus.edges.filter(isStepFree));
+  const breaks = findBreaks(campus, onFoot.wayIn);
   for (const place of campus.places) {
     const has = (way) => doorsOf(place).some((id) => way.has(id));
-    if (!has(onFoot.wayIn)) {
+    if (!has(onFoot.wayIn) && !has(onFoot.wayOut)) {
+      const gap = breaks.get(place.doorNodeId);
       yield warning(
         describe.place(place),
         'Unreachable: no route leads to it from outdoors',
-        'Join its door by corridors, stairs or a lift to an entrance, and the entrance to a path.',
+        gap
+          ? `Look for a gap in the way to it: ${describe.node(gap).where}.`
+          : 'Join its door by corridors, stairs or a lift to an entrance, and the entrance to a path.',
       );
-    } else if (!has(onFoot.wayOut)) {
+    } else if (!has(onFoot.wayIn) || !has(onFoot.wayOut)) {
       yield warning(
         describe.place(place),
-        'No route leads out of it',
+        has(onFoot.wayIn)
+          ? 'No route leads out of it'
+          : 'Unreachable: it can be left but not reached',
         'Look for a one-way path or door on the way there.',
       );
     } else if (!has(stepFree.wayIn) || !has(stepFree.wayOut)) {
@@ -80,21 +89,24 @@ function* shortEdges(campus, describe) {
   }
 }
 
+function namingAdvice({ type, code }) {
+  // Where the map has no gate, the importer stands one in front of each main entrance.
+  if (type === 'gate') return 'Draw the gate on a path, with barrier=gate and a name:ar.';
+  return code ? `Add a row for ${code} to the room list.` : NAME_IN_MAP;
+}
+
 function* generatedLabels(campus, describe) {
   const message = 'It has no Arabic name, so this label was generated';
-  const nameInMap = 'Give it a name:ar in the map.';
   for (const place of campus.places) {
     if (!place.generatedLabel || place.type === 'building') continue;
-    const advice = place.code ? `Add a row for ${place.code} to the room list.` : nameInMap;
-    yield warning(describe.place(place), message, advice);
+    yield warning(describe.place(place), message, namingAdvice(place));
   }
   for (const building of campus.buildings) {
-    if (building.generatedLabel) yield warning(describe.building(building), message, nameInMap);
+    if (building.generatedLabel) yield warning(describe.building(building), message, NAME_IN_MAP);
   }
 }
 
 function* floorsWithoutAnchor(campus, describe) {
-  const floorKey = ({ buildingId, level }) => JSON.stringify([buildingId, level]);
   const anchored = new Set(
     campus.qrAnchors.map(({ nodeId }) => floorKey(describe.nodeById.get(nodeId))),
   );

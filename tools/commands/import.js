@@ -3,7 +3,7 @@ import path from 'node:path';
 import { readManifest } from '../campus/builtFolder.js';
 import { updateFolder } from '../campus/updateFolder.js';
 import { fileError } from '../files.js';
-import { findingLine, subjectText } from '../findings.js';
+import { findingLine } from '../findings.js';
 import { InputError } from '../InputError.js';
 import { APP_CAMPUS_DIR, bundledCampusFolder, IN_CHECKOUT, shownPath } from '../paths.js';
 import { counted, print, printProblem, progressPrinter } from '../terminal.js';
@@ -53,16 +53,10 @@ export async function run(files, options) {
     );
   }
 
-  const removals = [
-    ...result.removedPlaces.map((place) => `Removed place ${subjectText(place)}.`),
-    ...result.removedCodes.map(
-      (sign) => `Removed QR code ${subjectText(sign)}. Take its sign down.`,
-    ),
-  ];
-  if (options.quiet) return print(removals);
+  if (options.quiet) return print(result.changes);
   const outcome = result.wasBuilt
     ? `Built ${shownPath(folder)}`
     : `${shownPath(folder)} is up to date`;
-  print([...result.report, ...removals, `${outcome}: ${result.summary}.`]);
+  print([...result.report, ...result.changes, `${outcome}: ${result.summary}.`, result.location]);
   if (isTrial && !options.refresh) print(trialNotice(input));
 }

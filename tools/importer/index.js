@@ -1,4 +1,5 @@
 import { mapById } from '../collections.js';
+import { floorKey } from '../describe.js';
 import { findBuildings } from './buildings.js';
 import { Graph } from './graph/Graph.js';
 import { tidy } from './graph/tidy.js';
@@ -16,10 +17,21 @@ import { roomDrafts } from './places/rooms.js';
 import { sketchFloors } from './plans/sketches.js';
 import { readMaps } from './read/readMaps.js';
 import { buildingRecords, edgeRecords, geometryIn, nodeRecords, placeRecords } from './records.js';
+import { isSet } from './tags/access.js';
 
 export { drawPlans } from './plans/drawPlans.js';
 
 const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
+
+function noteMisdrawn(features, notes) {
+  for (const feature of features) {
+    const { role, tags } = feature;
+    if (role === 'unclosed') notes.add('unclosed', feature);
+    const isOneWayPoint = ['door', 'gate'].includes(role) && isSet(tags.oneway);
+    if (isOneWayPoint && !['entrance', 'exit'].includes(tags.entrance))
+      notes.add('oneWayPoint', feature, feature.levels[0]);
+  }
+}
 
 /** Builds the walking graph, and finds the places and anchors on it. */
 function survey(features, buildings, notes, onProgress) {
@@ -36,9 +48,9 @@ function survey(features, buildings, notes, onProgress) {
 
   const drafts = [
     ...roomDrafts(graph, blocks),
-    ...pointDrafts(storeys, notes),
+    ...pointDrafts(features, storeys, notes),
     ...buildingDrafts(entrancesByBuilding),
-    ...outdoorDrafts(features, buildings, outdoors, entrancesByBuilding),
+    ...outdoorDrafts(features, buildings, outdoors, entrancesByBuilding, notes),
   ];
   const anchors = findAnchors(features, storeys, outdoors, notes);
   for (const node of [
@@ -53,7 +65,6 @@ function survey(features, buildings, notes, onProgress) {
 
 /** Stairwells are often drawn down to a basement that nobody has mapped. */
 function withoutEmptyFloors(sketches, nodes) {
-  const floorKey = ({ buildingId, level }) => `${level}@${buildingId}`;
   const walked = new Set([...nodes.values()].map(floorKey));
   return sketches.filter(
     (sketch) => sketch.halls.length || sketch.rooms.length || walked.has(floorKey(sketch)),
@@ -71,8 +82,7 @@ export async function importMaps(files, { onProgress = () => {} } = {}) {
   onProgress('Reading the map');
   const { features, plane, isFromOsm, warnings } = readMaps(files);
   const notes = createNotes(plane);
-  for (const line of features.filter(({ role }) => role === 'unclosed'))
-    notes.add('unclosed', line);
+  noteMisdrawn(features, notes);
   const buildings = findBuildings(features, plane, notes);
   const { graph, storeys, drafts, anchors } = survey(features, buildings, notes, onProgress);
 

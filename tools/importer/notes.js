@@ -21,6 +21,18 @@ const NOTES = {
     'Draw the corridor up to it, or correct its level.',
   ],
   pathlessEntrance: ['No path leads to this entrance', 'Draw a footway that ends on it.'],
+  noPaths: [
+    'The map has no paths outdoors, so routes cross the open ground between buildings, taken as step-free',
+    'Draw the footways, steps and gates.',
+  ],
+  corridorGap: [
+    'Two corridors stop just short of each other here, so routes cross only if there is no other way',
+    'Make them touch, or draw the door or wall between them.',
+  ],
+  oneWayPoint: [
+    'A point has no direction, so this one is passed both ways',
+    'Put oneway=yes on the path through it, or tag it entrance=entrance or entrance=exit.',
+  ],
   privateWay: [
     'This private door is the only way to some places, so routes use it',
     'Draw a public way, or leave it if that is right.',
@@ -41,9 +53,24 @@ const NOTES = {
   ],
   strayPlace: [
     'This place is near no corridor or path, and is left out',
-    'Move it beside one, and check its level.',
+    'Move it beside one or draw one to it, and check its level.',
   ],
 };
+
+const ROLE_NAMES = {
+  hall: 'corridor',
+  way: 'path',
+  spot: 'point',
+  ground: 'area',
+  sign: 'anchor',
+  unclosed: 'outline',
+};
+
+/** What the maintainer would look for in the editor. */
+function labelOf({ qr, ref, entrance }, role) {
+  if (qr && qr !== 'yes') return qr;
+  return ref ?? (entrance ? 'entrance' : (ROLE_NAMES[role] ?? role));
+}
 
 /** Collects warnings about features of the map. */
 export function createNotes(plane) {
@@ -51,12 +78,17 @@ export function createNotes(plane) {
   return {
     add: (kind, feature, level) => entries.push({ kind, feature, level }),
 
-    /** The warnings. One about a place, passed as the feature, carries the place's id. */
+    /** The warnings. One about a place, passed as the feature, carries its `placeId`. */
     list: () =>
       entries.map(({ kind, feature: { id, tags, at, role }, level }) => {
         const { nameAr, nameEn } = namesOf(tags);
         const where = `${level === undefined ? '' : `level ${level}, `}${atText(plane.toLngLat(...at))}`;
-        const subject = { id: id ?? tags.qr ?? tags.ref ?? role, name: nameAr ?? nameEn, where };
+        const subject = {
+          id: id ?? labelOf(tags, role),
+          placeId: id,
+          name: nameAr ?? nameEn,
+          where,
+        };
         return warning(subject, ...NOTES[kind]);
       }),
   };

@@ -1,4 +1,5 @@
 import { codeKey } from '../../src/services/search/codes.js';
+import { haversineM } from '../../src/utils/geo.js';
 import { mapById } from '../collections.js';
 import { hashOf } from '../hash.js';
 import { leftOver, pairUp } from './pairing.js';
@@ -35,10 +36,15 @@ function newCode({ at, level }, usedKeys) {
   }
 }
 
+const hasMoved = (sign, old) =>
+  sign.level !== old.level || haversineM(...sign.at, ...old.at) > SAME_SPOT_M;
+
 /**
  * Settles which anchors the campus has and gives each its code. Proposals are taken where the map
- * has no anchors; once issued they stay, since their signs may be on the walls.
- * @returns {{ qrAnchors: object[], entries: object[], dropped: object[] }} `entries` are for the record
+ * has no anchors; once issued they stay, since their signs may be on the walls, even where a slip
+ * in the map cuts them off.
+ * @returns {{ qrAnchors: object[], entries: object[], dropped: object[], moved: object[][] }}
+ *   `entries` are for the record, and `moved` pairs each new entry with its old one
  */
 export function issueQrCodes(campus, proposals, issued) {
   const nodeById = mapById(campus.nodes);
@@ -55,12 +61,16 @@ export function issueQrCodes(campus, proposals, issued) {
     };
   };
   const mapped = campus.qrAnchors.map(entryFor);
-  const proposed = proposals.map(entryFor);
+  const proposed = [...proposals.usable, ...proposals.cutOff].map(entryFor);
+  const wanted = new Set(mapped.length ? [] : proposals.usable);
 
   const oldOf = pairUp(issued, mapped, RULES);
   const issuedProposals = leftOver(issued, oldOf).filter((old) => old.proposed);
   for (const [entry, old] of pairUp(issuedProposals, proposed, RULES)) oldOf.set(entry, old);
-  const current = [...mapped, ...proposed.filter((each) => !mapped.length || oldOf.has(each))];
+  const current = [
+    ...mapped,
+    ...proposed.filter((each) => wanted.has(each.anchor) || oldOf.has(each)),
+  ];
 
   const usedKeys = new Set(
     [...issued, ...mapped, ...campus.places].map(({ code }) => code && codeKey(code)),
@@ -71,6 +81,9 @@ export function issueQrCodes(campus, proposals, issued) {
   return {
     qrAnchors: current.map(({ anchor, code }) => ({ ...anchor, code })),
     entries: [...current, ...gone.map((old) => ({ ...old, removed: true }))],
+    moved: [...oldOf].filter(
+      ([sign, old]) => sign.isCodedInMap && !old.removed && hasMoved(sign, old),
+    ),
     dropped: gone.filter((old) => !old.removed),
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { boxAround } from '../../src/utils/geo.js';
 import { lngLat } from '../check/campusShape.js';
 import { compareText } from '../collections.js';
+import { fileError } from '../files.js';
 import { readValidJson } from '../validJson.js';
 
 const spot = {
@@ -52,5 +53,16 @@ export function isAbout(record, campus) {
   const [west, south, east, north] = boxAround(campus.nodes.map(({ lng, lat }) => [lng, lat]));
   return [...record.places, ...record.qrAnchors].some(
     ({ at: [lng, lat] }) => lng >= west && lng <= east && lat >= south && lat <= north,
+  );
+}
+
+/** Reads a campus's own record, which shows whether its map was exported the other way round. */
+export function readRecordFor(file, campus) {
+  const record = readRecord(file);
+  const swapped = { nodes: campus.nodes.map(({ lng, lat }) => ({ lng: lat, lat: lng })) };
+  if (isAbout(record, campus) || !isAbout(record, swapped)) return record;
+  throw fileError(
+    file,
+    "the map's latitude and longitude are swapped since the last import. Swap them back, or delete this file if it was the last import that was wrong.",
   );
 }

@@ -1,5 +1,6 @@
 import { error } from '../findings.js';
 import { generatedNames, withAudience } from '../importer/labels.js';
+import { categoryNamed } from '../importer/tags/placeKinds.js';
 import { matchRows } from './matchRows.js';
 import { rowSubject } from './table.js';
 
@@ -7,7 +8,10 @@ const SINGLE_VALUES = { nameAr: 'Arabic name', nameEn: 'English name', category:
 
 /** What the rows of one room say together. Two lists may each fill some of its fields. */
 function mergeRows(rows, place, findings) {
-  const listed = { aliases: rows.flatMap((row) => row.aliases) };
+  const listed = {
+    aliases: rows.flatMap((row) => row.aliases),
+    type: rows.find((row) => row.type)?.type,
+  };
   for (const [field, title] of Object.entries(SINGLE_VALUES)) {
     const first = rows.find((row) => row[field]);
     const rival = rows.find((row) => row[field] && row[field] !== first[field]);
@@ -24,8 +28,15 @@ function mergeRows(rows, place, findings) {
   return listed;
 }
 
+/** The list's category, or else the map's. A room that neither sorts goes by its listed name. */
+function kindOf(place, listed) {
+  const isUnsorted = place.category === 'facility' && !place.type;
+  const byName = isUnsorted ? categoryNamed(listed) : undefined;
+  return { category: listed.category ?? byName ?? place.category, type: listed.type ?? place.type };
+}
+
 function withListing(place, listed) {
-  const sorted = { ...place, category: listed.category ?? place.category };
+  const sorted = { ...place, ...kindOf(place, listed) };
   const isUnnamed = Boolean(place.generatedLabel && !listed.nameAr);
   const generated = isUnnamed ? generatedNames(sorted) : {};
   // A generated "Room 101" would hide the room's real, Arabic name from English readers.

@@ -1,6 +1,6 @@
 import { error, warning } from '../findings.js';
 import { hasArabic, tidyText } from '../text.js';
-import { categoryCalled, columnTitled } from './vocabulary.js';
+import { columnTitled, kindCalled } from './vocabulary.js';
 
 const ALIAS_SEPARATOR = /[|;؛،,\n]/;
 const EMPTY_MARK = /^(|-+|—|–|n\/a|#n\/a|null)$/i;
@@ -49,7 +49,7 @@ function readRow(cells, columns) {
       .split(aliases.includes('|') ? '|' : ALIAS_SEPARATOR)
       .map(clean)
       .filter(Boolean),
-    category: categoryCalled(valueOf('category')),
+    ...kindCalled(valueOf('category')),
   };
 }
 
@@ -68,7 +68,7 @@ function faultIn(cells, { columns, width }) {
     return [error, 'Its Arabic letters were saved as question marks', advice];
   }
   const category = clean(cells[columns.category]);
-  if (category && !categoryCalled(category)) {
+  if (category && !kindCalled(category)) {
     const advice = 'Use lecture hall, lab, office or facility (قاعة محاضرات، معمل، مكتب، مرفق).';
     return [warning, `"${category}" is no category, so the map's is kept`, advice];
   }

@@ -15,7 +15,7 @@ const COLUMN_TITLES = {
   aliases: `aliases, alias, other names, alt name, alternative names, also known as, synonyms,
     أسماء أخرى, أسماء بديلة, الاسم البديل, المرادفات, الأسماء المستعارة`,
   category: `category, type, kind, room type, الفئة, التصنيف, النوع, نوع القاعة, نوع الغرفة,
-    نوع المكان`,
+    نوع المكان, الاستخدام`,
 };
 
 const CATEGORY_WORDS = {
@@ -23,9 +23,17 @@ const CATEGORY_WORDS = {
     seminar room, قاعة, قاعات, قاعات محاضرات, قاعة دراسية, قاعة تدريس, قاعة سمنار, مدرجات, مدرج, فصل, فصل دراسي`,
   lab: 'labs, laboratory, laboratories, workshop, معامل, مختبر, مختبرات, مخبر, ورشة',
   office: 'offices, مكاتب, إدارة',
-  facility: `facilities, service, services, toilet, toilets, wc, store, storage, library, cafeteria,
-    clinic, prayer room, مرافق, خدمة, خدمات, دورة مياه, دورات مياه, حمام, مخزن, مستودع, مكتبة, مقصف,
-    كافتيريا, عيادة, مصلى`,
+  facility: 'facilities, service, services, مرافق, خدمة, خدمات',
+};
+
+// Facilities that have a label and search words of their own.
+const TYPE_WORDS = {
+  toilets: 'toilet, toilets, wc, دورة مياه, دورات مياه, حمام',
+  storage: 'store, storage, مخزن, مستودع',
+  library: 'library, مكتبة',
+  food: 'cafeteria, مقصف, كافتيريا',
+  clinic: 'clinic, عيادة',
+  prayer: 'prayer room, مصلى',
 };
 
 /** Equal for spellings that differ in case, spacing, punctuation or the Arabic article. */
@@ -43,12 +51,16 @@ const columnByTitle = new Map(
   ),
 );
 
-const categoryByWord = new Map(
-  Object.entries(CATEGORY_NAMES).flatMap(([category, { ar, en }]) =>
-    listed(`${ar}, ${en}, ${CATEGORY_WORDS[category]}`).map((word) => [word, category]),
+const kindByWord = new Map([
+  ...Object.entries(CATEGORY_NAMES).flatMap(([category, { ar, en }]) =>
+    listed(`${ar}, ${en}, ${CATEGORY_WORDS[category]}`).map((word) => [word, { category }]),
   ),
-);
+  ...Object.entries(TYPE_WORDS).flatMap(([type, words]) =>
+    listed(words).map((word) => [word, { category: 'facility', type }]),
+  ),
+]);
 
 export const columnTitled = (title) => columnByTitle.get(wordKey(title));
 
-export const categoryCalled = (word) => categoryByWord.get(wordKey(word));
+/** The `category` that a word stands for, with its `type` where the word says that too. */
+export const kindCalled = (word) => kindByWord.get(wordKey(word));

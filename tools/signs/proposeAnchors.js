@@ -2,7 +2,7 @@ import { isStepFree } from '../../src/services/routing/costs.js';
 import { boxAround, compassDeg, haversineM, localPlane } from '../../src/utils/geo.js';
 import { neighboursOver, reachability } from '../check/reachability.js';
 import { groupBy, mapById } from '../collections.js';
-import { floorDescriber } from '../describe.js';
+import { floorDescriber, floorKey } from '../describe.js';
 import { compassPoint } from './hanging.js';
 
 const ONE_SIGN_WITHIN_M = 5;
@@ -13,7 +13,6 @@ const TITLES = {
   stairs: { ar: 'الدرج', en: 'stairs' },
 };
 
-const floorKey = ({ buildingId, level }) => JSON.stringify([buildingId, level]);
 const apartM = (a, b) => haversineM(a.lng, a.lat, b.lng, b.lat);
 
 /** The entrances, and the ground in front of each lift and flight of stairs, best spots first. */
@@ -78,23 +77,30 @@ function titled(spots, { outline }) {
   );
 }
 
-/**
- * Anchors, still without codes, at the entrances, lifts and stairs that have a way out.
- * None has a heading, since nobody knows yet which wall its sign will hang on.
- */
-export function proposeAnchors(campus) {
-  const { wayOut } = reachability(campus.nodes, campus.edges);
+function anchorsAt(spots, campus) {
   const buildingById = mapById(campus.buildings);
   const [floorAr, floorEn] = ['ar', 'en'].map((language) => floorDescriber(campus, language));
-
-  const usable = candidateSpots(campus).filter(({ node }) => wayOut.has(node.id));
-  return [...groupBy(usable, ({ node }) => floorKey(node)).values()]
-    .flatMap((spots) => [...groupBy(thinnedOut(spots), ({ proposed }) => proposed).values()])
-    .flatMap((spots) => titled(spots, buildingById.get(spots[0].node.buildingId)))
+  return [...groupBy(spots, ({ node }) => floorKey(node)).values()]
+    .flatMap((onFloor) => [...groupBy(thinnedOut(onFloor), ({ proposed }) => proposed).values()])
+    .flatMap((alike) => titled(alike, buildingById.get(alike[0].node.buildingId)))
     .map(({ node, proposed, ar, en }) => ({
       nodeId: node.id,
       labelAr: `${ar}، ${floorAr(node)}`,
       labelEn: `${en[0].toUpperCase()}${en.slice(1)}, ${floorEn(node)}`,
       proposed,
     }));
+}
+
+/**
+ * Anchors, still without codes, at the entrances, lifts and stairs.
+ * None has a heading, since nobody knows yet which wall its sign will hang on.
+ * @returns {{ usable: object[], cutOff: object[] }} by whether a route leads out from them
+ */
+export function proposeAnchors(campus) {
+  const { wayOut } = reachability(campus.nodes, campus.edges);
+  const spots = groupBy(candidateSpots(campus), ({ node }) => wayOut.has(node.id));
+  return {
+    usable: anchorsAt(spots.get(true) ?? [], campus),
+    cutOff: anchorsAt(spots.get(false) ?? [], campus),
+  };
 }

@@ -12,6 +12,7 @@ import { findFlights } from './flights.js';
 
 const TOUCHING_M = 1;
 const POINT_ROLES = ['door', 'lift', 'stairwell', 'gate', 'spot', 'sign'];
+const WALKED_ROLES = ['hall', 'way', 'stairwell', 'lift'];
 
 const passes = ({ levels }, level) => level > levels[0] && level < levels.at(-1);
 
@@ -66,8 +67,11 @@ function storeyLevels(features, points) {
 function createBlock(members, points, notes) {
   const buildings = members.map(({ building }) => building);
   const features = members.flatMap((member) => member.features);
+  const hasOtherFloors = features.some(({ levels }) => levels.some(Boolean));
   for (const feature of features.filter(({ levels }) => !levels.length)) {
-    if (feature.role === 'room') notes.add('noLevel', feature);
+    const { role } = feature;
+    if (role === 'room' || (hasOtherFloors && WALKED_ROLES.includes(role)))
+      notes.add('noLevel', feature);
     feature.levels = [0];
   }
   const { flights, flatWays } = findFlights(features.filter(({ role }) => role === 'way'));

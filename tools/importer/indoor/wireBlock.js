@@ -1,4 +1,5 @@
 import { joinIndoorPoints } from '../places/indoorPoints.js';
+import { addGapCrossings } from './corridorGaps.js';
 import { addCorridorStops } from './doorlessRooms.js';
 import { addDoors } from './doors.js';
 import { addFlights } from './flights.js';
@@ -21,7 +22,8 @@ export function wireBlock(graph, block, notes, onProgress) {
     addSpaces(storey);
     addLines(graph, storey);
     addDoors(graph, storey, notes);
-    joinIndoorPoints(graph, storey);
+    addGapCrossings(graph, storey, notes);
+    joinIndoorPoints(graph, storey, notes);
   }
   addOpenings(graph, storeys, notes);
   addFlights(graph, block, notes);

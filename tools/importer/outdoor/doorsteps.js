@@ -69,7 +69,8 @@ export function joinEntrances(graph, entrances, pathNear, notes) {
       // On a map of one building alone, routes still start in front of its doors.
       if (!served.has(building)) entrance.doorstep = graph.addNode(inFrontOf(entrance));
     }
-    if (entrance.doorstep)
-      graph.link(node, entrance.doorstep, { oneWay: feature.tags.entrance === 'exit' });
+    if (!entrance.doorstep) continue;
+    if (feature.tags.entrance === 'entrance') graph.link(entrance.doorstep, node, { oneWay: true });
+    else graph.link(node, entrance.doorstep, { oneWay: feature.tags.entrance === 'exit' });
   }
 }

@@ -14,6 +14,7 @@ import { createTracks } from '../graph/tracks.js';
 import { accessOf, isSet, isSolidBarrier, isStepFree } from '../tags/access.js';
 import { isNamed } from '../tags/placeKinds.js';
 import { inFrontOf, joinEntrances, withDoorsteps } from './doorsteps.js';
+import { openGround } from './openGround.js';
 import { crossSquare, findSquares } from './squares.js';
 
 const GATE_GAP_M = 1;
@@ -112,13 +113,18 @@ export function wireOutdoors(graph, { features, buildings, storeys, entrances },
   const tracks = createTracks(graph, edgesOf(lines.nodes));
   markBarriers(features, tracks);
 
-  const squares = findSquares(features, buildings.enclosed, barrierLines);
+  const drawnSquares = findSquares(features, buildings.enclosed, barrierLines);
+  const hasNoPaths = !buildings.outdoorWays.length && !drawnSquares.length;
+  const squares = hasNoPaths
+    ? findSquares([...features, ...openGround(entrances, notes)], buildings.enclosed, barrierLines)
+    : drawnSquares;
   const isOnSquare = (at) => squares.some(({ polygon }) => contains(polygon, at));
   const isStartOnSquare = ({ role, tags, at }) =>
     (role === 'sign' || (['spot', 'ground'].includes(role) && isNamed(tags))) && isOnSquare(at);
   for (const entrance of entrances) {
     const ahead = inFrontOf(entrance);
-
+    // Ground that was never drawn does not show that an unmarked door is a way in.
+    if (hasNoPaths && !isSet(entrance.feature.tags.entrance)) continue;
     if (entrance.doorstepAt) entrance.doorstep = lines.nodeOn(entrance.doorstepAt);
     else if (entrance.level === 0 && isOnSquare(ahead)) entrance.doorstep = graph.addNode(ahead);
   }

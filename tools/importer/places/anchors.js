@@ -51,7 +51,7 @@ export function toAnchor({ tags }, node, building) {
     ? `${building.nameEn ?? building.nameAr}, ${floorName(node.level, 'en')}`
     : 'Campus grounds';
   return {
-    code: tags.qr.toLowerCase() === 'yes' ? undefined : tags.qr,
+    code: tags.qr === 'yes' ? undefined : tags.qr,
     nodeId: node.id,
     headingDeg: headingOf(tags),
     labelAr: nameAr ?? whereAr,

@@ -43,7 +43,7 @@ function entranceDrafts(entrancesByBuilding) {
 }
 
 /** Gates, bus stops, and the named gardens, squares, kiosks and car parks of the campus. */
-export function outdoorDrafts(features, buildings, outdoors, entrancesByBuilding) {
+export function outdoorDrafts(features, buildings, outdoors, entrancesByBuilding, notes) {
   const ownAt = createBuildingFinder(buildings.own);
   const anyAt = createBuildingFinder(buildings.enclosed);
   const isOnCampus = ({ at }) =>
@@ -56,12 +56,14 @@ export function outdoorDrafts(features, buildings, outdoors, entrancesByBuilding
       isNamed(tags) &&
       accessOf(tags) === 'public' &&
       !isSite(tags) &&
+      tags.indoor !== 'room' &&
       !anyAt(at),
   );
   const draftOf = (alike, reachM, type) => {
     const doors = [
       ...new Set(alike.map(({ at }) => outdoors.stopNear(at, reachM)).filter(Boolean)),
     ];
+    if (!doors.length) notes.add('strayPlace', alike[0]);
     return doors.length ? [{ tags: alike[0].tags, type, at: alike[0].at, doors }] : [];
   };
 

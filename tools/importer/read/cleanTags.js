@@ -7,15 +7,31 @@ const LANGUAGE_COLUMN = /^((?:\w+_)?name)[_ -](ar|en)$/;
 const KEYWORD_SYNONYMS = new Map([
   ['true', 'yes'],
   ['false', 'no'],
+  ['نعم', 'yes'],
+  ['لا', 'no'],
   ['null', ''],
 ]);
+
+// A table with no boolean type holds these keys as 1 and 0, or as Y and N.
+const YES_OR_NO_KEY =
+  /^(area|bridge|building|conveying|covered|door|entrance|female|foot|indoor|locked|male|oneway|ramp|stairs|tunnel|unisex|(toilets:)?wheelchair)$/;
+const YES_OR_NO = new Map([
+  ['1', 'yes'],
+  ['y', 'yes'],
+  ['0', 'no'],
+  ['n', 'no'],
+]);
+// Any other value of `qr` is the code itself.
+const QR_SWITCH = /^(yes|no|true|false|null|نعم|لا)$/;
 
 function cleanValue(key, value) {
   if (Array.isArray(value)) return value.map((part) => cleanValue(key, part)).join(';');
   if (value == null || typeof value === 'object') return '';
   const text = tidyText(String(value));
-  if (FREE_TEXT.test(key) && typeof value !== 'boolean') return text;
   const keyword = text.toLowerCase();
+  const isSwitch = typeof value === 'boolean' || (key === 'qr' && QR_SWITCH.test(keyword));
+  if (FREE_TEXT.test(key) && !isSwitch) return text;
+  if (YES_OR_NO_KEY.test(key) && YES_OR_NO.has(keyword)) return YES_OR_NO.get(keyword);
   return KEYWORD_SYNONYMS.get(keyword) ?? keyword;
 }
 

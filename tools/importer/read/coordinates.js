@@ -1,4 +1,4 @@
-import { boxAround, haversineM } from '../../../src/utils/geo.js';
+import { haversineM } from '../../../src/utils/geo.js';
 import { ascending } from '../../collections.js';
 import { InputError } from '../../InputError.js';
 import { directionTo, distance, dot, segmentsOfRings } from '../geometry/vectors.js';
@@ -46,6 +46,14 @@ function looksSwapped(rings, [lng, lat]) {
   return swapped.corners >= 8 && swapped.share > 0.5 && rival < swapped.share / 3;
 }
 
+const kmBetween = (a, b) => haversineM(...a, ...b) / 1000;
+
+/** A drawing's own metres, read as degrees, scatter most of its points over whole countries. */
+function looksLocal(positions, centre) {
+  const far = positions.filter((position) => kmBetween(position, centre) > MAX_SPREAD_KM);
+  return far.length > positions.length / 2;
+}
+
 /** Refuses one file's shapes unless they are in degrees, longitude first. */
 export function checkCoordinates(shapes, crs) {
   const positions = shapes.flatMap(positionsOf);
@@ -63,27 +71,28 @@ export function checkCoordinates(shapes, crs) {
       `its coordinates are projected or on another datum (${crs}). ${EXPORT_ADVICE}`,
     );
   }
+  const centre = centreOf(positions);
+  if (looksLocal(positions, centre)) {
+    throw new InputError(
+      `its coordinates look projected or local, since they span whole countries. Georeference it if it is a bare drawing. ${EXPORT_ADVICE}`,
+    );
+  }
   const rings = shapes.filter(({ type }) => type === 'Polygon').map((s) => s.coordinates[0] ?? []);
-  if (outside || looksSwapped(rings, centreOf(positions))) {
+  if (outside || looksSwapped(rings, centre)) {
     throw new InputError(`its latitude and longitude look swapped. ${SWAP_ADVICE}`);
   }
 }
 
 /** Refuses a file whose `positions` lie too far from `centre` to be part of the same campus. */
 export function checkSpread(positions, centre) {
-  const kmFromCentre = (lng, lat) => haversineM(lng, lat, ...centre) / 1000;
-  const stray = positions.find((position) => kmFromCentre(...position) > MAX_SPREAD_KM);
+  const stray = positions.find((position) => kmBetween(position, centre) > MAX_SPREAD_KM);
   if (!stray) return;
-  if (kmFromCentre(stray[1], stray[0]) <= MAX_SPREAD_KM) {
+  if (kmBetween(stray.toReversed(), centre) <= MAX_SPREAD_KM) {
     throw new InputError(
       `its latitude and longitude look swapped against the rest of the map, at ${stray.join(', ')}. ${SWAP_ADVICE}`,
     );
   }
-  const [west, south, east, north] = boxAround(positions);
-  const isInMetres = east - west > 5 && north - south > 5;
   throw new InputError(
-    isInMetres
-      ? `its coordinates look projected or local, since they span whole countries. ${EXPORT_ADVICE}`
-      : `the position ${stray.join(', ')} is ${Math.round(kmFromCentre(...stray))} km from the rest of the map; the limit is ${MAX_SPREAD_KM} km. Move or delete it.`,
+    `the position ${stray.join(', ')} is ${Math.round(kmBetween(stray, centre))} km from the rest of the map; the limit is ${MAX_SPREAD_KM} km. Move or delete it.`,
   );
 }

@@ -2,13 +2,13 @@ import path from 'node:path';
 import { localPlane } from '../../../src/utils/geo.js';
 import { compareText, groupBy } from '../../collections.js';
 import { assertReadable, fileError, readText } from '../../files.js';
-import { warning } from '../../findings.js';
 import { InputError } from '../../InputError.js';
 import { roleOf } from '../tags/roles.js';
 import { cleanTags } from './cleanTags.js';
 import { centreOf, checkCoordinates, checkSpread, positionsOf } from './coordinates.js';
 import { toFeature, toGeometry } from './features.js';
 import { readGeoJson } from './geojson.js';
+import { incompleteWarnings, untaggedWarnings } from './leftOut.js';
 import { readOsm } from './osm.js';
 
 const IDENTIFYING_TAGS = ['level', 'repeat_on', 'ref', 'qr', 'highway', 'amenity'];
@@ -42,20 +42,9 @@ function readShapes(file) {
       'it holds no building, room, door or path. The tags that are read are in docs/map-tags.md.',
     );
   }
-  return { file, shapes: known, incomplete, isFromOsm };
+  const warnings = [...incompleteWarnings(file, incomplete), ...untaggedWarnings(file, geometries)];
+  return { file, shapes: known, isFromOsm, warnings };
 }
-
-const incompleteWarnings = ({ file, incomplete }) =>
-  incomplete
-    .map(({ id, tags }) => ({ id, tags: cleanTags(tags) }))
-    .filter(({ tags }) => tags.indoor || tags.building || tags.highway)
-    .map(({ id, tags }) =>
-      warning(
-        { id: `object ${id}`, name: tags.ref ?? tags.name, where: file },
-        'It is left out, because some of its points are not in the file',
-        'Download its missing members in the editor, and save again.',
-      ),
-    );
 
 // Files that overlap hold the same object twice, perhaps with other metadata.
 const identityOf = ({ coordinates, type, tags }) =>
@@ -92,6 +81,6 @@ export function readMaps(files) {
     features,
     plane,
     isFromOsm: maps.some((map) => map.isFromOsm),
-    warnings: maps.flatMap(incompleteWarnings),
+    warnings: maps.flatMap(({ warnings }) => warnings),
   };
 }

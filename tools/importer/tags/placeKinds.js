@@ -62,13 +62,18 @@ export function aliasesOf(tags) {
   return [...new Set(aliases)].filter((alias) => alias && alias !== nameAr && alias !== nameEn);
 }
 
+/** The category that a name such as معمل الحاسب or Dean's Office gives, if any. */
+export function categoryNamed({ nameAr, nameEn }) {
+  const names = [nameAr, nameEn].filter(Boolean);
+  const isNamedAs = (category) => names.some((name) => CATEGORY_WORDS[category].test(name));
+  return Object.keys(CATEGORY_WORDS).find(isNamedAs);
+}
+
 function categoryOf(tags) {
   const tagged = keyWith(CATEGORY_VALUES, [tags.category, tags.room, tags.amenity]);
   if (tagged || typeOf(tags)) return tagged ?? 'facility';
   if (tags.office) return 'office';
-  const names = Object.values(namesOf(tags)).filter(Boolean);
-  const isNamedAs = (category) => names.some((name) => CATEGORY_WORDS[category].test(name));
-  return Object.keys(CATEGORY_WORDS).find(isNamedAs) ?? 'facility';
+  return categoryNamed(namesOf(tags)) ?? 'facility';
 }
 
 function audienceOf({ male, female, unisex }) {
