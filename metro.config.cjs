@@ -10,6 +10,11 @@ const campusFolder = path.resolve(__dirname, otherCampus || 'build/campus');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+// A module then runs when one of its named exports is first used, so launch pays only for the
+// first screen. Default imports still run at once, which is why screens have named exports.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 // Metro's cache is shared by every checkout, and Expo caches the map page's absolute path in it.
 config.cacheVersion = __dirname;
 

@@ -37,12 +37,13 @@ test('each new step is spoken in the chosen language', async () => {
 test('the screen is kept awake only while navigating', async () => {
   let isAwake = false;
   const app = await navigate({}, () => {
-    const { useEffect } = require('react');
     const stayAwake = () => {
       isAwake = true;
       return () => (isAwake = false);
     };
-    jest.doMock('expo-keep-awake', () => ({ useKeepAwake: () => useEffect(stayAwake, []) }));
+    jest.doMock('expo-keep-awake', () => ({
+      useKeepAwake: () => require('react').useEffect(stayAwake, []),
+    }));
   });
   expect(isAwake).toBe(true);
   await app.tap('end');

@@ -22,6 +22,7 @@ export const stepShape = shape({
   keep: string,
   around: bool,
   vertical: string,
+  slope: string,
   ramp: bool,
   exit: bool,
   bridge: bool,

@@ -2,12 +2,12 @@ import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useSettings } from '../store/settingsStore.js';
-import { loadSettings, loadTheRest } from '../store/startup.js';
+import { loadSettings } from '../store/startup.js';
 import { fontFiles } from '../theme/fontFiles.js';
 
 preventAutoHideAsync();
 
-/** Whether the first screen can be drawn. The campus's places load only after it has been. */
+/** Whether the first screen can be drawn. */
 export function useLaunch() {
   const [hasFonts, fontError] = useFonts(fontFiles);
   const hasSettings = useSettings((settings) => settings.loaded);
@@ -18,9 +18,7 @@ export function useLaunch() {
   }, []);
 
   useEffect(() => {
-    if (!isReady) return;
-    hideAsync();
-    loadTheRest();
+    if (isReady) hideAsync();
   }, [isReady]);
 
   return isReady;

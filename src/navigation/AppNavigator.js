@@ -10,17 +10,17 @@ import { Platform } from 'react-native';
 import { useGps } from '../hooks/useGps.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { useSignLinks } from '../hooks/useSignLinks.js';
-import MapScreen from '../screens/MapScreen.js';
-import OnboardingScreen from '../screens/OnboardingScreen.js';
-import SearchScreen from '../screens/SearchScreen.js';
+import { MapScreen } from '../screens/MapScreen.js';
+import { OnboardingScreen } from '../screens/OnboardingScreen.js';
+import { SavedScreen } from '../screens/SavedScreen.js';
+import { SearchScreen } from '../screens/SearchScreen.js';
+import { SettingsScreen } from '../screens/SettingsScreen.js';
 import { useJourney } from '../store/journeyStore.js';
 import { clearSelection } from '../store/mapViewStore.js';
 import { useSettings } from '../store/settingsStore.js';
 import ScreenFrame from './ScreenFrame.js';
 
 const QrScanScreen = lazy(() => import('../screens/QrScanScreen.js'));
-const SavedScreen = lazy(() => import('../screens/SavedScreen.js'));
-const SettingsScreen = lazy(() => import('../screens/SettingsScreen.js'));
 
 const Stack = createNativeStackNavigator();
 const navigationRef = createNavigationContainerRef();
@@ -63,10 +63,10 @@ export default function AppNavigator() {
         {onboarded ? (
           <>
             <Stack.Screen name="Map" component={MapScreen} />
-            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Search" getComponent={() => SearchScreen} />
             <Stack.Screen name="QrScan" component={QrScanScreen} />
-            <Stack.Screen name="Saved" component={SavedScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Saved" getComponent={() => SavedScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -1,10 +1,11 @@
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FindMeButton from '../components/map/FindMeButton.js';
 import HomeRail from '../components/map/HomeRail.js';
 import HomeTopBar from '../components/map/HomeTopBar.js';
 import MapControls from '../components/map/MapControls.js';
+import { PlaceDetailSheet } from '../components/places/PlaceDetailSheet.js';
 import { useBackButton } from '../hooks/useBackButton.js';
 import { useHeight } from '../hooks/useHeight.js';
 import { useCampus } from '../store/campusStore.js';
@@ -13,9 +14,7 @@ import { clearSelection, showWholeCampus, useMapView } from '../store/mapViewSto
 import { showHome } from '../store/routeView.js';
 import { styles as layout } from '../styles/layout.styles.js';
 
-const PlaceDetailSheet = lazy(() => import('../components/places/PlaceDetailSheet.js'));
-
-export default function MapHomeScreen() {
+export function MapHomeScreen() {
   const { bottom } = useSafeAreaInsets();
   const [barHeight, measureBar] = useHeight(64);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -43,7 +42,7 @@ export default function MapHomeScreen() {
           button={<FindMeButton />}
         />
       )}
-      <Suspense>{place && <PlaceDetailSheet place={place} onHeight={setSheetHeight} />}</Suspense>
+      {place && <PlaceDetailSheet place={place} onHeight={setSheetHeight} />}
     </View>
   );
 }

@@ -1,31 +1,32 @@
-import { lazy, Suspense } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
-import LiveMap from '../components/map/LiveMap.js';
+import { LiveMap } from '../components/map/LiveMap.js';
+import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { useJourney } from '../store/journeyStore.js';
+import { loadTheRest } from '../store/startup.js';
 import { styles as layout } from '../styles/layout.styles.js';
-import MapHomeScreen from './MapHomeScreen.js';
+import { MapHomeScreen } from './MapHomeScreen.js';
+import { NavigationScreen } from './NavigationScreen.js';
+import { RoutePreviewScreen } from './RoutePreviewScreen.js';
 
-const RoutePreviewScreen = lazy(() => import('./RoutePreviewScreen.js'));
-const NavigationScreen = lazy(() => import('./NavigationScreen.js'));
-
-const SCREENS = {
-  idle: MapHomeScreen,
-  previewing: RoutePreviewScreen,
-  navigating: NavigationScreen,
-  offRoute: NavigationScreen,
-  arrived: NavigationScreen,
-};
+function screenFor(navState) {
+  if (navState === 'idle') return <MapHomeScreen />;
+  return navState === 'previewing' ? <RoutePreviewScreen /> : <NavigationScreen />;
+}
 
 /** One map, which stays loaded, under whichever screen the navigation state calls for. */
-export default function MapScreen() {
+export function MapScreen() {
   const navState = useJourney((journey) => journey.navState);
-  const Screen = SCREENS[navState];
+  // The search bar comes first. The map and the campus's places follow it.
+  const isPainted = useAfterPaint();
+  useEffect(() => {
+    if (isPainted) loadTheRest();
+  }, [isPainted]);
+
   return (
     <View style={layout.screen}>
-      <LiveMap />
-      <Suspense>
-        <Screen />
-      </Suspense>
+      {isPainted && <LiveMap />}
+      {screenFor(navState)}
     </View>
   );
 }

@@ -22,7 +22,7 @@ import { styles as layout } from '../styles/layout.styles.js';
 
 const QUIETLY = { suppressDeactivateWarnings: true };
 
-export default function NavigationScreen() {
+export function NavigationScreen() {
   const { language, t } = useLocale();
   const navigation = useNavigation();
   const { navState, route, stepIndex, remainingM, remainingMin } = useJourney();

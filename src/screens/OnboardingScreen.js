@@ -25,7 +25,7 @@ function finishWithLocation() {
   requestLocation();
 }
 
-export default function OnboardingScreen() {
+export function OnboardingScreen() {
   const { t } = useLocale();
   const { top } = useSafeAreaInsets();
   const [page, setPage] = useState(0);

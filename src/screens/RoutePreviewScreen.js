@@ -26,7 +26,7 @@ const previewFields = ({ route, problem, stepFree, stairsWarning, destPlaceId })
   destPlaceId,
 });
 
-export default function RoutePreviewScreen() {
+export function RoutePreviewScreen() {
   const { language, t } = useLocale();
   const { route, problem, stepFree, stairsWarning, destPlaceId } = useJourney(
     useShallow(previewFields),

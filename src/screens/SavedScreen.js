@@ -12,7 +12,7 @@ import { styles as layout } from '../styles/layout.styles.js';
 
 const TABS = { favourites: FavouritesTab, recents: RecentsTab };
 
-export default function SavedScreen({ navigation }) {
+export function SavedScreen({ navigation }) {
   const { t } = useLocale();
   const [tab, setTab] = useState('favourites');
   const Tab = TABS[tab];

@@ -8,6 +8,7 @@ import SearchResults from '../components/places/SearchResults.js';
 import ShortcutRow from '../components/places/ShortcutRow.js';
 import Suggestions from '../components/places/Suggestions.js';
 import WhenCampusLoaded from '../components/places/WhenCampusLoaded.js';
+import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { useLocationProblem } from '../hooks/useLocationProblem.js';
 import { embed } from '../i18n/bidi.js';
@@ -33,7 +34,7 @@ const PURPOSES = {
   start: { result: startFrom, suggestion: startFrom },
 };
 
-export default function SearchScreen({ navigation, route }) {
+export function SearchScreen({ navigation, route }) {
   const purpose = route.params?.purpose ?? 'browse';
   const forStart = purpose === 'start';
   const { language, t } = useLocale();
@@ -41,16 +42,17 @@ export default function SearchScreen({ navigation, route }) {
   const locationProblem = useLocationProblem();
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState();
+  const isPainted = useAfterPaint();
   const query = useDeferredValue(typed);
 
   useEffect(() => {
-    if (campus) prepareSearch();
-  }, [campus]);
+    if (campus && isPainted) prepareSearch();
+  }, [campus, isPainted]);
 
   const isBlank = query.trim() === '' && !category;
   const places = useMemo(
-    () => (campus ? searchPlaces(query, category) : []),
-    [campus, query, category],
+    () => (campus && !isBlank ? searchPlaces(query, category) : []),
+    [campus, isBlank, query, category],
   );
   const sign = forStart && campus ? findAnchor(campus, query) : null;
 

@@ -42,7 +42,7 @@ Section.propTypes = {
   children: PropTypes.node.isRequired,
 };
 
-export default function SettingsScreen({ navigation }) {
+export function SettingsScreen({ navigation }) {
   const { language, t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   const hasRecents = useSaved((saved) => saved.recents.length > 0);

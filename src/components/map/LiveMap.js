@@ -28,7 +28,7 @@ function pressPlace(placeId) {
 }
 
 /** The app's one map, drawing whatever the stores hold. */
-export default function LiveMap() {
+export function LiveMap() {
   const { language, t } = useLocale();
   const { floor, selectedPlaceId, frame, covered, cameraKey } = useMapView();
   const { navState, position, route, approach, destPlaceId, stepIndex } = useJourney();

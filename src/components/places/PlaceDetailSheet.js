@@ -19,7 +19,7 @@ import Tag from '../common/Tag.js';
 import { placeShape } from '../shapes.js';
 import PlaceIcon from './PlaceIcon.js';
 
-export default function PlaceDetailSheet({ place, onHeight }) {
+export function PlaceDetailSheet({ place, onHeight }) {
   const { t } = useLocale();
   const { top, bottom } = useSafeAreaInsets();
   const { name, otherName, code, category, where } = usePlaceText(place);

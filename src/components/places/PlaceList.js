@@ -8,6 +8,7 @@ export default function PlaceList(props) {
   const { bottom } = useSafeAreaInsets();
   return (
     <FlashList
+      drawDistance={100}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_TOP}
       contentContainerStyle={{ paddingBottom: bottom }}

@@ -23,12 +23,12 @@ const GLYPHS = {
   arrive: 'M12 22s7-7 7-12a7 7 0 0 0-14 0c0 5 7 12 7 12zM12 8a2 2 0 1 0 0 4 2 2 0 0 0 0-4z',
 };
 
-function glyphOf({ kind, turn, around, keep, vertical, ramp, exit, bridge }) {
+function glyphOf({ kind, turn, around, keep, vertical, slope, ramp, exit, bridge }) {
   if (around) return 'around';
   if (keep === 'left') return 'slightLeft';
   if (keep === 'right') return 'slightRight';
   if (kind === 'turnLeft' || kind === 'turnRight') return kind.replace('turn', turn ?? 'turn');
-  if (kind === 'takeStairs') return vertical === 'down' ? 'stairsDown' : 'stairsUp';
+  if (kind === 'takeStairs') return (vertical ?? slope) === 'down' ? 'stairsDown' : 'stairsUp';
   if (kind === 'takeElevator') return 'elevator';
   if (kind === 'arrive') return 'arrive';
   if (bridge) return 'bridge';
