@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 
-const { arrayOf, bool, number, shape, string } = PropTypes;
+const { bool, number, shape, string } = PropTypes;
 
 export const placeShape = shape({
   id: string.isRequired,
@@ -26,11 +26,4 @@ export const stepShape = shape({
   ramp: bool,
   exit: bool,
   bridge: bool,
-});
-
-export const routeShape = shape({
-  totalM: number.isRequired,
-  etaMin: number.isRequired,
-  floorChanges: number.isRequired,
-  steps: arrayOf(stepShape).isRequired,
 });

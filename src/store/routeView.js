@@ -17,6 +17,7 @@ import { showToast } from './toastStore.js';
 // Moves the map to the parts of a journey.
 
 const NEARBY_M = 500;
+const FEW_PACES_M = 5;
 
 function pointsOf(nodeIds) {
   const { nodeById } = useCampus.getState();
@@ -36,9 +37,11 @@ export function showWholeRoute() {
   show(floorOf(destination), approach ? [approach, ...points] : points);
 }
 
+/** The walk after a step, and after the next one too where it is only a few paces. */
 function legOf(index) {
   const { steps, nodeIds } = useJourney.getState().route;
-  const end = (steps[index + 1] ?? steps[index]).pathIndex;
+  const reach = (steps[index].walkM ?? 0) < FEW_PACES_M ? 2 : 1;
+  const end = steps[Math.min(index + reach, steps.length - 1)].pathIndex;
   return pointsOf(nodeIds.slice(steps[index].pathIndex, end + 1));
 }
 

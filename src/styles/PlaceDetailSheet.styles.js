@@ -3,10 +3,12 @@ import { colors } from '../theme/colors.js';
 import { radius, space } from '../theme/metrics.js';
 
 export const styles = StyleSheet.create({
-  content: { gap: space.md, paddingHorizontal: space.md },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', paddingStart: space.sm },
+  content: { paddingHorizontal: space.md },
+  heading: { flexDirection: 'row', alignItems: 'center', paddingStart: space.sm },
+  otherName: { paddingHorizontal: space.sm },
   card: {
     gap: space.lg,
+    marginTop: space.md,
     padding: space.md,
     borderRadius: radius.field,
     backgroundColor: colors.surface,

@@ -48,7 +48,6 @@ export function PlaceDetailSheet({ place, onHeight }) {
               <AppText variant="title" color="onPrimary" role="heading">
                 {name}
               </AppText>
-              {!!otherName && <AppText color="onPrimaryMuted">{otherName}</AppText>}
             </View>
             <IconButton
               testID="favourite-toggle"
@@ -65,6 +64,11 @@ export function PlaceDetailSheet({ place, onHeight }) {
               onPress={clearSelection}
             />
           </View>
+          {!!otherName && (
+            <AppText color="onPrimaryMuted" style={styles.otherName}>
+              {otherName}
+            </AppText>
+          )}
           <View style={styles.card}>
             <View style={layout.row}>
               <PlaceIcon place={place} size={48} />

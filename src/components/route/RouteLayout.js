@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import PropTypes from 'prop-types';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useHeight } from '../../hooks/useHeight.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -41,12 +41,18 @@ export default function RouteLayout({
   const [barHeight, measureBar] = useHeight(72);
   const [isOpen, setOpen] = useState(false);
   const isSettled = useSettled(actionsKey);
+  const top = useRef(null);
   const sheet = useRef(null);
   const list = useRef(null);
   const peekHeight = Math.min(
     HANDLE_HEIGHT + summaryHeight,
     Math.round(stageHeight * MOST_OF_STAGE),
   );
+
+  // Large text makes the header scroll, and a new step must be read from its beginning.
+  useEffect(() => {
+    top.current.scrollTo({ y: 0, animated: false });
+  }, [currentIndex]);
 
   const closeSheet = useCallback(() => {
     list.current?.scrollTo({ y: 0, animated: false });
@@ -62,7 +68,7 @@ export default function RouteLayout({
 
   return (
     <View style={layout.overlay} testID={testID}>
-      <ScrollView style={styles.header} bounces={false} onLayout={measureHeader}>
+      <ScrollView ref={top} style={styles.header} bounces={false} onLayout={measureHeader}>
         {header}
       </ScrollView>
       <MapControls top={headerHeight} bottom={peekHeight + barHeight} button={mapButton} />
