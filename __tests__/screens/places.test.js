@@ -64,6 +64,14 @@ test('favourites are reordered and removed without a gesture', async () => {
   expect(again.rows()).toEqual(rowsOf(office, hall));
 });
 
+test('Settings names the campus, its data version and the units', async () => {
+  const app = await launchWith();
+  await app.tap('menu-button');
+  for (const fact of [campus.nameEn, campus.dataVersion.version, 'Metres']) {
+    expect(app.screen.getByText(fact)).toBeOnTheScreen();
+  }
+});
+
 test('clearing recents asks first and keeps favourites', async () => {
   const app = await launchWith({ recents: [hall.id], favourites: [lab.id] });
   await app.tap('menu-button');

@@ -161,6 +161,7 @@ export const en = {
     deleteAllBody: 'Favourites, recents and settings will be erased. This cannot be undone.',
     delete: 'Delete',
     map: 'Map',
+    campus: 'Campus',
     dataVersion: 'Map data version',
     builtAt: 'Map date',
     demo: 'This is an invented campus, for trying the app.',

@@ -12,6 +12,7 @@ import StepFreeDefault from '../components/settings/StepFreeDefault.js';
 import { overview } from '../data/campus.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { embed } from '../i18n/bidi.js';
+import { nameOf } from '../i18n/names.js';
 import { useSaved } from '../store/savedStore.js';
 import { deleteAllSavedData } from '../store/startup.js';
 import { showToast } from '../store/toastStore.js';
@@ -47,6 +48,7 @@ export function SettingsScreen({ navigation }) {
   const { bottom } = useSafeAreaInsets();
   const hasRecents = useSaved((saved) => saved.recents.length > 0);
   const { version, builtAt } = overview.dataVersion;
+  const campusName = nameOf(overview, language) ?? overview.nameEn;
   const mapNote = overview.demo ? t('settings.demo') : embed(overview.attribution ?? '', language);
 
   return (
@@ -73,6 +75,9 @@ export function SettingsScreen({ navigation }) {
           />
         </Section>
         <Section title={t('settings.map')} note={mapNote}>
+          {!!campusName && (
+            <Fact label={t('settings.campus')} value={embed(campusName, language)} />
+          )}
           <Fact label={t('settings.dataVersion')} value={embed(version, language)} />
           <Fact label={t('settings.builtAt')} value={embed(builtAt.split('T')[0], language)} />
         </Section>
