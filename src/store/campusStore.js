@@ -41,19 +41,20 @@ async function load() {
 /** Loads the campus once, or again after a failure. It never rejects: `status` has the outcome. */
 export const ensureCampus = () => (loading ??= load());
 
+const currentIndex = () => (searchIndex ??= createSearch(world.campus));
+
 const currentCosts = () =>
   costsFromWalker(guidanceState.getState(), useSettings.getState().stepFreeDefault, Date.now());
 
 /** Does the work of a first search ahead of the first keystroke. */
 export function prepareSearch() {
   if (!world) return;
-  searchIndex ??= createSearch(world.campus);
+  currentIndex();
   currentCosts();
 }
 
 /** The places that match, the nearer first among equals. None until the campus has loaded. */
 export function searchPlaces(query, category) {
   if (!world) return [];
-  prepareSearch();
-  return searchIndex.search(query, category, { costTo: currentCosts() });
+  return currentIndex().search(query, category, { costTo: currentCosts() });
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { overview } from '../data/campus.js';
+import { floorOf } from '../utils/floors.js';
 
 export const ZOOM = { outdoors: 18.5, indoors: 19.5 };
 
@@ -38,10 +39,6 @@ export function setCovered(top, bottom) {
     cameraKey: movedByUser ? cameraKey : cameraKey + 1,
   }));
 }
-
-/** The floor that a node or place is on; null outdoors. */
-export const floorOf = ({ buildingId, level }) =>
-  buildingId != null && level != null ? { buildingId, level } : null;
 
 export const showFloor = (floor) => setState({ floor });
 

@@ -1,8 +1,8 @@
+import { floorOf } from '../utils/floors.js';
 import { haversineM } from '../utils/geo.js';
 import { useCampus } from './campusStore.js';
 import { useJourney } from './journeyStore.js';
 import {
-  floorOf,
   framePoints,
   noteUserMove,
   selectPlace,

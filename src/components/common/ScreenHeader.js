@@ -8,11 +8,11 @@ import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
 /** The maroon top of a screen: the way back, then a title or the screen's own fields. */
-export default function ScreenHeader({ title, onBack, children, onLayout }) {
+export default function ScreenHeader({ title, onBack, children }) {
   const { t } = useLocale();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: top + space.sm }]} onLayout={onLayout}>
+    <View style={[styles.header, { paddingTop: top + space.sm }]}>
       <IconButton
         testID="back"
         icon="back"
@@ -34,5 +34,4 @@ ScreenHeader.propTypes = {
   title: PropTypes.string,
   onBack: PropTypes.func.isRequired,
   children: PropTypes.node,
-  onLayout: PropTypes.func,
 };

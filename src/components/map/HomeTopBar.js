@@ -3,9 +3,7 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../hooks/useLocale.js';
-import { embed } from '../../i18n/bidi.js';
-import { floorName, nameOf } from '../../i18n/names.js';
-import { buildingById } from '../../store/campusStore.js';
+import { floorText } from '../../hooks/usePlaceText.js';
 import { showWholeCampus, useMapView } from '../../store/mapViewStore.js';
 import { styles } from '../../styles/HomeTopBar.styles.js';
 import { space } from '../../theme/metrics.js';
@@ -42,12 +40,7 @@ export default function HomeTopBar({ onLayout }) {
       </View>
       {floor && (
         <View style={styles.floor} testID="open-floor">
-          <AppText variant="label">
-            {[
-              embed(nameOf(buildingById.get(floor.buildingId), language), language),
-              floorName(floor.level, language),
-            ].join(t('separator'))}
-          </AppText>
+          <AppText variant="label">{floorText(floor, { language, t })}</AppText>
           <IconButton
             testID="whole-campus"
             icon="close"

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useLocale } from '../../hooks/useLocale.js';
 import CampusMap from '../../map/CampusMap.js';
+import { isRunning } from '../../services/guidance/whereabouts.js';
 import { buildingById, useCampus } from '../../store/campusStore.js';
 import { useJourney } from '../../store/journeyStore.js';
 import {
@@ -32,7 +33,6 @@ export function LiveMap() {
   const { language, t } = useLocale();
   const { floor, selectedPlaceId, frame, covered, cameraKey } = useMapView();
   const { navState, position, route, approach, destPlaceId, stepIndex } = useJourney();
-  const isGuiding = navState === 'navigating' || navState === 'offRoute';
   const hasFloors = floor !== null;
 
   const camera = useMemo(
@@ -55,7 +55,7 @@ export function LiveMap() {
       floor={floor}
       route={route && { nodeIds: route.nodeIds, steps: route.steps, approach }}
       selectedPlaceId={navState === 'idle' ? selectedPlaceId : destPlaceId}
-      stepNodeId={isGuiding ? route.steps[stepIndex].nodeId : null}
+      stepNodeId={isRunning({ navState }) ? route.steps[stepIndex].nodeId : null}
       position={position.source === 'none' ? null : position}
       camera={camera}
       onPressBuilding={pressBuilding}

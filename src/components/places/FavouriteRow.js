@@ -22,7 +22,7 @@ export default function FavouriteRow({ place, index, total, editing, onPress, on
   const draggedBy = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: draggedBy.get() }] }));
 
-  const moveBy = (rows) => moveFavourite(place.id, Math.max(0, Math.min(total - 1, index + rows)));
+  const moveBy = (rows) => moveFavourite(place.id, index + rows);
   const remove = () => removeFavourite(place.id);
   const drag = Gesture.Pan()
     .runOnJS(true)

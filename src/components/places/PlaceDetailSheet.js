@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { usePlaceText } from '../../hooks/usePlaceText.js';
+import { holdsPlace } from '../../services/saved/lists.js';
 import { chooseStartPlace, previewRoute } from '../../store/journeyStore.js';
 import { clearSelection } from '../../store/mapViewStore.js';
 import { toggleFavourite, useSaved } from '../../store/savedStore.js';
@@ -23,9 +24,7 @@ export function PlaceDetailSheet({ place, onHeight }) {
   const { t } = useLocale();
   const { top, bottom } = useSafeAreaInsets();
   const { name, otherName, code, category, where } = usePlaceText(place);
-  const isFavourite = useSaved((saved) =>
-    saved.favourites.some(({ placeId }) => placeId === place.id),
-  );
+  const isFavourite = useSaved((saved) => holdsPlace(saved.favourites, place.id));
   useAnnouncement(name);
 
   const setAsStart = () => {

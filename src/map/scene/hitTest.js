@@ -1,4 +1,5 @@
-import { haversineM, localPlane, nearestOnSegment, ringsContain } from '../../utils/geo.js';
+import { haversineM, localPlane, ringsContain } from '../../utils/geo.js';
+import { nearestOnRings } from '../../utils/rings.js';
 import { OUTDOOR_PLACES_ZOOM, ROOMS_ZOOM } from '../style/constants.js';
 import { metresPerPixel } from './camera.js';
 
@@ -18,10 +19,7 @@ function metresOutside({ outline }, lng, lat) {
   if (ringsContain([wall], lng, lat)) return 0;
   const { toMetres } = localPlane(lng, lat);
   const corners = wall.map((corner) => toMetres(...corner));
-  return corners.reduce((least, corner, index) => {
-    const next = corners[(index + 1) % corners.length];
-    return Math.min(least, nearestOnSegment([0, 0], corner, next).distance);
-  }, Infinity);
+  return nearestOnRings([corners], [0, 0]).distance;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { floorOf } from '../../utils/floors.js';
 import { lacksStart } from './planning.js';
 import { canSwap } from './preview.js';
 
@@ -38,11 +39,6 @@ function remainingOf({ navState, route, stepIndex, liveDistanceM }) {
   return { remainingM, remainingMin: Math.max(1, Math.ceil(route.etaMin * share)) };
 }
 
-function floorOf({ route, stepIndex }) {
-  const step = route?.steps[stepIndex];
-  return step?.buildingId == null ? null : { buildingId: step.buildingId, level: step.level };
-}
-
 /** What the screens show of a guidance state. */
 export function journeyView(world, state) {
   const { navState, destPlaceId, stepFree, route, approach, problem, stepIndex } = state;
@@ -60,6 +56,6 @@ export function journeyView(world, state) {
     stepIndex,
     liveDistanceM: state.liveDistanceM,
     ...remainingOf(state),
-    shownFloor: floorOf(state),
+    shownFloor: route && floorOf(route.steps[stepIndex]),
   };
 }
