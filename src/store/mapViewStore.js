@@ -1,20 +1,14 @@
 import { create } from 'zustand';
-import { overview } from '../data/campus.js';
 import { floorOf } from '../utils/floors.js';
 
 export const ZOOM = { outdoors: 18.5, indoors: 19.5 };
-
-export const WHOLE_CAMPUS = {
-  points: overview.buildings.flatMap((building) => building.outline.coordinates[0]),
-  maxZoom: ZOOM.outdoors,
-};
 
 /** What the user is looking at on the map. */
 export const useMapView = create(() => ({
   floor: null,
   selectedPlaceId: null,
-  // The points to keep in view.
-  frame: WHOLE_CAMPUS,
+  // The points to keep in view. With none, the map frames the whole campus.
+  frame: { points: [], maxZoom: ZOOM.outdoors },
   // How much of the map the panels above and below it cover.
   covered: { top: 0, bottom: 0 },
   // Counts requests to move the camera, so that asking twice for one view moves it twice.
@@ -59,7 +53,7 @@ export const clearSelection = () => setState({ selectedPlaceId: null });
 
 export function showWholeCampus() {
   setState({ selectedPlaceId: null, floor: null });
-  framePoints(WHOLE_CAMPUS.points, WHOLE_CAMPUS.maxZoom);
+  framePoints([], ZOOM.outdoors);
 }
 
 export const noteUserMove = () => setState({ movedByUser: true });

@@ -1,3 +1,4 @@
+import { overview } from '../data/campus.js';
 import { floorOf } from '../utils/floors.js';
 import { haversineM } from '../utils/geo.js';
 import { useCampus } from './campusStore.js';
@@ -9,7 +10,6 @@ import {
   showFloor,
   showWholeCampus,
   useMapView,
-  WHOLE_CAMPUS,
   ZOOM,
 } from './mapViewStore.js';
 import { showToast } from './toastStore.js';
@@ -66,9 +66,9 @@ export function followWalker() {
 /** Where the walker is, unless that is off the map. */
 export function showPosition() {
   const { position } = useJourney.getState();
-  const isNearby = WHOLE_CAMPUS.points.some(
-    ([lng, lat]) => haversineM(lng, lat, position.lng, position.lat) < NEARBY_M,
-  );
+  const isNearby = overview.buildings
+    .flatMap(({ outline }) => outline.coordinates[0])
+    .some(([lng, lat]) => haversineM(lng, lat, position.lng, position.lat) < NEARBY_M);
   if (isNearby || position.source !== 'gps')
     show(floorOf(position), [[position.lng, position.lat]]);
   else showToast('farFromCampus');

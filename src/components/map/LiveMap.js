@@ -15,7 +15,12 @@ import {
 import { lookAway } from '../../store/routeView.js';
 
 // Room for the pin's label above, the credit below, and the floor switcher at the side.
-const MARGIN = { top: 56, bottom: 48, horizontal: 56, besideFloors: 80 };
+const MARGIN = { top: 56, bottom: 48, horizontal: 56, besideFloors: 80, wholeCampus: 20 };
+
+function sideMargin(frame, hasFloors) {
+  if (hasFloors) return MARGIN.besideFloors;
+  return frame.points.length > 0 ? MARGIN.horizontal : MARGIN.wholeCampus;
+}
 
 function pressBuilding(buildingId) {
   clearSelection();
@@ -42,7 +47,7 @@ export function LiveMap() {
       padding: {
         top: covered.top + MARGIN.top,
         bottom: covered.bottom + MARGIN.bottom,
-        horizontal: hasFloors ? MARGIN.besideFloors : MARGIN.horizontal,
+        horizontal: sideMargin(frame, hasFloors),
       },
     }),
     [frame, cameraKey, covered, hasFloors],
