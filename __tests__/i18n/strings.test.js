@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { ar } from '../../src/i18n/ar.js';
-import { en } from '../../src/i18n/en.js';
+import { ar, en } from '../../src/i18n/strings/index.js';
 import { locales } from '../../src/i18n/locales.js';
 
 const flatten = (table, prefix = '') =>

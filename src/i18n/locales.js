@@ -1,7 +1,6 @@
 import { createInstance } from 'i18next';
-import { ar } from './ar.js';
 import { directionOf } from './bidi.js';
-import { en } from './en.js';
+import { ar, en } from './strings/index.js';
 
 const i18n = createInstance();
 i18n.init({

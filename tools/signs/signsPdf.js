@@ -1,8 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
-import { ar } from '../../src/i18n/ar.js';
-import { en } from '../../src/i18n/en.js';
+import { ar, en } from '../../src/i18n/strings/index.js';
 import { signLink } from '../../src/services/guidance/signs.js';
 import { colors } from '../../src/theme/colors.js';
 import { writeCentred } from './lettering.js';
