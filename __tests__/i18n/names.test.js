@@ -1,4 +1,4 @@
-import { embed } from '../../src/i18n/bidi.js';
+import { isolate } from '../../src/i18n/bidi.js';
 import { floorName, floorNumber, nameOf } from '../../src/i18n/names.js';
 
 const visibleMarks = (text) =>
@@ -18,7 +18,7 @@ test.each([
   ['مبنى Gießerei-Institut Halle', 'ar', '<R مبنى <L Gießerei-Institut Halle>>'],
   ['', 'ar', ''],
 ])('%s keeps its order inside %s text', (text, language, expected) => {
-  expect(visibleMarks(embed(text, language))).toBe(expected);
+  expect(visibleMarks(isolate(text, language))).toBe(expected);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { embed } from '../i18n/bidi.js';
+import { isolate } from '../i18n/bidi.js';
 import { CATEGORY_NAMES, floorName, nameOf } from '../i18n/names.js';
 import { buildingById } from '../store/campusStore.js';
 import { useLocale } from './useLocale.js';
@@ -6,7 +6,7 @@ import { useLocale } from './useLocale.js';
 /** A building and one of its floors, in words. */
 export const floorText = ({ buildingId, level }, { language, t }) =>
   [
-    embed(nameOf(buildingById.get(buildingId), language), language),
+    isolate(nameOf(buildingById.get(buildingId), language), language),
     floorName(level, language),
   ].join(t('separator'));
 
@@ -20,10 +20,12 @@ export function usePlaceText(place) {
     ? floorText(place, { language, t })
     : t('place.outdoors');
   return {
-    name: embed(name, language),
+    name: isolate(name, language),
     otherName:
-      otherName && otherName !== name && otherName !== place.code ? embed(otherName, language) : '',
-    code: place.code ? embed(place.code, language) : '',
+      otherName && otherName !== name && otherName !== place.code
+        ? isolate(otherName, language)
+        : '',
+    code: place.code ? isolate(place.code, language) : '',
     category: isBuilding ? t('place.building') : CATEGORY_NAMES[place.category][language],
     where: isBuilding ? '' : where,
   };

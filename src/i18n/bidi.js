@@ -33,7 +33,7 @@ export const protectCodes = (text) => text.replace(FRAGILE_RUN, leftToRight);
  * Makes a name, code or signed number keep its order inside text of `language`.
  * Text that needs no help comes back as it is.
  */
-export function embed(text, language) {
+export function isolate(text, language) {
   if (text === '') return text;
   if (startsInArabic(text)) {
     if (language === 'ar' && !NOT_ONLY_ARABIC.test(text)) return text;
@@ -42,5 +42,5 @@ export function embed(text, language) {
   return language === 'ar' || ARABIC_LETTER.test(text) ? leftToRight(text) : text;
 }
 
-/** Text without the invisible marks that `embed` adds. */
+/** Text without the invisible marks that `isolate` adds. */
 export const withoutIsolates = (text) => text.replace(/[\u2066-\u2069]/g, '');

@@ -1,4 +1,4 @@
-import { embed } from './bidi.js';
+import { isolate } from './bidi.js';
 
 export const LANGUAGES = ['ar', 'en'];
 
@@ -48,4 +48,4 @@ export function floorName(level, language) {
 
 /** A floor as a number, with a true minus sign that stays in front. */
 export const floorNumber = (level, language) =>
-  level < 0 ? embed(`\u2212${-level}`, language) : String(level);
+  level < 0 ? isolate(`\u2212${-level}`, language) : String(level);

@@ -11,7 +11,7 @@ import WhenCampusLoaded from '../components/places/WhenCampusLoaded.js';
 import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { useLocationProblem } from '../hooks/useLocationProblem.js';
-import { embed } from '../i18n/bidi.js';
+import { isolate } from '../i18n/bidi.js';
 import { labelOf } from '../i18n/names.js';
 import { findAnchor } from '../services/guidance/signs.js';
 import { prepareSearch, searchPlaces, useCampus } from '../store/campusStore.js';
@@ -108,8 +108,8 @@ export function SearchScreen({ navigation, route }) {
           <ShortcutRow
             testID="start-sign"
             icon="qr"
-            title={embed(labelOf(sign, language), language)}
-            detail={t('search.sign', { code: embed(sign.code, language) })}
+            title={isolate(labelOf(sign, language), language)}
+            detail={t('search.sign', { code: isolate(sign.code, language) })}
             onPress={() => finishWith(scanCode, sign.code)}
           />
         )}

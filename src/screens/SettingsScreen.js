@@ -11,7 +11,7 @@ import LanguageChoice from '../components/settings/LanguageChoice.js';
 import StepFreeDefault from '../components/settings/StepFreeDefault.js';
 import { overview } from '../data/campus.js';
 import { useLocale } from '../hooks/useLocale.js';
-import { embed } from '../i18n/bidi.js';
+import { isolate } from '../i18n/bidi.js';
 import { nameOf } from '../i18n/names.js';
 import { useSaved } from '../store/savedStore.js';
 import { deleteAllSavedData } from '../store/startup.js';
@@ -49,7 +49,9 @@ export function SettingsScreen({ navigation }) {
   const hasRecents = useSaved((saved) => saved.recents.length > 0);
   const { version, builtAt } = overview.dataVersion;
   const campusName = nameOf(overview, language) ?? overview.nameEn;
-  const mapNote = overview.demo ? t('settings.demo') : embed(overview.attribution ?? '', language);
+  const mapNote = overview.demo
+    ? t('settings.demo')
+    : isolate(overview.attribution ?? '', language);
 
   return (
     <View style={layout.screen} testID="settings-screen">
@@ -76,10 +78,10 @@ export function SettingsScreen({ navigation }) {
         </Section>
         <Section title={t('settings.map')} note={mapNote}>
           {!!campusName && (
-            <Fact label={t('settings.campus')} value={embed(campusName, language)} />
+            <Fact label={t('settings.campus')} value={isolate(campusName, language)} />
           )}
-          <Fact label={t('settings.dataVersion')} value={embed(version, language)} />
-          <Fact label={t('settings.builtAt')} value={embed(builtAt.split('T')[0], language)} />
+          <Fact label={t('settings.dataVersion')} value={isolate(version, language)} />
+          <Fact label={t('settings.builtAt')} value={isolate(builtAt.split('T')[0], language)} />
         </Section>
       </ScrollView>
     </View>

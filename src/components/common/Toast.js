@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIVE_REGION, useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { embed } from '../../i18n/bidi.js';
+import { isolate } from '../../i18n/bidi.js';
 import { labelOf, nameOf } from '../../i18n/names.js';
 import { findAnchor } from '../../services/guidance/signs.js';
 import { useCampus } from '../../store/campusStore.js';
@@ -33,7 +33,7 @@ export default function Toast() {
   const text =
     toast &&
     t(`toast.${toast.kind}`, {
-      name: embed(subjectOf(toast, language), language),
+      name: isolate(subjectOf(toast, language), language),
       reason: toast.status && t(`location.${toast.status}`),
     });
   useAnnouncement(text, toast);

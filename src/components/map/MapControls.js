@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { overview } from '../../data/campus.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { embed } from '../../i18n/bidi.js';
+import { isolate } from '../../i18n/bidi.js';
 import { setCovered, useMapView } from '../../store/mapViewStore.js';
 import { styles } from '../../styles/MapControls.styles.js';
 import AppText from '../common/AppText.js';
@@ -24,7 +24,7 @@ export default function MapControls({ top, bottom, rail, button }) {
   useEffect(() => setCovered(top, bottom), [top, bottom]);
   const credits = [
     overview.demo && t('map.demo'),
-    overview.attribution && embed(overview.attribution, language),
+    overview.attribution && isolate(overview.attribution, language),
   ].filter(Boolean);
 
   if (height - top - bottom < LEAST_ROOM) return null;

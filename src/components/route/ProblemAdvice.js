@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useGates } from '../../hooks/useGates.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useLocationProblem } from '../../hooks/useLocationProblem.js';
-import { embed } from '../../i18n/bidi.js';
+import { isolate } from '../../i18n/bidi.js';
 import { nameOf } from '../../i18n/names.js';
 import { chooseStartPlace, confirmOutside } from '../../store/journeyStore.js';
 import { styles as layout } from '../../styles/layout.styles.js';
@@ -40,7 +40,7 @@ export default function ProblemAdvice({ problem }) {
             <Button
               key={gate.id}
               look="outline"
-              title={embed(nameOf(gate, language), language)}
+              title={isolate(nameOf(gate, language), language)}
               style={layout.grow}
               onPress={() => chooseStartPlace(gate.id)}
             />

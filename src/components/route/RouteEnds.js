@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
-import { embed } from '../../i18n/bidi.js';
+import { isolate } from '../../i18n/bidi.js';
 import { labelOf, nameOf } from '../../i18n/names.js';
 import { findAnchor } from '../../services/guidance/signs.js';
 import { useCampus } from '../../store/campusStore.js';
@@ -55,13 +55,13 @@ export default function RouteEnds() {
     const place = placeById.get(placeId);
     const name = nameOf(place, language);
     const parts = name.includes(place.code) ? [name] : [name, place.code];
-    return parts.map((part) => embed(part, language)).join(t('separator'));
+    return parts.map((part) => isolate(part, language)).join(t('separator'));
   };
   const startName = () => {
     if (!start) return t('preview.chooseStart');
     if (start.placeId) return placeName(start.placeId);
     if (start.anchorCode)
-      return embed(labelOf(findAnchor(campus, start.anchorCode), language), language);
+      return isolate(labelOf(findAnchor(campus, start.anchorCode), language), language);
     return t(start.source === 'gps' ? 'preview.myLocation' : 'preview.lastStep');
   };
 

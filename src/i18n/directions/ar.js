@@ -1,4 +1,4 @@
-import { embed } from '../bidi.js';
+import { isolate } from '../bidi.js';
 import { arabicOrdinal, floorName } from '../names.js';
 import { formatDistanceWalked } from '../quantities.js';
 import { compassPoint, nameWithCode } from './labels.js';
@@ -48,7 +48,7 @@ const GOALS = {
   farEnd: 'نهاية الممر',
 };
 
-const name = (label) => embed(label.nameAr, 'ar');
+const name = (label) => isolate(label.nameAr, 'ar');
 const room = (label) => nameWithCode(label, 'ar');
 const building = (step) => (step.building ? name(step.building) : 'المبنى');
 const side = (step) => SIDES[step.side] ?? '';

@@ -1,4 +1,4 @@
-import { embed } from '../bidi.js';
+import { isolate } from '../bidi.js';
 import { floorName, nameOf } from '../names.js';
 import { formatDistanceWalked } from '../quantities.js';
 import { compassPoint, nameWithCode } from './labels.js';
@@ -48,7 +48,7 @@ const GOALS = {
   farEnd: 'the far end',
 };
 
-const name = (label) => embed(nameOf(label, 'en'), 'en');
+const name = (label) => isolate(nameOf(label, 'en'), 'en');
 const room = (label) => nameWithCode(label, 'en');
 const building = (step) => (step.building ? name(step.building) : 'the building');
 const side = (step) => SIDES[step.side] ?? '';

@@ -1,12 +1,12 @@
-import { embed } from '../bidi.js';
+import { isolate } from '../bidi.js';
 import { nameOf } from '../names.js';
 
 /** A room as a walker finds it on the door: its name, and its code unless the name holds that. */
 export function nameWithCode(label, language) {
   const name = nameOf(label, language);
   const { code } = label;
-  if (!code || name.includes(code)) return embed(name, language);
-  return `${embed(name, language)} (${embed(code, language)})`;
+  if (!code || name.includes(code)) return isolate(name, language);
+  return `${isolate(name, language)} (${isolate(code, language)})`;
 }
 
 /** The nearest of the eight compass points: 0 for north, 1 for north-east and so on. */
