@@ -38,3 +38,14 @@ test('a minus sign stays in front of its floor', () => {
 test('a place with no English name keeps its Arabic one', () => {
   expect(nameOf({ nameAr: 'معمل الري' }, 'en')).toBe('معمل الري');
 });
+
+test.each([
+  [0, 'الطابق الأول', 'Floor 1', '1'],
+  [1, 'الطابق <L M>', 'Floor M', 'M'],
+  [2, 'الطابق الثاني', 'Floor 2', '2'],
+])('level %i takes the name on its building’s signs', (level, arabic, english, button) => {
+  const building = { floorRefs: { 0: '1', 1: 'M' } };
+  expect(visibleMarks(floorName(level, 'ar', building))).toBe(arabic);
+  expect(floorName(level, 'en', building)).toBe(english);
+  expect(floorNumber(level, 'en', building)).toBe(button);
+});
