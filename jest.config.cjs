@@ -1,21 +1,6 @@
-const inFolders = (folders) => folders.map((name) => `<rootDir>/__tests__/${name}/**/*.test.js`);
-
-// Services and tools run as the ES modules that they are. The app runs under Expo's preset.
-const NODE_FOLDERS = [
-  'campus',
-  'command',
-  'directions',
-  'guidance',
-  'hermes',
-  'i18n',
-  'importer',
-  'mapStyle',
-  'phone',
-  'routing',
-  'search',
-  'utils',
-];
+// The app runs under Expo's preset. All else runs as the ES modules that it is.
 const APP_FOLDERS = ['acceptance', 'device', 'mapViews', 'screens', 'store'];
+const APP_PATHS = APP_FOLDERS.map((name) => `<rootDir>/__tests__/${name}/`);
 
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
@@ -47,14 +32,15 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: inFolders(NODE_FOLDERS),
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: APP_PATHS,
       transform: {},
     },
     {
       ...shared,
       displayName: 'app',
       preset: 'jest-expo',
-      testMatch: inFolders(APP_FOLDERS),
+      testMatch: APP_PATHS.map((folder) => `${folder}**/*.test.js`),
       setupFiles: ['<rootDir>/__tests__/support/appSetup.js'],
       moduleNameMapper: {
         '^#campus/(.*)$': '<rootDir>/build/test/demo/$1',
