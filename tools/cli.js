@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command, Option } from 'commander';
-import { CATEGORIES, LANGUAGES } from '../src/i18n/names.js';
+import { LANGUAGES } from '../src/i18n/names.js';
+import { CATEGORIES } from '../src/services/campus/placeKinds.js';
 import { describeFailure, printProblem } from './terminal.js';
 
 /** Loads a command only when it runs, so that a search does not wait for the importer. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CATEGORIES } from '../../src/i18n/names.js';
+import { CATEGORIES } from '../../src/services/campus/placeKinds.js';
 
 const id = z.string().min(1);
 const lng = z.number().min(-180).max(180);

@@ -1,47 +1,28 @@
+import {
+  CATEGORIES,
+  PLACE_CATEGORIES,
+  PLACE_TYPES,
+  typeKindOf,
+} from '../../../src/services/campus/placeKinds.js';
 import { hasArabic } from '../../text.js';
 
-// Each kind of place, with the values of `room`, `amenity` and their like that mean it.
-const TYPES = {
-  toilets: ['toilets', 'toilet', 'restroom', 'wc', 'bathroom'],
-  prayer: ['prayer', 'prayer_room', 'place_of_worship', 'mosque'],
-  food: ['cafe', 'cafeteria', 'canteen', 'restaurant', 'fast_food', 'food_court'],
-  library: ['library'],
-  clinic: ['clinic', 'doctors', 'first_aid', 'infirmary', 'pharmacy'],
-  atm: ['atm'],
-  parking: ['parking'],
-  busStop: ['bus_stop'],
-  kitchen: ['kitchen'],
-  storage: ['storage'],
-  technical: ['technical'],
-  meeting: ['meeting', 'conference'],
-  reception: ['reception', 'reception_desk'],
-};
-const CATEGORY_VALUES = {
-  lectureHall: [
-    'lecturehall',
-    'lecture',
-    'lecture_hall',
-    'class',
-    'classroom',
-    'auditorium',
-    'seminar',
-    'amphitheatre',
-  ],
-  lab: ['lab', 'laboratory', 'computer', 'workshop', 'studio'],
-  office: ['office', 'administration'],
-  facility: ['facility'],
-};
-const CATEGORY_WORDS = {
-  lectureHall: /^(مدرج|المدرج|قاعة (ال)?محاضرات|فصل)( |$)|\b(lecture|classroom|auditorium)\b/i,
-  lab: /^(معمل|مختبر|ورشة)( |$)|\b(lab|laboratory|workshop)\b/i,
-  office: /^مكتب( |$)|\boffice\b/i,
-};
+const NAME_KEY = /^((alt|short|loc|old|official|int)_)?name(:[a-z]{2,3}([-_][a-z\d]+)*)?$/i;
 
-const keyWith = (table, values) =>
-  values.map((value) => Object.keys(table).find((key) => table[key].includes(value))).find(Boolean);
+/** A function from tag values to the key of the first kind in `table` that one of them means. */
+function finderIn(table) {
+  const keyByValue = new Map(
+    Object.entries(table).flatMap(([key, { tagValues = [] }]) =>
+      tagValues.map((value) => [value, key]),
+    ),
+  );
+  return (...values) => keyByValue.get(values.find((value) => keyByValue.has(value)));
+}
+
+const typeTagged = finderIn(PLACE_TYPES);
+const categoryTagged = finderIn(PLACE_CATEGORIES);
 
 export const typeOf = (tags) =>
-  keyWith(TYPES, [tags.amenity, tags.room, tags.highway, tags.building]);
+  typeTagged(tags.amenity, tags.room, tags.shop, tags.highway, tags.building);
 
 /** A feature's names. A `name` in Arabic letters is its Arabic name; any other serves as English. */
 export function namesOf(tags) {
@@ -54,10 +35,11 @@ export function namesOf(tags) {
 
 export const isNamed = (tags) => Object.values(namesOf(tags)).some(Boolean);
 
+/** Its other names, in every language. */
 export function aliasesOf(tags) {
   const { nameAr, nameEn } = namesOf(tags);
   const aliases = Object.entries(tags)
-    .filter(([key]) => /^name$|^(alt|short|loc|old|official)_name(:(ar|en))?$/.test(key))
+    .filter(([key]) => NAME_KEY.test(key))
     .flatMap(([, value]) => value.split(/[;؛]/).map((alias) => alias.trim()));
   return [...new Set(aliases)].filter((alias) => alias && alias !== nameAr && alias !== nameEn);
 }
@@ -65,12 +47,13 @@ export function aliasesOf(tags) {
 /** The category that a name such as معمل الحاسب or Dean's Office gives, if any. */
 export function categoryNamed({ nameAr, nameEn }) {
   const names = [nameAr, nameEn].filter(Boolean);
-  const isNamedAs = (category) => names.some((name) => CATEGORY_WORDS[category].test(name));
-  return Object.keys(CATEGORY_WORDS).find(isNamedAs);
+  const isNamedAs = (category) =>
+    names.some((name) => PLACE_CATEGORIES[category].namedAs?.test(name));
+  return CATEGORIES.find(isNamedAs);
 }
 
 function categoryOf(tags) {
-  const tagged = keyWith(CATEGORY_VALUES, [tags.category, tags.room, tags.amenity]);
+  const tagged = categoryTagged(tags.category, tags.room, tags.amenity);
   if (tagged || typeOf(tags)) return tagged ?? 'facility';
   if (tags.office) return 'office';
   return categoryNamed(namesOf(tags)) ?? 'facility';
@@ -91,7 +74,7 @@ export function describePlace(tags) {
     aliases: aliasesOf(tags),
     category: categoryOf(tags),
     type,
-    audience: ['toilets', 'prayer'].includes(type) ? audienceOf(tags) : undefined,
+    audience: typeKindOf({ type }).hasAudience ? audienceOf(tags) : undefined,
     wheelchair:
       type === 'toilets' && wheelchair
         ? ['yes', 'designated', 'only'].includes(wheelchair)
