@@ -9,7 +9,8 @@ function positionOf(world, { spot, fix }) {
     const { lng, lat, level, buildingId } = world.nodeById.get(spot.nodeId);
     const fixedAt = new Date(spot.at).toISOString();
     const floor = spot.indoors ? { level, buildingId } : {};
-    return { source: sourceOf(spot), lng, lat, ...floor, nodeId: spot.nodeId, fixedAt };
+    const facing = spot.headingDeg === undefined ? {} : { headingDeg: spot.headingDeg };
+    return { source: sourceOf(spot), lng, lat, ...floor, ...facing, nodeId: spot.nodeId, fixedAt };
   }
   if (!fix) return { source: 'none' };
   const { lng, lat, accuracyM, at } = fix;
