@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
   // Lies over the map and lets touches through to it.
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  clipped: { overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   // Buttons share a line, and stack when large text needs the room.
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },

@@ -1,13 +1,15 @@
 import PropTypes from 'prop-types';
 import { Pressable } from 'react-native';
+import { shielded } from '../../store/tapStore.js';
 import { styles } from '../../styles/Touchable.styles.js';
 
 /** Anything that can be tapped: big enough for a thumb, and dimmed while it is pressed. */
-export default function Touchable({ style, disabled, ...props }) {
+export default function Touchable({ style, disabled, onPress, ...props }) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={shielded(onPress)}
       style={({ pressed }) => [
         styles.target,
         style,
@@ -19,4 +21,8 @@ export default function Touchable({ style, disabled, ...props }) {
   );
 }
 
-Touchable.propTypes = { style: PropTypes.any, disabled: PropTypes.bool };
+Touchable.propTypes = {
+  style: PropTypes.any,
+  disabled: PropTypes.bool,
+  onPress: PropTypes.func.isRequired,
+};
