@@ -1,2 +1,2 @@
-export { createRouter } from './routing/createRouter.js';
+export { createRouter } from './createRouter.js';
 export { createSearch } from './search/index.js';

@@ -12,3 +12,12 @@ export function nearestOnRings(rings, at) {
   }
   return nearest;
 }
+
+/** The area within a ring, closed or not: positive if it runs anticlockwise. */
+export function signedArea(ring) {
+  let twice = 0;
+  for (let i = 0, j = ring.length - 1; i < ring.length; j = i++) {
+    twice += (ring[j][0] - ring[i][0]) * (ring[j][1] + ring[i][1]);
+  }
+  return twice / 2;
+}

@@ -1,22 +1,12 @@
 import { isolate } from '../bidi.js';
-import { arabicOrdinal, floorName } from '../names.js';
+import { compassPoint } from '../compass.js';
+import { arabicOrdinal } from '../names.js';
 import { formatDistanceWalked } from '../quantities.js';
-import { compassPoint, nameWithCode } from './labels.js';
+import { nameWithCode, signedFloorName } from './labels.js';
 
 // No phrase agrees with a name, since a name's gender is not known.
 const SIDES = { left: ' على يسارك', right: ' على يمينك', ahead: ' أمامك مباشرة' };
 const HANDS = { left: 'اليسار', right: 'اليمين' };
-// The fatha tells شَمال, north, from شِمال, an everyday word for left.
-const COMPASS = [
-  'إلى جهة الشَّمال',
-  'إلى الشمال الشرقي',
-  'شرقًا',
-  'إلى الجنوب الشرقي',
-  'جنوبًا',
-  'إلى الجنوب الغربي',
-  'غربًا',
-  'إلى الشمال الغربي',
-];
 const RELATIONS = {
   after: 'بعد',
   at: 'عند',
@@ -53,7 +43,7 @@ const room = (label) => nameWithCode(label, 'ar');
 const building = (step) => (step.building ? name(step.building) : 'المبنى');
 const side = (step) => SIDES[step.side] ?? '';
 const countedDoor = (door) => `الباب ${arabicOrdinal(door.doorCount)}${side(door)}`;
-const floor = (step) => floorName(step.level, 'ar');
+const floor = ({ level, floorRef }) => signedFloorName(level, floorRef, 'ar');
 
 // A room may be named after its occupant, so one turns from its door and never "leaves" it.
 const backToDoor = (step) => `اجعل باب ${nameGoal(step.place)} خلفك و`;
@@ -78,7 +68,7 @@ function nameGoal(goal) {
 }
 
 function bearings({ compassDeg, towards }) {
-  const compass = compassDeg === undefined ? '' : ` ${COMPASS[compassPoint(compassDeg)]}`;
+  const compass = compassDeg === undefined ? '' : ` ${compassPoint(compassDeg).arHeading}`;
   return towards ? `${compass} نحو ${nameGoal(towards)}` : compass;
 }
 
@@ -132,7 +122,25 @@ export const lift = (step) => take(step, GOALS.lift, 'ب', 'استخدم');
 
 export const ramp = (step) => take(step, GOALS.ramp, '', 'اسلك');
 
+function whereUndrawn({ place, placeLevel: level, floorRef, ...step }) {
+  const onFloor = level === undefined ? '' : `${floor({ level, floorRef })} من `;
+  return `تجد ${nameGoal(place)} في ${onFloor}${building(step)}`;
+}
+
+export const undrawn = (step) =>
+  `المدخل${side(step) || ' هنا'}. ` +
+  (step.hasOtherPlans
+    ? 'هذا المكان غير مرسوم على الخريطة الداخلية'
+    : 'لا توجد خريطة داخلية لهذا المبنى');
+
+export function summary(route) {
+  if (!route.building) return 'خارج المباني';
+  const onFloor = route.level === undefined ? '' : `، ${floor(route)}`;
+  return building(route) + onFloor + (route.by ? `، عن طريق ${GOALS[route.by]}` : '');
+}
+
 export function arrive(step) {
+  if (step.undrawn) return whereUndrawn(step);
   if (step.doorCount) return `${nameGoal(step.place)}: ${countedDoor(step)}`;
   if (step.side) return nameGoal(step.place) + side(step) + through(step);
   return `أنت عند ${nameGoal(step.place)}`;

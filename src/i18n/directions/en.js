@@ -1,20 +1,11 @@
 import { isolate } from '../bidi.js';
-import { floorName, nameOf } from '../names.js';
+import { compassPoint } from '../compass.js';
+import { nameOf } from '../names.js';
 import { formatDistanceWalked } from '../quantities.js';
-import { compassPoint, nameWithCode } from './labels.js';
+import { nameWithCode, signedFloorName } from './labels.js';
 
 const SIDES = { left: ' on your left', right: ' on your right', ahead: ' straight ahead' };
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
-const COMPASS = [
-  'north',
-  'north-east',
-  'east',
-  'south-east',
-  'south',
-  'south-west',
-  'west',
-  'north-west',
-];
 const PLURAL_NAME = /\b(toilets|restrooms|showers|lockers)\b/i;
 const MANNERS = { slight: 'slightly ', sharp: 'sharply ' };
 const RELATIONS = {
@@ -55,9 +46,14 @@ const side = (step) => SIDES[step.side] ?? '';
 const byTheDoor = (step) => (step.side ? ` by the door${side(step)}` : '');
 const countedDoor = (door) => `the ${ORDINALS[door.doorCount - 1]} door${side(door)}`;
 
-function floor(level) {
-  const words = floorName(level, 'en').toLowerCase();
-  return level === 0 || level === -1 ? `the ${words}` : words;
+function floor({ level, floorRef }) {
+  const words = signedFloorName(level, floorRef, 'en');
+  return words[0].toLowerCase() + words.slice(1);
+}
+
+function theFloor(step) {
+  const words = floor(step);
+  return words === 'ground floor' || words === 'basement' ? `the ${words}` : words;
 }
 
 const justLeft = (step) =>
@@ -80,13 +76,13 @@ function nameGoal(goal) {
 }
 
 function bearings({ compassDeg, towards }) {
-  const compass = compassDeg === undefined ? '' : ` ${COMPASS[compassPoint(compassDeg)]}`;
+  const compass = compassDeg === undefined ? '' : ` ${compassPoint(compassDeg).en}`;
   return towards ? `${compass} towards ${nameGoal(towards)}` : compass;
 }
 
 function take(step, means) {
   if (step.slope) return `Go ${step.slope} ${means}${side(step)}`;
-  const climb = step.vertical ? ` ${step.vertical} to ${floor(step.level)}` : '';
+  const climb = step.vertical ? ` ${step.vertical} to ${theFloor(step)}` : '';
   return `Take ${means}${side(step)}${climb}`;
 }
 
@@ -108,7 +104,7 @@ export const fork = ({ keep }) =>
   keep === 'middle' ? 'Take the middle way at the fork' : `Keep ${keep} at the fork`;
 
 export function enter(step) {
-  const onFloor = step.newFloor ? `, on ${floor(step.level)}` : '';
+  const onFloor = step.newFloor ? `, on ${theFloor(step)}` : '';
   if (step.bridge) return `Cross the bridge${side(step)} to ${building(step)}${onFloor}`;
   return `Enter ${building(step)}${byTheDoor(step)}${onFloor}`;
 }
@@ -128,7 +124,23 @@ export const lift = (step) => take(step, GOALS.lift);
 
 export const ramp = (step) => take(step, GOALS.ramp);
 
+function whereUndrawn({ place, placeLevel: level, floorRef, ...step }) {
+  const onFloor = level === undefined ? '' : `on ${theFloor({ level, floorRef })} of `;
+  return `${nameGoal(place)} is ${onFloor || 'in '}${building(step)}`;
+}
+
+export const undrawn = (step) =>
+  `The entrance is ${step.side ? side(step).trim() : 'here'}. ` +
+  (step.hasOtherPlans ? 'This room is not on the indoor map' : 'The building has no indoor map');
+
+export function summary(route) {
+  if (!route.building) return 'Outdoors';
+  const onFloor = route.level === undefined ? '' : `, ${floor(route)}`;
+  return building(route) + onFloor + (route.by ? `, by ${GOALS[route.by]}` : '');
+}
+
 export function arrive(step) {
+  if (step.undrawn) return whereUndrawn(step);
   const place = nameGoal(step.place);
   if (!step.side) return `You are at ${place}`;
   const subject = step.place.type === 'entrance' ? place.replace('the', 'The') : place;

@@ -1,5 +1,5 @@
 import { isolate } from '../bidi.js';
-import { nameOf } from '../names.js';
+import { floorName, nameOf } from '../names.js';
 
 /** A room as a walker finds it on the door: its name, and its code unless the name holds that. */
 export function nameWithCode(label, language) {
@@ -9,5 +9,6 @@ export function nameWithCode(label, language) {
   return `${isolate(name, language)} (${isolate(code, language)})`;
 }
 
-/** The nearest of the eight compass points: 0 for north, 1 for north-east and so on. */
-export const compassPoint = (deg) => Math.round(deg / 45) % 8;
+/** A floor by the name on its building's signs, which a step keeps as `floorRef`. */
+export const signedFloorName = (level, floorRef, language) =>
+  floorName(level, language, floorRef === undefined ? null : { floorRefs: { [level]: floorRef } });

@@ -101,6 +101,10 @@ export function buildSteps(walk, surroundings, { place, headingDeg, language }) 
       step.buildingId = endsAt.buildingId;
       if (endsAt.level != null) step.level = endsAt.level;
     }
+    const floorRef = step.undrawn
+      ? surroundings.buildingOf(place).floorRefs?.[step.placeLevel]
+      : surroundings.buildingOf(endsAt)?.floorRefs?.[step.level];
+    if (floorRef !== undefined) step.floorRef = floorRef;
     const walkM = next.atM - goesOnFrom.atM;
     if (walkM >= WORTH_TELLING_M && !moves[index + 1].step.from) step.walkM = walkM;
     if (step.walkM && endsAt.buildingId == null) {

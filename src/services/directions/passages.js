@@ -1,5 +1,5 @@
+import { floorsClimbed } from '../../utils/floors.js';
 import { turnDeg } from '../../utils/geo.js';
-import { floorsClimbed } from '../routing/costs.js';
 import { nameFor, placeGoal } from './surroundings.js';
 import { bearing } from './walk.js';
 
@@ -140,6 +140,17 @@ function addCrossing(passages, crossing, walk) {
   else if (crossing.first < walk.length - 1) passages.push(crossing);
 }
 
+/** A room that nobody has drawn is reached as far as its building. */
+function undrawnRoom(place, walk, surroundings) {
+  const building = surroundings.buildingOf(place);
+  const passage = doorOf({ ...building, type: 'building' }, walk);
+  const { step } = passage;
+  Object.assign(step, { undrawn: true, place: placeGoal(place), building: nameFor(building) });
+  if (place.level != null) step.placeLevel = place.level;
+  if (building.floors.length) step.hasOtherPlans = true;
+  return passage;
+}
+
 function doorOf(place, walk) {
   const end = walk.length - 1;
   const endsAt = walk[end].node;
@@ -173,6 +184,6 @@ export function findPassages(walk, place, surroundings) {
     }
     if (crossing && !crossesFirst) addCrossing(passages, crossing, walk);
   }
-  passages.push(doorOf(place, walk));
+  passages.push(place.undrawn ? undrawnRoom(place, walk, surroundings) : doorOf(place, walk));
   return passages;
 }

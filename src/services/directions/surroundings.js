@@ -26,6 +26,7 @@ export function createSurroundings(campus, graph) {
   const outdoorPlaces = [];
   for (let index = campus.places.length - 1; index >= 0; index--) {
     const place = campus.places[index];
+    if (place.undrawn) continue;
     for (const door of doorsOf(place)) placeIndexAt[graph.indexOf(door)] = index;
     if (place.buildingId == null && place.type !== 'building') outdoorPlaces.push(place);
   }

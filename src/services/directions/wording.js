@@ -3,6 +3,12 @@ import * as en from '../../i18n/directions/en.js';
 
 const PHRASES = { ar, en };
 
+function phrasesOf(language) {
+  const say = PHRASES[language];
+  if (!say) throw new Error(`Unknown language: ${language}. Use ar or en.`);
+  return say;
+}
+
 function titleOf(step, say) {
   if (step.keep) return say.fork(step);
   switch (step.kind) {
@@ -24,6 +30,7 @@ function titleOf(step, say) {
 }
 
 function detailOf(step, say) {
+  if (step.undrawn) return say.undrawn(step);
   if (!step.walkM) return '';
   if (!step.blockable || step.nextTurn) return say.walk(step);
   if (step.towards || step.compassDeg !== undefined) return say.thenHead(step);
@@ -36,10 +43,12 @@ function detailOf(step, say) {
  * @returns {{ title: string, detail: string }} what to do, and the walk after it or ''
  */
 export function wordStep(step, language) {
-  const say = PHRASES[language];
-  if (!say) throw new Error(`Unknown language: ${language}. Use ar or en.`);
+  const say = phrasesOf(language);
   return { title: titleOf(step, say), detail: detailOf(step, say) };
 }
+
+/** A whole route in the one line that a passer-by would give: "Library, floor 3, by the lift". */
+export const wordSummary = (route, language) => phrasesOf(language).summary(route.summary);
 
 /** A step's title and detail as one text. */
 export function textOf(step, language) {

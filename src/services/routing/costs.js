@@ -1,13 +1,11 @@
+import { floorsClimbed } from '../../utils/floors.js';
+
 const STAIRS_PER_FLOOR = 15;
 const LIFT_WAIT = 30;
 const LIFT_PER_FLOOR = 5;
 const WALKING_M_PER_MINUTE = 1.2 * 60;
 // Sums of decimal lengths land a hair over a whole minute.
 const ROUNDING_SLACK = 1e-9;
-
-/** Floors climbed from one node to another; negative going down, and none with an outdoor end. */
-export const floorsClimbed = (from, to) =>
-  from.level == null || to.level == null ? 0 : to.level - from.level;
 
 /** What an edge between two nodes costs, in metres of level walking. */
 export function edgeCost(edge, from, to) {

@@ -1,0 +1,78 @@
+import { doorsOf } from '../utils/doors.js';
+import { randomId } from '../utils/randomId.js';
+import { buildSteps } from './directions/buildSteps.js';
+import { createSurroundings } from './directions/surroundings.js';
+import { summarise } from './directions/summary.js';
+import { traceWalk } from './directions/walk.js';
+import { closedEdges } from './routing/blockedWays.js';
+import { minutesFor } from './routing/costs.js';
+import { buildGraph } from './routing/graph.js';
+import { createPathFinder } from './routing/pathFinder.js';
+
+/**
+ * Routing over one campus.
+ * @param {object} campus the content of campus.json
+ * @param {{ language?: 'ar' | 'en' }} [options] the language of each step's `text`
+ */
+export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) {
+  const graph = buildGraph(campus);
+  const { cheapestPath, costsToAll } = createPathFinder(graph);
+  const placeById = new Map();
+  for (const place of campus.places) placeById.set(place.id, place);
+
+  const surroundings = createSurroundings(campus, graph);
+
+  /**
+   * The cheapest route to a place, or null where there is none. An unknown id throws.
+   * @param {string} startNodeId
+   * @param {string} destPlaceId
+   * @param {boolean} [stepFree]
+   * @param {object} [options]
+   * @param {number} [options.headingDeg] the compass direction faced while scanning a sign
+   * @param {object[]} [options.avoid] the `blockable` values of steps that cannot be done
+   * @param {'ar' | 'en'} [options.language]
+   */
+  function route(startNodeId, destPlaceId, stepFree = false, options = {}) {
+    const { headingDeg, avoid, language = defaultLanguage } = options;
+    const start = graph.indexOf(startNodeId);
+    const place = placeById.get(destPlaceId);
+    if (!place) throw new Error(`Unknown place: ${destPlaceId}`);
+    const path = cheapestPath(
+      start,
+      doorsOf(place).map(graph.indexOf),
+      stepFree,
+      closedEdges(graph, avoid),
+    );
+    if (!path) return null;
+
+    const walk = traceWalk(graph, start, path.links);
+    const steps = buildSteps(walk, surroundings, { place, headingDeg, language });
+    return {
+      id: randomId(),
+      startNodeId,
+      destPlaceId,
+      stepFree: Boolean(stepFree),
+      nodeIds: walk.map((point) => point.node.id),
+      totalM: walk[walk.length - 1].atM,
+      cost: path.cost,
+      etaMin: minutesFor(path.cost),
+      floorChanges: steps.filter((step) => step.vertical && !step.ramp).length,
+      hasStairs: steps.some((step) => step.kind === 'takeStairs'),
+      crossesUnmappedGround: walk.some((point) => point.edge?.unmapped),
+      summary: summarise(steps, place, surroundings),
+      steps,
+    };
+  }
+
+  /** Returns `costTo(place)`: the cost of the route from a node, or Infinity where there is none. */
+  function costsFrom(nodeId, stepFree = false) {
+    const costs = costsToAll(graph.indexOf(nodeId), stepFree);
+    return (place) => {
+      let least = Infinity;
+      for (const door of doorsOf(place)) least = Math.min(least, costs[graph.indexOf(door)]);
+      return least;
+    };
+  }
+
+  return { route, costsFrom };
+}
