@@ -1,22 +1,5 @@
-export const colors = {
-  primary: '#912338',
-  primaryDark: '#6B0F1A',
-  primaryWash: '#f6edef',
-  primarySoft: '#fff5f6',
-  primaryEdge: '#f2d6da',
-  onPrimary: '#ffffff',
-  onPrimaryMuted: '#f2d6da',
-  onPrimaryWash: 'rgba(255, 255, 255, 0.16)',
-  surface: '#ffffff',
-  chip: '#f3f3f3',
-  divider: '#ececec',
-  switchOff: '#8a8a8a',
-  text: '#111111',
-  textSoft: '#333333',
-  textMuted: '#666666',
-  error: '#b00020',
-  highlight: '#ffe3bf',
-  scrim: 'rgba(17, 17, 17, 0.55)',
-  shadow: 'rgba(17, 17, 17, 0.18)',
-  camera: '#111111',
-};
+import overview from '#campus/overview.json' with { type: 'json' };
+import { paletteOf } from './palette.js';
+
+/** The bundled campus's colours. The command works on any campus, so it calls `paletteOf`. */
+export const colors = paletteOf(overview);

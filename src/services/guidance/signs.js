@@ -1,28 +1,19 @@
 import { codeKey } from '../search/codes.js';
+import { linkTo, readLink } from './links.js';
 
-const LINK_PREFIX = 'campuswayfinding://qr/';
-const LINK = /^campuswayfinding:\/{2,3}qr\/([^/?#]+)\/?(?:[?#].*)?$/i;
 const LONGEST_TEXT = 1000;
 
-/** What a sign's QR code holds, so that the phone's own camera opens the app. */
-export const signLink = (code) => LINK_PREFIX + encodeURIComponent(code);
-
-function codeIn(text) {
-  const link = LINK.exec(text);
-  if (!link) return text;
-  try {
-    return decodeURIComponent(link[1]);
-  } catch {
-    return '';
-  }
-}
+/** What a sign's QR code holds, so that the phone's own camera opens the app or the site. */
+export const signLink = (code, siteUrl) => linkTo('qr', code, siteUrl);
 
 /** The anchor that a sign's link or its printed code names, or null. */
 export function findAnchor(campus, scannedOrTypedText) {
   if (typeof scannedOrTypedText !== 'string' || scannedOrTypedText.length > LONGEST_TEXT) {
     return null;
   }
-  const code = codeIn(scannedOrTypedText.trim());
+  const text = scannedOrTypedText.trim();
+  const link = readLink(text, campus);
+  const code = link?.kind === 'qr' ? link.id : text;
   const exact = campus.qrAnchors.find((anchor) => anchor.code === code);
   if (exact) return exact;
 
