@@ -1,6 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import DirectionRoot from './src/components/common/DirectionRoot.js';
+import TapGuard from './src/components/common/TapGuard.js';
 import Toast from './src/components/common/Toast.js';
 import { useLaunch } from './src/hooks/useLaunch.js';
 import AppNavigator from './src/navigation/AppNavigator.js';
@@ -12,8 +13,10 @@ export default function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <DirectionRoot style={layout.screen} testID="app">
-          <AppNavigator />
-          <Toast />
+          <TapGuard>
+            <AppNavigator />
+            <Toast />
+          </TapGuard>
         </DirectionRoot>
       </SafeAreaProvider>
     </GestureHandlerRootView>
