@@ -59,8 +59,9 @@ function* misplacedDoors(campus, describe) {
     for (const door of doorsOf(place).map((id) => describe.nodeById.get(id))) {
       if (!door) continue;
       const found = `${door.id}, ${describe.floorText(door)}`;
-      // A room on several levels may have its other doors on any of them.
-      const isMainDoor = door.id === place.doorNodeId;
+      // A room on several levels may have its other doors on any of them, and one that nobody has
+      // drawn has its building's.
+      const isMainDoor = door.id === place.doorNodeId && !place.undrawn;
       if ((door.buildingId ?? null) !== (place.buildingId ?? null)) {
         yield error(describe.place(place), `Its door is in another building (${found})`, advice);
       } else if (isMainDoor && (door.level ?? null) !== (place.level ?? null)) {
