@@ -70,6 +70,6 @@ process.stdout.on('error', (error) => {
 try {
   await program.parseAsync();
 } catch (error) {
-  printProblem(`error: ${describeFailure(error)}`);
+  printProblem([describeFailure(error), ...(error.others ?? [])].map((line) => `error: ${line}`));
   process.exitCode = 1;
 }

@@ -1,3 +1,4 @@
+import { InputError } from './InputError.js';
 import { counted } from './terminal.js';
 
 /**
@@ -22,14 +23,23 @@ export const warning = finding('warning');
 
 export const isError = ({ severity }) => severity === 'error';
 
-const sentence = (text) => text[0].toUpperCase() + text.slice(1).replace(/\.?$/, '.');
+// Lines of JSON to paste get no full stop.
+const sentence = (text) => text[0].toUpperCase() + text.slice(1).replace(/(?<![.]|}\])$/, '.');
 
 export const subjectText = ({ id, name, where }) =>
   [id, name && `"${name}"`, where && `(${where})`].filter(Boolean).join(' ');
 
-export function findingLine({ severity, message, advice, ...subject }) {
+function findingText({ message, advice, ...subject }) {
   const sentences = [message, advice].filter(Boolean).map(sentence);
-  return `${severity}: ${subjectText(subject)}: ${sentences.join(' ')}`;
+  return `${subjectText(subject)}: ${sentences.join(' ')}`;
+}
+
+export const findingLine = (finding) => `${finding.severity}: ${findingText(finding)}`;
+
+/** Findings that together leave nothing to build, as one failure with a line for each. */
+export function inputErrorOf(findings) {
+  const [first, ...others] = findings.map(findingText);
+  return Object.assign(new InputError(first), { others });
 }
 
 /** A line for each finding, errors last so that they stay in view, and then the counts. */

@@ -63,7 +63,10 @@ export async function buildCampus(
   const settings = readSettings(filesOfKind(sources, 'settings')[0]);
   const listEntries = sources.entries.filter(({ kind }) => kind === 'roomList');
   const list = await readRoomLists(listEntries, encoding ?? settings.encoding);
-  const mapped = await importMaps(filesOfKind(sources, 'map').map(shownPath), { onProgress });
+  const mapped = await importMaps(filesOfKind(sources, 'map').map(shownPath), {
+    layers: settings.layers,
+    onProgress,
+  });
   const ownPlans = await readOwnPlans(settings, mapped.campus);
   const issued = previousRecord(sources, keptRecordFile, mapped.campus);
 

@@ -2,8 +2,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { compareText } from '../collections.js';
 import { assertReadable, fileError } from '../files.js';
+import { IMDF_MANIFEST, imdfFilesAmong } from '../importer/read/imdf/files.js';
 import { InputError } from '../InputError.js';
 import { shownPath } from '../paths.js';
+import { namesInZip } from '../zip.js';
 import { BUILT_JSON_FILES } from './builtFolder.js';
 
 export const ISSUED_FILE = 'issued.json';
@@ -19,7 +21,7 @@ const KIND_BY_EXTENSION = {
   '.txt': 'roomList',
 };
 // In a folder these may be anything, so they count as maps only when they are named.
-const NAMED_MAP_EXTENSIONS = ['.json', '.xml'];
+const NAMED_MAP_EXTENSIONS = ['.json', '.xml', '.zip'];
 
 const SAVE_LIST_AS = 'Save the room list as .xlsx or CSV.';
 const SAVE_MAP_AS = 'Save the map as .osm or GeoJSON.';
@@ -27,6 +29,7 @@ const ADVICE_BY_EXTENSION = {
   ...Object.fromEntries(['.xls', '.xlsm', '.xlsb', '.ods'].map((type) => [type, SAVE_LIST_AS])),
   ...Object.fromEntries(['.pbf', '.shp', '.gpkg', '.kml'].map((type) => [type, SAVE_MAP_AS])),
   '.json': 'If it is a map, end its name in .geojson.',
+  '.zip': 'A zip is read only if it is whole and holds IMDF. If it holds other maps, unpack it.',
 };
 
 const extensionOf = (file) => path.extname(file).toLowerCase();
@@ -36,27 +39,47 @@ const kindOf = (file) =>
 // Excel keeps a ~$ twin beside a workbook while it is open.
 const isHidden = (name) => /^(\.|~\$)/.test(name);
 
-function filesInFolder(folder) {
-  return fs
-    .readdirSync(folder, { withFileTypes: true })
-    .filter((entry) => !entry.isDirectory() && !isHidden(entry.name))
-    .filter((entry) => !BUILT_JSON_FILES.includes(entry.name))
-    .map((entry) => path.join(folder, entry.name))
-    .map((file) => ({
-      file,
-      kind: kindOf(file),
-      advice: ADVICE_BY_EXTENSION[extensionOf(file)],
-      mayBeOther: extensionOf(file) === '.txt',
-    }))
-    .filter(({ kind, advice }) => kind || advice);
+/** Any other zip in a campus folder may be a backup, whose old maps must stay out. */
+function isImdfZip(file) {
+  try {
+    assertReadable(file);
+    return imdfFilesAmong(namesInZip(fs.readFileSync(file))).length > 0;
+  } catch (error) {
+    if (error instanceof InputError) return false;
+    throw error;
+  }
 }
 
+function filesInFolder(folder) {
+  const names = fs
+    .readdirSync(folder)
+    .filter((name) => !isHidden(name) && !BUILT_JSON_FILES.includes(name));
+  const imdfFiles = imdfFilesAmong(names);
+  return names.flatMap((name) => {
+    const file = path.join(folder, name);
+    if (fs.statSync(file, { throwIfNoEntry: false })?.isDirectory()) return archiveIn(file);
+    if (imdfFiles.length && name === IMDF_MANIFEST) return [];
+    const isImdf = imdfFiles.includes(name) || (extensionOf(file) === '.zip' && isImdfZip(file));
+    const kind = isImdf ? 'map' : kindOf(file);
+    const advice = ADVICE_BY_EXTENSION[extensionOf(file)];
+    return kind || advice ? { file, kind, advice, mayBeOther: extensionOf(file) === '.txt' } : [];
+  });
+}
+
+/** The maps of a folder inside the campus's own. Only an IMDF archive has any. */
+const archiveIn = (folder) =>
+  imdfFilesAmong(fs.readdirSync(folder)).map((name) => ({
+    file: path.join(folder, name),
+    kind: 'map',
+  }));
+
 function namedFile(file) {
+  if (path.basename(file) === IMDF_MANIFEST && archiveIn(path.dirname(file)).length) return [];
   const kind = kindOf(file) ?? (NAMED_MAP_EXTENSIONS.includes(extensionOf(file)) ? 'map' : null);
   if (kind) return { file, kind };
   const advice =
     ADVICE_BY_EXTENSION[extensionOf(file)] ??
-    'Maps are .osm or .geojson files, and room lists are .xlsx, .csv, .tsv or .txt files.';
+    'Maps are .osm or .geojson files or IMDF archives, and room lists are .xlsx, .csv, .tsv or .txt files.';
   throw fileError(file, `this kind of file is not read. ${advice}`);
 }
 

@@ -1,6 +1,7 @@
 // The one definition of campus.json. A test holds docs/campus-format.md to it.
 import { z } from 'zod';
 import { AUDIENCES, CATEGORIES, TYPES } from '../../src/services/campus/placeKinds.js';
+import { appSettingsFields } from '../campus/appSettings.js';
 
 const id = z.string().min(1);
 const name = z.string().regex(/\S/, 'it is blank');
@@ -85,6 +86,7 @@ const place = record('Place', {
   otherDoorNodeIds: may(z.array(id), 'further doors; a route takes the cheapest'),
   doorless: may(z.boolean(), 'no door is drawn, so `doorNodeId` is in the corridor beside it'),
   undrawn: may(z.boolean(), "it is listed and not drawn, so its doors are its building's"),
+  square: may(z.boolean(), 'it is open ground that routes cross'),
   centroid: needs(lngLat, 'where its label goes'),
   outline: may(polygon, 'its walls'),
 });
@@ -126,6 +128,12 @@ export const campusShape = record('Campus', {
   nameEn: may(z.string(), 'its English name'),
   attribution: may(z.string(), 'the credit shown on the map'),
   demo: may(z.boolean(), 'the campus is invented'),
+  siteUrl: may(z.url(), 'where the web app is published; see [the site](site.md)'),
+  formerSiteUrls: may(z.array(z.url()), 'earlier addresses that signs may still hold'),
+  app: appSettingsFields.app.meta({
+    title: 'as in `settings.json`',
+    description: "the app's name, colour, icon and ids",
+  }),
   buildings: needs(z.array(building), "the campus's own buildings"),
   floors: needs(z.array(floor), 'their plans'),
   places: needs(z.array(place), 'all that can be found and routed to'),

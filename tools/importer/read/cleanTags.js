@@ -2,8 +2,10 @@ import { compareText } from '../../collections.js';
 import { tidyText } from '../../text.js';
 
 // The values of these keys are people's own words. All others are keywords, in any letter case.
-const FREE_TEXT = /^(ref|qr|local_ref|loc_ref|(\w+_)?name)(:|$)/;
-const LANGUAGE_COLUMN = /^((?:\w+_)?name)[_ -](ar|en)$/;
+const FREE_TEXT = /^(ref|qr|level:ref|local_ref|loc_ref|(\w+_)?name)(:|$)/;
+// A table's column cannot always hold a colon.
+const COLON_KEY =
+  /^((?:\w+_)?name(?=[_ -](?:ar|en|fr|de|es|it|tr|fa|ku|ur)$)|level(?=[_ -]ref$))[_ -]/;
 const KEYWORD_SYNONYMS = new Map([
   ['true', 'yes'],
   ['false', 'no'],
@@ -35,10 +37,13 @@ function cleanValue(key, value) {
   return KEYWORD_SYNONYMS.get(keyword) ?? keyword;
 }
 
+/** Equal for columns or values that differ in letter case or stray spaces. */
+export const columnKey = (text) => tidyText(text).toLowerCase();
+
 /** Turns `[key, value]` pairs, as editors and GIS tables write them, into plain OSM tags. */
 export function cleanTags(pairs) {
   const cleaned = pairs.map(([rawKey, value]) => {
-    const key = tidyText(rawKey).toLowerCase().replace(LANGUAGE_COLUMN, '$1:$2');
+    const key = columnKey(rawKey).replace(COLON_KEY, '$1:');
     return [key, cleanValue(key, value)];
   });
   return Object.fromEntries(

@@ -48,9 +48,11 @@ function looksSwapped(rings, [lng, lat]) {
 
 const kmBetween = (a, b) => haversineM(...a, ...b) / 1000;
 
+export const isNear = (position, centre) => kmBetween(position, centre) <= MAX_SPREAD_KM;
+
 /** A drawing's own metres, read as degrees, scatter most of its points over whole countries. */
 function looksLocal(positions, centre) {
-  const far = positions.filter((position) => kmBetween(position, centre) > MAX_SPREAD_KM);
+  const far = positions.filter((position) => !isNear(position, centre));
   return far.length > positions.length / 2;
 }
 
@@ -85,9 +87,9 @@ export function checkCoordinates(shapes, crs) {
 
 /** Refuses a file whose `positions` lie too far from `centre` to be part of the same campus. */
 export function checkSpread(positions, centre) {
-  const stray = positions.find((position) => kmBetween(position, centre) > MAX_SPREAD_KM);
+  const stray = positions.find((position) => !isNear(position, centre));
   if (!stray) return;
-  if (kmBetween(stray.toReversed(), centre) <= MAX_SPREAD_KM) {
+  if (isNear(stray.toReversed(), centre)) {
     throw new InputError(
       `its latitude and longitude look swapped against the rest of the map, at ${stray.join(', ')}. ${SWAP_ADVICE}`,
     );

@@ -1,12 +1,14 @@
-import { ascending, unique } from '../../collections.js';
+import { uniq } from 'es-toolkit';
+import { ascending } from '../../collections.js';
 import { InputError } from '../../InputError.js';
 import { areaOf, middleOf, signedArea } from '../geometry/polygons.js';
 import { between, comparePoints } from '../geometry/vectors.js';
 import { parseLevels } from '../tags/levels.js';
 import { isAreaWhenClosed, roleOf } from '../tags/roles.js';
+import { ruleText } from './layers/rules.js';
 
 // An extract holds the neighbours' shops too, and an odd level on one must not stop the import.
-const SURROUNDINGS = ['building', 'barrier', 'ground', 'gate', 'spot'];
+const SURROUNDINGS = ['building', 'barrier', 'ground', 'gate', 'spot', 'unread'];
 
 // OpenStreetMap's own precision, about a centimetre.
 export const roundPosition = (position) =>
@@ -23,7 +25,7 @@ function standardRing(positions, isOuter) {
   if (ring.length > 1 && isSame(ring[0], ring.at(-1))) ring.pop();
   if (ring.length < 3) return null;
   if (signedArea(ring) > 0 !== isOuter) ring.reverse();
-  const start = ring.indexOf([...ring].sort(comparePoints)[0]);
+  const start = ring.indexOf(ring.toSorted(comparePoints)[0]);
   return [...ring.slice(start), ...ring.slice(0, start)];
 }
 
@@ -49,19 +51,20 @@ function readLevels({ tags, role }, key, position) {
   } catch (error) {
     if (SURROUNDINGS.includes(role)) return [];
     const name = tags.ref ?? tags.name ?? 'the object';
+    const rule = ruleText({ values: { [key]: { [tags[key]]: { [key]: 0 } } } });
     throw new InputError(
-      `${name} at ${position.join(', ')} has ${key}=${tags[key]}: ${error.message}`,
+      `${name} at ${position.join(', ')} has ${key}=${tags[key]}: ${error.message} Correct it, or give its number in settings.json: ${rule}`,
     );
   }
 }
 
 /**
- * A shape in metres: `{ role, tags, at, line?, polygon?, areaM2?, ownLevels, repeats, levels }`.
+ * A shape in metres: `{ role, tags, sourceId?, at, line?, polygon?, areaM2?, ownLevels, repeats, levels }`.
  * `at` is a point on or in it, and `levels` joins its own levels with those that it repeats on.
  */
-export function toFeature({ tags, type, coordinates }, plane) {
+export function toFeature({ id, tags, type, coordinates }, plane) {
   const project = (positions) => positions.map((position) => plane.toMetres(...position));
-  const feature = { role: roleOf(tags, type), tags };
+  const feature = { role: roleOf(tags, type), tags, sourceId: id };
   if (type === 'Point') feature.at = plane.toMetres(...coordinates);
   else if (type === 'LineString') {
     feature.line = project(coordinates);
@@ -75,7 +78,7 @@ export function toFeature({ tags, type, coordinates }, plane) {
   const position = roundPosition(plane.toLngLat(...feature.at));
   feature.ownLevels = readLevels(feature, 'level', position);
   feature.repeats = readLevels(feature, 'repeat_on', position);
-  feature.levels = unique([...feature.ownLevels, ...feature.repeats]).sort(ascending);
+  feature.levels = uniq([...feature.ownLevels, ...feature.repeats]).sort(ascending);
   return feature;
 }
 

@@ -1,4 +1,5 @@
 import { InputError } from '../../InputError.js';
+import { assertJsonWithinLimits } from './limits.js';
 
 const NESTING = { Point: 0, LineString: 1, Polygon: 2 };
 const OSM_ID = /^(node|way|relation)\/[1-9]\d*$/;
@@ -7,7 +8,8 @@ const PACKED_TAG = /"((?:[^"\\]|\\.)*)"=>"((?:[^"\\]|\\.)*)"/g;
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
-function parseJson(text) {
+export function parseJson(text) {
+  assertJsonWithinLimits(text);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -21,8 +23,8 @@ function parseJson(text) {
 
 function tagsOf(properties) {
   const { tags, other_tags: packed, ...columns } = properties ?? {};
-  const unpacked = [...String(packed ?? '').matchAll(PACKED_TAG)].map((match) =>
-    match.slice(1).map((text) => text.replace(/\\(.)/g, '$1')),
+  const unpacked = [...(typeof packed === 'string' ? packed : '').matchAll(PACKED_TAG)].map(
+    (match) => match.slice(1).map((text) => text.replace(/\\(.)/g, '$1')),
   );
   return [...unpacked, ...Object.entries(isObject(tags) ? tags : {}), ...Object.entries(columns)];
 }
@@ -37,32 +39,43 @@ function toPositions(coordinates, nesting, label) {
 }
 
 function singleGeometries(geometry, label) {
-  if (!geometry) return [];
+  // QGIS writes a feature whose shape was deleted with an empty list.
+  if (!geometry || geometry.coordinates?.length === 0) return [];
   if (geometry.type === 'GeometryCollection' && Array.isArray(geometry.geometries)) {
     return geometry.geometries.flatMap((part) => singleGeometries(part, label));
   }
-  const type = String(geometry.type).replace(/^Multi/, '');
+  const type = typeof geometry.type === 'string' && geometry.type.replace(/^Multi/, '');
   if (!Object.hasOwn(NESTING, type)) {
-    throw new InputError(`${label} has the unknown geometry type "${geometry.type}".`);
+    throw new InputError(
+      `${label} has the unknown geometry type ${JSON.stringify(geometry.type)}.`,
+    );
   }
   const parts = type === geometry.type ? [geometry.coordinates] : geometry.coordinates;
   return toPositions(parts, NESTING[type] + 1, label).map((coordinates) => ({ type, coordinates }));
 }
 
-/** Reads GeoJSON into the same shapes as `readOsm`. */
-export function readGeoJson(text) {
-  const document = parseJson(text);
+/** The features of a GeoJSON document, each with its `geometries`: points, lines and polygons. */
+export function featuresIn(document) {
   const features = document?.type === 'Feature' ? [document] : document?.features;
   if (!Array.isArray(features)) {
     throw new InputError('it is JSON but not GeoJSON: it has no list of "features".');
   }
-  const shapes = features.flatMap((feature, i) => {
-    const tags = tagsOf(feature?.properties);
-    const geometries = singleGeometries(feature?.geometry, `feature ${i + 1}`);
-    return geometries.map((geometry) => ({ tags, ...geometry }));
+  return features.map((feature, i) => ({
+    ...feature,
+    geometries: singleGeometries(feature?.geometry, `feature ${i + 1}`),
+  }));
+}
+
+const idOf = ({ id, properties }) =>
+  [properties?.['@id'], id].find((value) => /^(string|number)$/.test(typeof value))?.toString();
+
+/** Turns a document's features into the same shapes as `osmShapes`. */
+export function geoJsonShapes(features, document) {
+  const shapes = features.flatMap((feature) => {
+    const tags = tagsOf(feature.properties);
+    return feature.geometries.map((geometry) => ({ id: idOf(feature), tags, ...geometry }));
   });
-  const hasOsmId = (feature) =>
-    OSM_ID.test(feature?.properties?.['@id'] ?? feature?.id) || feature?.properties?.osm_id > 0;
+  const hasOsmId = (feature) => OSM_ID.test(idOf(feature)) || feature.properties?.osm_id > 0;
   const isFromOsm = /openstreetmap/i.test(document.copyright) || features.some(hasOsmId);
-  return { shapes, incomplete: [], isFromOsm, crs: document.crs?.properties?.name };
+  return { shapes, isFromOsm, crs: document.crs?.properties?.name };
 }

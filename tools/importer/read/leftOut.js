@@ -2,29 +2,31 @@
 import { atText } from '../../describe.js';
 import { warning } from '../../findings.js';
 import { namesOf } from '../tags/placeKinds.js';
-import { roleOf } from '../tags/roles.js';
 import { cleanTags } from './cleanTags.js';
 
 // Keys of areas that do say what they are, and are of no use here.
 const OTHER_THINGS = ['indoor', 'shop', 'amenity', 'building:part', 'public_transport', 'railway'];
 
-export const incompleteWarnings = (file, incomplete) =>
+export const DOWNLOAD_ADVICE =
+  'Download its missing members in the editor, or end the Overpass query with "out geom;".';
+
+export const incompleteWarnings = ({ file, incomplete = [] }) =>
   incomplete
     .map(({ id, tags }) => ({ id, tags: cleanTags(tags) }))
     .filter(({ tags }) => tags.indoor || tags.building || tags.highway)
     .map(({ id, tags }) =>
       warning(
-        { id: `object ${id}`, name: tags.ref ?? tags.name, where: file },
-        'It is left out, because some of its points are not in the file',
-        'Download its missing members in the editor, and save again.',
+        { id, name: tags.ref ?? tags.name, where: file },
+        'Some of its points are not in the file, so all or part of its shape is left out',
+        DOWNLOAD_ADVICE,
       ),
     );
 
 /** An area with a code or a level is most likely a room whose `indoor` cell was left blank. */
-export const untaggedWarnings = (file, geometries) =>
-  geometries
+export const untaggedWarnings = ({ file, shapes }) =>
+  shapes
     .filter(({ type, tags }) => type === 'Polygon' && (tags.ref || tags.level))
-    .filter(({ type, tags }) => !roleOf(tags, type) && !OTHER_THINGS.some((key) => tags[key]))
+    .filter(({ role, tags }) => !role && !OTHER_THINGS.some((key) => tags[key]))
     .map(({ tags, coordinates }) =>
       warning(
         {
