@@ -4,11 +4,13 @@ import DirectionRoot from './src/components/common/DirectionRoot.js';
 import TapGuard from './src/components/common/TapGuard.js';
 import Toast from './src/components/common/Toast.js';
 import { useLaunch } from './src/hooks/useLaunch.js';
+import { useLinks } from './src/hooks/useLinks.js';
 import AppNavigator from './src/navigation/AppNavigator.js';
 import { styles as layout } from './src/styles/layout.styles.js';
 
 export default function App() {
-  if (!useLaunch()) return null;
+  const isLaunched = useLaunch();
+  if (!useLinks(isLaunched)) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -1,19 +1,29 @@
 // A scripted expo-camera. Its state outlives jest.resetModules(), as a phone outlives a restart.
-import { useCallback, useState } from 'react';
 import { View } from 'react-native';
+import { underSystemDialog } from '../__tests__/support/appState.js';
 
-const phone = (globalThis.cameraStandIn ??= { isAllowed: true });
+const fresh = () => ({ permission: 'undetermined', answer: 'granted', prompts: 0 });
+const phone = (globalThis.cameraStandIn ??= fresh());
 
 export const standIn = {
-  reset: () => (phone.isAllowed = true),
-  setAllowed: (isAllowed) => (phone.isAllowed = isAllowed),
+  reset: () => Object.assign(phone, fresh()),
+  /** 'undetermined', 'granted', 'denied' (Android asks again) or 'blocked' (it does not). */
+  setPermission: (permission) => (phone.permission = permission),
+  /** What the user will choose in the system's dialog. */
+  answerWith: (permission) => (phone.answer = permission),
+  promptCount: () => phone.prompts,
 };
 
-export function useCameraPermissions() {
-  const [permission, setPermission] = useState(null);
-  const read = useCallback(async () => setPermission({ granted: phone.isAllowed }), []);
-  return [permission, read, read];
-}
+export const Camera = {
+  getCameraPermissionsAsync: async () => ({ granted: phone.permission === 'granted' }),
+  async requestCameraPermissionsAsync() {
+    await underSystemDialog(['undetermined', 'denied'].includes(phone.permission), () => {
+      phone.prompts += 1;
+      phone.permission = phone.answer;
+    });
+    return Camera.getCameraPermissionsAsync();
+  },
+};
 
-/** Tests fire `barcodeScanned` and `mountError` on this view. */
-export const CameraView = View;
+/** Tests fire `barcodeScanned` and `mountError` on this view. With no permission it sees nothing. */
+export const CameraView = (props) => phone.permission === 'granted' && <View {...props} />;

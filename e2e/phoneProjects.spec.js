@@ -8,6 +8,12 @@ import { BUILDS, FAKE_TOKEN, prebuildCopy, runExpo } from './support/phoneBuilds
 const ANDROID = 'android/app/src';
 const IOS = 'ios/CampusWayfinding';
 const ASKED_FOR = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA', 'VIBRATE'];
+// The App Store refuses an app that links CoreMotion, as expo-location does, without the last.
+const PURPOSE_TEXTS = [
+  'NSCameraUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+];
 
 const arabicGlyphs = Object.values(FONTS).map((font) =>
   mapboxStyle.glyphs
@@ -82,11 +88,41 @@ for (const { name, token } of BUILDS) {
       const plist = read(`${IOS}/Info.plist`);
       // The development client's entry, which a build phase takes out of release builds.
       const asked = plist.match(/NS(?!LocalNetwork)\w+UsageDescription/g);
-      expect(asked).toEqual(['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription']);
+      expect(asked).toEqual(PURPOSE_TEXTS);
       expect(plist).not.toContain('UIBackgroundModes');
       expect(plist).not.toContain('Landscape');
       expect(plist).toContain('<string>campuswayfinding</string>');
       expect(plist).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
+    });
+
+    test('Android keeps the newest link, and forgets one that it is restored with', () => {
+      const activity = read(`${ANDROID}/main/java/org/campuswayfinding/app/MainActivity.kt`);
+      expect(activity).toContain('import android.content.Intent\n');
+      expect(activity).toMatch(/onNewIntent\(intent: Intent\) {\s+setIntent\(intent\)\s+super\./);
+      expect(activity).toMatch(
+        /fun onCreate.*savedInstanceState != null.*FROM_HISTORY.*intent\.data = null.*super\.onCreate/s,
+      );
+    });
+
+    test("iOS starts in a scene, through Expo's delegate, which passes links on", () => {
+      expect(read(`${IOS}/Info.plist`)).toMatch(
+        /UIApplicationSceneManifest.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/s,
+      );
+      const delegate = read(`${IOS}/AppDelegate.swift`);
+      expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+      expect(delegate).not.toContain('startReactNative');
+      expect(delegate.match(/RCTLinkingManager\.application/g)).toHaveLength(2);
+    });
+
+    test("both stay light in the phone's dark mode", () => {
+      expect(read(`${ANDROID}/main/res/values/strings.xml`)).toMatch(
+        /expo_system_ui_user_interface_style"[^>]*>light</,
+      );
+      expect(read(`${IOS}/Info.plist`)).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Light/);
+    });
+
+    test("prebuild leaves the package's dependencies as they are", () => {
+      expect(read('package.json')).toBe(readFileSync('package.json', 'utf8'));
     });
 
     test('the name and the permission texts are in both languages', () => {
@@ -96,8 +132,7 @@ for (const { name, token } of BUILDS) {
       );
       expect(arabic.match(/^\w+(?= = "[\u0621-\u064A])/gm)).toEqual([
         'CFBundleDisplayName',
-        'NSCameraUsageDescription',
-        'NSLocationWhenInUseUsageDescription',
+        ...PURPOSE_TEXTS,
       ]);
       for (const [, text] of english.matchAll(/"(.+)"/g)) {
         expect(read(`${IOS}/Info.plist`)).toContain(text);

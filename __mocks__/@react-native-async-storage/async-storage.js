@@ -35,6 +35,10 @@ export const standIn = {
 
 export default {
   getItem: (key) => attempt('getItem', key, () => disk.items.get(key) ?? null),
-  setItem: (key, text) => attempt('setItem', key, () => void disk.items.set(key, text)),
+  setItem: (key, text) =>
+    attempt('setItem', key, () => {
+      if (typeof text !== 'string') throw new Error(`The value for ${key} is not a string`);
+      disk.items.set(key, text);
+    }),
   removeItem: (key) => attempt('removeItem', key, () => void disk.items.delete(key)),
 };

@@ -1,13 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { overview } from '../../src/data/campus.js';
 import { icons } from '../../src/map/icons.js';
 import { outdoorLabels } from '../../src/map/scene/campusFeatures.js';
 import { mapStyle } from '../../src/map/style/index.js';
 import { ensureCampus, useCampus } from '../../src/store/campusStore.js';
+import { setAppState } from '../support/appState.js';
 import { labOn, renderMap } from '../support/renderMap.js';
 import { page } from '../support/webViewStandIn.js';
 
 jest.mock('react-native-webview', () => require('../support/webViewStandIn.js'));
+jest.mock('@expo/dom-webview', () => require('../support/webViewStandIn.js'));
 
 const SOURCE_IDS = Object.keys(mapStyle.sources).sort();
 const sourcesIn = (update) => Object.keys(update.sources).sort();
@@ -122,6 +125,73 @@ describe('with no token, the open view', () => {
   ])('reports a failure when %s', async (_, fail) => {
     const map = await renderMap();
     fail();
+    expect(map.onFailure).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('on Android, the open view', () => {
+  const wait = (seconds) => act(() => jest.advanceTimersByTime(seconds * 1000));
+  const switchTo = (state) => act(() => setAppState(state));
+
+  function expectWholeSceneOnLoad() {
+    page.load();
+    expect(page.takeUpdates().map(sourcesIn)).toEqual([SOURCE_IDS]);
+  }
+
+  beforeAll(ensureCampus);
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    page.takeScripts();
+  });
+  afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+  });
+
+  it("is in Expo's own WebView", async () => {
+    await renderMap();
+    expect(screen.getByTestId('web-view').props.useExpoDOMWebView).toBe(true);
+  });
+
+  it('gives up on a page that stays silent, counting only time on screen', async () => {
+    const map = await renderMap();
+    switchTo('background');
+    wait(900);
+    switchTo('active');
+    wait(20);
+    expect(map.onFailure).not.toHaveBeenCalled();
+    wait(900);
+    expect(map.onFailure).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not give up on a page that has loaded', async () => {
+    const map = await renderLoadedMap();
+    wait(900);
+    expect(map.onFailure).not.toHaveBeenCalled();
+  });
+
+  it('draws again each time that the system ends its renderer behind another app', async () => {
+    const map = await renderLoadedMap();
+    for (let times = 0; times < 4; times += 1) {
+      switchTo('background');
+      page.endRenderer();
+      expect(screen.queryByTestId('web-view')).toBeNull();
+      switchTo('active');
+      expectWholeSceneOnLoad();
+    }
+    expect(map.onFailure).not.toHaveBeenCalled();
+  });
+
+  it('draws again after a crash on screen, but not after crash upon crash', async () => {
+    const map = await renderLoadedMap();
+    for (const seconds of [5, 100, 100, 5]) {
+      wait(seconds);
+      page.endRenderer();
+      expectWholeSceneOnLoad();
+    }
+    expect(map.onFailure).not.toHaveBeenCalled();
+    page.endRenderer();
     expect(map.onFailure).toHaveBeenCalledTimes(1);
   });
 });

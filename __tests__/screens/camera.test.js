@@ -1,18 +1,22 @@
 import { setAppState } from '../support/appState.js';
-import { camera, campus, launchWith } from '../support/wholeApp.js';
+import { camera, campus, launchWith, links, onAndroid } from '../support/wholeApp.js';
 
 const anchor = campus.qrAnchors.find(({ code }) => code === 'B2L');
 
-test('a denied camera is explained, and works after it is allowed in settings', async () => {
-  camera.setAllowed(false);
-  const app = await launchWith();
+test('a refused camera is explained, asked for at each visit, and works once allowed', async () => {
+  camera.answerWith('denied');
+  const app = await launchWith({}, onAndroid);
   await app.tap('qr-button');
   expect(app.screen.getByTestId('camera-denied')).toBeOnTheScreen();
   expect(app.screen.getByTestId('im-near')).toBeOnTheScreen();
 
+  camera.answerWith('blocked');
+  await app.pressBack();
+  await app.tap('qr-button');
   await app.tap('open-settings');
-  expect(require('react-native').Linking.openSettings).toHaveBeenCalledTimes(1);
-  camera.setAllowed(true);
+  expect([camera.promptCount(), links.settingsOpened()]).toEqual([2, 1]);
+  await app.perform(() => setAppState('background'));
+  camera.setPermission('granted');
   await app.perform(() => setAppState('active'));
   expect(app.screen.getByTestId('camera')).toBeOnTheScreen();
 });
@@ -37,24 +41,4 @@ test('a burst of readings acts once', async () => {
   await app.perform(() => ['B2L', 'B2L', 'GATE1'].forEach((data) => onBarcodeScanned({ data })));
   expect(app.journey().position.nodeId).toBe(anchor.nodeId);
   expect(app.screen.getByTestId('home-screen')).toBeOnTheScreen();
-});
-
-test('a sign’s link opens the app at its position', async () => {
-  const app = await launchWith({}, () => {
-    require('react-native').Linking.getInitialURL.mockResolvedValue('campuswayfinding://qr/B2L');
-  });
-  expect(app.screen.getByTestId('toast')).toHaveTextContent(`You are at: ${anchor.labelEn}`);
-  expect(app.map().floor.level).toBe(2);
-});
-
-test('a sign’s link brings a running app back to the map, and other links are ignored', async () => {
-  const app = await launchWith();
-  const [, open] = require('react-native').Linking.addEventListener.mock.calls.at(-1);
-  await app.tap('menu-button');
-  await app.perform(() => open({ url: 'campuswayfinding://expo-development-client/' }));
-  expect(app.screen.queryByTestId('toast')).toBeNull();
-
-  await app.perform(() => open({ url: 'campuswayfinding://qr/B2L' }));
-  expect(app.screen.queryByTestId('settings-screen')).toBeNull();
-  expect(app.journey().position.nodeId).toBe(anchor.nodeId);
 });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { useImperativeHandle } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
 // Expo asks Metro for the page's address, and no Metro runs in a test.
@@ -7,17 +7,23 @@ jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'www.bundle' }));
 
 const scripts = [];
 
-/** Stands in for react-native-webview, and keeps the scripts that it is asked to run. */
+/** Stands in for either WebView, and keeps the scripts that it is asked to run. */
 // eslint-disable-next-line react/prop-types
 export function WebView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ injectJavaScript: (script) => scripts.push(script) }));
-  return <View {...props} testID="web-view" />;
+  const [renderer] = useState({ isAlive: true });
+  useImperativeHandle(ref, () => ({
+    injectJavaScript: (script) => renderer.isAlive && scripts.push(script),
+    reload() {},
+  }));
+  return <View {...props} testID="web-view" renderer={renderer} />;
 }
+
+const webView = () => screen.getByTestId('web-view').props;
 
 const post = (type, data) =>
   act(() => {
     const nativeEvent = { data: JSON.stringify({ type, data }) };
-    screen.getByTestId('web-view').props.onMessage({ nativeEvent });
+    if (webView().renderer.isAlive) webView().onMessage({ nativeEvent });
   });
 
 /** The open map's page, as the app sees it through Expo's bridge. */
@@ -27,6 +33,12 @@ export const page = {
     post('$$register_dom_imperative_handle_props', ['update']);
     page.call('onReady');
   },
+  /** Ends the renderer as Android does. Nothing brings that WebView back, not even a reload. */
+  endRenderer: () =>
+    act(() => {
+      webView().renderer.isAlive = false;
+      webView().onRenderProcessGone({ nativeEvent: { didCrash: false } });
+    }),
   /** The scripts that the page was sent since the last time of asking. */
   takeScripts: () => scripts.splice(0),
   /** Likewise, the changes to the scene among them. */

@@ -2,11 +2,12 @@ import campus from '#campus/campus.json';
 import { standIn as storage } from '@react-native-async-storage/async-storage';
 import { standIn as camera } from 'expo-camera';
 import { standIn as location } from 'expo-location';
+import { standIn as links } from './linking.js';
 import { storedRecords } from './storedRecords.js';
 
 jest.mock('../../src/map/CampusMap.js');
 
-export { camera, campus, location, storage };
+export { camera, campus, links, location, storage };
 
 export const placeWith = (code) => campus.places.find((place) => place.code === code);
 
@@ -20,7 +21,7 @@ function quit() {
 beforeEach(() => {
   jest.useFakeTimers();
   globalThis.IS_REACT_ACT_ENVIRONMENT = true;
-  for (const standIn of [camera, location, storage]) standIn.reset();
+  for (const standIn of [camera, links, location, storage]) standIn.reset();
 });
 
 afterEach(quit);
@@ -76,6 +77,13 @@ export async function launch(prepare) {
     map: () => screen.getByTestId('campus-map', { includeHiddenElements: true }).props.mapProps,
     rows: () =>
       screen.queryAllByTestId(/^place-(?!name$|detail$|close$)/).map((row) => row.props.testID),
+    /** Presses Android's Back, and resolves to whether that left the app. */
+    async pressBack() {
+      const { BackHandler, DeviceEventEmitter } = require('react-native');
+      const exit = jest.spyOn(BackHandler, 'exitApp').mockClear();
+      await perform(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      return exit.mock.calls.length > 0;
+    },
     async moveTo(fix) {
       await perform(() => location.emit(fix));
     },
@@ -94,4 +102,9 @@ export async function launch(prepare) {
 export function launchWith(stored = {}, prepare) {
   storage.seed(storedRecords(stored));
   return launch(prepare);
+}
+
+/** For `prepare`: makes the new app take the phone for an Android one. */
+export function onAndroid() {
+  require('react-native').Platform.OS = 'android';
 }

@@ -20,12 +20,14 @@ export function exportWeb(name) {
   });
 }
 
-/** Serves an exported app on this machine alone. */
-export async function serveWeb(name) {
-  const server = createServer(sirv(webFolder(name), { dev: true })).listen(0, '127.0.0.1');
+/** Serves a folder on this machine alone. */
+export async function serveFolder(folder) {
+  const server = createServer(sirv(folder, { dev: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     origin: `http://127.0.0.1:${server.address().port}`,
     close: () => server.close().closeAllConnections(),
   };
 }
+
+export const serveWeb = (name) => serveFolder(webFolder(name));

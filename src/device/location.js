@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import { fixOf } from './fixOf.js';
 
 const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -8,28 +9,22 @@ const WATCH_OPTIONS = {
   timeInterval: 1000,
   // Android's dialog asks to turn on Google's network location, which needs a connection.
   mayShowUserSettingsDialog: false,
-  // A browser is handed these options as they are, and knows only this one.
-  enableHighAccuracy: true,
 };
 
-/**
- * @typedef {object} Access
- * @property {'unasked'|'denied'|'approximate'|'servicesOff'|'granted'} access
- * @property {boolean} canAskAgain Whether asking would bring up the system's dialog.
- */
+/** @typedef {'unasked'|'denied'|'approximate'|'servicesOff'|'granted'} Access */
 
-function accessOf({ status, canAskAgain, android, ios }, servicesOn) {
-  if (status === 'undetermined') return { access: 'unasked', canAskAgain: true };
+/**
+ * Whether the system may show its dialog again after a refusal. Expo's `canAskAgain` cannot say:
+ * on Android it takes Back on the first dialog for a refusal for good.
+ */
+export const mayAskAgain = () => Platform.OS === 'android';
+
+function accessOf({ status, android, ios }, servicesOn) {
+  if (status === 'undetermined') return 'unasked';
   // iOS reports "denied" to every app while location is off for the whole phone.
-  if (!servicesOn) return { access: 'servicesOff', canAskAgain: false };
-  if (status !== 'granted') {
-    // A browser claims that it can ask again, and never does.
-    return { access: 'denied', canAskAgain: canAskAgain && Platform.OS !== 'web' };
-  }
-  // Android offers to upgrade to precise location. On iOS only Settings can.
-  if (android?.accuracy === 'coarse') return { access: 'approximate', canAskAgain };
-  if (ios?.accuracy === 'reduced') return { access: 'approximate', canAskAgain: false };
-  return { access: 'granted', canAskAgain: false };
+  if (!servicesOn) return 'servicesOff';
+  if (status !== 'granted') return 'denied';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
 }
 
 /** @returns {Promise<Access>} What the app may do now. It shows no dialog. */
@@ -41,11 +36,11 @@ export async function readAccess() {
     ]);
     return accessOf(permission, servicesOn);
   } catch {
-    return { access: 'servicesOff', canAskAgain: false };
+    return 'servicesOff';
   }
 }
 
-/** Shows the system's dialog. Whatever comes of it, `readAccess` has the outcome. */
+/** Shows the system's dialog, if it will. Whatever comes of it, `readAccess` has the outcome. */
 export const askForAccess = () => Location.requestForegroundPermissionsAsync().catch(() => {});
 
 /**
@@ -54,14 +49,8 @@ export const askForAccess = () => Location.requestForegroundPermissionsAsync().c
  */
 export function watchFixes(onFix, onFailure) {
   let isStopped = false;
-  const report = ({ coords, timestamp }) => {
-    if (isStopped) return;
-    onFix({
-      lng: coords.longitude,
-      lat: coords.latitude,
-      accuracyM: coords.accuracy,
-      at: timestamp,
-    });
+  const report = (position) => {
+    if (!isStopped) onFix(fixOf(position));
   };
   const fail = () => {
     if (isStopped) return;

@@ -1,27 +1,37 @@
-import { useCameraPermissions } from 'expo-camera';
+import { Camera } from 'expo-camera';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { onForegroundChange } from '../device/appState.js';
+
+// Some browsers cannot say without asking.
+const isAllowed = () =>
+  Camera.getCameraPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
+
+// Android pauses the app for every request, even one that it answers with no dialog.
+const getAccess = async () =>
+  (await isAllowed()) || (await Camera.requestCameraPermissionsAsync()).granted
+    ? 'granted'
+    : 'denied';
 
 /**
- * Asks for the camera once. `access` is 'asking', 'granted', 'denied' or 'missing'.
- * It is read again when the user returns from the phone's settings.
+ * Asks for the camera if it must. `access` is 'asking', 'granted', 'denied' or 'missing'.
+ * A refusal is looked at again when the user returns from the phone's settings.
  */
 export function useCameraAccess() {
-  const [permission, request, readAgain] = useCameraPermissions({ get: false });
-  const [isMissing, setMissing] = useState(false);
+  const [access, setAccess] = useState('asking');
 
   useEffect(() => {
-    const markMissing = () => setMissing(true);
-    request().catch(markMissing);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') readAgain().catch(markMissing);
-    });
-    return () => subscription.remove();
-  }, [request, readAgain]);
+    getAccess().then(setAccess, () => setAccess('missing'));
+  }, []);
 
-  const answer = permission?.granted ? 'granted' : 'denied';
-  return {
-    access: isMissing ? 'missing' : permission ? answer : 'asking',
-    onMountError: () => setMissing(true),
-  };
+  useEffect(() => {
+    if (access !== 'denied') return undefined;
+    return onForegroundChange(async (isBack) => {
+      if (isBack && (await isAllowed())) setAccess('granted');
+    });
+  }, [access]);
+
+  return { access, onMountError: () => setAccess('missing') };
 }

@@ -1,11 +1,9 @@
 import { useLocationStatus } from '../store/locationStore.js';
 import { useLocale } from './useLocale.js';
 
-const IN_THE_WAY = ['denied', 'approximate', 'servicesOff', 'searching'];
-
-/** Why GPS gives no position, in words, or undefined. */
+/** Why GPS gives no position, in words, or undefined if nothing is known to be in its way. */
 export function useLocationProblem() {
   const { t } = useLocale();
   const status = useLocationStatus((location) => location.status);
-  return IN_THE_WAY.includes(status) ? t(`location.${status}`) : undefined;
+  return status === 'unasked' || status === 'watching' ? undefined : t(`location.${status}`);
 }

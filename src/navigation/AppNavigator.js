@@ -1,29 +1,25 @@
-import {
-  createNavigationContainerRef,
-  NavigationContainer,
-  StackActions,
-} from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, useState } from 'react';
 import { Platform } from 'react-native';
+import { overview } from '../data/campus.js';
 import { useGps } from '../hooks/useGps.js';
 import { useLocale } from '../hooks/useLocale.js';
-import { useSignLinks } from '../hooks/useSignLinks.js';
+import { appNameOf } from '../i18n/appName.js';
 import { MapScreen } from '../screens/MapScreen.js';
 import { OnboardingScreen } from '../screens/OnboardingScreen.js';
 import { SavedScreen } from '../screens/SavedScreen.js';
 import { SearchScreen } from '../screens/SearchScreen.js';
 import { SettingsScreen } from '../screens/SettingsScreen.js';
 import { useJourney } from '../store/journeyStore.js';
-import { clearSelection } from '../store/mapViewStore.js';
 import { useSettings } from '../store/settingsStore.js';
+import { navigationRef } from './navigationRef.js';
 import ScreenFrame from './ScreenFrame.js';
 
 const QrScanScreen = lazy(() => import('../screens/QrScanScreen.js'));
 
 const Stack = createNativeStackNavigator();
-const navigationRef = createNavigationContainerRef();
 
 const SCREEN_OPTIONS = {
   headerShown: false,
@@ -35,29 +31,22 @@ const frame = ({ navigation, children }) => (
   <ScreenFrame navigation={navigation}>{children}</ScreenFrame>
 );
 
-function returnToMap() {
-  clearSelection();
-  if (navigationRef.isReady() && navigationRef.canGoBack())
-    navigationRef.dispatch(StackActions.popToTop());
-}
-
 export default function AppNavigator() {
-  const { direction, t } = useLocale();
+  const { direction, language } = useLocale();
   const onboarded = useSettings((settings) => settings.onboarded);
   const isIdle = useJourney((journey) => journey.navState === 'idle');
   const [screen, setScreen] = useState(onboarded ? 'Map' : 'Onboarding');
   // Search lists the nearest first, so it needs a position too.
   useGps(!isIdle || screen === 'Map' || screen === 'Search');
-  useSignLinks(returnToMap);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       direction={direction}
-      documentTitle={{ formatter: () => t('appName') }}
+      documentTitle={{ formatter: () => appNameOf(overview, language) }}
       onStateChange={(state) => setScreen(state.routes[state.index].name)}
     >
-      {/* Map Home alone has no maroon header behind the status bar. */}
+      {/* Map Home alone has no coloured header behind the status bar. */}
       <StatusBar style={isIdle && screen === 'Map' ? 'dark' : 'light'} />
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={frame}>
         {onboarded ? (

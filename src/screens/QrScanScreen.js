@@ -33,7 +33,7 @@ export default function QrScanScreen({ navigation }) {
             title={t(`qr.${access}.title`)}
             body={t(`qr.${access}.body`)}
           >
-            <OpenSettingsButton />
+            {access === 'denied' && <OpenSettingsButton />}
           </Message>
         )}
       </View>

@@ -1,38 +1,52 @@
 import { create, createStore } from 'zustand';
 
 import { isInForeground, onForegroundChange } from '../device/appState.js';
-import { askForAccess, readAccess, watchFixes } from '../device/location.js';
+import { askForAccess, readAccess, watchFixes } from '../device/location';
+import { createFixDater } from '../services/guidance/fixTime.js';
 import { FRESH_FIX_MS, isUsableFix } from '../services/guidance/whereabouts.js';
 
 // Android's quick settings turn location off without a word to the app, and a failed watch ends.
 const CHECK_EVERY_MS = 5000;
+// A phone with no Google services accepts a watch, and never reports a fix or a failure.
+const GIVE_UP_AFTER_MS = 60_000;
 
-export const useLocationStatus = create(() => ({ status: 'unasked', canAskAgain: true }));
+/** `status` is an Access other than 'granted', or else 'searching', 'noSignal' or 'watching'. */
+export const useLocationStatus = create(() => ({ status: 'unasked' }));
 
 /** The last GPS reading, usable or not. */
 export const lastReading = createStore(() => null);
 
-let holders = 0;
-let inForeground = isInForeground();
-let latestCheck = 0;
-let checkTimer = null;
-let refusedPrecise = false;
-// The running watch: { stop, heardAt, usableAt }.
-let watch = null;
+/** Whether `status` is the user's own refusal, which the phone's settings can undo. */
+export const isRefused = (status) => status === 'denied' || status === 'approximate';
 
-const isWanted = () => holders > 0 && inForeground;
+const dated = createFixDater();
+let holders = 0;
+let checks = Promise.resolve();
+let checkTimer = null;
+// The running watch: { stop, heardAt }.
+let watch = null;
+// Since GPS was last wanted and allowed, through any renewed watches: { since, usableAt }.
+let search = null;
+
+const isWanted = () => holders > 0 && isInForeground();
 const isRecent = (time) => time !== null && Date.now() - time < FRESH_FIX_MS;
 
-function setStatus(status, canAskAgain = false) {
-  const shown = useLocationStatus.getState();
-  if (shown.status === status && shown.canAskAgain === canAskAgain) return;
-  useLocationStatus.setState({ status, canAskAgain });
+function setStatus(status) {
+  if (useLocationStatus.getState().status !== status) useLocationStatus.setState({ status });
 }
 
-function onFix(fix) {
+function signalStatus() {
+  if (!search) return 'searching';
+  if (watch && isRecent(search.usableAt)) return 'watching';
+  const silentMs = Date.now() - (search.usableAt ?? search.since);
+  return silentMs < GIVE_UP_AFTER_MS ? 'searching' : 'noSignal';
+}
+
+function onFix(reading) {
   watch.heardAt = Date.now();
+  const fix = dated(reading, watch.heardAt);
   if (isUsableFix(fix, watch.heardAt)) {
-    watch.usableAt = watch.heardAt;
+    search.usableAt = watch.heardAt;
     setStatus('watching');
   }
   lastReading.setState(fix, true);
@@ -44,44 +58,41 @@ function stopWatch() {
   if (useLocationStatus.getState().status === 'watching') setStatus('searching');
 }
 
-function keepWatching() {
+function stopSearch() {
+  stopWatch();
+  search = null;
+}
+
+function keepSearching() {
+  search ??= { since: Date.now(), usableAt: null };
   // A watch that has fallen silent is renewed. One still waiting for its first fix is left to it.
   if (watch?.heardAt && !isRecent(watch.heardAt)) stopWatch();
-  watch ??= { heardAt: null, usableAt: null, stop: watchFixes(onFix, stopWatch) };
+  watch ??= { heardAt: null, stop: watchFixes(onFix, stopWatch) };
 }
 
-/** Brings the status and the watch into line with what the phone allows now. */
-async function check() {
-  latestCheck += 1;
-  const thisCheck = latestCheck;
-  const { access, canAskAgain } = await readAccess();
-  if (thisCheck !== latestCheck) return;
-
-  if (access === 'granted' && isWanted()) keepWatching();
-  else stopWatch();
-
-  if (access === 'granted') setStatus(watch && isRecent(watch.usableAt) ? 'watching' : 'searching');
-  else setStatus(access, canAskAgain && !(access === 'approximate' && refusedPrecise));
+async function followAccess() {
+  const access = await readAccess();
+  if (access === 'granted' && isWanted()) keepSearching();
+  else stopSearch();
+  setStatus(access === 'granted' ? signalStatus() : access);
 }
+
+/** Brings the status and the watch into line with what the phone allows now. Checks take turns. */
+const check = () => (checks = checks.then(followAccess, followAccess));
 
 function onDemandChange() {
   clearInterval(checkTimer);
-  if (!isWanted()) return stopWatch();
+  if (!isWanted()) return stopSearch();
   checkTimer = setInterval(check, CHECK_EVERY_MS);
   check();
 }
 
-onForegroundChange((isForeground) => {
-  inForeground = isForeground;
-  onDemandChange();
-});
+onForegroundChange(onDemandChange);
 
-/** Asks for the permission with the system's dialog. The outcome is in `useLocationStatus`. */
+/** Asks for whatever permission is missing. The outcome is in `useLocationStatus`. */
 export async function requestLocation() {
-  // Android never says that it has stopped offering precise location, so one refusal is final.
-  const isUpgrade = useLocationStatus.getState().status === 'approximate';
-  await askForAccess();
-  refusedPrecise ||= isUpgrade;
+  // Android pauses the app for every request, even one that it answers with no dialog.
+  if ((await readAccess()) !== 'granted') await askForAccess();
   await check();
 }
 

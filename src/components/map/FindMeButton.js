@@ -1,37 +1,54 @@
-import { useEffect, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useJourney } from '../../store/journeyStore.js';
-import { requestLocation, useLocationStatus } from '../../store/locationStore.js';
+import { startFromMyLocation, useJourney } from '../../store/journeyStore.js';
+import { useLocationStatus } from '../../store/locationStore.js';
 import { showPosition } from '../../store/routeView.js';
 import { showToast } from '../../store/toastStore.js';
 import IconButton from '../common/IconButton.js';
+import NoLocationDialog from './NoLocationDialog.js';
 
-/** Centres the map on the walker. With no position yet it asks for one, and says what is in the way. */
+const isHopeful = (status) => status === 'searching' || status === 'watching';
+
+/** Hands the position to GPS and centres the map on it. With none, it says what is in the way. */
 export default function FindMeButton() {
   const { t } = useLocale();
-  const hasPosition = useJourney((journey) => journey.position.source !== 'none');
-  const isWaiting = useRef(false);
+  const isFocused = useIsFocused();
+  const status = useLocationStatus((location) => location.status);
+  const isLost = useJourney(({ position }) => position.source === 'none');
+  const [isWaiting, setWaiting] = useState(false);
 
   useEffect(() => {
-    if (hasPosition && isWaiting.current) showPosition();
-    isWaiting.current = false;
-  }, [hasPosition]);
+    if (!isWaiting) return undefined;
+    return useJourney.subscribe(({ position }, before) => {
+      if (position.source === before.position.source) return;
+      setWaiting(false);
+      if (position.source === 'gps') showPosition();
+    });
+  }, [isWaiting]);
 
   const findMe = async () => {
-    if (hasPosition) return showPosition();
-    isWaiting.current = true;
-    if (useLocationStatus.getState().canAskAgain) await requestLocation();
-    const { status } = useLocationStatus.getState();
-    if (isWaiting.current && status !== 'watching') showToast('noPosition', { status });
+    await startFromMyLocation();
+    const { source } = useJourney.getState().position;
+    setWaiting(source !== 'gps');
+    if (source !== 'none') showPosition();
+    else if (isHopeful(useLocationStatus.getState().status)) {
+      showToast('noPosition', { status: 'searching' });
+    }
   };
 
   return (
-    <IconButton
-      testID="find-me"
-      look="floating"
-      icon="locate"
-      label={t('map.myLocation')}
-      onPress={findMe}
-    />
+    <>
+      <IconButton
+        testID="find-me"
+        look="floating"
+        icon="locate"
+        label={t('map.myLocation')}
+        onPress={findMe}
+      />
+      {isWaiting && isLost && isFocused && !isHopeful(status) && (
+        <NoLocationDialog status={status} onClose={() => setWaiting(false)} />
+      )}
+    </>
   );
 }

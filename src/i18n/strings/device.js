@@ -5,6 +5,10 @@ export const ar = {
     approximate: 'موقعك تقريبي. فعّل الموقع الدقيق لاستخدام GPS.',
     servicesOff: 'خدمة الموقع متوقفة في هذا الهاتف.',
     searching: 'جارٍ البحث عن إشارة GPS…',
+    noSignal: 'لم تصل إشارة GPS إلى هذا الهاتف.',
+    allow: 'استخدم موقعي',
+    unknown: 'تعذّر تحديد موقعك',
+    otherWays: '{{reason}} يمكنك مسح رمز إحدى اللافتات، أو اختيار مكان قريب منك.',
   },
   qr: {
     title: 'امسح رمز اللافتة',
@@ -21,6 +25,7 @@ export const ar = {
   },
   toast: {
     unknownCode: 'هذا الرمز ليس من خريطة الكلية.',
+    unknownPlace: 'المكان الذي يشير إليه الرابط ليس في خريطة الكلية.',
     noPosition: '{{reason}} يمكنك مسح رمز إحدى اللافتات.',
   },
 };
@@ -32,6 +37,10 @@ export const en = {
     approximate: 'Location is approximate. Turn on precise location to use GPS.',
     servicesOff: 'Location is turned off on this phone.',
     searching: 'Looking for a GPS signal…',
+    noSignal: 'This phone is getting no GPS signal.',
+    allow: 'Use my location',
+    unknown: 'Your location is unknown',
+    otherWays: '{{reason}} You can scan a QR sign, or pick a place near you.',
   },
   qr: {
     title: 'Scan a QR sign',
@@ -48,6 +57,7 @@ export const en = {
   },
   toast: {
     unknownCode: 'This code isn’t part of the campus map.',
+    unknownPlace: 'The place in this link isn’t on the campus map.',
     noPosition: '{{reason}} You can scan a QR sign instead.',
   },
 };

@@ -2,7 +2,7 @@ const APP_PREFIX = 'campuswayfinding://';
 const APP_LINK = /^campuswayfinding:\/{2,3}(.*)$/i;
 // Mail and chat programs add a query before the # and sometimes after it.
 const SITE_LINK = /^(https?:\/\/[^?#]+?)\/?(?:\?[^#]*)?#(.*)$/i;
-const TARGET = /^(qr|place)\/([^/?#]+)\/?(?:[?#].*)?$/i;
+const TARGET = /^(qr|place)\/([^?#]+?)\/?(?:[?#].*)?$/i;
 
 /**
  * The link to a sign or a place. On a site it is named after the #, which no server is sent.

@@ -1,0 +1,54 @@
+import { SECOND_FLOOR_LAB } from '../support/demoFacts.js';
+import { campus, launch, launchWith, links, placeWith } from '../support/wholeApp.js';
+
+const [upstairs, gate] = ['B2L', 'GATE1'].map((code) =>
+  campus.qrAnchors.find((anchor) => anchor.code === code),
+);
+const lab = placeWith(SECOND_FLOOR_LAB);
+
+test('a sign’s link starts a new app at its position, with no onboarding then or later', async () => {
+  links.startWith('campuswayfinding://qr/B2L');
+  const app = await launch();
+  expect(app.screen.getByTestId('toast')).toHaveTextContent(upstairs.labelEn, { exact: false });
+  expect(app.map().floor.level).toBe(2);
+
+  links.startWith(null);
+  const again = await launch();
+  expect(again.screen.getByTestId('home-screen')).toBeOnTheScreen();
+  expect(again.journey().position.source).toBe('none');
+});
+
+test('links reach a running app, on any screen and in mid-route', async () => {
+  const app = await launch();
+  const open = (path) => app.perform(() => links.open(`campuswayfinding://${path}`));
+  await open('expo-development-client/');
+  expect(app.screen.getByTestId('onboarding-screen')).toBeOnTheScreen();
+
+  await open('qr/B2L');
+  await app.tap('menu-button');
+  await open('qr/GATE1');
+  expect(app.screen.queryByTestId('settings-screen')).toBeNull();
+  expect(app.journey().position.nodeId).toBe(gate.nodeId);
+
+  await app.previewRouteTo(lab.code);
+  await app.tap('start-navigation');
+  await open('qr/NOWHERE');
+  expect(app.screen.getByTestId('toast')).toHaveTextContent(/isn’t part of the campus map/);
+  await open('place/nowhere');
+  expect(app.screen.getByTestId('toast')).toHaveTextContent(/isn’t on the campus map/);
+  await open('qr/B2L');
+  expect(app.journey()).toMatchObject({
+    navState: 'navigating',
+    route: { startNodeId: upstairs.nodeId, destPlaceId: lab.id },
+  });
+
+  await open(`place/${placeWith('H-003').id}`);
+  expect(app.screen.getByTestId('place-detail')).toHaveTextContent(/H-003/);
+});
+
+test('a place’s link starts the app on that place, and sets no position', async () => {
+  links.startWith(`campuswayfinding://place/${lab.id}`);
+  const app = await launchWith();
+  expect(app.screen.getByTestId('place-detail')).toHaveTextContent(lab.nameEn, { exact: false });
+  expect([app.map().floor.level, app.journey().position.source]).toEqual([2, 'none']);
+});
