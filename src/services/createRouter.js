@@ -1,7 +1,7 @@
 import { doorsOf } from '../utils/doors.js';
 import { randomId } from '../utils/randomId.js';
 import { buildSteps } from './directions/buildSteps.js';
-import { createSurroundings } from './directions/surroundings.js';
+import { createSurroundings } from './directions/surroundings/index.js';
 import { summarise } from './directions/summary.js';
 import { traceWalk } from './directions/walk.js';
 import { closedEdges } from './routing/blockedWays.js';

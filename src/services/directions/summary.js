@@ -1,4 +1,4 @@
-import { nameFor } from './surroundings.js';
+import { nameFor } from './labels.js';
 
 function meansOf({ kind, escalator }) {
   if (kind === 'takeElevator') return 'lift';

@@ -75,3 +75,6 @@ export function spotFrom(walk, point, metres) {
   }
   return near;
 }
+
+/** The id of the building that a point is in; null outdoors. */
+export const buildingAt = (point) => point.node.buildingId ?? null;

@@ -1,7 +1,7 @@
 // The rooms that mark the way indoors.
-import { turnDeg } from '../../utils/geo.js';
-import { placeGoal } from './surroundings.js';
-import { bearing, frameAt, metresBetween } from './walk.js';
+import { turnDeg } from '../../../utils/geo.js';
+import { placeGoal } from '../labels.js';
+import { bearing, frameAt, metresBetween } from '../walk.js';
 
 const DOOR_IN_VIEW_M = 6;
 const JUST_BEFORE_M = 11;
@@ -53,12 +53,12 @@ function roomPassed(walk, { point, end }, since, leg, surroundings) {
 }
 
 /** The room, such as an outer office, that the stretch after point `since` goes straight into. */
-export function roomOnTheWay(walk, since, leg, surroundings) {
-  for (let index = leg.aim.index - 1; index > since.index; index--) {
+export function roomOnTheWay(since, { walk, ownRooms, surroundings }) {
+  for (let index = walk.length - 2; index > since.index; index--) {
     const point = walk[index];
     if (point.node.kind !== 'door' || passingAt(walk, point) !== 'into') continue;
     const place = surroundings.placeAt(point.vertex);
-    if (canBeFound(place) && !leg.ownRooms.includes(place)) return placeGoal(place);
+    if (canBeFound(place) && !ownRooms.includes(place)) return placeGoal(place);
   }
   return undefined;
 }
@@ -67,7 +67,7 @@ export function roomOnTheWay(walk, since, leg, surroundings) {
  * What marks an indoor turn: a room that it enters or leaves, or the room nearest before it. Only
  * doors that the graph joins to the route are offered, so no wall hides them.
  */
-export function roomAtTurn(walk, corner, since, until, leg, surroundings) {
+export function roomAtTurn(corner, since, until, leg, { walk, ownRooms, surroundings }) {
   if (corner.point.node.buildingId == null) return undefined;
   const passedThrough = roomPassed(walk, corner, since, leg, surroundings);
   if (passedThrough) return passedThrough;
@@ -89,7 +89,7 @@ export function roomAtTurn(walk, corner, since, until, leg, surroundings) {
     if (backM > Math.min(JUST_BEFORE_M, bestM)) break;
     // A room before an earlier junction would send the walker down that one.
     if (backM > SAME_JUNCTION_M && surroundings.branchesAt(walk, index)) break;
-    eachRoomAt(walk[index], leg.ownRooms, surroundings, consider);
+    eachRoomAt(walk[index], ownRooms, surroundings, consider);
   }
   if (!best) return undefined;
   const passed = frameAt(corner.point, corner.inDeg).ahead(best.door) < -PASSED_M;

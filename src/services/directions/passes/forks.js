@@ -1,9 +1,12 @@
-import { turnDeg } from '../../utils/geo.js';
-import { bearing, metresBetween, spotFrom } from './walk.js';
+import { turnDeg } from '../../../utils/geo.js';
+import { createMove } from '../move.js';
+import { bearing, metresBetween, spotFrom } from '../walk.js';
 
 const LOOK_BACK_M = 5;
 const LOOK_AHEAD_M = 8;
 const FOYER_M = 20;
+const FIRST_PACES_M = 3;
+const CLEAR_OF_A_STEP_M = 4;
 const MOST_HOPS = 20;
 // A branch this near to straight on can be taken for the way.
 const TEMPTING_DEG = 35;
@@ -70,7 +73,7 @@ function forkStep(walk, point, branch, surroundings) {
 }
 
 /** The step for a fork at `point`, if it has a branch that a walker could take for the way on. */
-export function forkAt(walk, point, surroundings) {
+function forkAt(walk, point, surroundings) {
   const { nodes, x, y, firstLink, linkTo } = surroundings.graph;
   const { linkCount } = surroundings;
   const before = walk[point.index - 1];
@@ -94,4 +97,35 @@ export function forkAt(walk, point, surroundings) {
     step ??= found;
   }
   return step;
+}
+
+/** The forks on the straight walk between two moves, clear of both. */
+function forksBetween({ straightFrom: from, leg }, { straightTo: to }, { walk, surroundings }) {
+  const forks = [];
+  let clearFromM = from.atM + (from.index ? CLEAR_OF_A_STEP_M : FIRST_PACES_M);
+  for (let index = from.index + 1; index < to.index; index++) {
+    const point = walk[index];
+    if (surroundings.linkCount(point.vertex) < 3) continue;
+    if (point.atM < clearFromM || point.atM > to.atM - CLEAR_OF_A_STEP_M) continue;
+    const step = forkAt(walk, point, surroundings);
+    if (!step) continue;
+    forks.push(createMove(point, step, leg));
+    clearFromM = point.atM + CLEAR_OF_A_STEP_M;
+  }
+  return forks;
+}
+
+/** Says which way to keep wherever another way also runs nearly straight on. */
+export function addForks(moves, trip) {
+  const withForks = [moves[0]];
+  for (let i = 1; i < moves.length; i++) {
+    const move = moves[i];
+    const { step, point, leg } = move;
+    // "Turn slightly left" says too little where another way does so as well.
+    if (step.turn === 'slight' && !step.from && !step.nextTurn && point !== leg.start) {
+      move.step = forkAt(trip.walk, point, trip.surroundings) ?? step;
+    }
+    withForks.push(...forksBetween(moves[i - 1], move, trip), move);
+  }
+  return withForks;
 }

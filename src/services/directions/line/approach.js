@@ -1,7 +1,7 @@
-import { turnDeg } from '../../utils/geo.js';
+import { turnDeg } from '../../../utils/geo.js';
 import { SHARP_DEG, SLIGHT_DEG } from './corners.js';
 import { runsOnward, throughDoorDeg } from './departure.js';
-import { bearingIfApart, spotFrom } from './walk.js';
+import { bearingIfApart, spotFrom } from '../walk.js';
 
 // A last turn this near to a door is not a step: the door is simply on that side.
 export const LAST_PACES_M = 4;
@@ -12,7 +12,7 @@ const BESIDE_CORRIDOR_DEG = 15;
 const BEHIND_DEG = 135;
 
 /** The direction in which the walker goes into a passage, where the map says so. */
-function intoDeg(walk, aim, { type }, surroundings) {
+function intoDeg(walk, aim, type, surroundings) {
   if (runsOnward(type)) return bearingIfApart(aim, walk[aim.index + 1]);
   return throughDoorDeg(walk, aim, surroundings);
 }
@@ -24,7 +24,7 @@ function sideAt(angle, aheadDeg) {
 }
 
 /** With no wall on the map, a short last edge or else the room's middle shows a door's side. */
-function unmappedSide(walk, aim, { place }, alongDeg, surroundings) {
+function unmappedSide(walk, aim, place, alongDeg, surroundings) {
   const before = walk[aim.index - 1];
   const edgeDeg = bearingIfApart(before, aim) ?? alongDeg;
   const edgeSide = sideAt(turnDeg(alongDeg, edgeDeg), ALONG_WALL_DEG);
@@ -47,7 +47,8 @@ function unmappedSide(walk, aim, { place }, alongDeg, surroundings) {
  * lead to it. A turn away from a sign always stays.
  * @returns {{ side?: string, alongDeg?: number }} `alongDeg` is the way walked before those paces
  */
-export function approach(walk, leg, passage, { bends, lastDeg }, surroundings) {
+export function approach(leg, passage, { bends, lastDeg }, trip) {
+  const { walk, surroundings } = trip;
   const { start, aim, departure } = leg;
   if (lastDeg === undefined) return {};
   const mappedDeg = intoDeg(walk, aim, passage, surroundings);
@@ -64,11 +65,12 @@ export function approach(walk, leg, passage, { bends, lastDeg }, surroundings) {
   }
   if (mappedDeg !== undefined || turned) {
     const doorDeg = mappedDeg ?? lastDeg;
-    const aheadDeg = turned || runsOnward(passage.type) ? TURNED_TO_SIDE_DEG : ALONG_WALL_DEG;
+    const aheadDeg = turned || runsOnward(passage) ? TURNED_TO_SIDE_DEG : ALONG_WALL_DEG;
     return { side: sideAt(turnDeg(alongDeg, doorDeg), aheadDeg), alongDeg };
   }
 
-  return aim === start ? {} : unmappedSide(walk, aim, passage, alongDeg, surroundings);
+  const room = passage === 'door' && !trip.place.undrawn ? trip.place : undefined;
+  return aim === start ? {} : unmappedSide(walk, aim, room, alongDeg, surroundings);
 }
 
 /**

@@ -1,8 +1,8 @@
 // What to send a walker towards.
-import { turnDeg } from '../../utils/geo.js';
+import { turnDeg } from '../../../utils/geo.js';
 import { roomAhead } from './rooms.js';
-import { nameFor } from './surroundings.js';
-import { bearing, frameAt, spotFrom } from './walk.js';
+import { nameFor } from '../labels.js';
+import { bearing, frameAt, spotFrom } from '../walk.js';
 
 const FIRST_STRETCH_M = 10;
 const ACROSS_A_SQUARE_M = 40;
@@ -42,14 +42,14 @@ function sightAhead(from, deg, surroundings) {
  * What a turn with no room beside it sends the walker towards, on the stretch up to point `until`.
  * The last turn of a leg needs no distant sight, since its walk names the leg's goal.
  */
-export function sightAfterTurn(walk, { end, outDeg }, until, leg, surroundings) {
+export function sightAfterTurn({ end, outDeg }, until, leg, { walk, ownRooms, surroundings }) {
   const isLast = until === leg.aim;
   const stretchM = until.atM - end.atM;
   let goal;
   if (!isLast && nearestAhead([leg.aim], end, outDeg, NEARLY_THERE_M)) goal = leg.goal;
   else if (isLast && stretchM < WORTH_AIMING_M) return undefined;
   else if (end.node.buildingId != null) {
-    goal = roomAhead(walk, end, until, FIRST_STRETCH_M, leg.ownRooms, surroundings);
+    goal = roomAhead(walk, end, until, FIRST_STRETCH_M, ownRooms, surroundings);
   } else if (!isLast && stretchM >= WORTH_AIMING_M) goal = sightAhead(end, outDeg, surroundings);
   return goal && { relation: 'towards', ...goal };
 }
@@ -58,7 +58,7 @@ export function sightAfterTurn(walk, { end, outDeg }, until, leg, surroundings) 
  * The fields that send off someone whose facing is unknown, on the stretch between two points:
  * `towards`, something to aim at, and `compassDeg` outdoors or where that is round a corner.
  */
-export function bearings(walk, from, to, leg, surroundings) {
+export function bearings(from, to, leg, { walk, ownRooms, surroundings }) {
   const reachM = surroundings.isInSquare(walk, from.index) ? ACROSS_A_SQUARE_M : FIRST_STRETCH_M;
   const deg = bearing(from, spotFrom(walk, from, Math.min(reachM, to.atM - from.atM)));
   const compassDeg = Math.round(deg) % 360;
@@ -68,9 +68,9 @@ export function bearings(walk, from, to, leg, surroundings) {
   if (from.node.buildingId == null || to.node.buildingId == null) {
     towards = isNear ? goal : sightAhead(from, deg, surroundings);
   } else {
-    const inSight = roomAhead(walk, from, to, Infinity, leg.ownRooms, surroundings) ?? goal;
+    const inSight = roomAhead(walk, from, to, Infinity, ownRooms, surroundings) ?? goal;
     if (inSight) return { towards: inSight };
-    towards = roomAhead(walk, to, leg.aim, NEARLY_THERE_M, leg.ownRooms, surroundings) ?? leg.goal;
+    towards = roomAhead(walk, to, leg.aim, NEARLY_THERE_M, ownRooms, surroundings) ?? leg.goal;
   }
   return towards ? { towards, compassDeg } : { compassDeg };
 }

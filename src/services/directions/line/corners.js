@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
-import { turnDeg } from '../../utils/geo.js';
-import { bearing, frameAt, metresBetween } from './walk.js';
+import { turnDeg } from '../../../utils/geo.js';
+import { bearing, frameAt, metresBetween } from '../walk.js';
 
 const WOBBLE_M = 1;
 // The tangent of half a degree.
@@ -18,9 +18,9 @@ const SPIN_DEG = 210;
 
 /**
  * @typedef {object} Corner One bend, or several that a walker takes as one move.
- * @property {import('./walk.js').Point} point where it begins
- * @property {import('./walk.js').Point} apex its sharpest bend
- * @property {import('./walk.js').Point} end where it ends
+ * @property {import('../walk.js').Point} point where it begins
+ * @property {import('../walk.js').Point} apex its sharpest bend
+ * @property {import('../walk.js').Point} end where it ends
  * @property {number} inDeg the compass direction walked before it
  * @property {number} outDeg the compass direction walked after it
  * @property {number} angle degrees turned, to the right if positive

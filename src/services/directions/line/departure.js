@@ -1,5 +1,5 @@
-import { turnDeg } from '../../utils/geo.js';
-import { bearing, bearingIfApart, pointedAlong } from './walk.js';
+import { turnDeg } from '../../../utils/geo.js';
+import { bearing, bearingIfApart, pointedAlong } from '../walk.js';
 
 const ONE_OPENING_DEG = 80;
 
@@ -58,7 +58,10 @@ export function departFromStart(walk, headingDeg, surroundings) {
 }
 
 /** The departure after a passage, which the walker came to heading `arrivalDeg`. */
-export function departFromPassage(walk, { type, first, last }, arrivalDeg, surroundings) {
+export function departFromPassage(walk, move, arrivalDeg, surroundings) {
+  const type = move.passage;
+  const first = move.point.index;
+  const last = move.goesOnFrom.index;
   if (type === 'lift' || type === 'stairs') {
     return { index: last, facingDeg: wayOutDeg(walk, last, surroundings), from: type };
   }

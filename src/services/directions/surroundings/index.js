@@ -1,21 +1,11 @@
-import { doorsOf } from '../../utils/doors.js';
-import { boxAround, compassDeg, ringsContain } from '../../utils/geo.js';
-import { nearestOnRings } from '../../utils/rings.js';
-import { bearingIfApart } from './walk.js';
+import { doorsOf } from '../../../utils/doors.js';
+import { boxAround, compassDeg, ringsContain } from '../../../utils/geo.js';
+import { nearestOnRings } from '../../../utils/rings.js';
+import { bearingIfApart } from '../walk.js';
 
 const ON_WALL_M = 0.5;
 // Paths seldom meet five at a time, while the lines across a square nearly always do.
 const SQUARE_LINKS = 5;
-
-/** The names of a building or place, which a step keeps so that it can be worded alone. */
-export const nameFor = ({ nameAr, nameEn }) => (nameEn ? { nameAr, nameEn } : { nameAr });
-
-/** A place as something to walk to: its names and the code on its door. */
-export function placeGoal(place) {
-  const label = nameFor(place);
-  if (place.code) label.code = place.code;
-  return { type: 'place', label };
-}
 
 /** What a walker can see around the graph's nodes: doors, their rooms, walls and buildings. */
 export function createSurroundings(campus, graph) {

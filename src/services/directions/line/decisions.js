@@ -1,7 +1,7 @@
 // Which corners of a leg are decisions, and so worth a step.
-import { turnDeg } from '../../utils/geo.js';
+import { turnDeg } from '../../../utils/geo.js';
 import { SLIGHT_DEG, STRAIGHT_DEG } from './corners.js';
-import { bearing, spotFrom } from './walk.js';
+import { bearing, spotFrom } from '../walk.js';
 
 const TIGHT_BEND_M = 2;
 const JUNCTION_M = 5;

@@ -1,6 +1,7 @@
-import { turnDeg } from '../../utils/geo.js';
-import { LAST_PACES_M } from './approach.js';
-import { frameAt } from './walk.js';
+import { turnDeg } from '../../../utils/geo.js';
+import { LAST_PACES_M } from '../line/approach.js';
+import { roomOnTheWay } from '../surroundings/rooms.js';
+import { frameAt } from '../walk.js';
 
 const SAME_WALL_M = 1.2;
 const ON_THE_LINE_M = 0.3;
@@ -27,7 +28,7 @@ function lane(walk, from, door, outFromWall) {
  * Which door of its wall `door` is for someone who walks straight to it from `from`: 1 for the
  * first. Undefined where counting would not help, or a curved wall could make it wrong.
  */
-export function countDoors(walk, from, door, { side, alongDeg }, surroundings) {
+function countDoors(walk, from, door, side, alongDeg, surroundings) {
   const { x, y, nodes } = surroundings.graph;
   const sign = side === 'right' ? 1 : -1;
   const { facingDeg } = door.node;
@@ -58,4 +59,22 @@ export function countDoors(walk, from, door, { side, alongDeg }, surroundings) {
     if (passedM.every((metres) => Math.abs(metres - aheadM) > SAME_DOORWAY_M)) passedM.push(aheadM);
   }
   return passedM.length < MOST_DOORS_WORTH_COUNTING ? passedM.length + 1 : undefined;
+}
+
+/** Says which door of its wall the destination's is, or which outer room it lies behind. */
+export function describeDoor(moves, trip) {
+  const { walk, place, surroundings } = trip;
+  const { step, point: door, approachDeg } = moves[moves.length - 1];
+  const before = moves[moves.length - 2];
+  if (!before || door.node.buildingId == null || place.undrawn) return moves;
+
+  const isEntered = before.step.landmark?.relation === 'into';
+  const through = !isEntered && roomOnTheWay(before.straightFrom, trip);
+  const isInWall = door.node.kind === 'door' && !place.doorless;
+  if (through) step.through = through;
+  else if (isInWall && approachDeg !== undefined && step.side && step.side !== 'ahead') {
+    const count = countDoors(walk, before.straightFrom, door, step.side, approachDeg, surroundings);
+    if (count) step.doorCount = count;
+  }
+  return moves;
 }

@@ -1,5 +1,5 @@
-import { turnDeg } from '../../utils/geo.js';
-import { bearing } from './walk.js';
+import { turnDeg } from '../../../utils/geo.js';
+import { bearing } from '../walk.js';
 
 const STRAIGHT_ON_DEG = 50;
 const SQUARELY_DEG = 60;

@@ -1,0 +1,28 @@
+/** Tells the step before a turn what marks that turn. Of many junctions, none is "the" junction. */
+function foretellTurn({ step, corner, goal: ownMark }, mark) {
+  if (!mark || mark.relation === 'leaving' || mark.type === 'junction') return;
+  if (mark.label && mark.label.nameAr === step.towards?.label?.nameAr) return;
+  const { relation, ...goal } = mark;
+  step.goal = goal;
+  if (relation === 'after') goal.past = true;
+  // One room is enough for one step.
+  if (!goal.label || step.landmark?.relation !== 'towards') return;
+  if (corner && ownMark) step.landmark = ownMark;
+  else delete step.landmark;
+}
+
+/** Tells the step before a passage what it leads to. One that sets off names no side. */
+function foretellPassage({ step, isUnoriented }, { goal, step: { side, doorCount, through } }) {
+  if (through) step.goal = { ...goal, through };
+  else if (doorCount && !isUnoriented) step.goal = { type: 'door', side, doorCount };
+  else if (step.towards !== goal) step.goal = goal;
+}
+
+/** Says where the walk of each step ends. */
+export function nameGoals(moves) {
+  for (let i = 1; i < moves.length; i++) {
+    if (moves[i].passage) foretellPassage(moves[i - 1], moves[i]);
+    else foretellTurn(moves[i - 1], moves[i].goal);
+  }
+  return moves;
+}

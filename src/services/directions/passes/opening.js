@@ -1,0 +1,47 @@
+import { placeGoal } from '../labels.js';
+import { createMove } from '../move.js';
+
+// A turn this soon is told by what the walker has just left: "Once inside, turn left".
+const AT_ONCE_M = 4.5;
+const ABOUT_TURN_DEG = 150;
+
+/** Puts first the move that gets a walker going. */
+export const addOpening = (moves, { walk }) => [createMove(walk[0], { kind: 'walk' }), ...moves];
+
+function tellWhatWasLeft(step, { from, room }) {
+  if (from) step.from = from;
+  if (room) step.place = placeGoal(room);
+}
+
+function followsAtOnce({ corner, leg: { departure, start } }) {
+  if (!corner || !departure.from || departure.facingDeg === undefined) return false;
+  return corner.point.atM - start.atM <= (departure.from === 'sign' ? 0 : AT_ONCE_M);
+}
+
+/** Tells a turn that comes straight after a sign, a door or a climb together with that. */
+export function joinFirstTurns(moves) {
+  const joined = [moves[0]];
+  tellWhatWasLeft(moves[0].step, moves[0].leg.departure);
+  for (let i = 1; i < moves.length; i++) {
+    const before = moves[i - 1];
+    const move = moves[i];
+    if (before.corner || move.passage || !followsAtOnce(move)) {
+      joined.push(move);
+    } else if (before.passage === 'exit') {
+      // GPS takes over at the exit, and would pass a turn that is right outside it unseen.
+      before.step.nextTurn = move.step;
+      before.straightFrom = move.straightFrom;
+    } else {
+      const { step, corner, leg } = move;
+      tellWhatWasLeft(step, leg.departure);
+      if (step.from === 'sign' && Math.abs(corner.angle) > ABOUT_TURN_DEG) step.around = true;
+      if (!before.passage) move.point = move.goesOnFrom = joined.pop().point;
+      joined.push(move);
+    }
+  }
+  return joined;
+}
+
+/** Drops an opening that has nothing to say, since the route begins at a passage. */
+export const dropEmptyOpening = (moves) =>
+  moves[1].passage && moves[1].point.index === 0 ? moves.slice(1) : moves;
