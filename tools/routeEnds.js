@@ -5,11 +5,8 @@ import { placeFinder } from './placeFinder.js';
 
 const LNG_LAT = /^([-+]?\d+(?:\.\d+)?)\s*,\s*([-+]?\d+(?:\.\d+)?)$/;
 
-const SNAP_PROBLEMS = {
-  insideBuilding: 'is inside a building, which says nothing of the floor. Name a place or QR code',
-  farFromCampus: 'is far from the campus. Give the longitude first, then the latitude',
-  needStart: 'has no usable path within 40 m',
-};
+// What a phone's GPS claims under an open sky.
+const ACCURACY_M = 5;
 
 function onlyOne(places, text, campus) {
   if (places.length <= 1) return places[0];
@@ -32,28 +29,25 @@ export function findDestination(campus, text) {
   throw new InputError(`No place has the code or id "${text}". The search command finds both.`);
 }
 
-async function snapped(campus, [text, lng, lat], stepFree) {
-  const { createSnapper } = await import('../src/services/guidance/snapping.js');
-  const { nodeIds, problem } = createSnapper(campus).snap({ lng: +lng, lat: +lat }, { stepFree });
-  if (problem) throw new InputError(`${text} ${SNAP_PROBLEMS[problem]}.`);
-  return nodeIds.map((nodeId) => ({ nodeId }));
+const atSign = (anchor) =>
+  anchor && { spot: { nodeId: anchor.nodeId, headingDeg: anchor.headingDeg ?? undefined } };
+
+const atPlace = (place) => place && { spot: { placeId: place.id } };
+
+function atPosition(text) {
+  const [, lng, lat] = LNG_LAT.exec(text.trim()) ?? [];
+  return lng && { fix: { lng: Number(lng), lat: Number(lat), accuracyM: ACCURACY_M } };
 }
 
-/**
- * Where a route may start, best first. What is written exactly is preferred to what is only alike.
- * @returns {Promise<{ nodeId: string, headingDeg?: number }[]>}
- */
-export async function findStarts(campus, text, stepFree) {
-  const position = LNG_LAT.exec(text.trim());
-  const atDoor = (place) => place && { nodeId: place.doorNodeId };
-  const start =
-    campus.qrAnchors.find(({ code }) => code === text) ??
-    atDoor(placeWritten(campus, text)) ??
-    (campus.nodes.some(({ id }) => id === text) ? { nodeId: text } : null);
-  if (start) return [start];
-  if (position) return snapped(campus, position, stepFree);
-
-  const alike = findAnchor(campus, text) ?? atDoor(placeAlike(campus, text));
-  if (alike) return [alike];
+/** Where a route starts, for the planner. What is written exactly is preferred to what is only alike. */
+export function findOrigin(campus, text) {
+  const origin =
+    atSign(campus.qrAnchors.find(({ code }) => code === text)) ??
+    atPlace(placeWritten(campus, text)) ??
+    (campus.nodes.some(({ id }) => id === text) ? { spot: { nodeId: text } } : null) ??
+    atPosition(text) ??
+    atSign(findAnchor(campus, text)) ??
+    atPlace(placeAlike(campus, text));
+  if (origin) return origin;
   throw new InputError(`"${text}" is no QR code, place code, place id, node id or lng,lat.`);
 }

@@ -121,7 +121,7 @@ test('between two buildings GPS guides only the part outdoors', () => {
   walker.go('B-001');
   walker.nextUntil((step) => step.exit);
   const exit = walker.card();
-  walker.standAt(0, -60, 20);
+  walker.standAt(0, -12, 20);
   expect(walker.card()).toBe(exit);
   walker.send('next');
   expect(walker.view().position.level).toBeUndefined();
@@ -131,6 +131,33 @@ test('between two buildings GPS guides only the part outdoors', () => {
   walker.standAt(-60, -40, 30);
   expect(walker.view().position).toMatchObject({ nodeId: 'entranceB', level: 0 });
   expect(walker.navStates).toEqual(['previewing', 'navigating']);
+});
+
+describe('on the card that says to leave the building', () => {
+  let exit;
+  beforeEach(() => {
+    walker = walkerOn(widerCampus());
+    walker.scan('A0');
+    walker.go('B-001');
+    walker.nextUntil((step) => step.exit);
+    exit = walker.card();
+  });
+
+  test('someone who walks out and strays is rerouted without pressing Next', () => {
+    walker.standAt(0, -20, 5);
+    expect(walker.view().stepIndex).toBe(exit.index + 1);
+    walker.standAt(-60, -40, 20);
+    expect(walker.view().start).toEqual({ source: 'gps', nodeId: 'avenue' });
+  });
+
+  test.each([
+    ['a few fixes that stray outside', () => [walker.standAt(0, -20, 4), walker.gps(0, -10)]],
+    ['fixes too rough to be clear of it', () => walker.gps(0, -30, { accuracyM: 25 })],
+    ['fixes far apart in time', () => [walker.gps(0, -30), walker.wait(20)]],
+  ])('%s confirm nothing', (name, getFixes) => {
+    for (let i = 0; i < 10; i += 1) getFixes();
+    expect(walker.card()).toBe(exit);
+  });
 });
 
 describe('leaving the route', () => {
@@ -188,13 +215,19 @@ describe('leaving the route', () => {
     expect(walker.view().start.nodeId).toBe('avenue');
   });
 
-  test('for ground with no path keeps the old line, says so once, and tries again', () => {
+  test('for ground with no path keeps the old line, and says so until there is a new one', () => {
     const { route } = walker.view();
     walker.standAt(500, -40, 90);
-    expect(walker.view()).toMatchObject({ navState: 'navigating', route });
-    expect(walker.notices).toEqual(['rerouteFailed']);
+    expect(walker.view()).toMatchObject({ route, setback: { reason: 'farFromCampus' } });
+    expect(walker.navStates).toEqual(['offRoute', 'navigating']);
     walker.standAt(-60, -100, 2);
-    expect(walker.view().start.nodeId).toBe('gate');
+    expect(walker.view()).toMatchObject({ start: { nodeId: 'gate' }, setback: null });
+  });
+
+  test('by a GPS that may be wrong still lets the walker go on by hand', () => {
+    walker.standAt(500, -40, 20);
+    walker.send('next');
+    expect(walker.view()).toMatchObject({ stepIndex: 1, setback: null });
   });
 
   test('onto ground with stairs only says that no step-free way is left', () => {
@@ -204,6 +237,8 @@ describe('leaving the route', () => {
     setOff(campus, [0, -40], 'A-203', true);
     walker.standAt(-60, -100, 20);
     expect(walker.view().route.startNodeId).toBe('courtyard');
-    expect(walker.notices).toEqual(['rerouteFailedStepFree']);
+    expect(walker.view().setback.reason).toBe('noStepFreeRoute');
+    walker.standAt(0, -40, 2);
+    expect(walker.view().setback).toBeNull();
   });
 });

@@ -27,6 +27,7 @@ const anyEvent = fc.oneof(
   { weight: 2, arbitrary: fc.constantFrom(...RARE).map((type) => ({ type })) },
   { weight: 1, arbitrary: ofType('scan', { anchor: fc.constantFrom(...campus.qrAnchors) }) },
   { weight: 1, arbitrary: ofType('chooseStart', { placeId }) },
+  { weight: 1, arbitrary: ofType('reopen', { index: fc.nat(1) }) },
   { weight: 1, arbitrary: ofType('stepFree', { on: fc.boolean() }) },
 );
 
@@ -36,7 +37,12 @@ function frozen(value) {
   return Object.freeze(value);
 }
 
-const withoutRouteId = (state) => ({ ...state, route: state.route && { ...state.route, id: '' } });
+const withoutId = (route) => route && { ...route, id: '' };
+const withoutRouteId = (state) => ({
+  ...state,
+  route: withoutId(state.route),
+  normalRoute: withoutId(state.normalRoute),
+});
 
 test('any run of events makes only the listed moves, repeatably, and changes no argument', () => {
   const visited = new Set();

@@ -4,8 +4,8 @@ import os from 'node:os';
 import path from 'node:path';
 
 import { ENGINES, runOn } from '../../bench/engines.js';
+import { createReplay } from '../../bench/walks/replay.js';
 import { loadDemoCampus } from '../support/demoCampus.js';
-import { createReplay } from './replay.js';
 import { main as shortReplay } from './shortReplay.js';
 
 const SAMPLES = process.env.CAMPUS_SAMPLES;

@@ -1,4 +1,4 @@
-import { createReplay } from './replay.js';
+import { createReplay } from '../../bench/walks/replay.js';
 
 /** A few walks and departures, for comparing engines. */
 export function main(campus) {

@@ -1,8 +1,4 @@
-import { guide } from '../../src/services/guidance/guide.js';
-import { journeyView } from '../../src/services/guidance/journeyView.js';
-import { findAnchor } from '../../src/services/guidance/signs.js';
-import { INITIAL_STATE } from '../../src/services/guidance/state.js';
-import { wakeTime } from '../../src/services/guidance/tracking.js';
+import { walkerIn } from '../../bench/walks/walker.js';
 import { createWorld } from '../../src/services/guidance/world.js';
 import { sketchCampus } from '../support/sketchCampus.js';
 import { smallCampus } from '../support/smallCampus.js';
@@ -10,68 +6,19 @@ import { smallCampus } from '../support/smallCampus.js';
 export const MINUTES = 60;
 const { lngLat } = sketchCampus();
 
-/** Drives the state machine as the store does, on a clock of its own. */
-export function walkerIn(world) {
-  let state = INITIAL_STATE;
-  let now = Date.UTC(2026, 8, 20, 8);
-  const notices = [];
-  const navStates = [];
-
-  function send(type, fields) {
-    const before = state;
-    state = guide(world, state, { type, ...fields }, now);
-    if (state.notice) notices.push(state.notice.kind);
-    if (state.navState !== before.navState) navStates.push(state.navState);
+/** A walker whose fixes are given in a sketched campus's metres. */
+export function walkerOn(campus = smallCampus()) {
+  const walker = walkerIn(createWorld(campus));
+  /** One fix, a second from now. */
+  function gps(x, y, options) {
+    walker.wait(1);
+    walker.fixAt(lngLat(x, y), options);
   }
-
-  function wait(seconds) {
-    const until = now + seconds * 1000;
-    for (let due = wakeTime(state); due !== null && due <= until; due = wakeTime(state)) {
-      now = Math.max(now, due);
-      send('tick');
-    }
-    now = until;
+  function standAt(x, y, seconds, options) {
+    for (let i = 0; i < seconds; i += 1) gps(x, y, options);
   }
-
-  function fixAt([lng, lat], { accuracyM = 5, ageS = 0 } = {}) {
-    send('fix', { fix: { lng, lat, accuracyM, at: now - ageS * 1000 } });
-  }
-
-  const walker = {
-    notices,
-    navStates,
-    send,
-    wait,
-    fixAt,
-    view: () => journeyView(world, state),
-    card: () => state.route.steps[state.stepIndex],
-    /** One fix, a second from now, in a sketched campus's metres. */
-    gps(x, y, options) {
-      wait(1);
-      fixAt(lngLat(x, y), options);
-    },
-    standAt(x, y, seconds, options) {
-      for (let i = 0; i < seconds; i += 1) walker.gps(x, y, options);
-    },
-    scan: (code) => send('scan', { anchor: findAnchor(world.campus, code) }),
-    choose: (placeId) => send('chooseStart', { placeId }),
-    preview: (placeId, stepFreeDefault = false) => send('preview', { placeId, stepFreeDefault }),
-    go(placeId, stepFree) {
-      walker.preview(placeId, stepFree);
-      send('start');
-    },
-    /** Confirms steps until the card shows one that passes the test. */
-    nextUntil(isWanted) {
-      while (!isWanted(walker.card())) {
-        if (state.navState === 'arrived') throw new Error('The route has no such step');
-        send('next');
-      }
-    },
-  };
-  return walker;
+  return { ...walker, gps, standAt };
 }
-
-export const walkerOn = (campus = smallCampus()) => walkerIn(createWorld(campus));
 
 export const ofKind = (kind) => (step) => step.kind === kind;
 

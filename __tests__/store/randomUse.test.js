@@ -46,6 +46,7 @@ const anyAction = fc.oneof(
   act(20, 'nextStep'),
   act(4, 'previousStep'),
   act(4, 'reportBlocked'),
+  act(2, 'reopenWay', fc.nat(1)),
   act(4, 'setStepFree', fc.boolean()),
   act(4, 'startFromMyLocation'),
   act(3, 'chooseStartPlace', anyPlace),
@@ -96,7 +97,7 @@ test('random use never crashes, breaks a limit or loses what the screen showed',
     const app = await launchLoaded({ campus });
     app.needLocation();
     for (const id of placeIds.slice(-95)) app.toggleFavourite(id);
-    app.useJourney.subscribe(({ navState }) => seen.add(navState));
+    app.useJourney.subscribe(({ navState, setback }) => seen.add(setback?.reason ?? navState));
 
     for (const [name, ...args] of [...actions, lastAction]) {
       if (PHONE[name]) await PHONE[name](...args);

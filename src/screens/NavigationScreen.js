@@ -6,8 +6,11 @@ import AppText from '../components/common/AppText.js';
 import Button from '../components/common/Button.js';
 import ConfirmDialog from '../components/common/ConfirmDialog.js';
 import IconButton from '../components/common/IconButton.js';
+import ClosedWays from '../components/route/ClosedWays.js';
 import InstructionCard from '../components/route/InstructionCard.js';
+import MapLimits from '../components/route/MapLimits.js';
 import RouteLayout from '../components/route/RouteLayout.js';
+import StepActions from '../components/route/StepActions.js';
 import LanguageChoice from '../components/settings/LanguageChoice.js';
 import { useBackButton } from '../hooks/useBackButton.js';
 import { useFollowWalker } from '../hooks/useFollowWalker.js';
@@ -15,7 +18,7 @@ import { useLocale } from '../hooks/useLocale.js';
 import { usePlaceText } from '../hooks/usePlaceText.js';
 import { formatDistance, formatMinutes } from '../i18n/quantities.js';
 import { useCampus } from '../store/campusStore.js';
-import { endJourney, nextStep, previousStep, useJourney } from '../store/journeyStore.js';
+import { endJourney, useJourney } from '../store/journeyStore.js';
 import { useMapView } from '../store/mapViewStore.js';
 import { followWalker } from '../store/routeView.js';
 import { styles as layout } from '../styles/layout.styles.js';
@@ -66,58 +69,37 @@ export function NavigationScreen() {
           </View>
         }
         summary={
-          !hasArrived && (
-            <View style={layout.wrappingRow}>
-              <Button
-                testID="rescan"
-                look="tinted"
-                icon="qr"
-                title={t('navigation.rescan')}
-                style={layout.grow}
-                onPress={() => navigation.navigate('QrScan')}
-              />
-              <Button
-                testID="end"
-                look="tinted"
-                icon="close"
-                title={t('navigation.end')}
-                style={layout.grow}
-                onPress={() => endJourney()}
-              />
-            </View>
-          )
-        }
-        footer={<LanguageChoice />}
-        actionsKey={hasArrived ? 'end' : 'next'}
-        actions={
-          <View style={layout.row}>
-            <IconButton
-              testID="previous-step"
-              look="outline"
-              icon="previous"
-              label={t('navigation.previous')}
-              disabled={stepIndex === 0}
-              onPress={() => previousStep()}
-            />
-            {hasArrived ? (
-              <Button
-                testID="end"
-                icon="check"
-                title={t('navigation.end')}
-                style={layout.fill}
-                onPress={() => endJourney()}
-              />
-            ) : (
-              <Button
-                testID="next-step"
-                title={t(isLastStep ? 'navigation.confirmArrival' : 'navigation.next')}
-                endIcon={isLastStep ? 'check' : 'next'}
-                style={layout.fill}
-                onPress={() => nextStep()}
-              />
+          <>
+            {isLastStep && route.stepFree && <MapLimits route={route} />}
+            {!hasArrived && (
+              <View style={layout.wrappingRow}>
+                <Button
+                  testID="rescan"
+                  look="tinted"
+                  icon="qr"
+                  title={t('navigation.rescan')}
+                  style={layout.grow}
+                  onPress={() => navigation.navigate('QrScan')}
+                />
+                <Button
+                  testID="end"
+                  look="tinted"
+                  icon="close"
+                  title={t('navigation.end')}
+                  style={layout.grow}
+                  onPress={() => endJourney()}
+                />
+              </View>
             )}
-          </View>
+          </>
         }
+        footer={
+          <>
+            {!hasArrived && <ClosedWays />}
+            <LanguageChoice />
+          </>
+        }
+        actions={<StepActions />}
       />
       {askingToEnd && (
         <ConfirmDialog

@@ -6,6 +6,7 @@ import Button from '../components/common/Button.js';
 import Notice from '../components/common/Notice.js';
 import SwitchRow from '../components/common/SwitchRow.js';
 import Tag from '../components/common/Tag.js';
+import MapLimits, { isOnlyUnmapped } from '../components/route/MapLimits.js';
 import ProblemActions from '../components/route/ProblemActions.js';
 import ProblemAdvice from '../components/route/ProblemAdvice.js';
 import RouteEnds from '../components/route/RouteEnds.js';
@@ -14,13 +15,16 @@ import { LIVE_REGION, useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useBackButton } from '../hooks/useBackButton.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { formatDistance, formatFloorChanges, formatMinutes } from '../i18n/quantities.js';
+import { wordSummary } from '../services/directions/wording.js';
 import { endJourney, setStepFree, startNavigation, useJourney } from '../store/journeyStore.js';
+import { clearSelection, useMapView } from '../store/mapViewStore.js';
 import { showWholeRoute } from '../store/routeView.js';
 import { styles as layout } from '../styles/layout.styles.js';
 
-const previewFields = ({ route, problem, stepFree, stairsWarning, destPlaceId }) => ({
+const previewFields = ({ route, problem, setback, stepFree, stairsWarning, destPlaceId }) => ({
   route,
   problem,
+  setback,
   stepFree,
   stairsWarning,
   destPlaceId,
@@ -28,13 +32,18 @@ const previewFields = ({ route, problem, stepFree, stairsWarning, destPlaceId })
 
 export function RoutePreviewScreen() {
   const { language, t } = useLocale();
-  const { route, problem, stepFree, stairsWarning, destPlaceId } = useJourney(
+  const { route, problem, setback, stepFree, stairsWarning, destPlaceId } = useJourney(
     useShallow(previewFields),
   );
   const headline = route ? formatMinutes(route.etaMin, language) : t(`preview.${problem}.title`);
-  useAnnouncement(headline);
+  const gist = route && wordSummary(route, language);
+  useAnnouncement([gist, headline].filter(Boolean).join(t('separator')));
   useBackButton(endJourney);
   useEffect(showWholeRoute, [route, destPlaceId]);
+  // Back returns to the place that the preview was opened from, while that is its destination.
+  useEffect(() => {
+    if (useMapView.getState().selectedPlaceId !== destPlaceId) clearSelection();
+  }, [destPlaceId]);
 
   return (
     <RouteLayout
@@ -42,12 +51,23 @@ export function RoutePreviewScreen() {
       header={<RouteEnds />}
       steps={route?.steps}
       headline={
-        <AppText testID="route-headline" variant="title" role="heading" {...LIVE_REGION}>
-          {headline}
-        </AppText>
+        <>
+          {gist && (
+            <AppText testID="route-gist" variant="label" style={layout.wholeLine} {...LIVE_REGION}>
+              {gist}
+            </AppText>
+          )}
+          <AppText testID="route-headline" variant="title" role="heading" {...LIVE_REGION}>
+            {headline}
+          </AppText>
+        </>
       }
       summary={
         <>
+          {setback && (
+            <Notice testID="swap-failed" text={t(`preview.noWayBack.${setback.reason}`)} />
+          )}
+          {route && <MapLimits route={route} />}
           {route ? (
             <View style={layout.wrappingRow}>
               <Tag testID="route-distance" text={formatDistance(route.totalM, language)} />
@@ -68,11 +88,17 @@ export function RoutePreviewScreen() {
           />
         </>
       }
-      actionsKey={problem ?? 'start'}
       actions={
         route ? (
           <>
-            {stairsWarning && <Notice testID="stairs-warning" text={t('preview.stairsWarning')} />}
+            {stairsWarning && (
+              <Notice
+                testID="stairs-warning"
+                text={t(
+                  isOnlyUnmapped(route) ? 'preview.unmappedWarning' : 'preview.stairsWarning',
+                )}
+              />
+            )}
             <Button
               testID="start-navigation"
               icon="directions"

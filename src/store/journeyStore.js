@@ -24,7 +24,7 @@ let earlyActions = [];
 /** Publishes a view, keeping the parts that are unchanged so that a GPS tick redraws little. */
 function publish(view) {
   const shown = useJourney.getState();
-  for (const part of ['position', 'start', 'shownFloor']) {
+  for (const part of ['position', 'start', 'shownFloor', 'setback']) {
     if (shallow(shown[part], view[part])) view[part] = shown[part];
   }
   if (!shallow(shown, view)) useJourney.setState(view);
@@ -35,6 +35,7 @@ function feelChange(before, after) {
     if (after.navState === 'arrived') return feelArrival();
     if (after.navState === 'offRoute') return feelOffRoute();
   }
+  if (isRunning(after) && after.setback && !before.setback) return feelOffRoute();
   const showsNewStep = after.route !== before.route || after.stepIndex !== before.stepIndex;
   return isRunning(before) && isRunning(after) && showsNewStep ? feelStep() : undefined;
 }
@@ -48,6 +49,10 @@ function scheduleWake(state) {
   wakeTimer.unref?.();
 }
 
+/** Some messages give the phone's reason for having no fix. */
+const tell = (notice) =>
+  showToast(notice.kind, { ...notice, status: useLocationStatus.getState().status });
+
 function dispatch(event) {
   const world = loadedWorld();
   const before = guidanceState.getState();
@@ -57,7 +62,7 @@ function dispatch(event) {
   feelChange(before, after);
   if (before.navState === 'previewing' && isRunning(after)) recordRecent(after.destPlaceId);
   publish(journeyView(world, after));
-  if (after.notice) showToast(after.notice.kind, after.notice);
+  if (after.notice) tell(after.notice);
 }
 
 function whenLoaded(action) {
@@ -104,10 +109,10 @@ export function scanCode(text, { quiet = false } = {}) {
   return anchor !== null;
 }
 
-/** Hands the start back to GPS, and asks for the permission if it is missing and can be had. */
+/** Hands the position to GPS, after asking for the permission if it is missing. */
 export async function startFromMyLocation() {
+  await requestLocation();
   send({ type: 'myLocation' });
-  if (useLocationStatus.getState().canAskAgain) await requestLocation();
 }
 
 export const setStepFree = (on) => send({ type: 'stepFree', on });
@@ -119,4 +124,5 @@ export const startNavigation = () => send({ type: 'start' });
 export const nextStep = () => send({ type: 'next' });
 export const previousStep = () => send({ type: 'previous' });
 export const reportBlocked = () => send({ type: 'blocked' });
+export const reopenWay = (index) => send({ type: 'reopen', index });
 export const endJourney = () => send({ type: 'end' });

@@ -3,7 +3,8 @@ import { colors } from '../theme/colors.js';
 import { radius, space } from '../theme/metrics.js';
 
 export const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  card: { backgroundColor: colors.primary },
+  content: { gap: space.sm, padding: space.lg },
   glyph: {
     alignSelf: 'flex-start',
     padding: 10,

@@ -3,7 +3,7 @@ import { colors } from '../theme/colors.js';
 import { radius, space } from '../theme/metrics.js';
 
 export const styles = StyleSheet.create({
-  fields: { flex: 1, gap: space.sm },
+  fields: { gap: space.sm },
   field: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,35 +1,31 @@
 import { withoutIsolates } from '../../src/i18n/bidi.js';
 import { nameOf } from '../../src/i18n/names.js';
 import { formatDistance, formatFloorChanges, formatMinutes } from '../../src/i18n/quantities.js';
-import { createRouter } from '../../src/services/routing/createRouter.js';
+import { lacksStart, planTrip } from '../../src/services/guidance/planner.js';
+import { createWorld } from '../../src/services/guidance/world.js';
 import { readBuiltCampus } from '../campus/builtFolder.js';
 import { InputError } from '../InputError.js';
-import { findDestination, findStarts } from '../routeEnds.js';
+import { findDestination, findOrigin } from '../routeEnds.js';
 import { print, printJson } from '../terminal.js';
 
+const PROBLEMS = {
+  insideBuilding: 'is inside a building, which says nothing of the floor. Name a place or QR code.',
+  farFromCampus: 'is far from the campus. Give the longitude first, then the latitude.',
+  needStart: 'has no usable path within 40 m.',
+  noStepFreeRoute: 'No step-free route to this place. Leave out --step-free for the normal route.',
+  noRoute: 'No route to this place.',
+};
+
 /** The `route` command. */
-export async function run({ from, to, stepFree = false, lang: language, json, campus: folder }) {
+export function run({ from, to, stepFree = false, lang: language, json, campus: folder }) {
   const campus = readBuiltCampus(folder);
   const place = findDestination(campus, to);
-  const router = createRouter(campus, { language });
+  const trip = { origin: findOrigin(campus, from), destPlaceId: place.id, stepFree, language };
+  const { route, problem } = planTrip(createWorld(campus), trip);
 
-  async function firstRoute(avoidsStairs) {
-    for (const { nodeId, headingDeg } of await findStarts(campus, from, avoidsStairs)) {
-      const route = router.route(nodeId, place.id, avoidsStairs, { headingDeg });
-      if (route) return route;
-    }
-    return null;
-  }
-
-  const route = await firstRoute(stepFree);
+  if (lacksStart({ problem })) throw new InputError(`${from.trim()} ${PROBLEMS[problem]}`);
   if (json) printJson(route);
-  if (!route) {
-    throw new InputError(
-      stepFree && (await firstRoute(false))
-        ? 'No step-free route to this place. Leave out --step-free for the normal route.'
-        : 'No route to this place.',
-    );
-  }
+  if (problem) throw new InputError(PROBLEMS[problem]);
   if (json) return;
 
   const summary = [

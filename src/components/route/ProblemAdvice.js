@@ -2,14 +2,14 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useGates } from '../../hooks/useGates.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useLocationProblem } from '../../hooks/useLocationProblem.js';
 import { isolate } from '../../i18n/bidi.js';
 import { nameOf } from '../../i18n/names.js';
-import { chooseStartPlace, confirmOutside } from '../../store/journeyStore.js';
+import { chooseStartPlace, confirmOutside, useJourney } from '../../store/journeyStore.js';
 import { styles as layout } from '../../styles/layout.styles.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
-import Notice from '../common/Notice.js';
+import LocationAdvice from '../map/LocationAdvice.js';
+import MapLimits, { isOnlyUnmapped } from './MapLimits.js';
 
 const MOST_GATES = 4;
 
@@ -17,15 +17,17 @@ const MOST_GATES = 4;
 export default function ProblemAdvice({ problem }) {
   const { language, t } = useLocale();
   const gates = useGates();
-  const locationProblem = useLocationProblem();
+  const normalRoute = useJourney((journey) => journey.normalRoute);
+  const body = normalRoute && isOnlyUnmapped(normalRoute) ? 'unmappedBody' : 'body';
   return (
     <View style={layout.stack} testID={`problem-${problem}`}>
       <AppText variant="small" color="textSoft">
-        {t(`preview.${problem}.body`)}
+        {t(`preview.${problem}.${body}`)}
       </AppText>
-      {problem === 'needStart' && locationProblem && (
-        <Notice icon="locate" text={locationProblem} />
+      {normalRoute?.crossesUnmappedGround && normalRoute.hasStairs && (
+        <MapLimits route={normalRoute} />
       )}
+      {problem === 'needStart' && <LocationAdvice />}
       {problem === 'insideBuilding' && (
         <Button
           testID="im-outside"

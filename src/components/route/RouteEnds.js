@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { isolate } from '../../i18n/bidi.js';
@@ -14,6 +15,7 @@ import Icon from '../common/Icon.js';
 import IconButton from '../common/IconButton.js';
 import ScreenHeader from '../common/ScreenHeader.js';
 import Touchable from '../common/Touchable.js';
+import HeaderScroll from './HeaderScroll.js';
 
 const SOURCE_ICONS = { gps: 'locate', qr: 'qr', manual: 'start' };
 
@@ -50,6 +52,7 @@ export default function RouteEnds() {
   const start = useJourney((journey) => journey.start);
   const destPlaceId = useJourney((journey) => journey.destPlaceId);
   const canSwap = useJourney((journey) => journey.canSwap);
+  const fields = useRef(null);
 
   const placeName = (placeId) => {
     const place = placeById.get(placeId);
@@ -67,25 +70,32 @@ export default function RouteEnds() {
 
   return (
     <ScreenHeader onBack={() => endJourney()}>
-      <View style={styles.fields}>
-        <EndField
-          purpose="start"
-          icon={SOURCE_ICONS[start?.source ?? 'manual']}
-          label={
-            start
-              ? t('preview.fromSource', {
-                  source: t(`preview.sources.${start.reached ? 'reached' : start.source}`),
-                })
-              : t('preview.from')
-          }
-          value={startName()}
-        />
-        <EndField
-          purpose="destination"
-          icon="pin"
-          label={t('preview.to')}
-          value={placeName(destPlaceId)}
-        />
+      <View style={layout.fill}>
+        {/* Where large text leaves room for one field, it is the destination with its code. */}
+        <HeaderScroll
+          ref={fields}
+          contentContainerStyle={styles.fields}
+          onContentSizeChange={() => fields.current.scrollToEnd({ animated: false })}
+        >
+          <EndField
+            purpose="start"
+            icon={SOURCE_ICONS[start?.source ?? 'manual']}
+            label={
+              start
+                ? t('preview.fromSource', {
+                    source: t(`preview.sources.${start.reached ? 'reached' : start.source}`),
+                  })
+                : t('preview.from')
+            }
+            value={startName()}
+          />
+          <EndField
+            purpose="destination"
+            icon="pin"
+            label={t('preview.to')}
+            value={placeName(destPlaceId)}
+          />
+        </HeaderScroll>
       </View>
       <IconButton
         testID="swap"

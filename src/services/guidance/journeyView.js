@@ -1,6 +1,7 @@
 import { floorOf } from '../../utils/floors.js';
-import { lacksStart } from './planning.js';
+import { lacksStart } from './planner.js';
 import { canSwap } from './preview.js';
+import { isHeldUp } from './progress.js';
 
 const sourceOf = (spot) => (spot.how === 'scanned' ? 'qr' : 'manual');
 
@@ -40,6 +41,19 @@ function remainingOf({ navState, route, stepIndex, liveDistanceM }) {
   return { remainingM, remainingMin: Math.max(1, Math.ceil(route.etaMin * share)) };
 }
 
+/** Why the route on show could not be replaced, and which closed way, if any, is the cause. */
+function setbackOf(state) {
+  const { setback, stepFree, closedSteps } = state;
+  if (!setback) return null;
+  const { problem, closedStep } = setback;
+  const noOtherWay = stepFree ? 'noOtherStepFreeWay' : 'noOtherWay';
+  return {
+    reason: closedStep ? noOtherWay : problem,
+    closedIndex: closedStep && closedSteps.indexOf(closedStep),
+    holdsUp: isHeldUp(state),
+  };
+}
+
 /** What the screens show of a guidance state. */
 export function journeyView(world, state) {
   const { navState, destPlaceId, stepFree, route, approach, problem, stepIndex } = state;
@@ -52,6 +66,9 @@ export function journeyView(world, state) {
     route,
     approach,
     problem,
+    normalRoute: state.normalRoute,
+    setback: setbackOf(state),
+    closedSteps: state.closedSteps,
     stairsWarning: state.stairsWarning,
     canSwap: canSwap(state),
     stepIndex,

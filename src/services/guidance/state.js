@@ -1,3 +1,6 @@
+import { NO_PLAN } from './planner.js';
+import { isRunning } from './whereabouts.js';
+
 /** Progress along one route. A new route starts it afresh. */
 export const NO_PROGRESS = {
   stepIndex: 0,
@@ -7,9 +10,13 @@ export const NO_PROGRESS = {
   cardHeldUntil: 0,
   liveDistanceM: null,
   reachedEntrance: false,
-  // The current spell off the route: { since, awaitsFix, rerouteFailed }. Time alone does not end a
-  // spell that awaits a fix.
+  // The run of fixes clear of the building that the card says to leave: { count, at }.
+  clearRun: null,
+  // The current spell off the route: { since, awaitsFix }. Time alone does not end a spell that
+  // awaits a fix.
   astray: null,
+  // Why the route on show could not be replaced: { origin, problem, closedStep }.
+  setback: null,
 };
 
 export const NO_JOURNEY = {
@@ -19,11 +26,10 @@ export const NO_JOURNEY = {
   stepFree: false,
   stairsWarning: false,
   language: undefined,
-  avoid: [],
+  // The steps whose lift, stairs, ramp or entrance the walker has reported blocked.
+  closedSteps: [],
   origin: null,
-  route: null,
-  approach: null,
-  problem: null,
+  ...NO_PLAN,
   // Set while the route runs from a chosen outdoor start that GPS has yet to see the walker on.
   awaitsWalker: false,
   ...NO_PROGRESS,
@@ -40,3 +46,10 @@ export const INITIAL_STATE = {
   // What the last event has to tell the walker: { kind, ...details }.
   notice: null,
 };
+
+export function endJourney(world, state) {
+  // A chosen start has served its route; outdoors, GPS may now take over from it.
+  const hasServed = isRunning(state) && state.spot?.how === 'chosen';
+  const spot = hasServed ? { ...state.spot, how: 'served' } : state.spot;
+  return { ...state, ...NO_JOURNEY, spot };
+}

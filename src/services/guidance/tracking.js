@@ -1,7 +1,15 @@
+import { watchForExit } from './leaving.js';
 import { legAt, locate } from './outdoorLeg.js';
-import { failureNotice, lacksStart, plan } from './planning.js';
-import { arrive, follow } from './progress.js';
-import { FRESH_FIX_MS, lapseTime, REACHED_M } from './whereabouts.js';
+import { lacksStart } from './planner.js';
+import { arrive, recompute } from './progress.js';
+import {
+  FRESH_FIX_MS,
+  hasMovedFrom,
+  isRunning,
+  lapseTime,
+  REACHED_M,
+  snapFix,
+} from './whereabouts.js';
 
 const OFF_ROUTE_M = 30;
 const OFF_ROUTE_MS = 15_000;
@@ -47,22 +55,11 @@ function metresToEnteredBuilding(world, { route, stepIndex, fix }, leg) {
 /** When the next `tick` event has something to do, or null. */
 export function wakeTime(state) {
   const { navState, astray, fix } = state;
-  if (navState === 'idle') return lapseTime(state);
+  if (!isRunning(state)) return lapseTime(state);
   if (!astray || astray.awaitsFix) return null;
   const due = astray.since + OFF_ROUTE_MS;
   if (navState === 'offRoute') return due + OFF_ROUTE_SHOWN_MS;
   return due - fix.at < FRESH_FIX_MS ? due : null;
-}
-
-function reroute(world, state, now) {
-  const planned = plan(world, state, { fix: state.fix }, now);
-  if (planned.route) return { ...follow(state, planned), notice: { kind: 'rerouted' } };
-
-  // Say why once, then keep trying quietly: at the next fix if that takes no search of the graph.
-  const { since, rerouteFailed } = state.astray;
-  const astray = { since: lacksStart(planned) ? since : now, awaitsFix: true, rerouteFailed: true };
-  const notice = rerouteFailed ? null : failureNotice(planned);
-  return { ...state, navState: 'navigating', astray, notice };
 }
 
 /** Leaves the route after 15 s away from it, and finds a new one a moment later. */
@@ -70,16 +67,27 @@ export function passTime(world, state, event, now) {
   const due = wakeTime(state);
   if (due === null || now < due) return state;
   if (now - state.fix.at >= FRESH_FIX_MS) return { ...state, navState: 'navigating', astray: null };
-  if (state.navState === 'offRoute' || state.astray.rerouteFailed)
-    return reroute(world, state, now);
+  if (state.navState === 'offRoute') return recompute(world, state, { fix: state.fix }, now);
   return { ...state, navState: 'offRoute', astray: { ...state.astray, since: now - OFF_ROUTE_MS } };
+}
+
+/** Looks for a route again, once GPS shows the walker somewhere that may have one. */
+function retryAfterFix(world, state, now) {
+  const { spot, fix, setback } = state;
+  if (spot?.indoors || spot?.how === 'chosen') return state;
+  const hasMoved = lacksStart(setback) || hasMovedFrom(world, setback.origin, fix);
+  const canStart = hasMoved && snapFix(world, state, fix, now, false).problem === null;
+  return canStart ? recompute(world, state, { fix }, now) : state;
 }
 
 /** Moves a running route on by the fix that has just become `state.fix`. */
 export function trackFix(world, state, now) {
   const { route, spot, fix } = state;
+  if (spot && fix.at < spot.at) return state;
+  if (state.setback) return retryAfterFix(world, state, now);
+  if (route.steps[state.stepIndex].exit) return watchForExit(world, state, now);
   const leg = legAt(world, route, state.stepIndex);
-  if (!leg || spot?.indoors || (spot && fix.at < spot.at)) return state;
+  if (!leg || spot?.indoors) return state;
 
   const where = locate(leg, fix, state.approach);
   const isOnLine = where.offLineM <= OFF_ROUTE_M;

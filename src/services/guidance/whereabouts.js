@@ -15,8 +15,9 @@ import { haversineM } from '../../utils/geo.js';
  * @property {string} [placeId]
  * @property {string} [anchorCode]
  * @property {number} [headingDeg]
+ * @property {number} [yieldsUntil] The walker asked for GPS, and a fix before this time takes over.
  *
- * @typedef {{ spot: Spot } | { fix: Fix }} Origin What a route is planned from.
+ * @typedef {{ spot: Spot, isSwapped?: boolean } | { fix: Fix }} Origin What a route is planned from.
  */
 
 export const REACHED_M = 8;
@@ -35,7 +36,7 @@ export const isUsableFix = (fix, now) =>
   Number.isFinite(fix.lat) &&
   fix.accuracyM > 0 &&
   fix.accuracyM <= WORST_ACCURACY_M &&
-  now - fix.at < FRESH_FIX_MS;
+  Math.abs(now - fix.at) < FRESH_FIX_MS;
 
 /** @returns {Spot} */
 export const spotAt = (world, how, nodeId, now, details) => ({
@@ -55,43 +56,47 @@ export const spotAtSign = (world, anchor, now) =>
     headingDeg: anchor.headingDeg ?? undefined,
   });
 
-const hasLapsed = (spot, now) => now - spot.at >= SPOT_HOLDS_MS;
+export const isKnownOutside = ({ saidOutsideAt }, now) =>
+  saidOutsideAt !== null && now - saidOutsideAt < SPOT_HOLDS_MS;
 
 export const snapFix = (world, state, fix, now, stepFree = state.stepFree) =>
-  world.snapper().snap(fix, {
-    stepFree,
-    knownOutside: state.saidOutsideAt != null && now - state.saidOutsideAt < SPOT_HOLDS_MS,
-  });
+  world.snapper().snap(fix, { stepFree, knownOutside: isKnownOutside(state, now) });
+
+/** Whether a fix is further from an origin than its own error would explain. */
+export const hasMovedFrom = (world, origin, fix) =>
+  metresBetween(fix, origin.fix ?? world.nodeById.get(origin.spot.nodeId)) >
+  fix.accuracyM + REACHED_M;
 
 /** Whether a new fix takes over from the known spot while no route is running. */
 export function fixReplacesSpot(world, state, now) {
   const { spot, fix } = state;
-  if (hasLapsed(spot, now)) return true;
   if (spot.indoors || spot.how === 'chosen' || fix.at < spot.at) return false;
   // A sign is more exact than a fix that agrees with it, and knows which way the walker faces.
-  const hasLeft = metresBetween(fix, world.nodeById.get(spot.nodeId)) > fix.accuracyM + REACHED_M;
-  return hasLeft && snapFix(world, state, fix, now, false).problem === null;
+  return (
+    hasMovedFrom(world, { spot }, fix) && snapFix(world, state, fix, now, false).problem === null
+  );
 }
+
+const lapsesAt = ({ spot, fix }) => (spot ? spot.at + SPOT_HOLDS_MS : fix.at + FIX_AS_START_MS);
+
+/** Whether an origin is too old to start a route. */
+export const hasLapsed = (origin, now) => now >= lapsesAt(origin);
 
 /** The last fix, while it can still start a route. */
-export const recentFix = ({ fix }, now) => (fix && now - fix.at < FIX_AS_START_MS ? fix : null);
+export const recentFix = ({ fix }, now) => (fix && !hasLapsed({ fix }, now) ? fix : null);
 
-/** When the known position becomes too old to start a route, or null if there is none. */
-export function lapseTime({ spot, fix }) {
-  if (spot) return spot.at + SPOT_HOLDS_MS;
-  return fix && fix.at + FIX_AS_START_MS;
+/** When the position or a preview's start next becomes too old, or null if there is neither. */
+export function lapseTime(state) {
+  const position = (state.spot || state.fix) && state;
+  const start = state.navState === 'previewing' && state.origin;
+  const times = [position, start].filter(Boolean).map(lapsesAt);
+  return times.length > 0 ? Math.min(...times) : null;
 }
-
-/** Forgets a position that is too old to start a route, so that the map stops marking it. */
-export const dropLapsed = (world, state, event, now) => ({
-  ...state,
-  spot: state.spot && !hasLapsed(state.spot, now) ? state.spot : null,
-  fix: recentFix(state, now),
-});
 
 /** @returns {?Origin} Where a new route would start. */
 export function currentOrigin(state, now) {
-  if (state.spot && (isRunning(state) || !hasLapsed(state.spot, now))) return { spot: state.spot };
+  const { spot } = state;
+  if (spot && (isRunning(state) || !hasLapsed({ spot }, now))) return { spot };
   const fix = recentFix(state, now);
   return fix && { fix };
 }

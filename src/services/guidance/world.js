@@ -1,4 +1,4 @@
-import { createRouter } from '../routing/createRouter.js';
+import { createRouter } from '../createRouter.js';
 import { createSnapper } from './snapping.js';
 
 function byId(records) {

@@ -3,8 +3,6 @@ import { colors } from '../theme/colors.js';
 import { radius, space } from '../theme/metrics.js';
 
 export const styles = StyleSheet.create({
-  // With very large text the header scrolls, so that the rest stays in reach.
-  header: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', backgroundColor: colors.primary },
   stage: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     marginHorizontal: space.sm,
@@ -14,15 +12,18 @@ export const styles = StyleSheet.create({
     // Chromium leaves the map undrawn where an opaque card would be if it were not slid away.
     ...Platform.select({ web: { opacity: 0.999 } }),
   },
-  untappable: { pointerEvents: 'none' },
   // A browser would scroll the closed sheet to a row that the keyboard reaches.
   unfocusable: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
-  summary: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  summary: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    backgroundColor: colors.surface,
   },
 });

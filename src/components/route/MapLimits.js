@@ -1,0 +1,31 @@
+import PropTypes from 'prop-types';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useCampus } from '../../store/campusStore.js';
+import { useJourney } from '../../store/journeyStore.js';
+import Notice from '../common/Notice.js';
+
+/** Whether a route may be step-free after all, for want of anything known against it. */
+export const isOnlyUnmapped = (route) => route.crossesUnmappedGround && !route.hasStairs;
+
+/** Says what a route takes on trust: open ground with no path, and a room that nobody has drawn. */
+export default function MapLimits({ route }) {
+  const { t } = useLocale();
+  const startPlaceId = useJourney((journey) => journey.start?.placeId);
+  const hasUndrawnEnd = useCampus(({ placeById }) =>
+    [startPlaceId, route.destPlaceId].some((id) => placeById.get(id)?.undrawn),
+  );
+  const limits = [
+    route.crossesUnmappedGround && t('mapLimits.openGround'),
+    hasUndrawnEnd && route.stepFree && t('mapLimits.stepFree'),
+    hasUndrawnEnd && t('mapLimits.undrawnRoom'),
+  ].filter(Boolean);
+  return limits.length > 0 && <Notice testID="map-limits" text={limits.join(' ')} />;
+}
+
+MapLimits.propTypes = {
+  route: PropTypes.shape({
+    destPlaceId: PropTypes.string.isRequired,
+    stepFree: PropTypes.bool.isRequired,
+    crossesUnmappedGround: PropTypes.bool,
+  }).isRequired,
+};
