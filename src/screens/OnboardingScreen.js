@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ActionBar from '../components/common/ActionBar.js';
@@ -10,15 +10,20 @@ import IconButton from '../components/common/IconButton.js';
 import Notice from '../components/common/Notice.js';
 import LanguageChoice from '../components/settings/LanguageChoice.js';
 import StepFreeDefault from '../components/settings/StepFreeDefault.js';
+import { overview } from '../data/campus.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useBackButton } from '../hooks/useBackButton.js';
+import { useHeight } from '../hooks/useHeight.js';
 import { useLocale } from '../hooks/useLocale.js';
+import { appNameOf } from '../i18n/appName.js';
 import { requestLocation } from '../store/locationStore.js';
 import { completeOnboarding } from '../store/settingsStore.js';
 import { styles } from '../styles/OnboardingScreen.styles.js';
 import { styles as layout } from '../styles/layout.styles.js';
 
 const PANELS = ['search', 'qr', 'stepFree'];
+// With less room than this beside the words, the picture would push them out of sight.
+const HERO_HEIGHT = 190;
 
 function finishWithLocation() {
   completeOnboarding();
@@ -26,7 +31,7 @@ function finishWithLocation() {
 }
 
 export function OnboardingScreen() {
-  const { t } = useLocale();
+  const { language, t } = useLocale();
   const { top } = useSafeAreaInsets();
   const [page, setPage] = useState(0);
   const panel = PANELS[page];
@@ -35,18 +40,32 @@ export function OnboardingScreen() {
   useBackButton(goBack);
   useAnnouncement(t(`onboarding.${panel}.title`));
 
+  const [pageHeight, measurePage] = useHeight(Infinity);
+  const [cardHeight, measureCard] = useHeight();
+  const scroller = useRef(null);
+  useEffect(() => {
+    scroller.current.scrollTo({ y: 0, animated: false });
+  }, [page]);
+
   return (
     <View style={[styles.screen, { paddingTop: top }]} testID="onboarding-screen">
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scroller}
+        onLayout={measurePage}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.hero}>
           <AppText variant="strong" color="onPrimary" centred>
-            {t('appName')}
+            {appNameOf(overview, language)}
           </AppText>
-          <View style={styles.halo}>
-            <Badge size={96}>
-              <Icon name={panel} size={48} />
-            </Badge>
-          </View>
+          {pageHeight - cardHeight >= HERO_HEIGHT && (
+            <View style={styles.halo}>
+              <Badge size={96}>
+                <Icon name={panel} size={48} />
+              </Badge>
+            </View>
+          )}
           <View
             accessible
             role="img"
@@ -69,17 +88,18 @@ export function OnboardingScreen() {
             </View>
           )}
         </View>
-        <View style={styles.card}>
+        <View style={styles.card} onLayout={measureCard}>
           <AppText variant="display" role="heading">
             {t(`onboarding.${panel}.title`)}
           </AppText>
           <AppText color="textSoft">{t(`onboarding.${panel}.body`)}</AppText>
-          {page === 0 && <LanguageChoice />}
-          {isLast && <StepFreeDefault />}
           {isLast && <Notice icon="locate" text={t('onboarding.location')} />}
         </View>
       </ScrollView>
       <ActionBar>
+        {/* A choice stands by the way on, so that no text size shows one without the other. */}
+        {page === 0 && <LanguageChoice />}
+        {isLast && <StepFreeDefault />}
         {isLast ? (
           <View style={layout.wrappingRow}>
             <Button

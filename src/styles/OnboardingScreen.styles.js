@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../theme/colors.js';
-import { radius, space } from '../theme/metrics.js';
+import { radius, space, TOUCH_SIZE } from '../theme/metrics.js';
 
 export const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.primary },
@@ -10,7 +10,8 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,
-    padding: space.lg,
+    paddingVertical: space.lg,
+    paddingHorizontal: TOUCH_SIZE + space.sm,
   },
   halo: { padding: space.lg, borderRadius: radius.round, backgroundColor: colors.onPrimaryWash },
   dots: { flexDirection: 'row', gap: space.sm },
