@@ -8,6 +8,7 @@ import {
   recentsWhere,
   withFavourite,
   withFavouriteMoved,
+  withFavouriteRestored,
   withRecent,
 } from '../services/saved/lists.js';
 import { randomId } from '../utils/randomId.js';
@@ -21,24 +22,32 @@ export const favouritesRecord = openRecord(FAVOURITES, (favourites) =>
 );
 export const recentsRecord = openRecord(RECENTS, (recents) => useSaved.setState({ recents }));
 
-async function addFavourite(placeId) {
-  if (useSaved.getState().favourites.length >= MAX_FAVOURITES) {
-    showToast('favouritesFull');
-    return;
-  }
-  const favourite = { id: randomId(), placeId, createdAt: new Date().toISOString() };
+/** Saves a change that adds a place, and says so if the list has no room for it. */
+async function saveAddition(placeId, add) {
   // Before the list has loaded, only the write finds out that it is full.
   let wasRefused = false;
   await save(favouritesRecord, (favourites) => {
-    const added = withFavourite(favourites, favourite);
+    const added = add(favourites);
     wasRefused = !holdsPlace(added, placeId);
     return added;
   });
   if (wasRefused) showToast('favouritesFull');
 }
 
-export const removeFavourite = (placeId) =>
-  save(favouritesRecord, (favourites) => favouritesWhere(favourites, (id) => id !== placeId));
+async function addFavourite(placeId) {
+  if (useSaved.getState().favourites.length >= MAX_FAVOURITES) return showToast('favouritesFull');
+  const favourite = { id: randomId(), placeId, createdAt: new Date().toISOString() };
+  await saveAddition(placeId, (list) => withFavourite(list, favourite));
+}
+
+export function removeFavourite(placeId) {
+  const favourite = useSaved.getState().favourites.find((entry) => entry.placeId === placeId);
+  if (favourite) {
+    const undo = () => saveAddition(placeId, (list) => withFavouriteRestored(list, favourite));
+    showToast('favouriteRemoved', { placeId, undo });
+  }
+  return save(favouritesRecord, (list) => favouritesWhere(list, (id) => id !== placeId));
+}
 
 /** Does what the star on the screen offers, so a tap before loading never removes a favourite. */
 export const toggleFavourite = (placeId) =>
@@ -46,8 +55,16 @@ export const toggleFavourite = (placeId) =>
     ? removeFavourite(placeId)
     : addFavourite(placeId);
 
-export const moveFavourite = (placeId, toIndex) =>
-  save(favouritesRecord, (favourites) => withFavouriteMoved(favourites, placeId, toIndex));
+export function moveFavourite(placeId, toIndex) {
+  const before = useSaved.getState().favourites;
+  const saving = save(favouritesRecord, (list) => withFavouriteMoved(list, placeId, toIndex));
+  const { favourites } = useSaved.getState();
+  if (favourites !== before) {
+    const position = favourites.findIndex((entry) => entry.placeId === placeId) + 1;
+    showToast('favouriteMoved', { placeId, position, total: favourites.length });
+  }
+  return saving;
+}
 
 export function recordRecent(placeId) {
   const recent = { placeId, lastUsedAt: new Date().toISOString() };

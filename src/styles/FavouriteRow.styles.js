@@ -18,5 +18,5 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     backgroundColor: colors.primarySoft,
   },
-  lifted: { zIndex: 1 },
+  lifted: { zIndex: 1, opacity: 0.85 },
 });

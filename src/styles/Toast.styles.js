@@ -1,11 +1,18 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../theme/colors.js';
-import { floating, radius, space } from '../theme/metrics.js';
+import { floating, radius, space, TOUCH_SIZE } from '../theme/metrics.js';
 
 export const styles = StyleSheet.create({
-  place: { position: 'absolute', start: space.lg, end: space.lg, pointerEvents: 'none' },
+  place: { position: 'absolute', start: space.lg, end: space.lg, pointerEvents: 'box-none' },
+  besideFloors: { end: space.md + TOUCH_SIZE + space.md },
+  untappable: { pointerEvents: 'none' },
   toast: {
     ...floating,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.field,

@@ -10,10 +10,13 @@ import { useCampus } from '../../store/campusStore.js';
 import { useMapView } from '../../store/mapViewStore.js';
 import { dismissToast, useToast } from '../../store/toastStore.js';
 import { styles } from '../../styles/Toast.styles.js';
+import { styles as layout } from '../../styles/layout.styles.js';
 import { space } from '../../theme/metrics.js';
 import AppText from './AppText.js';
+import Button from './Button.js';
 
 const SHOWN_MS = 4500;
+const TIME_TO_UNDO_MS = 10_000;
 const ABOVE_BUTTONS = 136;
 
 function subjectOf({ anchorCode, placeId }, language) {
@@ -29,10 +32,13 @@ export default function Toast() {
   const { height } = useWindowDimensions();
   const sheetTop = useMapView((view) => view.covered.bottom + space.sm);
   const lift = Math.max(bottom + ABOVE_BUTTONS, Math.min(sheetTop, height / 2));
+  const hasFloorSwitcher = useMapView((view) => view.floor !== null);
   const toast = useToast((state) => state.toast);
   const text =
     toast &&
     t(`toast.${toast.kind}`, {
+      position: toast.position,
+      total: toast.total,
       name: isolate(subjectOf(toast, language), language),
       reason: toast.status && t(`location.${toast.status}`),
     });
@@ -40,15 +46,28 @@ export default function Toast() {
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(dismissToast, SHOWN_MS);
+    const timer = setTimeout(dismissToast, toast.undo ? TIME_TO_UNDO_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const undo = () => {
+    dismissToast();
+    toast.undo();
+  };
+
   return (
-    <View style={[styles.place, { bottom: lift }]} {...LIVE_REGION}>
+    <View
+      style={[styles.place, hasFloorSwitcher && styles.besideFloors, { bottom: lift }]}
+      {...LIVE_REGION}
+    >
       {toast && (
-        <View style={styles.toast} testID="toast">
-          <AppText color="onPrimary">{text}</AppText>
+        <View style={[styles.toast, !toast.undo && styles.untappable]} testID="toast">
+          <AppText color="onPrimary" style={layout.grow}>
+            {text}
+          </AppText>
+          {toast.undo && (
+            <Button testID="undo" look="onPrimary" title={t('toast.undo')} onPress={undo} />
+          )}
         </View>
       )}
     </View>

@@ -2,7 +2,6 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useHeight } from '../../hooks/useHeight.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { usePlaceText } from '../../hooks/usePlaceText.js';
 import { moveFavourite, removeFavourite } from '../../store/savedStore.js';
@@ -14,11 +13,24 @@ import { placeShape } from '../shapes.js';
 import PlaceRow from './PlaceRow.js';
 import SwipeToDelete from './SwipeToDelete.js';
 
-/** A favourite that is dragged to reorder and swiped to delete. While `editing`, buttons do both. */
-export default function FavouriteRow({ place, index, total, editing, onPress, onLift }) {
+// A thumb that moves sooner is scrolling.
+const HOLD_TO_LIFT_MS = 200;
+
+/** A favourite that is swiped to delete. While `editing`, it has a grip to drag it by, and buttons. */
+export default function FavouriteRow({
+  place,
+  index,
+  total,
+  editing,
+  onPress,
+  onLift,
+  onDrop,
+  onHeight,
+}) {
   const { t } = useLocale();
-  const { name } = usePlaceText(place);
-  const [height, onLayout] = useHeight(1);
+  const text = usePlaceText(place);
+  // Several places may share a name.
+  const name = [text.name, text.code || text.where].filter(Boolean).join(t('separator'));
   const draggedBy = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: draggedBy.get() }] }));
 
@@ -26,26 +38,39 @@ export default function FavouriteRow({ place, index, total, editing, onPress, on
   const remove = () => removeFavourite(place.id);
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .minDistance(1)
+    .activateAfterLongPress(HOLD_TO_LIFT_MS)
     .onStart(() => onLift(index))
     .onUpdate(({ translationY }) => draggedBy.set(translationY))
-    .onEnd(({ translationY }, dropped) => dropped && moveBy(Math.round(translationY / height)))
-    .onFinalize(() => draggedBy.set(0));
+    .onEnd(({ translationY }, isDropped) => isDropped && onDrop(index, translationY))
+    .onFinalize(() => {
+      draggedBy.set(0);
+      onLift(null);
+    });
 
   return (
-    <Animated.View style={following} onLayout={onLayout}>
-      <SwipeToDelete key={place.id} onDelete={remove}>
+    <Animated.View
+      style={following}
+      onLayout={({ nativeEvent }) => onHeight(place.id, nativeEvent.layout.height)}
+    >
+      <SwipeToDelete onDelete={remove}>
         {(isSwiping) => (
           <View style={styles.row}>
             <View style={layout.fill}>
               {/* A browser takes the end of a swipe for a tap. */}
               <PlaceRow place={place} onPress={() => isSwiping || onPress(place)} />
             </View>
-            <GestureDetector gesture={drag}>
-              <View aria-hidden collapsable={false} testID={`drag-${place.id}`} style={styles.grip}>
-                <Icon name="drag" color="textMuted" />
-              </View>
-            </GestureDetector>
+            {editing && (
+              <GestureDetector gesture={drag}>
+                <View
+                  aria-hidden
+                  collapsable={false}
+                  testID={`drag-${place.id}`}
+                  style={styles.grip}
+                >
+                  <Icon name="drag" color="textMuted" />
+                </View>
+              </GestureDetector>
+            )}
           </View>
         )}
       </SwipeToDelete>
@@ -84,4 +109,6 @@ FavouriteRow.propTypes = {
   editing: PropTypes.bool.isRequired,
   onPress: PropTypes.func.isRequired,
   onLift: PropTypes.func.isRequired,
+  onDrop: PropTypes.func.isRequired,
+  onHeight: PropTypes.func.isRequired,
 };

@@ -32,6 +32,10 @@ export function withFavouriteMoved(favourites, placeId, toIndex) {
   return numbered(moved);
 }
 
+/** Puts a removed favourite back where it stood. */
+export const withFavouriteRestored = (favourites, favourite) =>
+  withFavouriteMoved(withFavourite(favourites, favourite), favourite.placeId, favourite.order);
+
 export const recentsWhere = (recents, keepsPlace) =>
   only(recents, ({ placeId }) => keepsPlace(placeId));
 
