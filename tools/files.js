@@ -5,6 +5,7 @@ import { InputError } from './InputError.js';
 import { shownPath } from './paths.js';
 
 const MAX_INPUT_MB = 100;
+const ABANDONED_AFTER_MS = 60_000;
 
 /** An error about one file, in the form `name: cause`. */
 export const fileError = (file, cause) => new InputError(`${shownPath(file)}: ${cause}`);
@@ -31,7 +32,21 @@ export function readJson(file) {
   }
 }
 
-const holds = (file, content) => fs.existsSync(file) && fs.readFileSync(file).equals(content);
+export const holds = (file, content) =>
+  fs.existsSync(file) && fs.readFileSync(file).equals(Buffer.from(content));
+
+const TEMPORARY = /^\..+\.\d+\.wayfinding-tmp$/;
+const temporaryFor = (file) =>
+  path.join(path.dirname(file), `.${path.basename(file)}.${process.pid}.wayfinding-tmp`);
+
+/** Clears what a killed run left. A fresh temporary may belong to one that is still going. */
+function sweepTemporaries(folder) {
+  for (const name of fs.readdirSync(folder).filter((each) => TEMPORARY.test(each))) {
+    const file = path.join(folder, name);
+    const writtenAt = fs.statSync(file, { throwIfNoEntry: false })?.mtimeMs;
+    if (Date.now() - writtenAt > ABANDONED_AFTER_MS) fs.rmSync(file, { force: true });
+  }
+}
 
 /**
  * Writes files as one step: each is first written in full under a temporary name, and only then
@@ -42,14 +57,13 @@ export function writeTogether(contents) {
   const temporaryOf = new Map();
   try {
     for (const [file, content] of contents) {
-      const bytes = Buffer.from(content);
-      if (holds(file, bytes)) continue;
+      if (holds(file, content)) continue;
       fs.mkdirSync(path.dirname(file), { recursive: true });
-      const temporary = path.join(path.dirname(file), `.${path.basename(file)}.${process.pid}.tmp`);
-      temporaryOf.set(file, temporary);
-      fs.writeFileSync(temporary, bytes);
+      temporaryOf.set(file, temporaryFor(file));
+      fs.writeFileSync(temporaryOf.get(file), content);
     }
     for (const [file, temporary] of temporaryOf) fs.renameSync(temporary, file);
+    new Set([...temporaryOf.keys()].map((file) => path.dirname(file))).forEach(sweepTemporaries);
   } finally {
     for (const temporary of temporaryOf.values()) fs.rmSync(temporary, { force: true });
   }

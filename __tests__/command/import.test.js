@@ -56,7 +56,7 @@ test('the version and its date change with the content alone, in a fresh clone t
   expect(builtAt > JSON.parse(campus).dataVersion.builtAt).toBe(true);
 });
 
-test('a renamed room keeps its id and is found by its new name alone', () => {
+test('a renamed room keeps its id and is found by its old name too', () => {
   const space = campusFolder();
   const found = (query) =>
     JSON.parse(space.run('search', query, '--json', '--campus', 'built').stdout);
@@ -66,7 +66,7 @@ test('a renamed room keeps its id and is found by its new name alone', () => {
   space.write('mine/rooms.csv', 'code,name_ar,name_en\nB-101,مكتب العميد,Dean\n');
   importMine(space);
   expect(found('B-101')[0]).toMatchObject({ id, nameAr: 'مكتب العميد', nameEn: 'Dean' });
-  expect(found('Circuits')).toEqual([]);
+  for (const query of ['Circuits', 'معمل الدوائر']) expect(found(query)[0].id).toBe(id);
 });
 
 test('a refresh follows the files that were imported last', () => {

@@ -1,11 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { fileError, readJson, writeTogether } from '../files.js';
+import { fileError, holds, readJson, writeTogether } from '../files.js';
+import { isRecordName } from '../issued/recordFiles.js';
 import { APP_CAMPUS_DIR } from '../paths.js';
 
 const CAMPUS_FILE = 'campus.json';
 const MANIFEST_FILE = 'import.json';
 const OVERVIEW_FILE = 'overview.json';
+export const REPORT_FILE = 'report.html';
 export const BUILT_JSON_FILES = [CAMPUS_FILE, MANIFEST_FILE, OVERVIEW_FILE];
 
 const LISTS = ['buildings', 'floors', 'places', 'nodes', 'edges', 'qrAnchors'];
@@ -68,6 +70,52 @@ export function builtFiles(campus, images) {
 
 const isInside = (folder, file) => !path.relative(folder, file).startsWith('..');
 
+/** The names in `folder` that imports wrote. A record is not among them: it outlives its build. */
+const ownedNames = (folder) =>
+  fromManifest(folder, ({ files }) => [
+    MANIFEST_FILE,
+    ...files.filter((name) => !isRecordName(name)),
+  ]) ?? [];
+
+function assertReplaceable(folder, files) {
+  // The app's own folder holds nothing but builds, so a damaged one never blocks a start.
+  if (folder === APP_CAMPUS_DIR) return;
+  const owned = new Set(ownedNames(folder));
+  for (const [name, content] of files) {
+    const file = path.join(folder, name);
+    if (owned.has(name) || !fs.existsSync(file) || holds(file, content)) continue;
+    throw fileError(
+      file,
+      'an import did not write this file, so it will not replace it. Move it, or choose another --out.',
+    );
+  }
+}
+
+const manifestFile = (stored, names) => [
+  MANIFEST_FILE,
+  JSON.stringify({
+    ...stored,
+    files: [...new Set(names)].filter((name) => name !== MANIFEST_FILE),
+  }),
+];
+
+/**
+ * The manifest is put in place first, and lists the old files as well as the new. So an import
+ * that is killed among its renames leaves nothing that the next one would take for the user's.
+ */
+function writeOwned(folder, stored, files, alongside = []) {
+  const manifest = manifestFile(stored, [...files.keys(), ...ownedNames(folder)]);
+  assertReplaceable(folder, [manifest, ...files]);
+  const inFolder = ([name, content]) => [path.join(folder, name), content];
+  writeTogether([inFolder(manifest), ...alongside, ...[...files].map(inFolder)]);
+}
+
+/** Writes the report of an import that failed, and leaves the last build as it is. */
+export function writeReportAlone(folder, page) {
+  const stored = fromManifest(folder, (last) => last);
+  writeOwned(folder, stored, new Map([[REPORT_FILE, page]]));
+}
+
 /**
  * Replaces the campus in `folder`, touching only the files that an import wrote there.
  * @param {Map<string, string | Buffer>} files by name in the folder
@@ -75,29 +123,13 @@ const isInside = (folder, file) => !path.relative(folder, file).startsWith('..')
  * @param {Map<string, string>} alongside files by their whole path, written in the same step
  */
 export function writeBuiltFolder(folder, files, manifest, alongside) {
-  const inFolder = (name) => path.join(folder, name);
-  const previous = fromManifest(folder, (last) => [...last.files]);
-  const owned = new Set(previous ? [MANIFEST_FILE, ...previous] : []);
-
-  // The app's own folder holds nothing but builds, so a damaged one never blocks a start.
-  const foreign = [MANIFEST_FILE, ...files.keys()].find(
-    (name) => folder !== APP_CAMPUS_DIR && !owned.has(name) && fs.existsSync(inFolder(name)),
-  );
-  if (foreign) {
-    throw fileError(
-      inFolder(foreign),
-      'an import did not write this file, so it will not replace it. Move it, or choose another --out.',
-    );
-  }
-
   const stored = withPaths(manifest, (file) => path.relative(folder, file));
-  writeTogether([
-    ...alongside,
-    ...[...files].map(([name, content]) => [inFolder(name), content]),
-    [inFolder(MANIFEST_FILE), JSON.stringify({ ...stored, files: [...files.keys()] })],
-  ]);
-  const stale = (previous ?? []).filter((name) => !files.has(name)).map(inFolder);
-  for (const file of stale) {
-    if (isInside(folder, file) && !alongside.has(file)) fs.rmSync(file, { force: true });
-  }
+  writeOwned(folder, stored, files, alongside);
+
+  const stale = ownedNames(folder)
+    .filter((name) => name !== MANIFEST_FILE && !files.has(name))
+    .map((name) => path.join(folder, name));
+  for (const file of stale) if (isInside(folder, file)) fs.rmSync(file, { force: true });
+  const [name, content] = manifestFile(stored, files.keys());
+  writeTogether([[path.join(folder, name), content]]);
 }

@@ -4,11 +4,11 @@ import { compareText } from '../collections.js';
 import { assertReadable, fileError } from '../files.js';
 import { IMDF_MANIFEST, imdfFilesAmong } from '../importer/read/imdf/files.js';
 import { InputError } from '../InputError.js';
+import { ISSUED_FILE } from '../issued/recordFiles.js';
 import { shownPath } from '../paths.js';
 import { namesInZip } from '../zip.js';
 import { BUILT_JSON_FILES } from './builtFolder.js';
 
-export const ISSUED_FILE = 'issued.json';
 const SETTINGS_FILE = 'settings.json';
 
 const KIND_BY_NAME = { [ISSUED_FILE]: 'issued', [SETTINGS_FILE]: 'settings' };

@@ -1,12 +1,12 @@
-import fs from 'node:fs';
 import path from 'node:path';
 import { boxAround } from '../../src/utils/geo.js';
 import { isError, reportLines } from '../findings.js';
 import { hashOf } from '../hash.js';
+import { recordFilesIn, recordHomes } from '../issued/recordFiles.js';
 import { counted } from '../terminal.js';
 import { builtFiles, readManifest, writeBuiltFolder } from './builtFolder.js';
 import { fingerprintOf, hashOfFile } from './fingerprint.js';
-import { findSources, ISSUED_FILE } from './sources.js';
+import { findSources } from './sources.js';
 
 function summaryOf({ buildings, floors, places, qrAnchors, dataVersion }) {
   const counts = [
@@ -38,11 +38,11 @@ export async function updateFolder(folder, input, { allowRemovals, onProgress })
   const last = readManifest(folder);
   const sources = findSources(input.named);
 
-  // Loose files have no folder of their own, so their record stays with the build.
-  const recordFile = path.join(sources.folder ?? folder, ISSUED_FILE);
-  const isRecordKept =
-    !sources.folder && last?.files.includes(ISSUED_FILE) && fs.existsSync(recordFile);
-  const sourceFiles = sources.entries.map(({ file }) => file).filter((file) => file !== recordFile);
+  const homes = recordHomes(input.named, folder);
+  const sourceFiles = [
+    ...sources.entries.filter(({ kind }) => kind !== 'issued').map(({ file }) => file),
+    ...homes.besideFolders.flatMap(recordFilesIn),
+  ];
   // Taken before the build, so that a file saved while it runs is not thought to be in it.
   const fingerprint = fingerprintOf(sourceFiles, input);
   const isUpToDate =
@@ -54,19 +54,18 @@ export async function updateFolder(folder, input, { allowRemovals, onProgress })
   const { campus, images, record, planSources, findings, changes } = await buildCampus(sources, {
     encoding: input.encoding,
     allowRemovals,
-    keptRecordFile: isRecordKept ? recordFile : undefined,
+    recordHomes: homes,
     onProgress,
   });
   if (!campus) return { errors: findings.filter(isError) };
 
   const files = builtFiles(campus, images);
-  if (!sources.folder) files.set(ISSUED_FILE, record);
   const written = [...files].map(([name, content]) => [path.join(folder, name), content]);
   const manifest = {
     ...input,
     fingerprint,
     watched: [
-      ...[...written, [recordFile, record]].map(([file, content]) => ({
+      ...[...written, record].map(([file, content]) => ({
         file,
         hash: hashOf(content),
       })),
@@ -76,6 +75,6 @@ export async function updateFolder(folder, input, { allowRemovals, onProgress })
     location: locationLine(campus),
     report: reportLines(findings),
   };
-  writeBuiltFolder(folder, files, manifest, new Map(sources.folder ? [[recordFile, record]] : []));
+  writeBuiltFolder(folder, files, manifest, new Map([record]));
   return { ...manifest, changes, wasBuilt: true };
 }

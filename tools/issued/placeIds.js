@@ -1,55 +1,119 @@
-import { codeKey } from '../../src/services/search/codes.js';
-import { leftOver, pairUp } from './pairing.js';
+import { memoize, partition } from 'es-toolkit';
+import { groupBy, mapById } from '../collections.js';
+import { hasOwnEnglishName } from '../roomList/ownNames.js';
+import { formerNamesAdder, formerNamesOf } from './formerNames.js';
+import { pairPlaces } from './pairPlaces.js';
 import { spotOf } from './record.js';
+import { bestShift, likelyShifts, NO_SHIFT, shifted, shiftOf } from './shifts.js';
 
-const SAME_ROOM_M = 2;
-const SAME_BUILDING_M = 30;
+// Every other place's id starts with its building's, or with "outdoors", and a slash.
+const isBuilding = ({ id }) => !id.includes('/');
 
-const codeOf = ({ code }) => code && (codeKey(code) || code);
-
-// A room is known by its code, even if its building is renamed; failing that, by where it is.
-const RULES = [
-  { keyOf: (room) => room.code && [room.code, room.building, room.level], withinM: SAME_ROOM_M },
-  { keyOf: (room) => room.code && [room.code, room.building] },
-  { keyOf: (room) => room.code && [codeOf(room), room.building] },
-  { keyOf: (room) => room.code && [codeOf(room), room.level], withinM: SAME_BUILDING_M },
-  { keyOf: (room) => [room.name, room.level], withinM: SAME_ROOM_M },
-  {
-    keyOf: (room) => !room.code && [room.name, room.building, room.level],
-    withinM: SAME_BUILDING_M,
-  },
-  { keyOf: (room) => !room.removed && [room.level], withinM: SAME_ROOM_M },
-];
-
-/**
- * Gives each place the id that it was issued before. An id is never passed on to another room,
- * since someone's favourite may still hold it.
- * @returns {{ places: object[], entries: object[], removed: object[] }} `entries` are for the record
- */
-export function keepPlaceIds(places, issued) {
-  const current = places.map((place) => ({
+function entryOf(place, buildingById) {
+  const outline = isBuilding(place) ? buildingById.get(place.buildingId).outline : place.outline;
+  return {
     id: place.id,
     code: place.code || undefined,
     name: place.nameAr,
+    nameEn: hasOwnEnglishName(place) ? place.nameEn : undefined,
+    // A label that is made from the code follows the code, and proves nothing more.
+    isNamed: !place.generatedLabel || (!place.code && Boolean(place.type)),
+    undrawn: place.undrawn,
+    rings: outline?.coordinates,
     ...spotOf(place, place.centroid),
-  }));
-  const oldOf = pairUp(issued, current, RULES);
+  };
+}
 
+/** Pairs buildings, whose level is only that of their entrance, and so says nothing. */
+function pairBuildings(olds, news) {
+  const levelless = (entries) =>
+    entries.map((entry) => ({ ...entry, level: undefined, building: undefined, source: entry }));
+  const { oldOf, inDoubt } = pairPlaces(levelless(olds), levelless(news));
+  return {
+    oldOf: new Map([...oldOf].map(([entry, old]) => [entry.source, old.source])),
+    inDoubt: new Set([...inDoubt].map(({ source }) => source)),
+  };
+}
+
+/**
+ * What became of each building since the last import, by its id then.
+ * @returns {(id?: string) => { building?: string, shift: object, centreShift: object }}
+ */
+function buildingMoves(oldRooms, newRooms, buildingPairs) {
+  const drawnByBuilding = (rooms) =>
+    groupBy(
+      rooms.filter(({ undrawn, removed }) => !undrawn && !removed),
+      ({ building }) => building,
+    );
+  const [oldsIn, newsIn] = [oldRooms, newRooms].map(drawnByBuilding);
+  const pairOf = new Map([...buildingPairs].map(([entry, old]) => [old.building, { old, entry }]));
+  return memoize((id) => {
+    const pair = pairOf.get(id);
+    const building = pair?.entry.building ?? id;
+    const centreShift = pair ? shiftOf(pair) : NO_SHIFT;
+    const [olds, news] = [oldsIn.get(id) ?? [], newsIn.get(building) ?? []];
+    const shift = bestShift(olds, news, NO_SHIFT, [centreShift, ...likelyShifts(olds, news)]);
+    return { building, shift, centreShift };
+  });
+}
+
+function idIssuer(issued, current) {
   const issuedIds = new Set(issued.map(({ id }) => id));
   const usedIds = new Set([...issuedIds, ...current.map(({ id }) => id)]);
-  function unusedId(id) {
+  return (id) => {
     if (!issuedIds.has(id)) return id;
     let count = 2;
     while (usedIds.has(`${id}~${count}`)) count += 1;
     usedIds.add(`${id}~${count}`);
     return `${id}~${count}`;
-  }
-  for (const entry of current) entry.id = oldOf.get(entry)?.id ?? unusedId(entry.id);
+  };
+}
 
-  const gone = leftOver(issued, oldOf);
+/**
+ * Gives each place the id that it was issued before. An id is never passed on to another room,
+ * since someone's favourite may still hold it.
+ * @returns {{ places: object[], entries: object[], retired: object[], moveOf: Function }} `entries`
+ *   are for the record; each of `retired` says whether it `isInDoubt`; `moveOf` is for the signs
+ */
+export function keepPlaceIds({ places, buildings }, issued) {
+  const buildingById = mapById(buildings);
+  const current = places.map((place) => entryOf(place, buildingById));
+  const [oldBuildings, oldRooms] = partition(issued, isBuilding);
+  const [newBuildings, newRooms] = partition(current, isBuilding);
+
+  const ofBuildings = pairBuildings(oldBuildings, newBuildings);
+  const moveOf = buildingMoves(oldRooms, newRooms, ofBuildings.oldOf);
+  const movedRooms = oldRooms.map((old) => {
+    const { building, shift } = moveOf(old.building);
+    return { ...shifted(old, shift), building };
+  });
+  const ofRooms = pairPlaces(movedRooms, newRooms);
+
+  const oldOf = new Map([...ofBuildings.oldOf, ...ofRooms.oldOf]);
+  const unusedId = idIssuer(issued, current);
+  const entries = current.map((entry) => {
+    const old = oldOf.get(entry);
+    return {
+      ...entry,
+      id: old?.id ?? unusedId(entry.id),
+      formerly: old && formerNamesOf(entry, old),
+    };
+  });
+
+  const continued = new Set(oldOf.values());
+  const gone = [...oldBuildings, ...movedRooms].filter((old) => !continued.has(old));
+  const withFormerNames = formerNamesAdder(places);
   return {
-    places: places.map((place, index) => ({ ...place, id: current[index].id })),
-    entries: [...current, ...gone.map((old) => ({ ...old, removed: true }))],
-    removed: gone.filter((old) => !old.removed),
+    places: places.map((place, i) =>
+      withFormerNames({ ...place, id: entries[i].id }, entries[i].formerly),
+    ),
+    entries: [...entries, ...gone.map((old) => ({ ...old, removed: true }))],
+    retired: gone
+      .filter(({ removed }) => !removed)
+      .map((old) => ({
+        ...old,
+        isInDoubt: ofRooms.inDoubt.has(old) || ofBuildings.inDoubt.has(old),
+      })),
+    moveOf,
   };
 }

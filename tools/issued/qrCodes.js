@@ -2,25 +2,8 @@ import { codeKey } from '../../src/services/search/codes.js';
 import { haversineM } from '../../src/utils/geo.js';
 import { mapById } from '../collections.js';
 import { hashOf } from '../hash.js';
-import { leftOver, pairUp } from './pairing.js';
-import { spotOf } from './record.js';
-
-const SAME_SPOT_M = 5;
-// A proposal's node moves whenever the corridor in front of its lift or stairs is redrawn.
-const SAME_LIFT_OR_STAIRS_M = 10;
-
-// A code that was dropped comes back only where the map names it.
-const goesBySpot = (sign) => !sign.isCodedInMap && !sign.removed;
-
-const RULES = [
-  { keyOf: (sign) => sign.code && [sign.code] },
-  { keyOf: (sign) => sign.code && [codeKey(sign.code) || sign.code] },
-  {
-    keyOf: (sign) => goesBySpot(sign) && sign.proposed && [sign.proposed, sign.level],
-    withinM: SAME_LIFT_OR_STAIRS_M,
-  },
-  { keyOf: (sign) => goesBySpot(sign) && [sign.level], withinM: SAME_SPOT_M },
-];
+import { followBuildings, pairSigns, SAME_SPOT_M } from './pairSigns.js';
+import { isPrinted, spotOf } from './record.js';
 
 /**
  * A code that is short enough to type on any keyboard. It comes from the spot and not from a
@@ -36,54 +19,73 @@ function newCode({ at, level }, usedKeys) {
   }
 }
 
-const hasMoved = (sign, old) =>
-  sign.level !== old.level || haversineM(...sign.at, ...old.at) > SAME_SPOT_M;
+const isAt = (sign, old) =>
+  sign.level === old.level && haversineM(...sign.at, ...old.at) <= SAME_SPOT_M;
+
+/**
+ * Whether the map has put a printed code on what is plainly another sign: one far from where the
+ * code was retired, or one that has the label and spot of another printed sign.
+ */
+function isOnAnotherSign({ sign, old }, printed) {
+  if (old.removed) return !isAt(sign, old);
+  const fits = (each) => each.name === sign.name && isAt(sign, each);
+  return !fits(old) && printed.some(fits);
+}
 
 /**
  * Settles which anchors the campus has and gives each its code. Proposals are taken where the map
  * has no anchors; once issued they stay, since their signs may be on the walls, even where a slip
  * in the map cuts them off.
- * @returns {{ qrAnchors: object[], entries: object[], dropped: object[], moved: object[][] }}
- *   `entries` are for the record, and `moved` pairs each new entry with its old one
+ * @param {{ usable: object[], spare: object[] }} proposals
+ * @param {Function} moveOf what became of each building, from `keepPlaceIds`
+ * @returns {{ qrAnchors: object[], entries: object[], dropped: object[], moved: object[],
+ *   misused: object[] }} `entries` are for the record. The rest concern printed signs alone, and
+ *   `moved` and `misused` hold each new `sign` with the `old` one that had its code
  */
-export function issueQrCodes(campus, proposals, issued) {
+export function issueQrCodes(campus, proposals, issued, moveOf) {
   const nodeById = mapById(campus.nodes);
   const entryFor = (anchor) => {
     const node = nodeById.get(anchor.nodeId);
     const { code, labelAr: name, proposed } = anchor;
-    return {
-      anchor,
-      code,
-      isCodedInMap: Boolean(code),
-      name,
-      proposed,
-      ...spotOf(node, [node.lng, node.lat]),
-    };
+    return { anchor, code, name, proposed, ...spotOf(node, [node.lng, node.lat]) };
   };
-  const mapped = campus.qrAnchors.map(entryFor);
-  const proposed = [...proposals.usable, ...proposals.cutOff].map(entryFor);
-  const wanted = new Set(mapped.length ? [] : proposals.usable);
+  const drawn = campus.qrAnchors.map(entryFor);
+  const [usable, spare] = [proposals.usable, proposals.spare].map((group) => group.map(entryFor));
+  const olds = followBuildings(issued, [...drawn, ...usable], moveOf);
+  const { oldOf, unpaired } = pairSigns(olds, drawn, [usable, spare]);
 
-  const oldOf = pairUp(issued, mapped, RULES);
-  const issuedProposals = leftOver(issued, oldOf).filter((old) => old.proposed);
-  for (const [entry, old] of pairUp(issuedProposals, proposed, RULES)) oldOf.set(entry, old);
-  const current = [
-    ...mapped,
-    ...proposed.filter((each) => wanted.has(each.anchor) || oldOf.has(each)),
+  // A node that was drawn to keep a proposed sign is no choice to place all the signs by hand.
+  const hasOwnAnchors = drawn.some((sign) => !oldOf.get(sign)?.proposed);
+  const isIssued = (sign) => oldOf.has(sign);
+  const proposed = [
+    ...(hasOwnAnchors ? usable.filter(isIssued) : usable),
+    ...spare.filter(isIssued),
   ];
-
   const usedKeys = new Set(
-    [...issued, ...mapped, ...campus.places].map(({ code }) => code && codeKey(code)),
+    [...issued, ...drawn, ...campus.places].map(({ code }) => code && codeKey(code)),
   );
-  for (const entry of current) entry.code ||= oldOf.get(entry)?.code ?? newCode(entry, usedKeys);
+  const current = [...drawn, ...proposed].map((sign) => {
+    const old = oldOf.get(sign);
+    const code = sign.code || (old?.code ?? newCode(sign, usedKeys));
+    return {
+      ...sign,
+      code,
+      proposed: sign.proposed ?? old?.proposed,
+      unprinted: old ? old.unprinted : true,
+    };
+  });
 
-  const gone = leftOver(issued, oldOf);
+  const gone = unpaired(olds);
+  const isUp = (old) => isPrinted(old) && !old.removed;
+  const up = olds.filter(isUp);
+  const coded = drawn
+    .map((sign) => ({ sign, old: oldOf.get(sign) }))
+    .filter(({ sign, old }) => sign.code && old && isPrinted(old));
   return {
     qrAnchors: current.map(({ anchor, code }) => ({ ...anchor, code })),
     entries: [...current, ...gone.map((old) => ({ ...old, removed: true }))],
-    moved: [...oldOf].filter(
-      ([sign, old]) => sign.isCodedInMap && !old.removed && hasMoved(sign, old),
-    ),
-    dropped: gone.filter((old) => !old.removed),
+    dropped: gone.filter(isUp),
+    moved: coded.filter(({ sign, old }) => !isAt(sign, old)),
+    misused: coded.filter((pair) => isOnAnotherSign(pair, up)),
   };
 }

@@ -13,13 +13,33 @@ const spot = {
   removed: z.boolean().optional(),
 };
 
-const recordShape = z.object({
-  dataVersion: z.object({ version: z.string(), builtAt: z.string() }).optional(),
-  qrAnchors: z.array(z.object({ code: z.string(), proposed: z.string().optional(), ...spot })),
-  places: z.array(z.object({ id: z.string(), code: z.string().optional(), ...spot })),
+const sign = z.object({
+  code: z.string(),
+  proposed: z.string().optional(),
+  unprinted: z.boolean().optional(),
+  ...spot,
 });
 
-const FIELD_ORDER = ['id', 'code', 'building', 'level', 'at', 'proposed', 'removed', 'name'];
+const place = z.object({
+  id: z.string(),
+  code: z.string().optional(),
+  nameEn: z.string().optional(),
+  formerly: z.array(z.string()).optional(),
+  undrawn: z.boolean().optional(),
+  ...spot,
+});
+
+const recordShape = z.object({
+  dataVersion: z.object({ version: z.string(), builtAt: z.string() }).optional(),
+  qrAnchors: z.array(sign),
+  places: z.array(place),
+});
+
+const FIELD_ORDER =
+  'id code building level at undrawn proposed unprinted removed name nameEn formerly'.split(' ');
+
+/** A sign counts as printed unless its entry says otherwise, which is the safe way to be wrong. */
+export const isPrinted = ({ unprinted }) => !unprinted;
 
 export const NOTHING_ISSUED = { qrAnchors: [], places: [] };
 
@@ -41,11 +61,13 @@ export function recordText({ dataVersion, qrAnchors, places }) {
 `;
 }
 
+export const roundedPosition = (position) => position.map((degrees) => Number(degrees.toFixed(6)));
+
 /** The fields by which an entry is recognised in a later import. */
 export const spotOf = ({ buildingId, level }, position) => ({
   building: buildingId ?? undefined,
   level: level ?? undefined,
-  at: position.map((degrees) => Number(degrees.toFixed(6))),
+  at: roundedPosition(position),
 });
 
 /** Whether a record is about this campus, and not about another that was built in its folder. */

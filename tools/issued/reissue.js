@@ -7,18 +7,29 @@ import { issueQrCodes } from './qrCodes.js';
 const droppedCodeError = (sign) =>
   error(
     sign,
-    'This QR code was issued, and the map no longer has it',
+    'This QR code was printed, and the map no longer has it',
     `To keep its sign working, add a node there with qr=${sign.id}. If its sign is down or was never hung, import with --allow-removals.`,
   );
 
+const misusedCodeError = (sign, old) =>
+  error(
+    sign,
+    'This QR code was printed for another sign',
+    `That one is ${subjectText(old)}. Give this anchor its own code, or qr=yes.`,
+  );
+
+const IN_DOUBT =
+  ' Its code, name and spot no longer point to one room, so favourites lose it. To keep it, undo the edit, see that the room has a name, and change one of the three in each import.';
+
 /**
  * Gives a freshly imported campus the place ids and QR codes that were issued before.
+ * @param {{ allowRemovals?: boolean }} [options] whether printed QR codes may be dropped
  * @returns the campus, the entries of its new record, a line for each thing that was removed or
- *   moved, and an error for each QR code that is gone
+ *   moved, and an error for each printed QR code that is gone or is on another sign
  */
-export function reissue(campus, issued) {
-  const ids = keepPlaceIds(campus.places, issued.places);
-  const codes = issueQrCodes(campus, proposeAnchors(campus), issued.qrAnchors);
+export function reissue(campus, issued, { allowRemovals } = {}) {
+  const ids = keepPlaceIds(campus, issued.places);
+  const codes = issueQrCodes(campus, proposeAnchors(campus), issued.qrAnchors, ids.moveOf);
 
   const describe = describer(campus);
   const subjectOf = ({ id, code, name, building, level, at }) => ({
@@ -31,13 +42,16 @@ export function reissue(campus, issued) {
     campus: { ...campus, places: ids.places, qrAnchors: codes.qrAnchors },
     entries: { places: ids.entries, qrAnchors: codes.entries },
     changes: [
-      ...ids.removed.map((place) => `Removed place ${textOf(place)}.`),
+      ...ids.retired.map((old) => `Removed place ${textOf(old)}.${old.isInDoubt ? IN_DOUBT : ''}`),
       ...codes.dropped.map((sign) => `Removed QR code ${textOf(sign)}. Take its sign down.`),
       ...codes.moved.map(
-        ([sign, old]) =>
+        ({ sign, old }) =>
           `Moved QR code ${textOf(old)} to ${subjectOf(sign).where}. Move its sign there.`,
       ),
     ],
-    droppedCodeErrors: codes.dropped.map(subjectOf).map(droppedCodeError),
+    findings: [
+      ...(allowRemovals ? [] : codes.dropped.map(subjectOf).map(droppedCodeError)),
+      ...codes.misused.map(({ sign, old }) => misusedCodeError(subjectOf(sign), subjectOf(old))),
+    ],
   };
 }

@@ -1,9 +1,11 @@
+import { difference, partition } from 'es-toolkit';
+import { compassPoint } from '../../src/i18n/compass.js';
 import { isStepFree } from '../../src/services/routing/costs.js';
 import { boxAround, compassDeg, haversineM, localPlane } from '../../src/utils/geo.js';
 import { neighboursOver, reachability } from '../check/reachability.js';
 import { groupBy, mapById } from '../collections.js';
 import { floorDescriber, floorKey } from '../describe.js';
-import { compassPoint } from './hanging.js';
+import { outdoorAnchors } from './outdoorSpots.js';
 
 const ONE_SIGN_WITHIN_M = 5;
 
@@ -52,12 +54,15 @@ function candidateSpots({ buildings, nodes, edges }) {
   ];
 }
 
+/** One spot for each few metres of a floor, the earlier ones first. */
 function thinnedOut(spots) {
-  const kept = [];
-  for (const spot of spots) {
-    if (kept.every(({ node }) => apartM(node, spot.node) > ONE_SIGN_WITHIN_M)) kept.push(spot);
-  }
-  return kept;
+  return [...groupBy(spots, ({ node }) => floorKey(node)).values()].flatMap((onFloor) => {
+    const kept = [];
+    for (const spot of onFloor) {
+      if (kept.every(({ node }) => apartM(node, spot.node) > ONE_SIGN_WITHIN_M)) kept.push(spot);
+    }
+    return kept;
+  });
 }
 
 /** Titles for the spots of one kind on one floor, told apart by their side of the building. */
@@ -81,7 +86,7 @@ function anchorsAt(spots, campus) {
   const buildingById = mapById(campus.buildings);
   const [floorAr, floorEn] = ['ar', 'en'].map((language) => floorDescriber(campus, language));
   return [...groupBy(spots, ({ node }) => floorKey(node)).values()]
-    .flatMap((onFloor) => [...groupBy(thinnedOut(onFloor), ({ proposed }) => proposed).values()])
+    .flatMap((onFloor) => [...groupBy(onFloor, ({ proposed }) => proposed).values()])
     .flatMap((alike) => titled(alike, buildingById.get(alike[0].node.buildingId)))
     .map(({ node, proposed, ar, en }) => ({
       nodeId: node.id,
@@ -92,15 +97,19 @@ function anchorsAt(spots, campus) {
 }
 
 /**
- * Anchors, still without codes, at the entrances, lifts and stairs.
- * None has a heading, since nobody knows yet which wall its sign will hang on.
- * @returns {{ usable: object[], cutOff: object[] }} by whether a route leads out from them
+ * Anchors, still without codes, at the entrances, lifts, stairs and gates, and outside buildings
+ * that have no plan. None has a heading, since nobody knows yet which wall its sign will hang on.
+ * @returns {{ usable: object[], spare: object[] }} `spare` are cut off or too near another, and
+ *   serve only to keep a sign that was issued there
  */
 export function proposeAnchors(campus) {
   const { wayOut } = reachability(campus.nodes, campus.edges);
-  const spots = groupBy(candidateSpots(campus), ({ node }) => wayOut.has(node.id));
+  const spots = candidateSpots(campus);
+  const chosen = thinnedOut(spots.filter(({ node }) => wayOut.has(node.id)));
+  const outdoors = outdoorAnchors(campus);
+  const [open, cutOff] = partition(outdoors.usable, ({ nodeId }) => wayOut.has(nodeId));
   return {
-    usable: anchorsAt(spots.get(true) ?? [], campus),
-    cutOff: anchorsAt(spots.get(false) ?? [], campus),
+    usable: [...anchorsAt(chosen, campus), ...open],
+    spare: [...anchorsAt(difference(spots, chosen), campus), ...cutOff, ...outdoors.spare],
   };
 }
