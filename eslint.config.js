@@ -15,7 +15,7 @@ const layer = (files, folders, packages = []) => ({
         patterns: [
           {
             regex: `^(\\.\\./)+(src/)?(${folders.join('|')})/`,
-            message: 'Data flows one way: tools, services, store, screens.',
+            message: 'Imports run one way: see docs/architecture.md.',
           },
           ...(packages.length
             ? [{ group: packages, message: 'This must run in plain Node.' }]
@@ -51,6 +51,7 @@ export default [
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  layer(['bench/**'], ['__tests__']),
   layer(['src/**'], ['tools']),
   layer(['src/{store,device,data}/**'], ['tools', ...INTERFACE]),
   layer(
