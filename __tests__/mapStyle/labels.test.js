@@ -1,5 +1,8 @@
-import { roomLabels } from '../../src/map/scene/campusFeatures.js';
-import { labelLines, labelText } from '../../src/map/scene/labelText.js';
+import { existsSync } from 'node:fs';
+import { iconOf, roomLabels } from '../../src/map/scene/campusFeatures.js';
+import { labelLines, labelText, shortBuildingName } from '../../src/map/scene/labelText.js';
+import { roomIcons } from '../../src/map/scene/roomIcons.js';
+import { PLACE_TYPES } from '../../src/services/campus/placeKinds.js';
 import { localPlane } from '../../src/utils/geo.js';
 import { loadMapboxShaper } from '../support/mapboxText.js';
 
@@ -63,6 +66,43 @@ describe('a room', () => {
   ])('with %j has the icon %s', (fields, icon) => {
     expect(labelOf(room(4, fields)).icon).toBe(icon);
   });
+});
+
+it('has an image for every kind of place that is marked', () => {
+  const marked = Object.keys(PLACE_TYPES).flatMap((type) => iconOf({ type }) ?? []);
+  expect(marked).toEqual(expect.arrayContaining(['toilets', 'gate']));
+  expect(marked.filter((icon) => !existsSync(`assets/map/${icon}.png`))).toEqual([]);
+});
+
+describe("rooms' icons", () => {
+  const at = (x, type, audience) => ({ centroid: plane.toLngLat(x, 0), type, audience });
+  const rooms = [at(-3, 'food'), at(0, 'toilets', 'men'), at(4, 'toilets', 'women')];
+  const iconsAt = (zoom, shown = rooms) =>
+    roomIcons(shown, { zoom }).features.map(({ properties }) => properties.icon);
+
+  it('are each drawn where there is room', () => {
+    expect(iconsAt(20)).toEqual(['men', 'women', 'food']);
+  });
+
+  it("never show the men's toilets without the women's", () => {
+    expect(iconsAt(17)).toEqual(['toilets']);
+  });
+
+  it('are the icon for all only where those together differ', () => {
+    const accessible = { ...at(4, 'toilets'), wheelchair: true };
+    expect(iconsAt(17, [at(0, 'toilets', 'men'), at(4, 'toilets', 'men')])).toEqual(['men']);
+    expect(iconsAt(17, [accessible, at(0, 'toilets', 'men')])).toEqual(['toilets']);
+  });
+});
+
+it.each([
+  ['Administration Building', 'Administration'],
+  ['مبنى الهندسة المدنية', 'الهندسة المدنية'],
+  ['Main Building', 'Main Building'],
+  ['مبنى ب', 'مبنى ب'],
+  ['Building Physics Centre', 'Building Physics Centre'],
+])('from afar, %s reads %s', (name, short) => {
+  expect(shortBuildingName(name)).toBe(short);
 });
 
 describe('Mapbox draws, from the left,', () => {

@@ -1,8 +1,13 @@
-import { fitCamera, metresPerPixel } from '../../src/map/scene/camera.js';
-import { buildingAnchors } from '../../src/map/scene/campusFeatures.js';
+import { buildingAnchors, roomsOn, selectedOutline } from '../../src/map/scene/campusFeatures.js';
 import { planOf } from '../../src/map/scene/floors.js';
 import { hitTest } from '../../src/map/scene/hitTest.js';
-import { floorChangeMarkers, positionDot, routeLines } from '../../src/map/scene/routeFeatures.js';
+import {
+  floorChangeMarkers,
+  isNameMisplaced,
+  positionDot,
+  routeLines,
+} from '../../src/map/scene/routeFeatures.js';
+import { metresPerPixel } from '../../src/map/scene/screen.js';
 import { localPlane } from '../../src/utils/geo.js';
 
 const plane = localPlane(31, 30);
@@ -76,10 +81,12 @@ describe('the route', () => {
     ]);
   });
 
+  const lookups = {
+    nodeById: new Map(nodes.map((n) => [n.id, n])),
+    buildingById: new Map([['signed', { floorRefs: { 2: 'M' } }]]),
+  };
   const markers = (steps, shown) =>
-    floorChangeMarkers(steps, new Map(nodes.map((n) => [n.id, n])), shown, 'ar').map(
-      (marker) => marker.properties,
-    );
+    floorChangeMarkers(steps, lookups, shown, 'ar').map((marker) => marker.properties);
   const stairs = { kind: 'takeStairs', nodeId: 'foot', level: 2, vertical: 'up' };
 
   it('names the floor reached where the floor changes, and nowhere else', () => {
@@ -93,6 +100,10 @@ describe('the route', () => {
     expect(markers(steps, floor(0))).toEqual([
       expect.objectContaining({ icon: 'stairsUp', name: expect.stringContaining('الطابق الثاني') }),
     ]);
+  });
+
+  it("names that floor as the building's signs do", () => {
+    expect(markers([{ ...stairs, buildingId: 'signed' }], null)[0].name).toMatch(/الطابق \W*M/);
   });
 
   it('dims a floor change only on floors that it neither leaves nor reaches', () => {
@@ -114,6 +125,13 @@ describe('the position', () => {
     expect(positionDot({ source: 'none' }, null).features).toEqual([]);
   });
 
+  it('has a cone only where it has a heading, north included', () => {
+    const propertiesWith = (headingDeg) =>
+      positionDot({ lng: 31, lat: 30, headingDeg }, null).features[0].properties;
+    expect(propertiesWith(0).headingDeg).toBe(0);
+    expect(propertiesWith(undefined)).not.toHaveProperty('headingDeg');
+  });
+
   it('is dim while another floor is shown', () => {
     const isDim = (level, shown) =>
       positionDot({ lng: 31, lat: 30, level }, shown).features[0].properties.elsewhere;
@@ -125,31 +143,29 @@ describe('the position', () => {
   });
 });
 
-describe('the camera', () => {
-  const size = { width: 400, height: 800 };
-  const padding = { top: 100, bottom: 300, horizontal: 20 };
-  const onScreen = ({ center, zoom }, lngLat) => {
-    const [x, y] = localPlane(...center).toMetres(...lngLat);
-    const scale = metresPerPixel(center[1], zoom);
-    return [Math.round(size.width / 2 + x / scale), Math.round(size.height / 2 - y / scale)];
-  };
+describe('the chosen place', () => {
+  const building = { id: 'A', outline: polygon(ring(0, 0, 60, 60)) };
+  const room = { ...floor(2), outline: polygon(ring(0, 0, 5, 5)) };
+  const undrawn = { ...floor(2), undrawn: true };
+  const whole = { ...floor(2), type: 'building' };
+  const nextDoor = { buildingId: 'B', level: 0 };
 
-  it('fills the space between the panels', () => {
-    const points = [at(0, 200), at(50, 0)];
-    const viewpoint = fitCamera({ points, padding }, size);
-    expect(points.flatMap((point) => onScreen(viewpoint, point))).toEqual([150, 100, 250, 500]);
+  it.each([
+    ['a room, on its floor', room, floor(2), true, room],
+    ['a room, on another floor', room, floor(0), false, null],
+    ['a room, from outdoors', room, null, true, building],
+    ['a room, from another building', room, nextDoor, true, building],
+    ['an undrawn room, from outdoors', undrawn, null, true, building],
+    ['an undrawn room, on its floor', undrawn, floor(2), false, null],
+    ['a building, from outdoors', whole, null, true, building],
+    ['a building, on its plan', whole, floor(2), false, null],
+  ])('is named and outlined only where it is: %s', (_, place, shown, isNamed, outlined) => {
+    expect(isNameMisplaced(place, shown)).toBe(!isNamed);
+    expect(selectedOutline(place, building, shown).features[0]?.geometry).toBe(outlined?.outline);
   });
 
-  it('centres a single point there, no closer than asked', () => {
-    const viewpoint = fitCamera({ points: [at(5, 5)], padding, maxZoom: 19 }, size);
-    expect(viewpoint.zoom).toBe(19);
-    expect(onScreen(viewpoint, at(5, 5))).toEqual([200, 300]);
-  });
-
-  it('still has a zoom when the panels cover everything', () => {
-    const covered = { top: 500, bottom: 500, horizontal: 300 };
-    const { zoom } = fitCamera({ points: [at(0, 0), at(80, 80)], padding: covered }, size);
-    expect(metresPerPixel(30, zoom)).toBeCloseTo(1);
+  it('is among the rooms of a plan only if it is drawn there', () => {
+    expect(roomsOn([room, undrawn, whole], floor(2))).toEqual([room]);
   });
 });
 
@@ -171,19 +187,38 @@ describe('a tap', () => {
     ['a room with no outline, within a finger', 51, 51, 19, { placeId: 'kiosk' }],
     ['an outdoor place, within a finger', -21, 1, 19, { placeId: 'gate' }],
     ['the building, between rooms', 5, 30, 19, { buildingId: 'A' }],
-    ['the building, when its rooms are too small to aim at', 15, 5, 15, { buildingId: 'A' }],
+    ['a labelled room, however far off', 15, 5, 15, { placeId: 'hall' }],
     ['the building around a courtyard', 30, 30, 19, { buildingId: 'A' }],
     ['a small building that the finger touches', 70, 30, 16, { buildingId: 'A' }],
     ['nothing beside a building, close up', 61, 30, 19, {}],
     ['nothing on bare ground', 80, 30, 19, {}],
   ])('finds %s', (_, x, y, zoom, found) => {
-    expect(hitTest(shown, at(x, y), zoom)).toEqual(found);
+    expect(hitTest(shown, at(x, y), { zoom })).toEqual(found);
+  });
+
+  it('between the rooms of the open building does not open it again', () => {
+    expect(hitTest({ ...shown, openBuildingId: 'A' }, at(5, 30), { zoom: 19 })).toEqual({});
+  });
+
+  it.each([
+    [0, 0, 1],
+    [90, 1, 0],
+    [180, 0, -1],
+  ])("on the pin's head is on its place, with the map at %i°", (bearing, east, north) => {
+    const withPin = { ...shown, pin: { placeId: 'chosen', door: at(15, 5) } };
+    const headM = 25 * metresPerPixel(30, 19);
+    const tapAt = (upM) =>
+      hitTest(withPin, at(15 + east * upM, 5 + north * upM), { zoom: 19, bearing });
+    expect(tapAt(headM)).toEqual({ placeId: 'chosen' });
+    expect(tapAt(-headM)).toEqual({ placeId: 'hall' });
   });
 
   it('on the name of an L-shaped building is on the building', () => {
     const wall = [at(0, 0), at(60, 0), at(60, 12), at(12, 12), at(12, 60), at(0, 60)];
     const buildings = [{ id: 'L', outline: polygon(wall) }];
     const [{ lngLat }] = buildingAnchors(buildings);
-    expect(hitTest({ ...shown, buildings }, lngLat, 15)).toEqual({ buildingId: 'L' });
+    expect(hitTest({ ...shown, rooms: [], buildings }, lngLat, { zoom: 15 })).toEqual({
+      buildingId: 'L',
+    });
   });
 });

@@ -1,6 +1,6 @@
+import campus from '#campus/campus.json';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { overview } from '../../src/data/campus.js';
 import { icons } from '../../src/map/icons.js';
 import { outdoorLabels } from '../../src/map/scene/campusFeatures.js';
 import { mapStyle } from '../../src/map/style/index.js';
@@ -12,6 +12,8 @@ import { page } from '../support/webViewStandIn.js';
 jest.mock('react-native-webview', () => require('../support/webViewStandIn.js'));
 jest.mock('@expo/dom-webview', () => require('../support/webViewStandIn.js'));
 
+beforeAll(ensureCampus);
+
 const SOURCE_IDS = Object.keys(mapStyle.sources).sort();
 const sourcesIn = (update) => Object.keys(update.sources).sort();
 
@@ -22,25 +24,41 @@ async function renderLoadedMap(props) {
   return map;
 }
 
-it('draws the buildings before the campus has loaded, and adds the places after', async () => {
+it('sends the whole scene once the page is ready for it', async () => {
   await renderMap();
   expect(page.takeUpdates()).toEqual([]);
 
   page.load();
   const [first] = page.takeUpdates();
   expect(sourcesIn(first)).toEqual(SOURCE_IDS);
-  expect(first.sources.buildings.features).toHaveLength(overview.buildings.length);
-  expect(first.sources.outdoorLabels.features).toEqual([]);
+  expect(first.sources.buildings.features).toHaveLength(campus.buildings.length);
+  expect(first.sources.ground).toEqual(campus.ground);
+});
 
-  await act(ensureCampus);
-  const [second] = page.takeUpdates();
-  expect(second.sources.outdoorLabels.features.length).toBeGreaterThan(0);
-  expect(second.sources.ground).toBeUndefined();
+describe('under another screen, the map', () => {
+  const rest = () => page.call('onRest', { center: [31, 30], zoom: 16 });
+
+  it('does not start, and gives up a start that it has not finished', async () => {
+    const map = await renderMap({ isHidden: true });
+    expect(screen.queryByTestId('web-view')).toBeNull();
+    await map.update({ isHidden: false });
+    page.load();
+    await map.update({ isHidden: true });
+    expect(screen.queryByTestId('web-view')).toBeNull();
+  });
+
+  it('stays once it has drawn, and is sent what has changed only when it is back', async () => {
+    const map = await renderLoadedMap();
+    rest();
+    page.takeScripts();
+    await map.update({ isHidden: true, position: { lng: 31.2, lat: 30 } });
+    expect(page.takeScripts()).toEqual([]);
+    await map.update({ isHidden: false });
+    expect(page.takeUpdates().map(sourcesIn)).toEqual([['position']]);
+  });
 });
 
 describe('with no token, the open view', () => {
-  beforeAll(ensureCampus);
-
   it('has the WebView settings that iOS needs to read the files beside the page', async () => {
     await renderMap();
     expect(screen.getByTestId('web-view').props).toMatchObject({
@@ -65,10 +83,13 @@ describe('with no token, the open view', () => {
 
   it("is sent one floor's plan and rooms on a floor switch", async () => {
     const { room, floor } = labOn(2);
-    const map = await renderLoadedMap({ floor: { ...floor, level: 1 } });
+    const map = await renderLoadedMap({
+      floor: { ...floor, level: 1 },
+      camera: { points: [room.centroid] },
+    });
     await map.update({ floor });
     const [update] = page.takeUpdates();
-    const { planImage } = overview.floors.find(
+    const { planImage } = campus.floors.find(
       ({ buildingId, level }) => buildingId === floor.buildingId && level === 2,
     );
     expect(update.plan.image).toBe(planImage);
@@ -92,6 +113,15 @@ describe('with no token, the open view', () => {
     expect(page.takeUpdates()).toMatchObject([{ viewpoint: { zoom: 19 } }]);
   });
 
+  it("keeps labels from the screen's edges, except while the user drags it", async () => {
+    await renderLoadedMap();
+    const blockers = () => page.takeUpdates()[0].sources.labelBlockers.features;
+    page.call('onUserMove');
+    expect(blockers()).toEqual([]);
+    page.call('onRest', { center: [31, 30], zoom: 16 });
+    expect(blockers()[0].geometry.coordinates).toEqual([31, 30]);
+  });
+
   it('has an image for every icon that a place of the campus is given', () => {
     const labels = outdoorLabels(useCampus.getState().campus.places, 'ar').features;
     const used = new Set(labels.map((label) => label.properties.icon));
@@ -109,7 +139,7 @@ describe('with no token, the open view', () => {
 
   it('reports a tap on a building, on its rooms once it is shown, and on the ground', async () => {
     const { room, floor } = labOn(2);
-    const map = await renderLoadedMap();
+    const map = await renderLoadedMap({ camera: { points: [room.centroid] } });
     page.call('onTap', room.centroid, 19);
     expect(map.onPressBuilding.mock.calls).toEqual([[room.buildingId]]);
     await map.update({ floor });
@@ -138,7 +168,6 @@ describe('on Android, the open view', () => {
     expect(page.takeUpdates().map(sourcesIn)).toEqual([SOURCE_IDS]);
   }
 
-  beforeAll(ensureCampus);
   beforeEach(() => {
     jest.useFakeTimers();
     jest.replaceProperty(Platform, 'OS', 'android');

@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import CampusMap from '../../src/map/CampusMap.js';
-import { useCampus } from '../../src/store/campusStore.js';
+import { ensureCampus, useCampus } from '../../src/store/campusStore.js';
 
 export const PHONE_LAYOUT = { nativeEvent: { layout: { width: 390, height: 800 } } };
 
-/** Renders the real map at a phone's size. `update` changes some of its props. */
-export async function renderMap(firstProps) {
+/** Renders the real map at a phone's size, under any `controls`. `update` changes some of its props. */
+export async function renderMap(firstProps, controls) {
   const handlers = {
     onPressBuilding: jest.fn(),
     onPressPlace: jest.fn(),
@@ -13,12 +13,19 @@ export async function renderMap(firstProps) {
     onUserMove: jest.fn(),
     onFailure: jest.fn(),
   };
+  await ensureCampus();
   let props = { language: 'ar', ...handlers, ...firstProps };
-  render(<CampusMap {...props} />);
+  const tree = () => (
+    <>
+      <CampusMap {...props} />
+      {controls}
+    </>
+  );
+  render(tree());
   await act(async () => fireEvent(screen.getByTestId('map-frame'), 'layout', PHONE_LAYOUT));
   const update = (changes) => {
     props = { ...props, ...changes };
-    return act(async () => screen.rerender(<CampusMap {...props} />));
+    return act(async () => screen.rerender(tree()));
   };
   return { ...handlers, update };
 }

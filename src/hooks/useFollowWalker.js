@@ -1,18 +1,22 @@
 import { useEffect } from 'react';
 import { useJourney } from '../store/journeyStore.js';
-import { clearSelection, useMapView } from '../store/mapViewStore.js';
+import { clearSelection, faceWay, useMapView } from '../store/mapViewStore.js';
 import { followWalker } from '../store/routeView.js';
 
-/** Keeps the map on the walker. A pan stops that until the next step. */
+/** Keeps the map on the walker, facing their way. A pan stops that until the next step. */
 export function useFollowWalker() {
   useEffect(() => {
     clearSelection();
     followWalker();
-    return useJourney.subscribe((now, before) => {
+    const stopFollowing = useJourney.subscribe((now, before) => {
       if (now.navState === 'idle' || now.navState === 'previewing') return;
       const isNewStep = now.route !== before.route || now.stepIndex !== before.stepIndex;
       const hasMoved = now.liveDistanceM !== before.liveDistanceM;
       if (isNewStep || (hasMoved && !useMapView.getState().movedByUser)) followWalker();
     });
+    return () => {
+      stopFollowing();
+      faceWay(null);
+    };
   }, []);
 }

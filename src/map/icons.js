@@ -1,9 +1,11 @@
 /** The images that the style names. scripts/draw-images.js draws them. */
 export const icons = {
   atm: require('../../assets/map/atm.png'),
+  blank: require('../../assets/map/blank.png'),
   busStop: require('../../assets/map/busStop.png'),
   chevron: require('../../assets/map/chevron.png'),
   clinic: require('../../assets/map/clinic.png'),
+  cone: require('../../assets/map/cone.png'),
   food: require('../../assets/map/food.png'),
   gate: require('../../assets/map/gate.png'),
   library: require('../../assets/map/library.png'),
@@ -11,6 +13,7 @@ export const icons = {
   men: require('../../assets/map/men.png'),
   parking: require('../../assets/map/parking.png'),
   pin: require('../../assets/map/pin.png'),
+  pinRing: require('../../assets/map/pinRing.png'),
   place: require('../../assets/map/place.png'),
   prayer: require('../../assets/map/prayer.png'),
   ramp: require('../../assets/map/ramp.png'),

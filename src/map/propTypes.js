@@ -6,6 +6,8 @@ export const campusMapPropTypes = {
   language: PropTypes.oneOf(['ar', 'en']).isRequired,
   /** The map's name for screen readers. */
   label: PropTypes.string,
+  /** Another screen lies over the map. */
+  isHidden: PropTypes.bool,
   /** The focused building and the level shown. */
   floor: PropTypes.shape({ buildingId: PropTypes.string, level: PropTypes.number }),
   /** `approach` is the GPS fix that the line starts from. */
@@ -17,6 +19,7 @@ export const campusMapPropTypes = {
     lng: PropTypes.number,
     lat: PropTypes.number,
     accuracyM: PropTypes.number,
+    headingDeg: PropTypes.number,
     level: PropTypes.number,
   }),
   /** The points to show whenever `key` changes. Without a camera, the whole campus. */
@@ -24,8 +27,11 @@ export const campusMapPropTypes = {
     key: PropTypes.oneOfType([PropTypes.string, PropTypes.number]),
     points: PropTypes.arrayOf(lngLat),
     maxZoom: PropTypes.number,
-    padding: PropTypes.objectOf(PropTypes.number),
+    /** The compass direction at the top of the screen. */
+    bearing: PropTypes.number,
   }),
+  /** What lies over the map: see utils/covered.js. */
+  covered: PropTypes.object,
   onPressBuilding: PropTypes.func,
   onPressPlace: PropTypes.func,
   onPressGround: PropTypes.func,
@@ -41,11 +47,14 @@ export const viewPropTypes = {
   viewpoint: PropTypes.shape({
     center: lngLat,
     zoom: PropTypes.number,
-    coveredBottom: PropTypes.number,
+    bearing: PropTypes.number,
+    durationMs: PropTypes.number,
   }).isRequired,
   label: PropTypes.string,
   /** Called with `[lng, lat]` and the zoom. */
   onTap: PropTypes.func.isRequired,
   onUserMove: PropTypes.func.isRequired,
+  /** Called with the `center` and `zoom` whenever the view has stopped and has drawn everything. */
+  onRest: PropTypes.func.isRequired,
   onFailure: PropTypes.func.isRequired,
 };

@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
-import { overview } from '../data/campus.js';
-import { useCampus } from '../store/campusStore.js';
+import { useMemo } from 'react';
+import { buildingById, useCampus } from '../store/campusStore.js';
+import { roomsZoomOf } from './scene/camera.js';
 import {
   buildingAnchors,
   buildingLabels,
@@ -12,95 +12,115 @@ import {
   selectedOutline,
 } from './scene/campusFeatures.js';
 import { planOf } from './scene/floors.js';
-import { collection } from './scene/geojson.js';
+import { collection, lngLatOf } from './scene/geojson.js';
+import { roomIcons } from './scene/roomIcons.js';
 import {
-  markerAt,
   chosenName,
   floorChangeMarkers,
+  isNameMisplaced,
+  markerAt,
   pinAt,
   positionDot,
   routeLines,
 } from './scene/routeFeatures.js';
 
 const NONE = [];
+const NO_GROUND = collection(NONE);
+const ICON_ZOOM_STEP = 0.25;
 
 // The chosen place's name is among the markers.
 const without = (places, chosen) => places.filter((place) => place !== chosen);
 
-function useCampusSources(language, floor, selectedPlace) {
-  const places = useCampus((state) => state.campus?.places ?? NONE);
-  const [{ anchors, ...fixed }] = useState(() => ({
-    ground: overview.ground ?? collection(NONE),
-    buildings: buildingOutlines(overview.buildings),
-    anchors: buildingAnchors(overview.buildings),
-  }));
-  const rooms = useMemo(() => roomsOn(places, floor), [places, floor]);
+function useCampusSources(language, floor, selectedPlace, { zoom, bearing }) {
+  const campus = useCampus((state) => state.campus);
+  const { places, buildings } = campus;
+  const focused = buildingById.get(floor?.buildingId);
+  const open = focused && zoom >= roomsZoomOf(focused) ? focused : null;
+  const chosenBuilding = buildingById.get(selectedPlace?.buildingId);
+  const namedByMarker =
+    selectedPlace?.type === 'building' && chosenBuilding !== focused ? chosenBuilding : null;
+  const iconZoom = Math.floor(zoom / ICON_ZOOM_STEP) * ICON_ZOOM_STEP;
+
+  const anchors = useMemo(() => buildingAnchors(buildings), [buildings]);
+  const rooms = useMemo(() => (open ? roomsOn(places, floor) : NONE), [places, floor, open]);
+  const otherRooms = useMemo(() => without(rooms, selectedPlace), [rooms, selectedPlace]);
   const outdoors = useMemo(() => outdoorPlaces(places), [places]);
-  const plan = useMemo(() => planOf(overview, floor), [floor]);
-  const focusedId = floor?.buildingId;
-  const planBuildingId = plan && focusedId;
+  const plan = useMemo(() => planOf(campus, floor), [campus, floor]);
 
   const sources = {
-    ...fixed,
-    focus: useMemo(
-      () => buildingOutlines(overview.buildings.filter(({ id }) => id === focusedId)),
-      [focusedId],
-    ),
-    buildingLabels: useMemo(
-      () => buildingLabels(anchors, language, planBuildingId),
-      [anchors, language, planBuildingId],
-    ),
-    roomLabels: useMemo(
-      () => roomLabels(without(rooms, selectedPlace), language),
-      [rooms, selectedPlace, language],
+    ground: campus.ground ?? NO_GROUND,
+    buildings: useMemo(() => buildingOutlines(buildings), [buildings]),
+    focus: useMemo(() => buildingOutlines(focused ? [focused] : NONE), [focused]),
+    buildingLabels: useMemo(() => {
+      const named = anchors.filter(
+        ({ building }) => ![open?.id, namedByMarker?.id].includes(building.id),
+      );
+      return buildingLabels(named, language);
+    }, [anchors, language, open, namedByMarker]),
+    roomLabels: useMemo(() => roomLabels(otherRooms, language), [otherRooms, language]),
+    roomIcons: useMemo(
+      () => roomIcons(otherRooms, { zoom: iconZoom, bearing }),
+      [otherRooms, iconZoom, bearing],
     ),
     outdoorLabels: useMemo(
       () => outdoorLabels(without(outdoors, selectedPlace), language),
       [outdoors, selectedPlace, language],
     ),
-    selection: useMemo(() => selectedOutline(selectedPlace, floor), [selectedPlace, floor]),
+    selection: useMemo(
+      () => selectedOutline(selectedPlace, chosenBuilding, floor),
+      [selectedPlace, chosenBuilding, floor],
+    ),
   };
-  return { sources, plan, tappable: { rooms, outdoors, buildings: overview.buildings } };
+  return { sources, plan, tappable: { rooms, openBuildingId: open?.id, outdoors, buildings } };
 }
 
 function useJourneySources({ language, route, stepNodeId, position }, floor, selectedPlace) {
   const nodeById = useCampus((state) => state.nodeById);
   const { nodeIds, steps, approach } = route ?? {};
-  const { lng, lat, accuracyM, level } = position ?? {};
+  const { lng, lat, accuracyM, level, headingDeg } = position ?? {};
   const nodes = useMemo(() => nodeIds?.map((id) => nodeById.get(id)) ?? NONE, [nodeIds, nodeById]);
+  const door = nodes[nodes.length - 1] ?? nodeById.get(selectedPlace?.doorNodeId);
 
-  return {
+  const sources = {
     route: useMemo(() => routeLines(nodes, approach, floor), [nodes, approach, floor]),
     markers: useMemo(() => {
       const start = approach ? { lng: approach[0], lat: approach[1] } : nodes[0];
-      const door = nodes[nodes.length - 1] ?? nodeById.get(selectedPlace?.doorNodeId);
+      const isNamed = selectedPlace && !isNameMisplaced(selectedPlace, floor);
       return collection([
         ...(start ? [markerAt('start', start, floor)] : []),
-        ...floorChangeMarkers(steps ?? NONE, nodeById, floor, language),
+        ...floorChangeMarkers(steps ?? NONE, { nodeById, buildingById }, floor, language),
         ...(door ? [pinAt(door, floor)] : []),
-        ...(selectedPlace ? [chosenName(selectedPlace, floor, language)] : []),
+        ...(isNamed ? [chosenName(selectedPlace, floor, language)] : []),
       ]);
-    }, [nodes, steps, approach, nodeById, selectedPlace, floor, language]),
+    }, [nodes, steps, approach, nodeById, door, selectedPlace, floor, language]),
     step: useMemo(
       () => collection(stepNodeId ? [markerAt('step', nodeById.get(stepNodeId), floor)] : []),
       [stepNodeId, nodeById, floor],
     ),
     position: useMemo(
-      () => positionDot({ lng, lat, accuracyM, level }, floor),
-      [lng, lat, accuracyM, level, floor],
+      () => positionDot({ lng, lat, accuracyM, level, headingDeg }, floor),
+      [lng, lat, accuracyM, level, headingDeg, floor],
     ),
+  };
+  return {
+    sources,
+    pin: selectedPlace && door && { placeId: selectedPlace.id, door: lngLatOf(door) },
   };
 }
 
 /**
- * Turns the map's props into the data of each source in the style, and the plan to show. A source
- * keeps its identity until its content changes, which is how a view knows what to send.
+ * Turns the map's props and its `view`, a zoom and a bearing, into the data of each source in the style, and the plan to show. A
+ * source keeps its identity until its content changes, which is how a view knows what to send.
  */
-export function useScene(props) {
+export function useScene(props, view) {
   const { buildingId, level } = props.floor ?? {};
   const floor = useMemo(() => (buildingId ? { buildingId, level } : null), [buildingId, level]);
   const selectedPlace = useCampus((state) => state.placeById.get(props.selectedPlaceId));
-  const { sources, plan, tappable } = useCampusSources(props.language, floor, selectedPlace);
-  const journeySources = useJourneySources(props, floor, selectedPlace);
-  return { sources: { ...sources, ...journeySources }, plan, tappable };
+  const { sources, plan, tappable } = useCampusSources(props.language, floor, selectedPlace, view);
+  const journey = useJourneySources(props, floor, selectedPlace);
+  return {
+    sources: { ...sources, ...journey.sources },
+    plan,
+    tappable: { ...tappable, pin: journey.pin },
+  };
 }

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { LiveMap } from '../components/map/LiveMap.js';
+import WhenCampusLoaded from '../components/places/WhenCampusLoaded.js';
 import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { useJourney } from '../store/journeyStore.js';
 import { loadTheRest } from '../store/startup.js';
+import { styles } from '../styles/MapScreen.styles.js';
 import { styles as layout } from '../styles/layout.styles.js';
 import { MapHomeScreen } from './MapHomeScreen.js';
 import { NavigationScreen } from './NavigationScreen.js';
@@ -17,7 +19,7 @@ function screenFor(navState) {
 /** One map, which stays loaded, under whichever screen the navigation state calls for. */
 export function MapScreen() {
   const navState = useJourney((journey) => journey.navState);
-  // The search bar comes first. The map and the campus's places follow it.
+  // The search bar comes first. The campus follows it, and then its map.
   const isPainted = useAfterPaint();
   useEffect(() => {
     if (isPainted) loadTheRest();
@@ -25,7 +27,11 @@ export function MapScreen() {
 
   return (
     <View style={layout.screen}>
-      {isPainted && <LiveMap />}
+      <View style={styles.underMap}>
+        <WhenCampusLoaded>
+          <LiveMap />
+        </WhenCampusLoaded>
+      </View>
       {screenFor(navState)}
     </View>
   );

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
+import { NOTHING_COVERED } from '../utils/covered.js';
 import { floorOf } from '../utils/floors.js';
+import { buildingById, useCampus } from './campusStore.js';
 
 export const ZOOM = { outdoors: 18.5, indoors: 19.5 };
 
@@ -9,8 +11,12 @@ export const useMapView = create(() => ({
   selectedPlaceId: null,
   // The points to keep in view. With none, the map frames the whole campus.
   frame: { points: [], maxZoom: ZOOM.outdoors },
-  // How much of the map the panels above and below it cover.
-  covered: { top: 0, bottom: 0 },
+  // The compass direction that the walker is going in, while a route runs.
+  wayDeg: null,
+  isNorthUp: false,
+  // What the panels and controls cover, and the height under them that the view's logo needs.
+  covered: NOTHING_COVERED,
+  logoHeight: 0,
   // Counts requests to move the camera, so that asking twice for one view moves it twice.
   cameraKey: 0,
   movedByUser: false,
@@ -27,14 +33,41 @@ export function framePoints(points, maxZoom = ZOOM.indoors) {
   }));
 }
 
-export function setCovered(top, bottom) {
+/** Changes what the frame is fitted to, and fits it again unless the user has moved the map. */
+function refit(changes) {
   setState(({ cameraKey, movedByUser }) => ({
-    covered: { top, bottom },
+    ...changes,
     cameraKey: movedByUser ? cameraKey : cameraKey + 1,
   }));
 }
 
-export const showFloor = (floor) => setState({ floor });
+export const setCovered = (covered) => refit({ covered });
+
+export const setLogoHeight = (logoHeight) => setState({ logoHeight });
+
+/** The compass direction at the top of the map. */
+export const bearingOf = ({ wayDeg, isNorthUp }) => (isNorthUp ? 0 : (wayDeg ?? 0));
+
+export const toggleNorthUp = () => refit({ isNorthUp: !useMapView.getState().isNorthUp });
+
+export const faceWay = (wayDeg) => setState({ wayDeg });
+
+/** Opens a floor, or closes the open one if this is none that its building has a plan of. */
+export function showFloor(floor) {
+  const hasPlan = floor && buildingById.get(floor.buildingId).floors.includes(floor.level);
+  setState({ floor: hasPlan ? floor : null });
+}
+
+/** The floor that shows a place; null outdoors, and for a room that nobody has drawn. */
+export const floorShowing = (place) => (place.undrawn ? null : floorOf(place));
+
+/** The points that frame a place. One that is, or is somewhere in, a building takes its outline. */
+function pointsAround(place) {
+  const isWholeBuilding = place.undrawn || place.type === 'building';
+  const { outline } = (isWholeBuilding && buildingById.get(place.buildingId)) || place;
+  const { lng, lat } = useCampus.getState().nodeById.get(place.doorNodeId);
+  return [[lng, lat], ...(outline?.coordinates[0] ?? [place.centroid])];
+}
 
 /** Opens a building at the floor now shown, or at the nearest one that it has. */
 export function focusBuilding(building) {
@@ -45,8 +78,9 @@ export function focusBuilding(building) {
 }
 
 export function selectPlace(place) {
-  setState({ selectedPlaceId: place.id, floor: floorOf(place) });
-  framePoints(place.outline?.coordinates[0] ?? [place.centroid]);
+  setState({ selectedPlaceId: place.id });
+  showFloor(floorShowing(place));
+  framePoints(pointsAround(place));
 }
 
 export const clearSelection = () => setState({ selectedPlaceId: null });

@@ -1,9 +1,12 @@
-import { overview } from '../data/campus.js';
+import { stepView } from '../services/guidance/stepView.js';
+import { isRunning } from '../services/guidance/whereabouts.js';
 import { floorOf } from '../utils/floors.js';
 import { haversineM } from '../utils/geo.js';
-import { useCampus } from './campusStore.js';
+import { buildingById, useCampus } from './campusStore.js';
 import { useJourney } from './journeyStore.js';
 import {
+  faceWay,
+  floorShowing,
   framePoints,
   noteUserMove,
   selectPlace,
@@ -17,7 +20,6 @@ import { showToast } from './toastStore.js';
 // Moves the map to the parts of a journey.
 
 const NEARBY_M = 500;
-const FEW_PACES_M = 5;
 
 function pointsOf(nodeIds) {
   const { nodeById } = useCampus.getState();
@@ -34,15 +36,15 @@ export function showWholeRoute() {
   const { route, approach, destPlaceId } = useJourney.getState();
   const destination = useCampus.getState().placeById.get(destPlaceId);
   const points = [destination.centroid, ...pointsOf(route?.nodeIds ?? [])];
-  show(floorOf(destination), approach ? [approach, ...points] : points);
+  show(floorShowing(destination), approach ? [approach, ...points] : points);
 }
 
-/** The walk after a step, and after the next one too where it is only a few paces. */
-function legOf(index) {
-  const { steps, nodeIds } = useJourney.getState().route;
-  const reach = (steps[index].walkM ?? 0) < FEW_PACES_M ? 2 : 1;
-  const end = steps[Math.min(index + reach, steps.length - 1)].pathIndex;
-  return pointsOf(nodeIds.slice(steps[index].pathIndex, end + 1));
+/** Frames a step and, while the route runs, turns the map to its way. */
+function frameStep(floor, index, coming) {
+  const journey = useJourney.getState();
+  const { points, wayDeg } = stepView(journey.route, useCampus.getState().nodeById, index, coming);
+  if (isRunning(journey)) faceWay(wayDeg ?? useMapView.getState().wayDeg ?? 0);
+  show(floor, points);
 }
 
 /** Notes that a walker has turned the map to something else, so that it stops following them. */
@@ -52,21 +54,20 @@ export function lookAway() {
 
 /** One step and the walk after it. */
 export function showStep(index) {
-  show(floorOf(useJourney.getState().route.steps[index]), legOf(index));
+  frameStep(floorOf(useJourney.getState().route.steps[index]), index);
   lookAway();
 }
 
 /** The step on the card, with the walker too while GPS is leading to it. */
 export function followWalker() {
   const { stepIndex, shownFloor, position, liveDistanceM } = useJourney.getState();
-  const leg = legOf(stepIndex);
-  show(shownFloor, liveDistanceM === null ? leg : [[position.lng, position.lat], leg[0]]);
+  frameStep(shownFloor, stepIndex, liveDistanceM !== null && { position, liveDistanceM });
 }
 
 /** Where the walker is, unless that is off the map. */
 export function showPosition() {
   const { position } = useJourney.getState();
-  const isNearby = overview.buildings
+  const isNearby = [...buildingById.values()]
     .flatMap(({ outline }) => outline.coordinates[0])
     .some(([lng, lat]) => haversineM(lng, lat, position.lng, position.lat) < NEARBY_M);
   if (isNearby || position.source !== 'gps')

@@ -1,4 +1,5 @@
 import { colors } from './colors.js';
+import { blend } from './palette.js';
 
 export const mapColors = {
   beyondCampus: '#ebeae7',
@@ -13,10 +14,10 @@ export const mapColors = {
   way: '#ffffff',
   wayEdge: '#dbd5ca',
   steps: '#b3aa9b',
-  // Maroon at 25% on white. It is opaque so that the ground does not show through.
-  building: '#e4c8cd',
+  // It is opaque so that the ground does not show through.
+  building: blend(colors.primary, 25),
   buildingEdge: colors.primary,
-  buildingShadow: 'rgba(60, 20, 28, 0.16)',
+  buildingShadow: colors.shadow,
   focusedBuilding: '#e4f1fa',
   focusedBuildingEdge: '#9bcfef',
   destination: '#ffca89',
@@ -24,6 +25,8 @@ export const mapColors = {
   route: colors.primary,
   routeEdge: '#ffffff',
   position: '#1a73e8',
+  north: '#d93025',
+  south: '#8a8a8a',
   ring: '#ffffff',
   buildingLabel: colors.primaryDark,
   placeLabel: colors.textSoft,

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useHeight } from '../../hooks/useHeight.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -16,10 +16,8 @@ import Touchable from '../common/Touchable.js';
 export default function FloorSwitcher({ floor: { buildingId, level: shownLevel } }) {
   const { language, t } = useLocale();
   const steps = useJourney((journey) => journey.route?.steps);
-  const levels = useMemo(
-    () => [...buildingById.get(buildingId).floors].sort((a, b) => a - b),
-    [buildingId],
-  );
+  const building = buildingById.get(buildingId);
+  const levels = [...building.floors].sort((a, b) => a - b);
   const scroller = useRef(null);
   const [windowHeight, measureWindow] = useHeight();
   const [listHeight, measureList] = useHeight();
@@ -52,7 +50,7 @@ export default function FloorSwitcher({ floor: { buildingId, level: shownLevel }
           const isOnRoute = steps?.some(
             (step) => step.buildingId === buildingId && step.level === level,
           );
-          const floor = floorName(level, language);
+          const floor = floorName(level, language, building);
           return (
             <Touchable
               key={level}
@@ -64,7 +62,7 @@ export default function FloorSwitcher({ floor: { buildingId, level: shownLevel }
               onPress={() => choose(level)}
             >
               <AppText variant="strong" color={isShown ? 'onPrimary' : 'textSoft'} centred>
-                {floorNumber(level, language)}
+                {floorNumber(level, language, building)}
               </AppText>
               {isOnRoute && <View style={[styles.dot, isShown && styles.shownDot]} />}
             </Touchable>

@@ -1,10 +1,12 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useHeading } from '../../hooks/useHeading.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import CampusMap from '../../map/CampusMap.js';
 import { isRunning } from '../../services/guidance/whereabouts.js';
 import { buildingById, useCampus } from '../../store/campusStore.js';
 import { useJourney } from '../../store/journeyStore.js';
 import {
+  bearingOf,
   clearSelection,
   focusBuilding,
   noteMapFailure,
@@ -13,56 +15,47 @@ import {
   useMapView,
 } from '../../store/mapViewStore.js';
 import { lookAway } from '../../store/routeView.js';
+import { shielded } from '../../store/tapStore.js';
 
-// Room for the pin's label above, the credit below, and the floor switcher at the side.
-const MARGIN = { top: 56, bottom: 48, horizontal: 56, besideFloors: 80, wholeCampus: 20 };
+const isIdle = () => useJourney.getState().navState === 'idle';
 
-function sideMargin(frame, hasFloors) {
-  if (hasFloors) return MARGIN.besideFloors;
-  return frame.points.length > 0 ? MARGIN.horizontal : MARGIN.wholeCampus;
-}
-
-function pressBuilding(buildingId) {
+/** Opens a building's plans. One that has none is chosen as a place, so that it can be routed to. */
+const pressBuilding = shielded((id) => {
+  const building = buildingById.get(id);
+  const { places } = useCampus.getState().campus;
+  const place = places.find(({ type, buildingId }) => type === 'building' && buildingId === id);
+  if (building.floors.length === 0 && place && isIdle()) return selectPlace(place);
   clearSelection();
-  focusBuilding(buildingById.get(buildingId));
+  focusBuilding(building);
   lookAway();
-}
+});
 
-function pressPlace(placeId) {
-  if (useJourney.getState().navState !== 'idle') return;
-  selectPlace(useCampus.getState().placeById.get(placeId));
-}
+const pressPlace = shielded((id) => {
+  if (isIdle()) selectPlace(useCampus.getState().placeById.get(id));
+});
 
 /** The app's one map, drawing whatever the stores hold. */
 export function LiveMap() {
   const { language, t } = useLocale();
-  const { floor, selectedPlaceId, frame, covered, cameraKey } = useMapView();
+  const isFocused = useIsFocused();
+  const view = useMapView();
   const { navState, position, route, approach, destPlaceId, stepIndex } = useJourney();
-  const hasFloors = floor !== null;
-
-  const camera = useMemo(
-    () => ({
-      ...frame,
-      key: cameraKey,
-      padding: {
-        top: covered.top + MARGIN.top,
-        bottom: covered.bottom + MARGIN.bottom,
-        horizontal: sideMargin(frame, hasFloors),
-      },
-    }),
-    [frame, cameraKey, covered, hasFloors],
-  );
+  const hasPosition = position.source !== 'none';
+  // With no compass, a scanned sign still says which way the walker faces.
+  const headingDeg = useHeading(hasPosition && isFocused) ?? position.headingDeg;
 
   return (
     <CampusMap
       label={t('map.label')}
       language={language}
-      floor={floor}
+      isHidden={!isFocused}
+      floor={view.floor}
       route={route && { nodeIds: route.nodeIds, steps: route.steps, approach }}
-      selectedPlaceId={navState === 'idle' ? selectedPlaceId : destPlaceId}
+      selectedPlaceId={navState === 'idle' ? view.selectedPlaceId : destPlaceId}
       stepNodeId={isRunning({ navState }) ? route.steps[stepIndex].nodeId : null}
-      position={position.source === 'none' ? null : position}
-      camera={camera}
+      position={hasPosition ? { ...position, headingDeg } : null}
+      camera={{ ...view.frame, key: view.cameraKey, bearing: bearingOf(view) }}
+      covered={view.covered}
       onPressBuilding={pressBuilding}
       onPressPlace={pressPlace}
       onPressGround={clearSelection}

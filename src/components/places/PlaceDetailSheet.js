@@ -1,15 +1,17 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import PropTypes from 'prop-types';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useHeight } from '../../hooks/useHeight.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { usePlaceText } from '../../hooks/usePlaceText.js';
 import { holdsPlace } from '../../services/saved/lists.js';
 import { chooseStartPlace, previewRoute } from '../../store/journeyStore.js';
 import { clearSelection } from '../../store/mapViewStore.js';
 import { toggleFavourite, useSaved } from '../../store/savedStore.js';
-import { styles } from '../../styles/PlaceDetailSheet.styles.js';
+import { OVERLAP, styles } from '../../styles/PlaceDetailSheet.styles.js';
 import { styles as layout } from '../../styles/layout.styles.js';
 import { space } from '../../theme/metrics.js';
 import AppText from '../common/AppText.js';
@@ -20,11 +22,19 @@ import Tag from '../common/Tag.js';
 import { placeShape } from '../shapes.js';
 import PlaceIcon from './PlaceIcon.js';
 
-export function PlaceDetailSheet({ place, onHeight }) {
+// A longer name is set smaller, or on a small phone it would take half of the sheet.
+const LONGEST_TITLE = 28;
+
+/** A place's names and facts, which scroll past `maxHeight`, and its buttons, which stay in sight. */
+export function PlaceDetailSheet({ place, maxHeight, onHeight }) {
   const { t } = useLocale();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { name, otherName, code, category, where } = usePlaceText(place);
   const isFavourite = useSaved((saved) => holdsPlace(saved.favourites, place.id));
+  const [factsHeight, measureFacts] = useHeight(180);
+  const [buttonsHeight, measureButtons] = useHeight(84);
+  const height = Math.min(maxHeight, HANDLE_HEIGHT + factsHeight + buttonsHeight - OVERLAP);
+  useEffect(() => onHeight(height), [height, onHeight]);
   useAnnouncement(name);
 
   const setAsStart = () => {
@@ -33,18 +43,21 @@ export function PlaceDetailSheet({ place, onHeight }) {
   };
 
   return (
-    <Sheet enablePanDownToClose topInset={top} onClose={clearSelection}>
+    <Sheet
+      enablePanDownToClose
+      enableDynamicSizing={false}
+      snapPoints={[height]}
+      onClose={clearSelection}
+    >
       <BottomSheetScrollView>
-        <View
-          testID="place-detail"
-          style={[styles.content, { paddingBottom: bottom + space.md }]}
-          onLayout={(event) =>
-            onHeight(Math.round(event.nativeEvent.layout.height) + HANDLE_HEIGHT)
-          }
-        >
+        <View testID="place-detail" style={styles.content} onLayout={measureFacts}>
           <View style={styles.heading}>
             <View style={layout.fill}>
-              <AppText variant="title" color="onPrimary" role="heading">
+              <AppText
+                variant={name.length > LONGEST_TITLE ? 'strong' : 'title'}
+                color="onPrimary"
+                role="heading"
+              >
                 {name}
               </AppText>
             </View>
@@ -79,27 +92,33 @@ export function PlaceDetailSheet({ place, onHeight }) {
                 </View>
               </View>
             </View>
-            <View style={layout.wrappingRow}>
-              <Button
-                testID="directions"
-                icon="directions"
-                title={t('place.directions')}
-                style={layout.grow}
-                onPress={() => previewRoute(place.id)}
-              />
-              <Button
-                testID="set-as-start"
-                look="outline"
-                title={t('place.setStart')}
-                style={layout.grow}
-                onPress={setAsStart}
-              />
-            </View>
           </View>
         </View>
       </BottomSheetScrollView>
+      <View style={[styles.foot, { paddingBottom: bottom + space.md }]} onLayout={measureButtons}>
+        <View style={[layout.wrappingRow, styles.buttons]}>
+          <Button
+            testID="directions"
+            icon="directions"
+            title={t('place.directions')}
+            style={layout.grow}
+            onPress={() => previewRoute(place.id)}
+          />
+          <Button
+            testID="set-as-start"
+            look="outline"
+            title={t('place.setStart')}
+            style={layout.grow}
+            onPress={setAsStart}
+          />
+        </View>
+      </View>
     </Sheet>
   );
 }
 
-PlaceDetailSheet.propTypes = { place: placeShape.isRequired, onHeight: PropTypes.func.isRequired };
+PlaceDetailSheet.propTypes = {
+  place: placeShape.isRequired,
+  maxHeight: PropTypes.number.isRequired,
+  onHeight: PropTypes.func.isRequired,
+};

@@ -1,48 +1,44 @@
 import { Camera, Images, MapView, ShapeSource } from '@rnmapbox/maps';
 import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 import { icons } from '../icons.js';
 import { styles } from '../mapStyles.js';
 import { viewPropTypes } from '../propTypes.js';
-import { CAMERA_MOVE_MS, MAX_ZOOM, MIN_ZOOM } from '../style/constants.js';
+import { MAX_ZOOM, MIN_ZOOM, TINTED_ICONS } from '../style/constants.js';
+import { useLoadTimeout } from '../useLoadTimeout.js';
 import MapboxPlan from './MapboxPlan.js';
 import { mapboxStyle } from './mapboxStyle.js';
+import { useLogoStrip } from './useLogoStrip.js';
 
 const STYLE_JSON = JSON.stringify(mapboxStyle);
 const LOAD_TIMEOUT_S = 8;
-const LOGO_WIDTH = 96;
-const MARGIN = 8;
+const IMAGES = {
+  ...icons,
+  ...Object.fromEntries(TINTED_ICONS.map((name) => [name, { image: icons[name], sdf: true }])),
+};
 
-const cameraStop = ({ center, zoom }) => ({ centerCoordinate: center, zoomLevel: zoom });
-
-/** Fails unless loaded in time. Mapbox's own error event is silent on Android and false on iOS. */
-function useLoadTimeout(isLoaded, onFailure) {
-  useEffect(() => {
-    if (isLoaded) return;
-    let seconds = 0;
-    const timer = setInterval(() => {
-      // A map does not load while the app is out of sight.
-      if (AppState.currentState !== 'background' && ++seconds === LOAD_TIMEOUT_S) onFailure();
-    }, 1000);
-    return () => clearInterval(timer);
-  }, [isLoaded, onFailure]);
-}
+const cameraStop = ({ center, zoom, bearing }) => ({
+  centerCoordinate: center,
+  zoomLevel: zoom,
+  heading: bearing,
+});
 
 /** Draws the scene with Mapbox, from the bundled style, glyphs and images alone. */
 export default function MapboxView(props) {
-  const { sources, plan, viewpoint, label, onTap, onUserMove, onFailure } = props;
+  const { sources, plan, viewpoint, label, onTap, onUserMove, onRest, onFailure } = props;
+  const ornaments = useLogoStrip();
   const [isLoaded, setLoaded] = useState(false);
   const [firstStop] = useState(() => cameraStop(viewpoint));
   const camera = useRef(null);
   const zoom = useRef(viewpoint.zoom);
-  useLoadTimeout(isLoaded, onFailure);
+  // Mapbox's own error event is silent on Android and false on iOS.
+  useLoadTimeout(isLoaded, LOAD_TIMEOUT_S, onFailure);
 
   useEffect(() => {
     if (!isLoaded) return;
     camera.current.setCamera({
       ...cameraStop(viewpoint),
-      animationMode: 'easeTo',
-      animationDuration: CAMERA_MOVE_MS,
+      animationMode: viewpoint.durationMs > 0 ? 'easeTo' : 'moveTo',
+      animationDuration: viewpoint.durationMs,
     });
   }, [isLoaded, viewpoint]);
 
@@ -51,8 +47,6 @@ export default function MapboxView(props) {
     if (gestures.isGestureActive) onUserMove();
   };
 
-  // Mapbox's terms require its logo and attribution button, so they stay above the sheets.
-  const bottom = viewpoint.coveredBottom + MARGIN;
   return (
     <MapView
       style={styles.view}
@@ -62,10 +56,10 @@ export default function MapboxView(props) {
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={{ bottom, left: MARGIN }}
-      attributionPosition={{ bottom, left: MARGIN + LOGO_WIDTH }}
+      {...ornaments}
       onDidFinishLoadingStyle={() => setLoaded(true)}
       onCameraChanged={handleCameraChanged}
+      onMapIdle={({ properties }) => onRest({ center: properties.center, zoom: properties.zoom })}
       onPress={({ geometry }) => onTap(geometry.coordinates, zoom.current)}
     >
       <Camera
@@ -74,7 +68,7 @@ export default function MapboxView(props) {
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
       />
-      <Images images={icons} />
+      <Images images={IMAGES} />
       {/* An `existing` source drops any shape that it is given before the style has loaded. */}
       {Object.entries(mapboxStyle.sources).map(([id, { data: empty }]) => (
         <ShapeSource key={id} id={id} existing shape={isLoaded ? sources[id] : empty} />

@@ -1,9 +1,9 @@
 import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
-import { CAMERA_MOVE_MS, MAX_ZOOM, MIN_ZOOM } from '../style/constants.js';
+import { MAX_ZOOM, MIN_ZOOM, TINTED_ICONS } from '../style/constants.js';
 import { mapStyle, planLayer } from '../style/index.js';
 
-// North stays up and the map stays flat, so left on the screen is always west.
-const FLAT_AND_NORTH_UP = { dragRotate: false, touchPitch: false, maxPitch: 0 };
+// Only the app turns the map, so a slip of two fingers cannot make the arrows disagree with it.
+const FLAT_AND_UNTURNABLE = { dragRotate: false, touchPitch: false, maxPitch: 0, bearingSnap: 0 };
 
 function showPlan(map, url, coordinates) {
   const { layer, below } = planLayer;
@@ -30,7 +30,7 @@ export function createOpenMap(container, files, report) {
     renderWorldCopies: false,
     fadeDuration: 150,
     validateStyle: false,
-    ...FLAT_AND_NORTH_UP,
+    ...FLAT_AND_UNTURNABLE,
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
@@ -41,7 +41,7 @@ export function createOpenMap(container, files, report) {
 
   map.setMissingStyleImageResolver(async (name) => {
     const { data } = await map.loadImage(files.icons[name]);
-    if (!map.hasImage(name)) map.addImage(name, data);
+    if (!map.hasImage(name)) map.addImage(name, data, { sdf: TINTED_ICONS.includes(name) });
   });
   // A phone may take the graphics context away. When it is back, the whole scene is sent again.
   let isReady = false;
@@ -53,15 +53,20 @@ export function createOpenMap(container, files, report) {
   map.on('click', ({ lngLat }) => report('onTap', lngLat.toArray(), map.getZoom()));
   map.on('movestart', ({ originalEvent }) => originalEvent && report('onUserMove'));
 
-  let duration = 0;
+  let hasViewpoint = false;
+  map.on('idle', () => {
+    if (hasViewpoint) report('onRest', { center: map.getCenter().toArray(), zoom: map.getZoom() });
+  });
+
   return {
     /** Applies the parts of the scene that have changed. */
     update({ sources, plan, viewpoint, label }) {
       if (!isReady) return;
       if (label) map.getCanvas().setAttribute('aria-label', label);
       if (viewpoint) {
-        map.easeTo({ center: viewpoint.center, zoom: viewpoint.zoom, duration });
-        duration = CAMERA_MOVE_MS;
+        const { durationMs, ...camera } = viewpoint;
+        map.easeTo({ ...camera, duration: hasViewpoint ? durationMs : 0 });
+        hasViewpoint = true;
       }
       for (const [id, data] of Object.entries(sources)) map.getSource(id).setData(data);
       if (plan !== undefined) showPlan(map, files.plans[plan?.image], plan?.corners);

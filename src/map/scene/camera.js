@@ -1,19 +1,14 @@
 import { boxAround, localPlane } from '../../utils/geo.js';
-import { MAX_ZOOM } from '../style/constants.js';
+import { MAX_ZOOM, ROOMS_ZOOM } from '../style/constants.js';
+import { clearBoxes } from './covered.js';
+import { screenPlane, zoomToSpan } from './screen.js';
 
-// Both renderers draw the world 512 pixels wide at zoom 0.
-const METRES_PER_PIXEL_AT_ZOOM_0 = 40075016.686 / 512;
-const DEFAULT_PADDING = { top: 96, bottom: 96, horizontal: 20 };
 const DEFAULT_MAX_ZOOM = 20;
 const CAMPUS_MARGIN = 0.11;
-const SMALLEST_WINDOW = 80;
-
-export const metresPerPixel = (lat, zoom) =>
-  (METRES_PER_PIXEL_AT_ZOOM_0 * Math.cos((lat * Math.PI) / 180)) / 2 ** zoom;
-
-/** The zoom at which `metres` on the ground take up `pixels`. */
-export const zoomToSpan = (lat, metres, pixels) =>
-  Math.log2((metresPerPixel(lat, 0) * pixels) / metres);
+const SMALLEST_FIT = 80;
+// A pin stands above its point. Where there is little map to see, the margins shrink to a share of it.
+const MARGIN = { top: 48, other: 24 };
+const MOST_MARGIN = { top: 0.34, other: 0.1 };
 
 /** The middle of the box around points, and its width and height in metres. */
 export function extentOf(points) {
@@ -44,21 +39,47 @@ export function campusPoints({ buildings, ground }) {
   );
 }
 
+/** The zoom from which an open building's rooms are labelled and can be tapped. Any fit reaches it. */
+export function roomsZoomOf({ outline }) {
+  const { center, widthM, heightM } = extentOf(outline.coordinates[0]);
+  return Math.min(ROOMS_ZOOM, zoomToSpan(center[1], Math.hypot(widthM, heightM), SMALLEST_FIT));
+}
+
+/** The part of a clear box that points may fill: its middle, width and height. */
+function withinMargins([left, top, right, bottom]) {
+  const margin = (side, length) => Math.min(MARGIN[side], MOST_MARGIN[side] * length);
+  const [above, below] = [margin('top', bottom - top), margin('other', bottom - top)];
+  return {
+    x: (left + right) / 2,
+    y: (top + above + bottom - below) / 2,
+    width: right - left - 2 * margin('other', right - left),
+    height: bottom - top - above - below,
+  };
+}
+
 /**
- * The centre and zoom that show `points` in the part of a view that `padding` leaves clear.
- * @returns {{ center: number[], zoom: number, coveredBottom: number }}
+ * The view that shows `points` largest, with `bearing` at the top, where nothing covers them.
+ * @param {import('../../utils/covered.js').Covered} covered
+ * @returns {{ center: number[], zoom: number, bearing: number }}
  */
-export function fitCamera({ points, maxZoom, padding }, { width, height }) {
-  const { top, bottom, horizontal } = { ...DEFAULT_PADDING, ...padding };
-  const { center, widthM, heightM } = extentOf(points);
-  const clearWidth = Math.max(SMALLEST_WINDOW, width - 2 * horizontal);
-  const clearHeight = Math.max(SMALLEST_WINDOW, height - top - bottom);
-  const zoom = Math.min(
-    maxZoom ?? DEFAULT_MAX_ZOOM,
-    MAX_ZOOM,
-    zoomToSpan(center[1], widthM, clearWidth),
-    zoomToSpan(center[1], heightM, clearHeight),
+export function fitCamera({ points, maxZoom = DEFAULT_MAX_ZOOM, bearing = 0 }, covered, size) {
+  const closest = Math.min(maxZoom, MAX_ZOOM);
+  const upClose = screenPlane({ center: points[0], zoom: closest, bearing });
+  const [left, top, right, bottom] = boxAround(points.map(upClose.toPixels));
+  const shrink = ({ width, height }) =>
+    Math.min(1, width / (right - left), height / (bottom - top));
+  const spaces = clearBoxes(covered, size).map(withinMargins);
+  const roomy = spaces.filter(({ height }) => height >= SMALLEST_FIT);
+  const [space] = (roomy.length > 0 ? roomy : spaces.slice(0, 1)).sort(
+    (a, b) => shrink(b) - shrink(a) || b.width * b.height - a.width * a.height,
   );
-  const northM = ((top - bottom) / 2) * metresPerPixel(center[1], zoom);
-  return { center: localPlane(...center).toLngLat(0, northM), zoom, coveredBottom: bottom };
+
+  const [width, height] = [space.width, space.height].map((side) => Math.max(SMALLEST_FIT, side));
+  const zoom = closest + Math.log2(shrink({ width, height }));
+  const middle = upClose.toLngLat([(left + right) / 2, (top + bottom) / 2]);
+  const center = screenPlane({ center: middle, zoom, bearing }).toLngLat([
+    size.width / 2 - space.x,
+    size.height / 2 - space.y,
+  ]);
+  return { center, zoom, bearing };
 }

@@ -1,14 +1,15 @@
 import polylabel from 'polylabel';
 import { nameOf } from '../../i18n/names.js';
+import { typeKindOf } from '../../services/campus/placeKinds.js';
 import { localPlane } from '../../utils/geo.js';
-import { NAME_ZOOMS } from '../style/constants.js';
-import { extentOf, zoomToSpan } from './camera.js';
-import { isOnFloor } from './floors.js';
+import { signedArea } from '../../utils/rings.js';
+import { BADGE_SIZE, NAME_ZOOMS } from '../style/constants.js';
+import { extentOf } from './camera.js';
+import { isOnPlan } from './floors.js';
 import { collection, feature, point } from './geojson.js';
-import { labelLines, labelSize, labelText, lineChoices } from './labelText.js';
+import { labelLines, labelSize, labelText, lineChoices, shortBuildingName } from './labelText.js';
+import { zoomToSpan } from './screen.js';
 
-const ICON_TYPES = ['prayer', 'food', 'library', 'clinic', 'gate', 'parking', 'busStop', 'atm'];
-const ICON_HEIGHT = 26;
 const LAST_NAME_ZOOM = Math.max(...NAME_ZOOMS);
 const LONGEST_NAME_UNDER_ICON = 32;
 const ANCHOR_PRECISION_M = 2;
@@ -27,27 +28,25 @@ export const buildingAnchors = (buildings) =>
     return { building, lngLat: plane.toLngLat(x, y), rank: -widthM * heightM };
   });
 
-/** 'open' while its plan is shown, and 'outline' if it has no floors to show. */
-function buildingKind({ id, floors }, planBuildingId) {
-  if (id === planBuildingId) return 'open';
-  return floors.length > 0 ? 'closed' : 'outline';
-}
-
-export const buildingLabels = (anchors, language, planBuildingId) =>
+export const buildingLabels = (anchors, language) =>
   collection(
-    anchors.map(({ building, lngLat, rank }) =>
-      point(lngLat, {
-        name: labelText(labelLines(nameOf(building, language))),
+    anchors.map(({ building, lngLat, rank }) => {
+      const name = nameOf(building, language);
+      return point(lngLat, {
+        name: labelText(labelLines(name)),
+        shortName: labelText(labelLines(shortBuildingName(name))),
         code: building.code ? labelText([building.code]) : '',
         rank,
-        kind: buildingKind(building, planBuildingId),
-      }),
-    ),
+        kind: building.floors.length > 0 ? 'planned' : 'outline',
+      });
+    }),
   );
 
-function iconOf({ type, audience, wheelchair }) {
-  if (type === 'toilets') return audience ?? (wheelchair ? 'wheelchair' : 'toilets');
-  return ICON_TYPES.includes(type) ? type : null;
+/** The image that marks a place, if its kind has one. */
+export function iconOf(place) {
+  const { type, audience, wheelchair } = place;
+  if (type === 'toilets') return audience ?? (wheelchair ? 'wheelchair' : type);
+  return typeKindOf(place).hasMapIcon ? type : null;
 }
 
 /** The space that a room has for text: its box, less what a slanting or bent room leaves empty. */
@@ -57,11 +56,7 @@ function spaceIn({ outline }) {
   const { center, widthM, heightM } = extentOf(wall);
   const plane = localPlane(...center);
   const corners = wall.map((corner) => plane.toMetres(...corner));
-  const twiceArea = corners.reduce((sum, [x, y], index) => {
-    const [nextX, nextY] = corners[(index + 1) % corners.length];
-    return sum + x * nextY - nextX * y;
-  }, 0);
-  const share = Math.sqrt(Math.abs(twiceArea) / 2 / (widthM * heightM)) || 0;
+  const share = Math.sqrt(Math.abs(signedArea(corners)) / (widthM * heightM)) || 0;
   return { widthM: widthM * share, heightM: heightM * share };
 }
 
@@ -74,7 +69,7 @@ function roomLabel(place, language) {
     const [width, height] = labelSize(lines);
     const fitZoom = Math.max(
       zoomToSpan(lat, widthM, width),
-      zoomToSpan(lat, heightM, height + (icon ? ICON_HEIGHT : 0)),
+      zoomToSpan(lat, heightM, height + (icon ? BADGE_SIZE : 0)),
     );
     const nameZoom = NAME_ZOOMS.find((zoom) => zoom >= fitZoom) ?? LAST_NAME_ZOOM;
     return { lines, nameZoom };
@@ -93,9 +88,7 @@ function roomLabel(place, language) {
   });
 }
 
-/** The places that a floor's plan shows. A building that is itself a place has its own label. */
-export const roomsOn = (places, floor) =>
-  places.filter((place) => isOnFloor(place, floor) && place.type !== 'building');
+export const roomsOn = (places, floor) => places.filter((place) => isOnPlan(place, floor));
 
 export const outdoorPlaces = (places) =>
   places.filter((place) => place.buildingId == null && place.type !== 'building');
@@ -117,8 +110,10 @@ function outdoorLabel(place, language) {
 export const outdoorLabels = (places, language) =>
   collection(places.map((place) => outdoorLabel(place, language)));
 
-/** The chosen place's outline, while it is outdoors or its floor is shown. */
-export function selectedOutline(place, floor) {
-  const isVisible = place?.outline && (place.buildingId == null || isOnFloor(place, floor));
-  return collection(isVisible ? [feature(place.outline)] : []);
+/** The chosen place's outline while it is in sight, or its building's while no plan of that is open. */
+export function selectedOutline(place, building, floor) {
+  const isInSight = place && (!building || isOnPlan(place, floor));
+  const isClosed = building && building.id !== floor?.buildingId;
+  const outline = (isInSight && place.outline) || (isClosed && building.outline);
+  return collection(outline ? [feature(outline)] : []);
 }

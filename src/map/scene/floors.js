@@ -1,8 +1,11 @@
 import { localPlane } from '../../utils/geo.js';
 
-/** Whether a place or node lies on the floor that is shown. */
-export const isOnFloor = (located, floor) =>
+const isOnFloor = (located, floor) =>
   floor != null && located.buildingId === floor.buildingId && located.level === floor.level;
+
+/** Whether a place is a room of the floor shown. A building is none, nor a room that nobody has drawn. */
+export const isOnPlan = (place, floor) =>
+  isOnFloor(place, floor) && place.type !== 'building' && !place.undrawn;
 
 /** Whether something indoors lies above or below the floor that is shown. */
 export const isOnOtherLevel = (level, floor) =>
@@ -21,7 +24,7 @@ function planCorners({ bounds, rotation }) {
 }
 
 /** The image of the shown floor and where it lies, or null where the floor has none. */
-export function planOf(overview, floor) {
-  const record = overview.floors.find((candidate) => isOnFloor(candidate, floor));
+export function planOf({ floors }, floor) {
+  const record = floors.find((candidate) => isOnFloor(candidate, floor));
   return record?.planImage ? { image: record.planImage, corners: planCorners(record) } : null;
 }

@@ -5,6 +5,7 @@ const RIGHT_TO_LEFT_MARK = '\u200F';
 const LEFT_TO_RIGHT_MARK = '\u200E';
 // Map renderers set a vowel mark beside its letter, not over it.
 const VOWEL_MARKS = /[\u064B-\u065F\u0670]/g;
+const WORD_FOR_BUILDING = /^مبن[ىي] | building$/i;
 const LINE_LENGTH = 14;
 const LINE_COUNTS = [1, 2, 3];
 const LETTER_WIDTH_EM = { arabic: 0.45, latin: 0.56 };
@@ -29,6 +30,11 @@ export function labelLines(name, code, lineCount) {
   const usualCount = Math.min(LINE_COUNTS.length, Math.ceil(plain.length / LINE_LENGTH));
   const lines = wrap(plain, lineCount ?? usualCount);
   return code && !plain.includes(code) ? [...lines, code] : lines;
+}
+
+/** A building's name without the word for "building", if it is too long for one line. */
+export function shortBuildingName(name) {
+  return name.length > LINE_LENGTH ? name.replace(WORD_FOR_BUILDING, '') : name;
 }
 
 /** The usual lines, then the other ways to break them, for a room that is narrow or low. */

@@ -1,9 +1,9 @@
 import { floorName, nameOf } from '../../i18n/names.js';
 import { MAX_ZOOM } from '../style/constants.js';
-import { metresPerPixel } from './camera.js';
-import { isOnOtherLevel } from './floors.js';
+import { isOnOtherLevel, isOnPlan } from './floors.js';
 import { collection, feature, lngLatOf, point } from './geojson.js';
 import { labelLines, labelText } from './labelText.js';
+import { metresPerPixel } from './screen.js';
 
 /** Whether the way between two nodes is out of sight: indoors, and not on the level shown. */
 function isElsewhere(from, to, floor) {
@@ -33,14 +33,14 @@ function floorChangeIcon({ kind, vertical }) {
 }
 
 /** A marker, naming the floor reached, at each step that leads to another floor. */
-export function floorChangeMarkers(steps, nodeById, floor, language) {
+export function floorChangeMarkers(steps, { nodeById, buildingById }, floor, language) {
   return steps.flatMap((step) => {
     const node = nodeById.get(step.nodeId);
     if (node.level == null || step.level == null || step.level === node.level) return [];
     return point(lngLatOf(node), {
       kind: 'floorChange',
       icon: floorChangeIcon(step),
-      name: labelText([floorName(step.level, language)]),
+      name: labelText([floorName(step.level, language, buildingById.get(step.buildingId))]),
       elsewhere: isOnOtherLevel(node.level, floor) && isOnOtherLevel(step.level, floor),
     });
   });
@@ -54,9 +54,13 @@ export const markerAt = (kind, located, floor, properties) =>
     ...properties,
   });
 
-export const pinAt = (door, floor) => markerAt('pin', door, floor, { icon: 'pin' });
+export const pinAt = (door, floor) => markerAt('pin', door, floor);
 
-/** The chosen place's name, which shows at every zoom and on every floor. */
+/** Whether the chosen place's name would be printed on a plan that it is no room of. */
+export const isNameMisplaced = (place, floor) =>
+  floor != null && floor.buildingId === place.buildingId && !isOnPlan(place, floor);
+
+/** The chosen place's name, which shows at every zoom. */
 export function chosenName(place, floor, language) {
   const [lng, lat] = place.centroid;
   const name = labelText(labelLines(nameOf(place, language)));
@@ -66,5 +70,7 @@ export function chosenName(place, floor, language) {
 export function positionDot(position, floor) {
   if (position?.lng == null) return collection([]);
   const radiusAtMaxZoom = (position.accuracyM ?? 0) / metresPerPixel(position.lat, MAX_ZOOM);
-  return collection([markerAt('position', position, floor, { radiusAtMaxZoom })]);
+  const { headingDeg } = position;
+  const properties = { radiusAtMaxZoom, ...(headingDeg != null && { headingDeg }) };
+  return collection([markerAt('position', position, floor, properties)]);
 }

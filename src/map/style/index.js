@@ -1,15 +1,9 @@
 import { groundLayers } from './groundLayers.js';
-import { labelLayers, markerLayers } from './labelLayers.js';
-import { discLayers, positionLayer, routeLayers } from './routeLayers.js';
+import { labelLayers } from './labelLayers.js';
+import { markerLayers } from './markerLayers.js';
+import { routeLayers } from './routeLayers.js';
 
-const layers = [
-  ...groundLayers,
-  ...routeLayers,
-  ...labelLayers,
-  ...discLayers,
-  ...markerLayers,
-  positionLayer,
-];
+const layers = [...groundLayers, ...routeLayers, ...labelLayers, ...markerLayers];
 
 // Labels have sources of their own: a font that is slow to load holds back all of its source.
 const sourceIds = new Set(layers.flatMap((layer) => layer.source ?? []));

@@ -1,6 +1,6 @@
 import { mapColors } from '../../theme/mapColors.js';
 import { ICON_SCALE, MAX_ZOOM } from './constants.js';
-import { byZoom, dimmedElsewhere, flag, kindIs, ROUND_LINE } from './expressions.js';
+import { byZoom, flag, ROUND_LINE } from './expressions.js';
 
 const HERE = ['!', flag('elsewhere')];
 
@@ -82,42 +82,3 @@ export const routeLayers = [
     },
   },
 ];
-
-const disc = (id, source, { radius, fill, ring, ringWidth }) => ({
-  id,
-  type: 'circle',
-  source,
-  filter: kindIs(id),
-  paint: {
-    'circle-radius': radius,
-    'circle-color': fill,
-    'circle-opacity': dimmedElsewhere(),
-    'circle-stroke-color': ring,
-    'circle-stroke-width': ringWidth,
-    'circle-stroke-opacity': dimmedElsewhere(),
-  },
-});
-
-/** Where the route starts, and where the step on the card is done. */
-export const discLayers = [
-  disc('step', 'step', {
-    radius: 8,
-    fill: mapColors.destination,
-    ring: mapColors.route,
-    ringWidth: 3,
-  }),
-  disc('start', 'markers', {
-    radius: 6,
-    fill: mapColors.ring,
-    ring: mapColors.route,
-    ringWidth: 4,
-  }),
-];
-
-/** The user's dot, which nothing covers. */
-export const positionLayer = disc('position', 'position', {
-  radius: 7.5,
-  fill: mapColors.position,
-  ring: mapColors.ring,
-  ringWidth: 3,
-});
