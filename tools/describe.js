@@ -7,11 +7,6 @@ export const floorKey = ({ buildingId, level }) => JSON.stringify([buildingId, l
 /** A position as messages give it, which can be pasted into QGIS. */
 export const atText = ([lng, lat]) => `at ${lng.toFixed(6)},${lat.toFixed(6)}`;
 
-function whereOutline({ outline }) {
-  const corner = outline?.coordinates[0]?.[0];
-  return corner && atText(corner);
-}
-
 /** Returns a function that names the building and floor of a place or node. */
 export function floorDescriber(campus, language = 'en') {
   const buildingById = mapById(campus.buildings);
@@ -19,7 +14,7 @@ export function floorDescriber(campus, language = 'en') {
     if (buildingId == null) return language === 'ar' ? 'في الخارج' : 'outdoors';
     const building = buildingById.get(buildingId);
     const parts = [building ? nameOf(building, language) : buildingId];
-    if (level != null) parts.push(floorName(level, language));
+    if (level != null) parts.push(floorName(level, language, building));
     return parts.join(language === 'ar' ? '، ' : ', ');
   };
 }
@@ -32,9 +27,16 @@ export function describer(campus) {
 
   const spotOf = (located, position) => `${floorText(located)}, ${atText(position)}`;
 
-  function whereNode(nodeId) {
-    const node = nodeById.get(nodeId);
-    return node && spotOf(node, [node.lng, node.lat]);
+  const pinned = (located, position) => ({
+    where: spotOf(located, position),
+    position,
+    buildingId: located.buildingId,
+    level: located.level,
+  });
+
+  function atNode(...nodeIds) {
+    const node = nodeIds.map((id) => nodeById.get(id)).find(Boolean);
+    return node && pinned(node, [node.lng, node.lat]);
   }
 
   return {
@@ -42,18 +44,24 @@ export function describer(campus) {
     nodeById,
     floorText,
     spotOf,
-    building: (building) => ({
-      id: building.id,
-      name: building.nameAr,
-      where: whereOutline(building),
-    }),
-    floor: (floor) => ({ id: floor.buildingId, where: floorText(floor) }),
-    place: (place) => ({ id: place.id, name: place.nameAr, where: spotOf(place, place.centroid) }),
-    node: (node) => ({ id: node.id, where: spotOf(node, [node.lng, node.lat]) }),
-    edge: ({ fromId, toId }) => ({
-      id: `${fromId}→${toId}`,
-      where: whereNode(fromId) ?? whereNode(toId),
-    }),
-    anchor: ({ code, labelAr, nodeId }) => ({ id: code, name: labelAr, where: whereNode(nodeId) }),
+    building: ({ id, nameAr, outline }) => {
+      const [[corner]] = outline.coordinates;
+      return { id, name: nameAr, where: atText(corner), position: corner };
+    },
+    floor: ({ buildingId, level }) => {
+      const { nameAr, outline } = buildingById.get(buildingId) ?? {};
+      const floor = { buildingId, level };
+      return {
+        id: buildingId,
+        name: nameAr,
+        where: floorText(floor),
+        position: outline?.coordinates[0][0],
+        ...floor,
+      };
+    },
+    place: (place) => ({ id: place.id, name: place.nameAr, ...pinned(place, place.centroid) }),
+    node: (node) => ({ id: node.id, ...pinned(node, [node.lng, node.lat]) }),
+    edge: ({ fromId, toId }) => ({ id: `${fromId}→${toId}`, ...atNode(fromId, toId) }),
+    anchor: ({ code, labelAr, nodeId }) => ({ id: code, name: labelAr, ...atNode(nodeId) }),
   };
 }

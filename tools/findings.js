@@ -1,5 +1,4 @@
 import { InputError } from './InputError.js';
-import { counted } from './terminal.js';
 
 /**
  * @typedef {object} Finding something that the campus's maintainer should know
@@ -8,7 +7,13 @@ import { counted } from './terminal.js';
  * @property {string} [name]
  * @property {string} [where]
  * @property {string} message what is wrong
- * @property {string} advice what to do
+ * @property {string} [advice] what to do
+ * @property {string} [cause] groups findings whose words differ
+ * @property {number[]} [position] pins it in the report, on the floor of `buildingId` and `level`
+ * @property {string[]} [cutsOff] the ids of the places that it leaves with no route
+ * @property {string[]} [barsWheelchairs] those that it leaves with no step-free route
+ * @property {boolean} [isGuess] the graph rests on a guess here
+ * @property {boolean} [isAboutFile] a whole file is left out or misread
  */
 
 const finding = (severity) => (subject, message, advice) => ({
@@ -24,7 +29,8 @@ export const warning = finding('warning');
 export const isError = ({ severity }) => severity === 'error';
 
 // Lines of JSON to paste get no full stop.
-const sentence = (text) => text[0].toUpperCase() + text.slice(1).replace(/(?<![.]|}\])$/, '.');
+export const sentence = (text) =>
+  text[0].toUpperCase() + text.slice(1).replace(/(?<!\.|}\])$/, '.');
 
 export const subjectText = ({ id, name, where }) =>
   [id, name && `"${name}"`, where && `(${where})`].filter(Boolean).join(' ');
@@ -40,14 +46,4 @@ export const findingLine = (finding) => `${finding.severity}: ${findingText(find
 export function inputErrorOf(findings) {
   const [first, ...others] = findings.map(findingText);
   return Object.assign(new InputError(first), { others });
-}
-
-/** A line for each finding, errors last so that they stay in view, and then the counts. */
-export function reportLines(findings) {
-  const errors = findings.filter(isError);
-  const warnings = findings.filter((each) => !isError(each));
-  return [
-    ...[...warnings, ...errors].map(findingLine),
-    `${counted(errors.length, 'error')}, ${counted(warnings.length, 'warning')}.`,
-  ];
 }

@@ -15,8 +15,8 @@ test('a campus folder becomes all that the app loads, and a record beside the ma
     /0 errors, \d+ warnings\.\nBuilt built: 1 building, 2 floor plans, \d+ places/,
   );
 
-  const unnamed = stdout.match(/(?<=Add a row for )\S+/g);
-  expect(unnamed).toEqual(['B-001', 'B-002', 'B-003', 'B-102', 'B-103']);
+  expect(stdout).toMatch(/^6 of 6 rooms reachable, 6 step-free\.\n/);
+  expect(stdout).toMatch(/b-001 .* no Arabic name.*\n.* b\/b-002, b\/b-003, b\/b-102, b\/b-103/);
 
   const { places, nodes, edges, qrAnchors, ...overview } = space.readJson('built/campus.json');
   expect(space.readJson('built/overview.json')).toEqual(overview);
@@ -161,7 +161,8 @@ describe('a bad file', () => {
     );
     expect(status).toBe(1);
     expect(stderr).toMatch(/twice\.csv, row 3.*\n.*1 error stopped the import/);
-    expect(space.contents('built')).toEqual(built);
+    expect(space.contents('built')).toEqual({ ...built, 'report.html': expect.any(String) });
+    expect(space.read('built/report.html')).toContain('twice.csv, row 3');
   });
 });
 

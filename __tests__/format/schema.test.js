@@ -16,7 +16,7 @@ import { formatTables } from './formatTables.js';
 import { fullCampus } from './fullCampus.js';
 
 const passes = (campus) =>
-  campusShape.safeParse(campus).success && !checkCampus(campus).some(isError);
+  campusShape.safeParse(campus).success && !checkCampus(campus).findings.some(isError);
 
 /** All that search, routing and the map make of a campus. */
 function resultsOf(campus) {

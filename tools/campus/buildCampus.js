@@ -2,11 +2,13 @@ import fs from 'node:fs';
 import { checkCampus } from '../check/checkCampus.js';
 import { mapById } from '../collections.js';
 import { describer } from '../describe.js';
-import { isError, warning } from '../findings.js';
+import { error, isError, warning } from '../findings.js';
 import { drawPlans, importMaps } from '../importer/index.js';
 import { recordText } from '../issued/record.js';
 import { settlePlaces } from '../issued/settlePlaces.js';
 import { shownPath } from '../paths.js';
+import { importLines } from '../report/lines.js';
+import { reportPage } from '../report/page.js';
 import { readRoomLists } from '../roomList/readRoomList.js';
 import { hashOf } from '../hash.js';
 import { readOwnPlans, withOwnPlans } from './ownPlans.js';
@@ -16,16 +18,38 @@ import { filesOfKind } from './sources.js';
 const unreadFiles = ({ entries }) =>
   entries
     .filter(({ kind }) => !kind)
-    .map(({ file, advice }) => warning({ id: shownPath(file) }, 'Not read', advice));
+    .map(({ file, advice }) =>
+      warning({ id: shownPath(file), isAboutFile: true }, 'Not read', advice),
+    );
 
 /** The importer's notes, with each place under the id and name that it ends up with. */
 function currentNotes(notes, { campus, currentIdOf }) {
   const describe = describer(campus);
   const placeById = mapById(campus.places);
-  return notes.map(({ placeId, ...note }) => {
+  return notes.map(({ placeId, cutsOff, ...note }) => {
     const place = placeById.get(currentIdOf(placeId));
-    return place ? { ...note, ...describe.place(place) } : note;
+    return { ...note, ...(place && describe.place(place)), cutsOff: cutsOff?.map(currentIdOf) };
   });
+}
+
+/** A campus with no route in it would only replace one that has some. */
+function uselessness({ reachable, total, noun }) {
+  if (reachable > 0) return [];
+  const advice = total
+    ? 'Mend the warning that cuts off most.'
+    : 'Draw its rooms, or name its buildings and draw the paths to them.';
+  return [error({ id: 'the campus' }, `No route leads to any ${noun}`, advice)];
+}
+
+/** All that the maintainer is told: the `errors`, the terminal's `report` and the HTML `page`. */
+function reviewOf(settled, mapped, otherFindings) {
+  const checked = checkCampus(settled.campus, currentNotes(mapped.notes, settled));
+  const findings = [...checked.findings, ...otherFindings, ...uselessness(checked.tally)];
+  return {
+    errors: findings.filter(isError),
+    report: importLines({ ...checked, findings }),
+    page: reportPage(settled.campus, { ...checked, findings }, mapped.drawings),
+  };
 }
 
 /** A first version is dated by its newest file, so that the same files give the same campus. */
@@ -37,7 +61,7 @@ function dataVersionOf(campus, previous, sources) {
 }
 
 /**
- * Builds a campus in memory. Where a finding is an error, the findings alone come back.
+ * Builds a campus in memory. Where a finding is an error, its `review` alone comes back.
  * @param {object} options
  * @param {string} [options.encoding] the code page of room lists that are text
  * @param {boolean} [options.allowRemovals] whether printed QR codes may be dropped
@@ -60,14 +84,12 @@ export async function buildCampus(sources, { encoding, allowRemovals, recordHome
     { rows: list.rows, recordHomes, allowRemovals },
   );
   const { campus, record, changes } = settled;
-  const findings = [
-    ...checkCampus(campus),
-    ...currentNotes(mapped.notes, settled),
+  const review = reviewOf(settled, mapped, [
     ...unreadFiles(sources),
     ...list.findings,
     ...settled.findings,
-  ];
-  if (findings.some(isError)) return { findings };
+  ]);
+  if (review.errors.length) return { review };
 
   const drawn = await drawPlans(campus, mapped.drawings, { onProgress });
   const { floors, images } = withOwnPlans(drawn, ownPlans);
@@ -77,7 +99,7 @@ export async function buildCampus(sources, { encoding, allowRemovals, recordHome
     images,
     record: [record.file, recordText({ dataVersion, ...record.entries })],
     planSources: settings.plans.map(({ image }) => image),
-    findings,
+    review,
     changes,
   };
 }

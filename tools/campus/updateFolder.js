@@ -1,10 +1,15 @@
 import path from 'node:path';
 import { boxAround } from '../../src/utils/geo.js';
-import { isError, reportLines } from '../findings.js';
 import { hashOf } from '../hash.js';
 import { recordFilesIn, recordHomes } from '../issued/recordFiles.js';
 import { counted } from '../terminal.js';
-import { builtFiles, readManifest, writeBuiltFolder } from './builtFolder.js';
+import {
+  builtFiles,
+  readManifest,
+  REPORT_FILE,
+  writeBuiltFolder,
+  writeReportAlone,
+} from './builtFolder.js';
 import { fingerprintOf, hashOfFile } from './fingerprint.js';
 import { findSources } from './sources.js';
 
@@ -29,10 +34,11 @@ function locationLine({ buildings, nodes }) {
 }
 
 /**
- * Brings the campus in `folder` up to date with its sources. With an error, nothing is written.
+ * Brings the campus in `folder` up to date with its sources. With an error, only the report is
+ * written.
  * @param {{ named: string[], bundled: string, encoding?: string }} input kept for a later refresh
- * @returns {Promise<{ errors: object[] } | { wasBuilt: boolean, report: string[], summary: string,
- *   location: string, changes: string[] }>} `changes` are lines on what was removed or moved
+ * @returns {Promise<{ report: string[], errors?: object[], wasBuilt?: boolean, summary?: string,
+ *   location?: string, changes?: string[] }>} `changes` are lines on what was removed or moved
  */
 export async function updateFolder(folder, input, { allowRemovals, onProgress }) {
   const last = readManifest(folder);
@@ -40,26 +46,33 @@ export async function updateFolder(folder, input, { allowRemovals, onProgress })
 
   const homes = recordHomes(input.named, folder);
   const sourceFiles = [
-    ...sources.entries.filter(({ kind }) => kind !== 'issued').map(({ file }) => file),
+    ...sources.entries.filter(({ kind }) => kind && kind !== 'issued').map(({ file }) => file),
     ...homes.besideFolders.flatMap(recordFilesIn),
   ];
+  // A file that is not read may be of any size, and only its name is reported.
+  const unreadNames = sources.entries
+    .filter(({ kind }) => !kind)
+    .map(({ file }) => path.basename(file));
   // Taken before the build, so that a file saved while it runs is not thought to be in it.
-  const fingerprint = fingerprintOf(sourceFiles, input);
+  const fingerprint = fingerprintOf(sourceFiles, [input, unreadNames]);
   const isUpToDate =
     last?.fingerprint === fingerprint &&
     last.watched.every(({ file, hash }) => hash === hashOfFile(file));
   if (isUpToDate) return { ...last, wasBuilt: false, changes: [] };
 
   const { buildCampus } = await import('./buildCampus.js');
-  const { campus, images, record, planSources, findings, changes } = await buildCampus(sources, {
+  const { campus, images, record, planSources, review, changes } = await buildCampus(sources, {
     encoding: input.encoding,
     allowRemovals,
     recordHomes: homes,
     onProgress,
   });
-  if (!campus) return { errors: findings.filter(isError) };
+  if (!campus) {
+    writeReportAlone(folder, review.page);
+    return review;
+  }
 
-  const files = builtFiles(campus, images);
+  const files = new Map([[REPORT_FILE, review.page], ...builtFiles(campus, images)]);
   const written = [...files].map(([name, content]) => [path.join(folder, name), content]);
   const manifest = {
     ...input,
@@ -73,7 +86,7 @@ export async function updateFolder(folder, input, { allowRemovals, onProgress })
     ],
     summary: summaryOf(campus),
     location: locationLine(campus),
-    report: reportLines(findings),
+    report: review.report,
   };
   writeBuiltFolder(folder, files, manifest, new Map([record]));
   return { ...manifest, changes, wasBuilt: true };

@@ -1,5 +1,8 @@
 import { describer } from '../describe.js';
+import { findCutOff } from './cutOff.js';
 import { findErrors } from './errors.js';
+import { reachability } from './reachability.js';
+import { tallyOf } from './tally.js';
 import { findWarnings } from './warnings.js';
 
 /** The campus without what points at missing nodes, which has been reported as an error. */
@@ -15,8 +18,19 @@ function soundPart(campus, { nodeById }) {
   };
 }
 
-/** The errors and warnings of a campus, as findings. */
-export function checkCampus(campus) {
+/**
+ * Checks a campus whose fields fit the schema.
+ * @param {object[]} [notes] the importer's findings, which may know why a place is cut off
+ * @returns {{ findings: object[], reach: object, tally: object }}
+ */
+export function checkCampus(campus, notes = []) {
   const describe = describer(campus);
-  return [...findErrors(campus, describe), ...findWarnings(soundPart(campus, describe), describe)];
+  const sound = soundPart(campus, describe);
+  const reach = reachability(sound);
+  const findings = [
+    ...findErrors(campus, describe),
+    ...findCutOff(sound, reach, describe, notes),
+    ...findWarnings(sound, describe),
+  ];
+  return { findings, reach, tally: tallyOf(campus, reach) };
 }

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { readManifest } from '../campus/builtFolder.js';
+import { readManifest, REPORT_FILE } from '../campus/builtFolder.js';
 import { updateFolder } from '../campus/updateFolder.js';
 import { fileError } from '../files.js';
 import { findingLine } from '../findings.js';
@@ -46,10 +46,12 @@ export async function run(files, options) {
     allowRemovals: options.allowRemovals,
     onProgress: options.quiet ? () => {} : progressPrinter(),
   });
+  const pointer = `Every floor and finding is in ${shownPath(path.join(folder, REPORT_FILE))}`;
+  if (!options.quiet) print(result.report);
   if (errors) {
     printProblem(errors.map(findingLine));
     throw new InputError(
-      `${counted(errors.length, 'error')} stopped the import. Nothing was written.`,
+      `${counted(errors.length, 'error')} stopped the import, and nothing was built. ${pointer}`,
     );
   }
 
@@ -57,6 +59,6 @@ export async function run(files, options) {
   const outcome = result.wasBuilt
     ? `Built ${shownPath(folder)}`
     : `${shownPath(folder)} is up to date`;
-  print([...result.report, ...result.changes, `${outcome}: ${result.summary}.`, result.location]);
+  print([...result.changes, `${outcome}: ${result.summary}.`, pointer, result.location]);
   if (isTrial && !options.refresh) print(trialNotice(input));
 }

@@ -103,7 +103,7 @@ function anchorsAt(spots, campus) {
  *   serve only to keep a sign that was issued there
  */
 export function proposeAnchors(campus) {
-  const { wayOut } = reachability(campus.nodes, campus.edges);
+  const { wayOut } = reachability(campus);
   const spots = candidateSpots(campus);
   const chosen = thinnedOut(spots.filter(({ node }) => wayOut.has(node.id)));
   const outdoors = outdoorAnchors(campus);

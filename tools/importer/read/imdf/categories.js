@@ -5,11 +5,10 @@ const each = (categories, tags) =>
 
 // Units are walled, and are joined by their openings alone.
 const PASSAGE = { indoor: 'room', room: 'corridor' };
+export const SOLID = { indoor: 'column' };
 const UNITS = {
   ...each('walkway walkway.island movingwalkway footbridge platform terrace', PASSAGE),
-  ...each('brick column concrete drywall glass structure wood opentobelow vegetation', {
-    indoor: 'column',
-  }),
+  ...each('brick column concrete drywall glass structure wood opentobelow vegetation', SOLID),
   lobby: { indoor: 'room', room: 'lobby' },
   unenclosedarea: { indoor: 'area' },
   ramp: { ...PASSAGE, ramp: 'yes' },
@@ -52,10 +51,13 @@ export function placeTags(category) {
   return { room: 'toilets', ...Object.fromEntries(flags.map((flag) => [flag, 'yes'])) };
 }
 
-export const unitTags = (category, isOutdoors) =>
-  isOutdoors
-    ? (OUTDOOR_UNITS[category] ?? {})
-    : (UNITS[category] ?? { indoor: 'room', ...placeTags(category) });
+export function unitTags({ category, name }, isOutdoors) {
+  if (isOutdoors) return OUTDOOR_UNITS[category] ?? {};
+  // Makers blank out what visitors may not see as one unit, with no doors.
+  const isBlanked = labelsIn(name).every(([, text]) => /^non.?public$/i.test(text));
+  if (category === 'nonpublic' && isBlanked) return SOLID;
+  return UNITS[category] ?? { indoor: 'room', ...placeTags(category) };
+}
 
 const OPENINGS = {
   'pedestrian.principal': { entrance: 'main' },

@@ -3,7 +3,15 @@ import { mapById } from '../../../collections.js';
 import { InputError } from '../../../InputError.js';
 import { between } from '../../geometry/vectors.js';
 import { typeOf } from '../../tags/placeKinds.js';
-import { accessTags, labelsIn, nameTags, openingTags, placeTags, unitTags } from './categories.js';
+import {
+  accessTags,
+  labelsIn,
+  nameTags,
+  openingTags,
+  placeTags,
+  SOLID,
+  unitTags,
+} from './categories.js';
 
 const listed = (value) => [value ?? []].flat();
 
@@ -57,7 +65,7 @@ export function imdfShapes(geoJsonFeatures) {
   }));
   const { byId, isOutdoors, levelTags } = referencesIn(features);
   const obstacle = (feature) =>
-    shapesOf(feature, isOutdoors(feature) ? {} : { indoor: 'column', ...levelTags(feature) });
+    shapesOf(feature, isOutdoors(feature) ? {} : { ...SOLID, ...levelTags(feature) });
   const spot = (located, described) =>
     shapesOf(located, {
       ...placeTags(described.category),
@@ -76,7 +84,7 @@ export function imdfShapes(geoJsonFeatures) {
     level: (level) =>
       isOutdoors(level) ? [] : shapesOf(level, { indoor: 'level', ...levelTags(level) }),
     unit(unit) {
-      const tags = unitTags(unit.category, isOutdoors(unit));
+      const tags = unitTags(unit, isOutdoors(unit));
       const floor = isOutdoors(unit) ? {} : levelTags(unit);
       return shapesOf(unit, { ...nameTags(unit), ...accessTags(unit), ...tags, ...floor });
     },
