@@ -6,7 +6,8 @@ const DECIMAL = /^\d+([.,٫]\d+)?$/;
 
 const inWesternDigits = (code) => code.replace(/[٠-٩۰-۹]/g, normalise);
 
-const asWritten = (code) => normalise(code).replace(/\s/g, '');
+/** Equal for codes that differ only in case, spaces or the script of their digits. */
+export const asWritten = (code) => normalise(code).replace(/\s/g, '');
 
 // Excel saves the code 2.10 as the number 2.1, which must not be taken for the room 2.01,
 // and a GIS table saves 105 as 105.0.

@@ -1,34 +1,7 @@
 import fc from 'fast-check';
-import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/node';
-import { findingLine } from '../../tools/findings.js';
 import { applyRoomList } from '../../tools/roomList/applyRoomList.js';
-import { readRoomLists } from '../../tools/roomList/readRoomList.js';
-import { sketchCampus } from '../support/sketchCampus.js';
-import { workspace } from './helpers.js';
-
-const CODES = { A: ['A-101', '007', '2.10', '2.01', '12'], B: ['B-204', '12', 'WC1'] };
-
-function unnamedCampus() {
-  const { campus, node, building, place } = sketchCampus();
-  building('A', [0, 0, 20, 20], { code: 'A', nameAr: 'مبنى الإدارة' });
-  building('B', [30, 0, 50, 20], { code: 'B', nameAr: 'مبنى الكهرباء' });
-  for (const [buildingId, codes] of Object.entries(CODES)) {
-    node(buildingId, 0, 0, { buildingId, level: 0 });
-    for (const code of codes) {
-      const names = { nameAr: `غرفة ${code}`, nameEn: `Room ${code}`, generatedLabel: true };
-      place(`${buildingId}/${code}`, buildingId, 0, 0, { code, category: 'facility', ...names });
-    }
-  }
-  Object.assign(campus.places.at(-1), {
-    type: 'toilets',
-    audience: 'women',
-    nameAr: 'دورة مياه WC1 (سيدات)',
-    nameEn: 'Toilets WC1 (women)',
-  });
-  place('A', 'A', 0, 0, { code: '1020', type: 'building' });
-  return campus;
-}
+import { csv, joined, unnamedCampus, workbook } from './listedCampus.js';
 
 const HEADER = ['code', 'building', 'name_ar', 'name_en', 'aliases', 'category'];
 const ROWS = [
@@ -39,8 +12,6 @@ const ROWS = [
 ];
 const CLEAN = [HEADER, ...ROWS];
 
-const csv = (table, options) => Papa.unparse(table, { newline: '\n', ...options });
-const workbook = (table) => writeExcelFile(table).toBuffer();
 const mapCells = (change) => [HEADER, ...ROWS.map((row) => row.map(change))];
 const mapColumn = (column, change) => mapCells((cell, i) => (i === column ? change(cell) : cell));
 const eastern = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
@@ -49,14 +20,6 @@ const asExcelNumber = (code) => (Number.isNaN(Number(code)) ? code : Number(code
 function inWindows1256(text) {
   const characters = new TextDecoder('windows-1256').decode(Uint8Array.from(Array(256).keys()));
   return Buffer.from([...text].map((character) => characters.indexOf(character)));
-}
-
-async function joined(content, { name = 'rooms.csv', encoding } = {}) {
-  const file = workspace({ [name]: await content }).pathOf(name);
-  const list = await readRoomLists([{ file }], encoding);
-  const { places, findings } = applyRoomList(unnamedCampus(), list.rows);
-  const place = (id) => places.find((each) => each.id === id);
-  return { places, place, lines: [...list.findings, ...findings].map(findingLine) };
 }
 
 test('a clean list names its rooms and leaves the others alone', async () => {

@@ -1,70 +1,91 @@
-import { getOrAdd } from '../collections.js';
+import { memoize, uniqBy } from 'es-toolkit';
+import { getOrAdd, groupBy, mapById } from '../collections.js';
 import { describer } from '../describe.js';
 import { error, warning } from '../findings.js';
 import { placeFinder } from '../placeFinder.js';
-import { buildingFinder } from './buildingFinder.js';
-import { rowSubject } from './table.js';
+import { rowSubject } from './row.js';
+import { wordKey } from './vocabulary.js';
+import { rowLocator } from './whereabouts.js';
 
 const unknownBuilding = ({ id, building }) =>
   warning(
-    { id },
+    { id, cause: 'unknownBuilding' },
     `The map has no building "${building}", so its rows are joined by code alone`,
     "Use the building's ref or name from the map, or add this name to it as name:ar or alt_name.",
   );
 
-function unmatched(row) {
-  const within = row.building && ` in ${row.building}`;
-  return warning(
-    rowSubject(row),
-    `Unmatched row: ${row.code ? `no room${within} has the code ${row.code}` : 'it has no code'}`,
-    "Make the row's code the same as the room's ref in the map.",
-  );
-}
-
 function ambiguous(row, places, describe) {
   const rooms = places.map((place) => `${place.code} (${describe.place(place).where})`);
   return error(
-    rowSubject(row),
+    rowSubject(row, 'ambiguousCode'),
     `The code ${row.code} fits ${places.length} rooms: ${rooms.join('; ')}`,
     places.every((place) => place.buildingId === places[0].buildingId)
-      ? 'Give each room its own ref in the map, or name them there and remove this row.'
-      : 'Name the building in the building column.',
+      ? 'Give the floor in a floor column, or give each room its own ref in the map.'
+      : 'Name the building in the building column, in every row.',
   );
 }
 
+const onAnotherFloor = (row, place, describe) =>
+  warning(
+    rowSubject(row, 'floorDiffers'),
+    `The map has the room ${place.code} on another floor (${describe.floorText(place)}), which is kept`,
+    "Correct the row's floor or the room's level. The ground floor is 0.",
+  );
+
+/** Returns a function that gives the drawn rooms which a row may mean, whatever their floor. */
+function roomFinder(places, located) {
+  // A building is named in the map, and its ref may be a room's code too.
+  const rooms = places.filter(({ type }) => type !== 'building');
+  const withCode = placeFinder(rooms);
+  const byName = memoize((field) => groupBy(rooms, (room) => wordKey(room[field] ?? '')));
+  const namedIds = new Set(located.flatMap(({ buildings }) => buildings.map(({ id }) => id)));
+  return ({ row, buildings }) => {
+    const isInNamed = ({ buildingId }) => buildings.some(({ id }) => id === buildingId);
+    if (!row.code) {
+      const field = row.nameAr ? 'nameAr' : 'nameEn';
+      return (byName(field).get(wordKey(row[field])) ?? []).filter(isInNamed);
+    }
+    if (buildings.length > 0) return withCode(row.code, isInNamed);
+    // A name that the map lacks cannot mean a building that the list calls something else.
+    return withCode(row.code, ({ buildingId }) => !row.building || !namedIds.has(buildingId));
+  };
+}
+
 /**
- * Pairs each row of the room lists with its room.
- * @returns {{ rowsByPlace: Map<object, object[]>, findings: object[] }}
+ * Pairs each row of the room lists with its room in the map.
+ * @returns {{ rowsByPlace: Map<object, object[]>, undrawn: object[], findings: object[] }}
+ *   `undrawn` holds each other `row` with its whereabouts, as `rowLocator` gives them
  */
 export function matchRows(rows, campus) {
   const describe = describer(campus);
-  const findBuildings = buildingFinder(campus.buildings);
-  // A building is named in the map, and its ref may be a room's code too.
-  const findPlaces = placeFinder(campus.places.filter(({ type }) => type !== 'building'));
-  const findings = [];
+  const buildingById = mapById(campus.buildings);
+  const locate = rowLocator(campus.buildings);
+  const located = rows.map((row) => ({ row, ...locate(row) }));
+  const roomsFor = roomFinder(campus.places, located);
 
-  const buildingIdsByName = new Map();
-  for (const row of rows) {
-    if (buildingIdsByName.has(row.building)) continue;
-    const ids = findBuildings(row.building).map(({ id }) => id);
-    buildingIdsByName.set(row.building, ids);
-    if (row.building && ids.length === 0) findings.push(unknownBuilding(row));
-  }
-  const namedIds = new Set([...buildingIdsByName.values()].flat());
-
-  function placesFor({ code, building }) {
-    if (!building) return findPlaces(code);
-    const ids = buildingIdsByName.get(building);
-    // A name that the map lacks cannot mean a building that the list calls something else.
-    if (ids.length === 0) return findPlaces(code, ({ buildingId }) => !namedIds.has(buildingId));
-    return findPlaces(code, ({ buildingId }) => ids.includes(buildingId));
-  }
+  const fits = located.map((listing) => {
+    const rooms = roomsFor(listing);
+    const onFloor = rooms.filter((room) =>
+      [undefined, room.level].includes(listing.levelIn(buildingById.get(room.buildingId))),
+    );
+    return { listing, rooms, onFloor };
+  });
+  // Where each floor has its own room 1, the one that is drawn belongs to the row of its floor.
+  const spokenFor = new Set(fits.flatMap(({ onFloor }) => onFloor));
 
   const rowsByPlace = new Map();
-  for (const row of rows) {
-    const places = placesFor(row);
+  const undrawn = [];
+  const strays = located.filter(({ row, buildings }) => row.building && buildings.length === 0);
+  const findings = uniqBy(strays, ({ row }) => row.building).map(({ row }) => unknownBuilding(row));
+  for (const { listing, rooms, onFloor } of fits) {
+    const { row } = listing;
+    const isMisfloored =
+      onFloor.length === 0 && row.code && rooms.length === 1 && !spokenFor.has(rooms[0]);
+    const places = isMisfloored ? rooms : onFloor;
+    if (isMisfloored && rooms[0].buildingId) findings.push(onAnotherFloor(row, rooms[0], describe));
     if (places.length === 1) getOrAdd(rowsByPlace, places[0], () => []).push(row);
-    else findings.push(places.length > 1 ? ambiguous(row, places, describe) : unmatched(row));
+    else if (places.length === 0) undrawn.push(listing);
+    else if (row.code) findings.push(ambiguous(row, places, describe));
   }
-  return { rowsByPlace, findings };
+  return { rowsByPlace, undrawn, findings };
 }

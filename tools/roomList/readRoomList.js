@@ -4,20 +4,24 @@ import Papa from 'papaparse';
 import { fileError, readText } from '../files.js';
 import { InputError } from '../InputError.js';
 import { shownPath } from '../paths.js';
-import { findHeader, HEADER_ADVICE, NO_HEADER, readTable } from './table.js';
+import { isBlank } from './cells.js';
+import { findHeader, HEADER_WITHIN_ROWS } from './header.js';
+import { HEADER_ADVICE, NO_HEADER, readTable } from './table.js';
 
 const SEPARATORS = [',', ';', '\t', '|', '،', '؛'];
-const HEADER_WITHIN_ROWS = 50;
+const MAX_ROWS = 50_000;
 const UNDECODED = /[\uFFFD\0]/;
 
-async function readWorkbook(file) {
-  const { default: readExcelFile } = await import('read-excel-file/node');
-  const sheets = await readExcelFile(file).catch((error) => {
-    throw fileError(file, `this is not an .xlsx workbook, or it is damaged (${error.message}).`);
-  });
-  return sheets.map(({ sheet, data }) => ({
-    source: sheets.length > 1 ? `${shownPath(file)}, sheet ${sheet}` : shownPath(file),
-    table: data,
+const tooManyRows = (file) =>
+  fileError(file, `the list has more than the limit of ${MAX_ROWS.toLocaleString('en')} rows.`);
+
+async function readSheets(file) {
+  const { readWorkbook } = await import('./workbook.js');
+  const sheets = readWorkbook(file);
+  if (sheets.some(({ lines }) => lines.length > MAX_ROWS)) throw tooManyRows(file);
+  return sheets.map((sheet) => ({
+    ...sheet,
+    source: sheets.length > 1 ? `${shownPath(file)}, sheet ${sheet.name}` : shownPath(file),
   }));
 }
 
@@ -31,19 +35,35 @@ function assertDecoded(text, file, encoding) {
   );
 }
 
+/** The first `count` lines that are not blank, and the number of one with an open quotation. */
+function filledLines(text, delimiter, count) {
+  const lines = [];
+  let number = 0;
+  let unclosedAt;
+  function step({ data: cells, errors }, parser) {
+    number += 1;
+    if (errors.length > 0) unclosedAt ??= number;
+    if (cells.some(Boolean) && !isBlank(cells)) lines.push({ number, cells });
+    if (lines.length >= count) parser.abort();
+  }
+  Papa.parse(text, { delimiter, newline: '\n', fastMode: false, step });
+  return { lines, unclosedAt };
+}
+
 function readSeparatedText(file, encoding, mayBeOther) {
   const text = readText(file, encoding).replace(/\r\n?/g, '\n');
-  const parse = (delimiter, preview) => Papa.parse(text, { delimiter, preview, newline: '\n' });
   // A title above the header misleads a guess, so the separator is the one that gives a header.
-  const separator = SEPARATORS.find((each) => findHeader(parse(each, HEADER_WITHIN_ROWS).data));
+  const separator = SEPARATORS.find((each) =>
+    findHeader(filledLines(text, each, HEADER_WITHIN_ROWS).lines),
+  );
   if (separator || !mayBeOther) assertDecoded(text, file, encoding);
-  if (!separator) return { source: shownPath(file), table: [[text]] };
 
-  const { data, errors } = parse(separator);
-  if (errors.length > 0) {
-    throw fileError(file, `row ${errors[0].row + 1} has a quotation mark that is not closed.`);
+  const { lines, unclosedAt } = filledLines(text, separator ?? ',', separator ? MAX_ROWS + 1 : 1);
+  if (lines.length > MAX_ROWS) throw tooManyRows(file);
+  if (separator && unclosedAt) {
+    throw fileError(file, `row ${unclosedAt} has a quotation mark that is not closed.`);
   }
-  return { source: shownPath(file), table: data };
+  return { source: shownPath(file), lines };
 }
 
 /**
@@ -63,9 +83,9 @@ export async function readRoomLists(lists, encodingName) {
   for (const { file, mayBeOther } of lists) {
     const isWorkbook = path.extname(file).toLowerCase() === '.xlsx';
     const sheets = isWorkbook
-      ? await readWorkbook(file)
+      ? await readSheets(file)
       : [readSeparatedText(file, encoding, mayBeOther)];
-    const read = sheets.map(({ source, table }) => readTable(table, source));
+    const read = sheets.map(readTable);
     if (!mayBeOther && !read.some(({ rows }) => rows)) {
       throw fileError(file, `${NO_HEADER}. ${HEADER_ADVICE}`);
     }

@@ -1,39 +1,30 @@
-import { CATEGORY_NAMES } from '../../src/i18n/names.js';
+import { kindsByColumnWord } from '../../src/services/campus/placeKinds.js';
 import { normalise } from '../../src/services/search/normalise.js';
 
+// The surest title of each column comes first. `number` and `room` are told by what they hold.
 const COLUMN_TITLES = {
-  code: `code, room code, room number, room no, room id, number, no, ref, room, الرمز, الكود, الرقم,
-    رمز القاعة, كود القاعة, رقم القاعة, رمز الغرفة, كود الغرفة, رقم الغرفة, رمز المكان, رقم المكان`,
-  building: `building, building code, building name, bldg, block, المبنى, اسم المبنى, رمز المبنى,
-    كود المبنى, رقم المبنى, البناية`,
-  nameAr: `name_ar, ar name, arabic name, name arabic, name in arabic, arabic, الاسم العربي,
-    الاسم بالعربية, الاسم بالعربي, الاسم باللغة العربية, العربية, عربي`,
-  nameEn: `name_en, en name, english name, name english, name in english, english,
+  code: `code, room code, room number, room no, room num, room id, door number, door no, ref,
+    الرمز, الكود, رمز القاعة, كود القاعة, رقم القاعة, رمز الغرفة, كود الغرفة, رقم الغرفة, رمز المكان,
+    كود المكان, رقم المكان, رقم الفراغ, رمز الفراغ, رقم الحجرة, رقم المكتب, رقم المعمل, رقم الباب`,
+  number: 'number, no, num, nr, id, الرقم',
+  room: 'room, hall, space, القاعة, الغرفة, الحجرة, المكان, الفراغ',
+  serial: `serial, serial no, serial number, s, sn, sno, sr, sr no, sl no, م, ت, مسلسل, تسلسل,
+    الرقم المسلسل, الرقم التسلسلي, ر م, ر ت`,
+  building: `building, building code, building name, building no, building number, bldg, block,
+    المبنى, اسم المبنى, رمز المبنى, كود المبنى, رقم المبنى, البناية`,
+  floor: `floor, level, storey, floor no, floor number, floor name, الدور, الطابق, رقم الدور,
+    رقم الطابق, اسم الدور, اسم الطابق`,
+  nameAr: `name_ar, ar name, arabic name, name arabic, name in arabic, arabic, ar, الاسم العربي,
+    الاسم بالعربية, الاسم بالعربي, الاسم باللغة العربية, العربية, عربي, بالعربية, بالعربي`,
+  nameEn: `name_en, en name, english name, name english, name in english, english, en,
     الاسم الإنجليزي, الاسم بالإنجليزية, الاسم بالإنجليزي, الاسم باللغة الإنجليزية, الإنجليزية,
-    إنجليزي, الاسم الإنكليزي, الاسم بالإنكليزية`,
-  name: 'name, room name, الاسم, اسم القاعة, اسم الغرفة, اسم المكان',
+    إنجليزي, الاسم الإنكليزي, الاسم بالإنكليزية, بالإنجليزية, بالإنجليزي`,
+  name: `name, room name, hall name, space name, الاسم, اسم القاعة, اسم الغرفة, اسم المكان,
+    اسم الفراغ, اسم الحجرة, المسمى`,
   aliases: `aliases, alias, other names, alt name, alternative names, also known as, synonyms,
     أسماء أخرى, أسماء بديلة, الاسم البديل, المرادفات, الأسماء المستعارة`,
   category: `category, type, kind, room type, الفئة, التصنيف, النوع, نوع القاعة, نوع الغرفة,
-    نوع المكان, الاستخدام`,
-};
-
-const CATEGORY_WORDS = {
-  lectureHall: `lecture halls, lecture, lecture room, lecture theatre, hall, classroom, auditorium,
-    seminar room, قاعة, قاعات, قاعات محاضرات, قاعة دراسية, قاعة تدريس, قاعة سمنار, مدرجات, مدرج, فصل, فصل دراسي`,
-  lab: 'labs, laboratory, laboratories, workshop, معامل, مختبر, مختبرات, مخبر, ورشة',
-  office: 'offices, مكاتب, إدارة',
-  facility: 'facilities, service, services, مرافق, خدمة, خدمات',
-};
-
-// Facilities that have a label and search words of their own.
-const TYPE_WORDS = {
-  toilets: 'toilet, toilets, wc, دورة مياه, دورات مياه, حمام',
-  storage: 'store, storage, مخزن, مستودع',
-  library: 'library, مكتبة',
-  food: 'cafeteria, مقصف, كافتيريا',
-  clinic: 'clinic, عيادة',
-  prayer: 'prayer room, مصلى',
+    نوع المكان, نوع الفراغ, الاستخدام`,
 };
 
 /** Equal for spellings that differ in case, spacing, punctuation or the Arabic article. */
@@ -43,24 +34,17 @@ export const wordKey = (text) =>
     .map((word) => word.replace(/^ال/, ''))
     .join('');
 
-const listed = (words) => words.split(',').map(wordKey);
-
 const columnByTitle = new Map(
   Object.entries(COLUMN_TITLES).flatMap(([column, titles]) =>
-    listed(titles).map((title, rank) => [title, { column, rank }]),
+    titles.split(',').map((title, rank) => [wordKey(title), { column, rank }]),
   ),
 );
 
-const kindByWord = new Map([
-  ...Object.entries(CATEGORY_NAMES).flatMap(([category, { ar, en }]) =>
-    listed(`${ar}, ${en}, ${CATEGORY_WORDS[category]}`).map((word) => [word, { category }]),
-  ),
-  ...Object.entries(TYPE_WORDS).flatMap(([type, words]) =>
-    listed(words).map((word) => [word, { category: 'facility', type }]),
-  ),
-]);
+const kindByWord = new Map(kindsByColumnWord().map(([word, kind]) => [wordKey(word), kind]));
 
-export const columnTitled = (title) => columnByTitle.get(wordKey(title));
+/** The `column` that a title stands for, and its `rank` among that column's titles. */
+export const columnTitled = (title) =>
+  columnByTitle.get(wordKey(title.replace(/^#$/, 'serial').replace('#', ' no')));
 
 /** The `category` that a word stands for, with its `type` where the word says that too. */
 export const kindCalled = (word) => kindByWord.get(wordKey(word));

@@ -1,0 +1,76 @@
+import { readFloor } from '../../tools/roomList/floorWords.js';
+import { sketchCampus } from '../support/sketchCampus.js';
+import { joined } from './listedCampus.js';
+
+test.each([
+  [0, '0|٠|G|GF|Ground|ground floor|الأرضي|ارضى|الدور الأرضي|الطابق الارضي'],
+  [1, '1|01|1.0|1st|First floor|L1|1F|الأول|اول|الدور الأول علوي'],
+  [2, '2|٢|۲|2nd floor|Floor 2|Level two|الثاني|التاني|الطابق الثانى|الدور رقم ٢'],
+  [12, '12|twelfth|الثاني عشر'],
+  [-1, '-1|−1|1-|B|B1|Basement|Lower ground|البدروم|القبو|الطابق السفلي|تحت الأرض'],
+  [-2, '-2|Level -2|B2|second basement|بدروم ٢|الطابق السفلي الثاني'],
+  [undefined, 'roof|الميزانين|1.5|1-2|الأرضي والأول|204|floor|ground 2'],
+])('the floor %s is read from %s', (floor, spellings) => {
+  const misread = spellings.split('|').filter((text) => readFloor(text) !== floor);
+  expect(misread).toEqual([]);
+});
+
+/** Building A has no plan. B has its ground floor drawn, which its signs call 1, with a room 7. */
+function partlyDrawn() {
+  const { campus, node, building, place } = sketchCampus();
+  building('a', [0, 0, 20, 20], { code: 'A', nameAr: 'مبنى الإدارة', floors: [] });
+  const floorRefs = { 0: '1', 1: 'M' };
+  building('b', [30, 0, 50, 20], { code: 'B', nameAr: 'مبنى الكهرباء', floors: [0], floorRefs });
+  for (const id of ['a', 'b']) {
+    node(id, 0, 0, { buildingId: id, level: 0 });
+    place(id, id, 0, 0, { code: id.toUpperCase(), type: 'building' });
+  }
+  place('b/7', 'b', 0, 0, { code: '7', generatedLabel: true });
+  return campus;
+}
+
+async function listed(rows, header = 'code,building,floor,name') {
+  const { places, lines } = await joined(`${header}\n${rows}`, { campus: partlyDrawn() });
+  const rooms = places.filter(({ type }) => type !== 'building');
+  const undrawn = rooms.filter((room) => room.undrawn).map(({ id, level }) => [id, level]);
+  return { rooms, undrawn: Object.fromEntries(undrawn), lines };
+}
+
+test('a listed room that is not drawn is a place at its building', async () => {
+  const { rooms, lines } = await listed('204,A,الثاني,معمل الدوائر');
+  const [{ doorNodeId, centroid }] = partlyDrawn().places;
+  expect(rooms.at(-1)).toEqual({
+    ...{ id: 'a/204', code: '204', nameAr: 'معمل الدوائر', aliases: [], category: 'lab' },
+    ...{ undrawn: true, buildingId: 'a', level: 2, doorNodeId, centroid },
+  });
+  expect(lines).toEqual([]);
+});
+
+test.each([
+  ['has no floor', '204,A,,قاعة', { 'a/204': null }],
+  ['has no code', ',A,1,Dean', { 'a/dean': 1 }],
+  ['shares its code with another floor', '1,A,0,أ\n1,A,1,ب', { 'a/1.0': 0, 'a/1.1': 1 }],
+  ['is on two rows', '5,A,,Dean\n5,A,3,العميد', { 'a/5': 3 }],
+  ['shares its code with a drawn floor', '7,B,1,أ\n7,B,3,ب', { 'b/7.listed': 3 }],
+  ["is on a floor that the building's signs name", '8,B,M,قاعة', { 'b/8': 1 }],
+])('a room that %s', async (_, rows, undrawn) => {
+  expect(await listed(rows)).toMatchObject({ undrawn, lines: [] });
+});
+
+test('headings give the building and the floor', async () => {
+  const rows = 'مبنى الإدارة\nالدور الأول\n11,أ\nالدور الثاني\n21,ب\nمبنى الملحق\n31,ج';
+  const { undrawn, lines } = await listed(rows, 'code,name');
+  expect(undrawn).toEqual({ 'a/11': 1, 'a/21': 2 });
+  expect(lines).toEqual([expect.stringMatching(/row 8 .*no room has the code 31/)]);
+});
+
+test.each([
+  ['9,A,السطح,قاعة', { 'a/9': null }, /"السطح" is no floor/],
+  ['9,B,1,قاعة', { 'b/9': 0 }, /no room in the plans of مبنى الكهرباء has the code 9/],
+  ['A-9,,1,قاعة', { 'a/a-9': 1 }, /taken to be in مبنى الإدارة/],
+  ['7,B,3,قاعة', {}, /has the room 7 on another floor/],
+  ['9,A,1,أ\n9,A,1,ب', { 'a/9': 1 }, /^warning.*another Arabic name/],
+])('%j is placed and reported', async (rows, undrawn, pattern) => {
+  const result = await listed(rows);
+  expect([result.undrawn, result.lines]).toEqual([undrawn, [expect.stringMatching(pattern)]]);
+});
