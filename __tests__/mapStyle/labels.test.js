@@ -88,10 +88,10 @@ describe("rooms' icons", () => {
     expect(iconsAt(17)).toEqual(['toilets']);
   });
 
-  it('are the icon for all only where those together differ', () => {
+  it('never show toilets for those who have none there', () => {
     const accessible = { ...at(4, 'toilets'), wheelchair: true };
     expect(iconsAt(17, [at(0, 'toilets', 'men'), at(4, 'toilets', 'men')])).toEqual(['men']);
-    expect(iconsAt(17, [accessible, at(0, 'toilets', 'men')])).toEqual(['toilets']);
+    expect(iconsAt(17, [accessible, at(0, 'toilets', 'women')])).toEqual(['women']);
   });
 });
 

@@ -45,10 +45,11 @@ export const ICON = {
 };
 export const AROUND = ['top', 'bottom', 'left', 'right'];
 
-const TEXT_BY_ICON = { ...ICON, 'text-variable-anchor': AROUND, 'text-radial-offset': 1.1 };
+const BESIDE_ICON = { 'text-variable-anchor': AROUND, 'text-radial-offset': 1.1 };
 const LARGEST_FIRST = { 'symbol-sort-key': ['get', 'rank'] };
 const HAS_ICON = ['has', 'icon'];
 const IS_GATE = ['==', ['get', 'icon'], 'gate'];
+const GATES = { source: 'outdoorLabels', minzoom: 14, filter: IS_GATE };
 
 // A layer for each half zoom, because a filter on the zoom changes only at whole ones.
 const roomNames = NAME_ZOOMS.map((zoom) =>
@@ -91,15 +92,9 @@ export const labelLayers = [
     source: 'outdoorLabels',
     minzoom: OUTDOOR_PLACES_ZOOM,
     filter: ['!', IS_GATE],
-    layout: TEXT_BY_ICON,
+    layout: { ...ICON, ...BESIDE_ICON },
   }),
-  label({
-    id: 'gates',
-    source: 'outdoorLabels',
-    minzoom: 14,
-    filter: IS_GATE,
-    layout: { ...TEXT_BY_ICON, 'icon-allow-overlap': true, 'text-optional': true },
-  }),
+  label({ ...GATES, id: 'gate-names', layout: BESIDE_ICON }),
   label({
     id: 'room-codes',
     source: 'roomLabels',
@@ -116,5 +111,6 @@ export const labelLayers = [
       'text-justify': 'center',
     },
   }),
+  { ...GATES, id: 'gate-icons', type: 'symbol', layout: ICON },
   { id: 'room-icons', type: 'symbol', source: 'roomIcons', layout: ICON },
 ];
