@@ -1,3 +1,4 @@
+import { wordComingStep } from '../../src/services/directions/wording.js';
 import { sketchCampus } from '../support/sketchCampus.js';
 import { directions, inside, onward, pathThrough, routeOn } from './trips.js';
 
@@ -20,18 +21,18 @@ const told = (campus, language = 'en') => directions(campus, 'p0', 'end', { lang
 
 describe('a turn with no room or building to name', () => {
   test.each([
-    [[], 'Turn right at the corner', 'انعطف يمينًا عند الزاوية'],
-    [[270], 'Turn right at the end of the path', 'انعطف يمينًا عند نهاية الممر'],
+    [[], 'Turn right at the corner', 'انعطف يمينًا عند المنعطف'],
+    [[270], 'Turn right at the end of the path', 'انعطف يمينًا عند نهاية الطريق'],
     [[0], 'Turn right at the junction', 'انعطف يمينًا عند التقاطع'],
     [[0, 270], 'Turn right at the junction', 'انعطف يمينًا عند التقاطع'],
-  ])('with other ways at %j° reads "%s"', (ways, english, arabic) => {
-    const campus = withWays(path('0,0 0,30 30,30'), ...ways);
-    expect(told(campus)[1].split('.')[0]).toBe(english);
-    expect(told(campus, 'ar')[1].split('.')[0]).toBe(arabic);
+  ])('with other ways at %j° comes up as "%s"', (ways, english, arabic) => {
+    const turn = routeOn(withWays(path('0,0 0,30 30,30'), ...ways), 'p0', 'end').steps[1];
+    expect(wordComingStep(turn, 'en').title).toBe(english);
+    expect(wordComingStep(turn, 'ar').title).toBe(arabic);
   });
 
   test('is foretold only where the way ends, since there may be many junctions', () => {
-    const opening = (...ways) => told(withWays(path('0,0 0,30 30,30'), ...ways))[0];
+    const opening = (...ways) => told(withWays(path('0,0 0,30 130,30'), ...ways))[0];
     expect(opening(270)).toBe('Head north. Walk 30 m to the end of the path.');
     expect(opening(0)).toBe('Head north. Walk 30 m.');
   });
@@ -44,16 +45,16 @@ describe('a turn with no room or building to name', () => {
     join(['p0', 'fork', 'cut', 'east']);
     join(['fork', 'north']);
     place('end', 'east', 34, 20);
-    expect(told(campus)[1]).toMatch(/^Turn right at the junction\./);
+    expect(told(campus)[1]).toMatch(/^Take the first right\./);
   });
 });
 
 test('two outdoor turns within 8 m are one step', () => {
   const campus = withWays(path('0,0 0,30 6,30 6,70'), 0);
   expect(told(campus).slice(1, -1)).toEqual([
-    'Turn right at the junction, then left. Walk 45 m to Room end.',
+    'Take the first right, then left. Walk 45 m to Room end.',
   ]);
-  expect(told(campus, 'ar')[1]).toMatch(/^انعطف يمينًا عند التقاطع، ثم يسارًا\./);
+  expect(told(campus, 'ar')[1]).toMatch(/^خذ الطريق الأول على يمينك، ثم يسارًا\./);
 });
 
 test('a last turn that only faces the door is told as its side', () => {
@@ -62,14 +63,14 @@ test('a last turn that only faces the door is told as its side', () => {
 });
 
 describe('a long walk outdoors', () => {
-  test('names the building beside it, and its side once the walker is under way', () => {
+  test('names the building beside it, and its side', () => {
     const { campus, building } = path('0,0 0,80 80,80 80,160');
     building('W', [-30, 30, -10, 50]);
     building('S', [30, 50, 50, 70]);
     const [first, second] = told(campus);
-    expect(first).toBe('Head north. Walk 80 m to the corner, passing Building W.');
+    expect(first).toBe('With Building W on your left, head north. Walk 80 m to the corner.');
     expect(second).toMatch(/, passing Building S on your right\.$/);
-    expect(told(campus, 'ar')[1]).toMatch(/، بمحاذاة المبنى S على يمينك\.$/);
+    expect(told(campus, 'ar')[1]).toMatch(/، وعلى يمينك المبنى S\.$/);
   });
 
   test('says which way a path curves', () => {
@@ -90,7 +91,7 @@ describe('a slope that stays on its floor', () => {
   test('is told as up or down by the way that it is walked, and is no floor change', () => {
     const campus = sloping('stairs', 'up');
     expect(told(campus)[1]).toMatch(/^Go up the steps\./);
-    expect(told(campus, 'ar')[1]).toMatch(/^اصعد الدرج\./);
+    expect(told(campus, 'ar')[1]).toMatch(/^اصعد الدرج، ثم امشِ/);
     expect(directions(campus, 'p3', 'start')[1]).toMatch(/^Go down the steps\./);
     expect(routeOn(campus, 'p0', 'end').floorChanges).toBe(0);
     expect(told(sloping('ramp', 'down'))[1]).toMatch(/^Go down the ramp\./);

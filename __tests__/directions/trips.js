@@ -26,3 +26,21 @@ export const routeOn = (campus, start, place, { stepFree = false, ...options } =
 /** The steps of a route as they read. */
 export const directions = (...trip) =>
   routeOn(...trip).steps.map((step) => withoutIsolates(step.text));
+
+/** Adds a mesh of triangles 4 m wide, whose south-west corner is at `[x, y]`, with ids like `s0-0`. */
+export function addSquare({ node, join }, [x, y], size) {
+  const id = (row, column) => `s${row}-${column}`;
+  for (let row = 0; row < size; row++) {
+    for (let column = 0; column < size; column++) {
+      node(id(row, column), x + column * 4, y + row * 4);
+      const before = [
+        [row, column - 1],
+        [row - 1, column],
+        [row - 1, column - 1],
+        [row - 1, column + 1],
+      ];
+      for (const [r, c] of before)
+        if (r >= 0 && c >= 0 && c < size) join([id(r, c), id(row, column)]);
+    }
+  }
+}

@@ -88,9 +88,7 @@ test('two turns a pace apart are told together, on the side that they take', () 
       ],
       turnedDeg,
     );
-    expect(directions(campus, 'p0', 'end')[1]).toMatch(
-      /^Turn left at the corner, then left again\./,
-    );
+    expect(directions(campus, 'p0', 'end')[1]).toMatch(/^Turn left, then left again\./);
   });
 });
 
@@ -107,7 +105,7 @@ test('a turn outdoors names the building that it leads towards', () => {
   );
 });
 
-test('the lines across an open square make neither forks nor turns', () => {
+test('the lines across an open square make one crossing, and neither forks nor turns', () => {
   const sketch = pathThrough([
     [0, 0],
     [0, 20],
@@ -128,7 +126,7 @@ test('the lines across an open square make neither forks nor turns', () => {
   sketch.join([id(0, 2), 'p1', id(0, 3)]);
   sketch.join([id(5, 2), 'far']);
   sketch.campus.places[0].doorNodeId = 'far';
-  expect(movesOn(sketch)).toEqual([]);
+  expect(movesOn(sketch)).toEqual(['walk']);
 });
 
 describe('a quarter circle', () => {

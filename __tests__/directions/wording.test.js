@@ -81,23 +81,23 @@ describe('a whole route', () => {
 
   test('reads in Arabic', () => {
     expect(directions(campus, 'avenue', 'A-203', { language: 'ar', stepFree: true })).toEqual([
-      'اتجه شرقًا. امشِ 60 مترًا حتى الزاوية.',
-      'انعطف يسارًا عند الزاوية. امشِ 40 مترًا حتى مدخل مبنى العمارة.',
-      'ادخل مبنى العمارة. ثم امشِ 10 أمتار حتى نهاية الممر.',
-      'انعطف يمينًا نحو قاعة A-001. امشِ 50 مترًا حتى المصعد.',
-      'اصعد بالمصعد إلى الطابق الثاني. ثم امشِ 25 مترًا حتى الباب الأول على يسارك.',
-      'معمل الفيزياء (A-203): الباب الأول على يسارك.',
+      'قف وعلى يمينك البوابة الرئيسية، ثم اتجه شرقًا. امشِ 60 مترًا حتى المنعطف.',
+      'انعطف يسارًا. امشِ 40 مترًا حتى مدخل مبنى العمارة.',
+      'ادخل مبنى العمارة، ثم امشِ 10 أمتار حتى آخره.',
+      'انعطف يمينًا نحو القاعة A-001. امشِ 50 مترًا حتى المصعد.',
+      'اصعد بالمصعد إلى الطابق الثاني، ثم امشِ 25 مترًا حتى الباب الأول على يسارك.',
+      'تجد معمل الفيزياء (A-203) على يسارك.',
     ]);
   });
 
   test('reads in English', () => {
     expect(directions(campus, 'avenue', 'A-203')).toEqual([
-      'Head east. Walk 60 m to the corner.',
-      'Turn left at the corner. Walk 40 m to the entrance of Architecture Building.',
+      'With Main Gate on your right, head east. Walk 60 m to the corner.',
+      'Turn left. Walk 40 m to the entrance of Architecture Building.',
       'Enter Architecture Building. Then walk 10 m to the far end.',
-      'Turn left at the far end. Walk 10 m to the stairs.',
+      'Turn left. Walk 10 m to the stairs.',
       'Take the stairs up to floor 2. Then walk 35 m to the third door on your right.',
-      'Physics Lab (A-203) is the third door on your right.',
+      'Physics Lab (A-203) is on your right.',
     ]);
   });
 
@@ -116,7 +116,7 @@ describe('a name inside a sentence', () => {
 
   test('keeps its code in order', () => {
     expect(arrival({ nameAr: 'معمل الحاسب', code: '2-101' }, 'ar')).toBe(
-      'معمل الحاسب (\u20662-101\u2069) على يسارك',
+      'تجد معمل الحاسب (\u20662-101\u2069) على يسارك',
     );
   });
 
@@ -131,4 +131,41 @@ describe('a name inside a sentence', () => {
     expect(title).toMatch(/^\u2067معمل الحاسب\u2069/);
     expect(withoutIsolates(title)).toBe('معمل الحاسب (B-204) is on your left');
   });
+});
+
+describe('Arabic', () => {
+  const room = (nameAr) => ({ type: 'place', label: { nameAr }, door: true });
+  const words = (step) => Object.values(wordStep(step, 'ar')).filter(Boolean).join(' | ');
+  const clerk = room('أمين معامل ميكانيكا');
+  const turn = (relation) => ({ kind: 'turnLeft', landmark: { relation, ...clerk } });
+
+  test.each([
+    [
+      { kind: 'turnLeft', walkM: 5, goal: { ...clerk, past: true } },
+      'انعطف يسارًا | امشِ 5 أمتار حتى تتجاوز باب أمين معامل ميكانيكا',
+    ],
+    [turn('after'), 'انعطف يسارًا بعد باب أمين معامل ميكانيكا'],
+    [turn('at'), 'انعطف يسارًا عند باب أمين معامل ميكانيكا'],
+    [turn('into'), 'انعطف يسارًا وادخل من باب أمين معامل ميكانيكا'],
+    [{ kind: 'arrive', side: 'left', place: clerk }, 'تجد باب أمين معامل ميكانيكا على يسارك'],
+    [
+      { kind: 'walk', from: 'room', place: room('دورة مياه السيدات') },
+      'عند خروجك من دورة مياه السيدات، تابع إلى الأمام',
+    ],
+    [
+      { kind: 'arrive', side: 'left', doorCount: 1, place: room('غرفة 2096') },
+      'تجد الغرفة 2096 عند الباب الأول على يسارك',
+    ],
+    [{ kind: 'walk', from: 'sign' }, 'قف ووجهك إلى اللافتة، ثم تابع إلى الأمام'],
+    [{ kind: 'walk', keep: 'right' }, 'خذ الطريق الأيمن عند المفترق'],
+    [{ kind: 'walk', keep: 'right', buildingId: 'A' }, 'خذ الممر الأيمن عند المفترق'],
+    [
+      { kind: 'turnRight', turn: 'sharp', walkM: 30, curves: 'left' },
+      'انعطف بشدة إلى اليمين | امشِ 30 مترًا، واتبع الطريق وهو ينحني يسارًا',
+    ],
+    [
+      { kind: 'takeStairs', vertical: 'up', side: 'right', level: 1 },
+      'اصعد الدرج على يمينك إلى الطابق الأول',
+    ],
+  ])('reads naturally, case %#', (step, expected) => expect(words(step)).toBe(expected));
 });

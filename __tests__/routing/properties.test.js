@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { wordStep } from '../../src/services/directions/wording.js';
+import { wordComingStep, wordStep, wordSummary } from '../../src/services/directions/wording.js';
 import { createRouter } from '../../src/services/index.js';
 import { doorsOf } from '../../src/utils/doors.js';
 import { randomCampus } from './randomCampus.js';
@@ -97,7 +97,12 @@ test('a route is plain data, and each step can be worded from its own fields in 
     if (!route) return;
     const copy = JSON.parse(JSON.stringify(route));
     expect(copy).toEqual(route);
-    const words = copy.steps.flatMap((step) => [step.text, ...Object.values(wordStep(step, 'ar'))]);
+    const words = copy.steps.flatMap((step) => [
+      step.text,
+      ...Object.values(wordStep(step, 'ar')),
+      ...Object.values(wordComingStep(step, 'en')),
+    ]);
+    words.push(wordSummary(copy, 'ar'), wordSummary(copy, 'en'));
     expect(words.join('\n')).not.toMatch(/undefined|null|NaN|object| {2}|Head\.|اتجه\n/);
   });
 });

@@ -7,7 +7,9 @@ import { traceWalk } from './directions/walk.js';
 import { closedEdges } from './routing/blockedWays.js';
 import { minutesFor } from './routing/costs.js';
 import { buildGraph } from './routing/graph.js';
+import { findOpenAreas } from './routing/openAreas.js';
 import { createPathFinder } from './routing/pathFinder.js';
+import { buildSkeleton } from './routing/skeleton.js';
 
 /**
  * Routing over one campus.
@@ -16,11 +18,13 @@ import { createPathFinder } from './routing/pathFinder.js';
  */
 export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) {
   const graph = buildGraph(campus);
-  const { cheapestPath, costsToAll } = createPathFinder(graph);
+  const skeleton = buildSkeleton(graph);
+  const areas = findOpenAreas(graph, skeleton);
+  const { cheapestPath, costsToAll } = createPathFinder(graph, skeleton);
   const placeById = new Map();
   for (const place of campus.places) placeById.set(place.id, place);
 
-  const surroundings = createSurroundings(campus, graph);
+  const surroundings = createSurroundings(campus, graph, areas);
 
   /**
    * The cheapest route to a place, or null where there is none. An unknown id throws.
@@ -45,8 +49,8 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
     );
     if (!path) return null;
 
-    const walk = traceWalk(graph, start, path.links);
-    const steps = buildSteps(walk, surroundings, { place, headingDeg, language });
+    const walk = traceWalk(surroundings, start, path.links);
+    const steps = buildSteps(walk, surroundings, { place, stepFree, headingDeg, language });
     return {
       id: randomId(),
       startNodeId,

@@ -23,7 +23,9 @@ const GLYPHS = {
   arrive: 'M12 22s7-7 7-12a7 7 0 0 0-14 0c0 5 7 12 7 12zM12 8a2 2 0 1 0 0 4 2 2 0 0 0 0-4z',
 };
 
-function glyphOf({ kind, turn, around, keep, vertical, slope, ramp, exit, bridge }) {
+function glyphOf(step) {
+  const { kind, turn, around, keep, vertical, slope, ramp, exit, bridge, through, nextTurn } = step;
+  if (through && nextTurn) return glyphOf(nextTurn);
   if (around) return 'around';
   if (keep === 'left') return 'slightLeft';
   if (keep === 'right') return 'slightRight';

@@ -1,166 +1,200 @@
-import { isolate } from '../bidi.js';
+// No phrase agrees with a name, since a name's gender is not known.
 import { compassPoint } from '../compass.js';
 import { arabicOrdinal } from '../names.js';
 import { formatDistanceWalked } from '../quantities.js';
-import { nameWithCode, signedFloorName } from './labels.js';
+import {
+  building,
+  countedDoor,
+  floor,
+  isNamedByDoor,
+  nameGoal,
+  placeName,
+  side,
+  THINGS,
+} from './arNames.js';
 
-// No phrase agrees with a name, since a name's gender is not known.
-const SIDES = { left: ' على يسارك', right: ' على يمينك', ahead: ' أمامك مباشرة' };
-const HANDS = { left: 'اليسار', right: 'اليمين' };
+const HANDS = { left: 'يسارًا', right: 'يمينًا' };
+const SIDE_NAMES = { left: 'اليسار', right: 'اليمين' };
+const EDGES = { left: 'يسار', right: 'يمين' };
+const MANNERS = { slight: 'قليلًا', sharp: 'بشدة' };
+const TURNINGS = { slight: 'بانعطاف خفيف', sharp: 'بانعطاف حاد' };
+const BRANCHES = { left: 'الأيسر', right: 'الأيمن', middle: 'الأوسط' };
 const RELATIONS = {
   after: 'بعد',
+  before: 'قبل',
   at: 'عند',
   into: 'وادخل',
   leaving: 'عند خروجك من',
   towards: 'نحو',
 };
 const JUST_LEFT = {
-  sign: 'وأنت تواجه اللافتة',
-  lift: 'عند خروجك من المصعد',
-  stairs: 'عند خروجك من الدرج',
-  steps: 'بعد الدرج',
-  ramp: 'بعد المنحدر',
-  entrance: 'بعد دخولك',
+  sign: 'قف ووجهك إلى اللافتة، ثم',
+  lift: 'عند خروجك من المصعد،',
+  stairs: 'عند خروجك من الدرج،',
+  steps: 'بعد الدرج،',
+  ramp: 'بعد المنحدر،',
+  entrance: 'بعد دخولك،',
 };
-const GOALS = {
-  stairs: 'الدرج',
-  steps: 'الدرج',
-  escalator: 'الدرج المتحرك',
-  lift: 'المصعد',
-  ramp: 'المنحدر',
-  entrance: 'المدخل',
-  exit: 'المخرج',
-  bridge: 'الجسر',
-  link: 'المبنى المجاور',
-  corner: 'الزاوية',
-  junction: 'التقاطع',
-  pathEnd: 'نهاية الممر',
-  farEnd: 'نهاية الممر',
-};
+const THEN = 'ثم ';
 
-const name = (label) => isolate(label.nameAr, 'ar');
-const room = (label) => nameWithCode(label, 'ar');
-const building = (step) => (step.building ? name(step.building) : 'المبنى');
-const side = (step) => SIDES[step.side] ?? '';
-const countedDoor = (door) => `الباب ${arabicOrdinal(door.doorCount)}${side(door)}`;
-const floor = ({ level, floorRef }) => signedFloorName(level, floorRef, 'ar');
+const byTheDoor = (step) => (step.side ? ` من الباب${side(step)}` : '');
+const through = (to) => (to.through ? `، عبر ${nameGoal(to.through)}` : '');
+const across = (step) =>
+  step.across ? `${step.across.diagonally ? ' في خط مائل' : ''} عبر ${nameGoal(step.across)}` : '';
+const hand = ({ kind }) => (kind === 'turnLeft' ? 'left' : 'right');
+const pathOrCorridor = (step) => (step.buildingId == null ? 'الطريق' : 'الممر');
 
-// A room may be named after its occupant, so one turns from its door and never "leaves" it.
-const backToDoor = (step) => `اجعل باب ${nameGoal(step.place)} خلفك و`;
+const wayOf = (step) =>
+  step.turn ? `${MANNERS[step.turn]} إلى ${SIDE_NAMES[hand(step)]}` : HANDS[hand(step)];
 
-function wayOf({ kind, turn: manner }) {
-  const isLeft = kind === 'turnLeft';
-  if (manner === 'slight') return `قليلًا إلى ${HANDS[isLeft ? 'left' : 'right']}`;
-  return `${isLeft ? 'يسارًا' : 'يمينًا'}${manner ? ' بزاوية حادة' : ''}`;
+const justLeft = (step) =>
+  step.from === 'room' ? `عند خروجك من ${nameGoal(step.place)}،` : JUST_LEFT[step.from];
+
+function towards({ towards: aim }) {
+  if (!aim) return '';
+  return ` نحو ${aim.toThe ? `${EDGES[aim.toThe]} ` : ''}${nameGoal(aim)}`;
 }
+
+const compass = ({ compassDeg }) =>
+  compassDeg === undefined ? '' : ` ${compassPoint(compassDeg).arHeading}`;
+
+const crossing = (step) => nameGoal(step.across) + towards(step);
 
 function thenTurn({ kind, nextTurn }) {
   if (!nextTurn) return '';
   return `، ثم ${wayOf(nextTurn)}${nextTurn.kind === kind ? ' مرة أخرى' : ''}${thenTurn(nextTurn)}`;
 }
 
-const through = (to) => (to.through ? `، عبر ${nameGoal(to.through)}` : '');
+const andTurn = ({ nextTurn }, and) =>
+  nextTurn ? `${and}انعطف ${wayOf(nextTurn)}${thenTurn(nextTurn)}` : '';
 
-function nameGoal(goal) {
-  if (goal.doorCount) return countedDoor(goal);
-  if (goal.type === 'entrance' && goal.label) return `مدخل ${name(goal.label)}`;
-  return goal.label ? room(goal.label) : GOALS[goal.type];
-}
+/** "وعلى يسارك المكتبة": the side comes first, so that no verb has to agree with the name. */
+const withBeside = (thing) => ` و${side(thing).trim()} ${nameGoal(thing)}`;
 
-function bearings({ compassDeg, towards }) {
-  const compass = compassDeg === undefined ? '' : ` ${compassPoint(compassDeg).arHeading}`;
-  return towards ? `${compass} نحو ${nameGoal(towards)}` : compass;
-}
+const standing = ({ beside }) => (beside?.atStart ? `قف${withBeside(beside)}، ` : '');
 
-/** One climbs stairs, and goes up *by* a lift: `by` is the preposition that the means needs. */
-function take(step, means, by, flatVerb) {
-  const which = step.side ? `${means} الذي${side(step)}` : means;
-  const sense = step.vertical ?? step.slope;
-  if (!sense) return `${flatVerb} ${which}`;
-  return `${sense === 'up' ? 'اصعد' : 'انزل'} ${by}${which}${step.vertical ? ` إلى ${floor(step)}` : ''}`;
-}
+const direction = (step) => compass(step) + across(step) + towards(step);
 
 export function setOff(step) {
-  if (step.from === 'sign') return `امضِ إلى الأمام ${JUST_LEFT.sign}`;
-  if (step.from === 'room') return `${backToDoor(step)}امضِ إلى الأمام`;
-  return `اتجه${bearings(step)}`;
+  if (step.from) return `${justLeft(step)} تابع إلى الأمام`;
+  if (step.across && step.towards && step.index > 0) return `اعبر ${crossing(step)}`;
+  const heading = direction(step);
+  const first = standing(step);
+  return (first && first + THEN) + (heading ? `اتجه${heading}` : 'تابع إلى الأمام');
+}
+
+function markOf({ landmark, foretold, ordinal }) {
+  if (!landmark || (ordinal && !landmark.label && landmark.relation === 'at')) return '';
+  if (foretold && landmark.relation !== 'towards')
+    return landmark.relation === 'into' ? ' وادخل' : '';
+  if (landmark.type === 'farEnd') return ' في آخره';
+  const by = landmark.relation === 'into' && isNamedByDoor(landmark) ? ' من' : '';
+  return `${ordinal && !foretold ? '،' : ''} ${RELATIONS[landmark.relation]}${by} ${nameGoal(landmark)}`;
+}
+
+function turnOff(step) {
+  if (!step.ordinal || step.foretold) return `انعطف ${wayOf(step)}`;
+  const turning = `${pathOrCorridor(step)} ${arabicOrdinal(step.ordinal)}${side({ side: hand(step) })}`;
+  return `${step.afterSquare ? 'بعد الساحة، ' : ''}خذ ${turning}${step.turn ? ` ${TURNINGS[step.turn]}` : ''}`;
 }
 
 export function turn(step) {
   const { from, landmark } = step;
-  const verb = `انعطف ${wayOf(step)}`;
   const after = thenTurn(step);
   if (step.around) return 'استدر لتصبح اللافتة خلفك';
-  if (from === 'room') return backToDoor(step) + verb + after;
-  if (from) return `${verb} ${JUST_LEFT[from]}${after}`;
-  if (!landmark) return verb + after;
-  const mark = ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}`;
-  return verb + (landmark.relation === 'towards' ? after + mark : mark + after);
+  if (landmark?.type === 'rampBend') return `اتبع المنحدر وهو ينعطف ${wayOf(step)}${after}`;
+  const verb = from ? `${justLeft(step)} انعطف ${wayOf(step)}` : turnOff(step);
+  const turned =
+    verb + (landmark?.relation === 'towards' ? after + markOf(step) : markOf(step) + after);
+  return step.across && step.towards ? `${turned} واعبر ${crossing(step)}` : turned;
 }
 
-export const fork = ({ keep }) =>
-  keep === 'middle' ? 'اسلك الطريق الأوسط عند التفرّع' : `الزم ${HANDS[keep]} عند التفرّع`;
+export const carryOn = ({ past }) => `تابع السير بعد ${nameGoal(past)}${side(past)}`;
+
+export const fork = (step) => `خذ ${pathOrCorridor(step)} ${BRANCHES[step.keep]} عند المفترق`;
 
 export function enter(step) {
-  const onFloor = step.newFloor ? `، لتصل إلى ${floor(step)}` : '';
+  const onFloor = step.newFloor ? `، لتصل إلى ${floor(step.level, step.floorRef)}` : '';
   if (step.bridge) return `اعبر الجسر${side(step)} إلى ${building(step)}${onFloor}`;
-  return `ادخل ${building(step)}${step.side ? ` من الباب الذي${side(step)}` : ''}${onFloor}`;
+  return `ادخل ${building(step)}${byTheDoor(step)}${onFloor}`;
 }
 
-export function exit(step) {
-  const { nextTurn } = step;
-  const andTurn = nextTurn ? ` وانعطف ${wayOf(nextTurn)}${thenTurn(nextTurn)}` : '';
-  return `اخرج من ${building(step)}${step.side ? ` عبر الباب الذي${side(step)}` : ''}${andTurn}`;
+export const exit = (step) =>
+  `اخرج من ${building(step)}${step.side ? ` عبر الباب${side(step)}` : ''}${andTurn(step, ' و')}`;
+
+export const leaveThrough = (step) =>
+  `اخرج عبر ${nameGoal(step.through)}${byTheDoor(step)}${andTurn(step, '، ثم ')}`;
+
+/** One climbs stairs, and goes up *by* a lift: `by` is the preposition that the means needs. */
+function take(step, means, by, flatVerb) {
+  const sense = step.vertical ?? step.slope;
+  if (!sense) return `${flatVerb} ${means}${side(step)}`;
+  const reached = step.vertical ? ` إلى ${floor(step.level, step.floorRef)}` : '';
+  return `${sense === 'up' ? 'اصعد' : 'انزل'} ${by}${means}${side(step)}${reached}`;
 }
 
 export const stairs = (step) =>
   step.escalator
-    ? take(step, GOALS.escalator, 'ب', 'استخدم')
-    : take(step, GOALS.stairs, '', 'اسلك');
+    ? take(step, THINGS.escalator, 'ب', 'استخدم')
+    : take(step, THINGS.stairs, '', 'اسلك');
 
-export const lift = (step) => take(step, GOALS.lift, 'ب', 'استخدم');
+export const lift = (step) => take(step, THINGS.lift, 'ب', 'استخدم');
 
-export const ramp = (step) => take(step, GOALS.ramp, '', 'اسلك');
+export const ramp = (step) => take(step, THINGS.ramp, '', 'اسلك');
 
-function whereUndrawn({ place, placeLevel: level, floorRef, ...step }) {
-  const onFloor = level === undefined ? '' : `${floor({ level, floorRef })} من `;
-  return `تجد ${nameGoal(place)} في ${onFloor}${building(step)}`;
+export function arrive(step) {
+  if (!step.side) return `أنت عند ${nameGoal(step.place)}`;
+  if (step.foretold) return `تجد ${nameGoal(step.place)}${side(step)}`;
+  if (step.doorCount) return `تجد ${placeName(step.place)} عند ${countedDoor(step)}`;
+  return `تجد ${nameGoal(step.place)}${side(step)}${through(step)}`;
 }
 
-export const undrawn = (step) =>
+export function findUndrawn(step) {
+  const { place, placeLevel, floorRef } = step;
+  const onFloor = placeLevel === undefined ? '' : `${floor(placeLevel, floorRef)} من `;
+  return `تجد ${placeName(place)} في ${onFloor}${building(step)}`;
+}
+
+export const noMap = (step) =>
   `المدخل${side(step) || ' هنا'}. ` +
   (step.hasOtherPlans
     ? 'هذا المكان غير مرسوم على الخريطة الداخلية'
     : 'لا توجد خريطة داخلية لهذا المبنى');
 
+function onTheWay({ beside, passing = beside?.atStart ? undefined : beside, curves }) {
+  if (passing) return `،${withBeside(passing)}`;
+  return curves ? `، واتبع الطريق وهو ينحني ${HANDS[curves]}` : '';
+}
+
+function until({ goal }) {
+  if (!goal) return '';
+  return ` ${goal.past ? 'حتى تتجاوز' : 'حتى'} ${nameGoal(goal)}${through(goal)}`;
+}
+
+/** The square that a walk crosses is told here, unless the words before it have done so. */
+function stretch(step, tellsCrossing) {
+  const over =
+    tellsCrossing && step.across
+      ? (step.towards ? '' : compass(step)) + across(step) + towards(step)
+      : '';
+  return formatDistanceWalked(step.walkM, 'ar') + over + until(step) + onTheWay(step);
+}
+
+export const walk = (step, tellsCrossing) => `امشِ ${stretch(step, tellsCrossing)}`;
+
+export const thenWalk = (step) => `${THEN}امشِ ${stretch(step, true)}`;
+
+export function thenHead(step) {
+  const heading = direction(step);
+  const first = standing(step);
+  return `${THEN}${first && `${first}و`}${heading && `اتجه${heading} و`}امشِ ${stretch(step, false)}`;
+}
+
+/** What follows with ثم is the same sentence. */
+export const join = (title, detail) => `${title}${detail.startsWith(THEN) ? '،' : '.'} ${detail}`;
+
 export function summary(route) {
   if (!route.building) return 'خارج المباني';
-  const onFloor = route.level === undefined ? '' : `، ${floor(route)}`;
-  return building(route) + onFloor + (route.by ? `، عن طريق ${GOALS[route.by]}` : '');
+  const onFloor = route.level === undefined ? '' : `، ${floor(route.level, route.floorRef)}`;
+  return building(route) + onFloor + (route.by ? `، عن طريق ${THINGS[route.by]}` : '');
 }
-
-export function arrive(step) {
-  if (step.undrawn) return whereUndrawn(step);
-  if (step.doorCount) return `${nameGoal(step.place)}: ${countedDoor(step)}`;
-  if (step.side) return nameGoal(step.place) + side(step) + through(step);
-  return `أنت عند ${nameGoal(step.place)}`;
-}
-
-function onTheWay({ beside, curves }) {
-  if (beside) return `، بمحاذاة ${nameGoal(beside)}${side(beside)}`;
-  return curves ? `، مع انحناء الممر إلى ${HANDS[curves]}` : '';
-}
-
-function stretch(step) {
-  const { walkM, goal } = step;
-  const until = goal
-    ? ` ${goal.past ? 'حتى تتجاوز' : 'حتى'} ${nameGoal(goal)}${through(goal)}`
-    : '';
-  return formatDistanceWalked(walkM, 'ar') + until + onTheWay(step);
-}
-
-export const walk = (step) => `امشِ ${stretch(step)}`;
-
-export const thenWalk = (step) => `ثم امشِ ${stretch(step)}`;
-
-export const thenHead = (step) => `ثم اتجه${bearings(step)} وامشِ ${stretch(step)}`;

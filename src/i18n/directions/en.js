@@ -1,15 +1,21 @@
-import { isolate } from '../bidi.js';
 import { compassPoint } from '../compass.js';
-import { nameOf } from '../names.js';
 import { formatDistanceWalked } from '../quantities.js';
-import { nameWithCode, signedFloorName } from './labels.js';
+import {
+  building,
+  countedDoor,
+  floor,
+  nameGoal,
+  ordinal,
+  side,
+  theFloor,
+  THINGS,
+} from './enNames.js';
 
-const SIDES = { left: ' on your left', right: ' on your right', ahead: ' straight ahead' };
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 const PLURAL_NAME = /\b(toilets|restrooms|showers|lockers)\b/i;
 const MANNERS = { slight: 'slightly ', sharp: 'sharply ' };
 const RELATIONS = {
   after: 'after',
+  before: 'before',
   at: 'at',
   into: 'into',
   leaving: 'as you leave',
@@ -23,148 +29,170 @@ const JUST_LEFT = {
   ramp: 'After the ramp',
   entrance: 'Once inside',
 };
-const GOALS = {
-  stairs: 'the stairs',
-  steps: 'the steps',
-  escalator: 'the escalator',
-  lift: 'the lift',
-  ramp: 'the ramp',
-  entrance: 'the entrance',
-  exit: 'the exit',
-  bridge: 'the bridge',
-  link: 'the next building',
-  corner: 'the corner',
-  junction: 'the junction',
-  pathEnd: 'the end of the path',
-  farEnd: 'the far end',
-};
 
-const name = (label) => isolate(nameOf(label, 'en'), 'en');
-const room = (label) => nameWithCode(label, 'en');
-const building = (step) => (step.building ? name(step.building) : 'the building');
-const side = (step) => SIDES[step.side] ?? '';
+const capital = (words) => words[0].toUpperCase() + words.slice(1);
 const byTheDoor = (step) => (step.side ? ` by the door${side(step)}` : '');
-const countedDoor = (door) => `the ${ORDINALS[door.doorCount - 1]} door${side(door)}`;
-
-function floor({ level, floorRef }) {
-  const words = signedFloorName(level, floorRef, 'en');
-  return words[0].toLowerCase() + words.slice(1);
-}
-
-function theFloor(step) {
-  const words = floor(step);
-  return words === 'ground floor' || words === 'basement' ? `the ${words}` : words;
-}
+const through = (to) => (to.through ? `, through ${nameGoal(to.through)}` : '');
+const across = (step) =>
+  step.across
+    ? `${step.across.diagonally ? ' diagonally' : ''} across ${nameGoal(step.across)}`
+    : '';
+const hand = ({ kind }) => (kind === 'turnLeft' ? 'left' : 'right');
+const wayOf = (step) => (MANNERS[step.turn] ?? '') + hand(step);
 
 const justLeft = (step) =>
   step.from === 'room' ? `With your back to ${nameGoal(step.place)}` : JUST_LEFT[step.from];
 
-const wayOf = ({ kind, turn: manner }) =>
-  (MANNERS[manner] ?? '') + (kind === 'turnLeft' ? 'left' : 'right');
+function towards({ towards: aim }) {
+  if (!aim) return '';
+  return `${aim.toThe ? `, aiming to the ${aim.toThe} of` : ' towards'} ${nameGoal(aim)}`;
+}
+
+const compass = ({ compassDeg }) =>
+  compassDeg === undefined ? '' : ` ${compassPoint(compassDeg).en}`;
+
+const crossing = (step) => nameGoal(step.across) + towards(step);
 
 function thenTurn({ kind, nextTurn }) {
   if (!nextTurn) return '';
   return `, then ${wayOf(nextTurn)}${nextTurn.kind === kind ? ' again' : ''}${thenTurn(nextTurn)}`;
 }
 
-const through = (to) => (to.through ? `, through ${nameGoal(to.through)}` : '');
+const andTurn = ({ nextTurn }, and) =>
+  nextTurn ? `${and} turn ${wayOf(nextTurn)}${thenTurn(nextTurn)}` : '';
 
-function nameGoal(goal) {
-  if (goal.doorCount) return countedDoor(goal);
-  if (goal.type === 'entrance' && goal.label) return `the entrance of ${name(goal.label)}`;
-  return goal.label ? room(goal.label) : GOALS[goal.type];
+/** "with the Library on your left, ", for a walker who has yet to face the right way. */
+function standing({ beside }) {
+  if (!beside?.atStart) return '';
+  return `with ${nameGoal(beside)}${beside.side === 'behind' ? ' behind you' : side(beside)}, `;
 }
 
-function bearings({ compassDeg, towards }) {
-  const compass = compassDeg === undefined ? '' : ` ${compassPoint(compassDeg).en}`;
-  return towards ? `${compass} towards ${nameGoal(towards)}` : compass;
+function head(step) {
+  const direction = compass(step) + across(step) + towards(step);
+  return standing(step) + (direction ? `head${direction}` : 'go straight ahead');
 }
 
-function take(step, means) {
-  if (step.slope) return `Go ${step.slope} ${means}${side(step)}`;
-  const climb = step.vertical ? ` ${step.vertical} to ${theFloor(step)}` : '';
-  return `Take ${means}${side(step)}${climb}`;
+export function setOff(step) {
+  if (step.from) return `${justLeft(step)}, go straight ahead`;
+  if (step.across && step.towards && step.index > 0) return `Cross ${crossing(step)}`;
+  return capital(head(step));
 }
 
-export const setOff = (step) =>
-  step.from ? `${justLeft(step)}, go straight ahead` : `Head${bearings(step)}`;
+function markOf({ landmark, foretold, ordinal: isCounted }) {
+  if (!landmark || (isCounted && !landmark.label && landmark.relation === 'at')) return '';
+  if (foretold && landmark.relation !== 'towards')
+    return landmark.relation === 'into' ? ' and go in' : '';
+  return `${isCounted && !foretold ? ',' : ''} ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}`;
+}
+
+function turnOff(step) {
+  if (!step.ordinal || step.foretold) return `Turn ${wayOf(step)}`;
+  const manner = step.turn ? `, a ${step.turn} turn` : '';
+  return `${step.afterSquare ? 'After the square, take' : 'Take'} the ${ordinal(step.ordinal)} ${hand(step)}${manner}`;
+}
 
 export function turn(step) {
   const { from, landmark } = step;
-  const way = wayOf(step);
   const after = thenTurn(step);
   if (step.around) return 'Turn your back to the sign';
-  if (from) return `${justLeft(step)}, turn ${way}${after}`;
-  if (!landmark) return `Turn ${way}${after}`;
-  const mark = ` ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}`;
-  return `Turn ${way}${landmark.relation === 'towards' ? after + mark : mark + after}`;
+  if (landmark?.type === 'rampBend') return `Follow the ramp ${wayOf(step)}${after}`;
+  const verb = from ? `${justLeft(step)}, turn ${wayOf(step)}` : turnOff(step);
+  const turned =
+    verb + (landmark?.relation === 'towards' ? after + markOf(step) : markOf(step) + after);
+  return step.across && step.towards ? `${turned} and cross ${crossing(step)}` : turned;
 }
+
+export const carryOn = ({ past }) => `Carry on past ${nameGoal(past)}${side(past)}`;
 
 export const fork = ({ keep }) =>
   keep === 'middle' ? 'Take the middle way at the fork' : `Keep ${keep} at the fork`;
 
 export function enter(step) {
-  const onFloor = step.newFloor ? `, on ${theFloor(step)}` : '';
+  const onFloor = step.newFloor ? `, on ${theFloor(step.level, step.floorRef)}` : '';
   if (step.bridge) return `Cross the bridge${side(step)} to ${building(step)}${onFloor}`;
   return `Enter ${building(step)}${byTheDoor(step)}${onFloor}`;
 }
 
-export function exit(step) {
-  const { nextTurn } = step;
-  const andTurn = nextTurn ? ` and turn ${wayOf(nextTurn)}${thenTurn(nextTurn)}` : '';
-  return `Leave ${building(step)}${byTheDoor(step)}${andTurn}`;
+export const exit = (step) => `Leave ${building(step)}${byTheDoor(step)}${andTurn(step, ' and')}`;
+
+export const leaveThrough = (step) =>
+  `Leave through ${nameGoal(step.through)}${byTheDoor(step)}${andTurn(step, ', then')}`;
+
+function take(step, means) {
+  if (step.slope) return `Go ${step.slope} ${means}${side(step)}`;
+  const climb = step.vertical ? ` ${step.vertical} to ${theFloor(step.level, step.floorRef)}` : '';
+  return `Take ${means}${side(step)}${climb}`;
 }
 
 export function stairs(step) {
-  if (step.escalator) return take(step, GOALS.escalator);
-  return take(step, step.vertical ? GOALS.stairs : GOALS.steps);
+  if (step.escalator) return take(step, THINGS.escalator);
+  return take(step, step.vertical ? THINGS.stairs : THINGS.steps);
 }
 
-export const lift = (step) => take(step, GOALS.lift);
+export const lift = (step) =>
+  step.slope ? `Take the lift${side(step)} ${step.slope}` : take(step, THINGS.lift);
 
-export const ramp = (step) => take(step, GOALS.ramp);
-
-function whereUndrawn({ place, placeLevel: level, floorRef, ...step }) {
-  const onFloor = level === undefined ? '' : `on ${theFloor({ level, floorRef })} of `;
-  return `${nameGoal(place)} is ${onFloor || 'in '}${building(step)}`;
-}
-
-export const undrawn = (step) =>
-  `The entrance is ${step.side ? side(step).trim() : 'here'}. ` +
-  (step.hasOtherPlans ? 'This room is not on the indoor map' : 'The building has no indoor map');
-
-export function summary(route) {
-  if (!route.building) return 'Outdoors';
-  const onFloor = route.level === undefined ? '' : `, ${floor(route)}`;
-  return building(route) + onFloor + (route.by ? `, by ${GOALS[route.by]}` : '');
-}
+export const ramp = (step) => take(step, THINGS.ramp);
 
 export function arrive(step) {
-  if (step.undrawn) return whereUndrawn(step);
   const place = nameGoal(step.place);
   if (!step.side) return `You are at ${place}`;
-  const subject = step.place.type === 'entrance' ? place.replace('the', 'The') : place;
+  const subject = step.place.type === 'entrance' ? capital(place) : place;
   const verb = step.place.type === 'place' && PLURAL_NAME.test(place) ? 'are' : 'is';
-  return step.doorCount
-    ? `${subject} ${verb} ${countedDoor(step)}`
-    : `${subject} ${verb}${side(step)}${through(step)}`;
+  if (step.foretold) return `${subject} ${verb}${side(step)}`;
+  return `${subject} ${verb}${step.doorCount ? ` ${countedDoor(step)}` : side(step) + through(step)}`;
 }
 
-function onTheWay({ beside, curves }) {
-  if (beside) return `, passing ${nameGoal(beside)}${side(beside)}`;
+export function findUndrawn(step) {
+  const { place, placeLevel, floorRef } = step;
+  const where = placeLevel === undefined ? 'in' : `on ${theFloor(placeLevel, floorRef)} of`;
+  return `${nameGoal(place)} is ${where} ${building(step)}`;
+}
+
+export const noMap = (step) =>
+  `The entrance is${side(step) || ' here'}. ` +
+  (step.hasOtherPlans ? 'This room is not on the indoor map' : 'The building has no indoor map');
+
+function onTheWay({ beside, passing = beside?.atStart ? undefined : beside, curves }) {
+  if (passing) return `, passing ${nameGoal(passing)}${side(passing)}`;
   return curves ? `, as the path curves ${curves}` : '';
 }
 
-function stretch(step) {
-  const { walkM, goal } = step;
-  const until = goal
-    ? `${goal.past ? ', just past' : ' to'} ${nameGoal(goal)}${through(goal)}`
-    : '';
-  return formatDistanceWalked(walkM, 'en') + until + onTheWay(step);
+function until({ goal }) {
+  if (!goal) return '';
+  return `${goal.past ? ', just past' : ' to'} ${nameGoal(goal)}${through(goal)}`;
 }
 
-export const walk = (step) => `Walk ${stretch(step)}`;
+/** The square that a walk crosses is told here, unless the words before it have done so. */
+function stretch(step, tellsCrossing) {
+  const distance = formatDistanceWalked(step.walkM, 'en');
+  if (!tellsCrossing || !step.across) return distance + until(step) + onTheWay(step);
+  const onward = step.towards && step.goal && !step.goal.past ? ',' : '';
+  return (
+    distance +
+    (step.towards ? '' : compass(step)) +
+    across(step) +
+    towards(step) +
+    onward +
+    until(step) +
+    onTheWay(step)
+  );
+}
 
-export const thenWalk = (step) => `Then walk ${stretch(step)}`;
+export const walk = (step, tellsCrossing) => `Walk ${stretch(step, tellsCrossing)}`;
 
-export const thenHead = (step) => `Then head${bearings(step)} and walk ${stretch(step)}`;
+export const thenWalk = (step) => `Then walk ${stretch(step, true)}`;
+
+export function thenHead(step) {
+  if (!step.towards && step.compassDeg === undefined)
+    return `Then, ${standing(step)}walk ${stretch(step, true)}`;
+  return `Then${standing(step) && ','} ${head(step)} and walk ${stretch(step, false)}`;
+}
+
+export const join = (title, detail) => `${title}. ${detail}`;
+
+export function summary(route) {
+  if (!route.building) return 'Outdoors';
+  const onFloor = route.level === undefined ? '' : `, ${floor(route.level, route.floorRef)}`;
+  return building(route) + onFloor + (route.by ? `, by ${THINGS[route.by]}` : '');
+}

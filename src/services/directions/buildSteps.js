@@ -4,10 +4,14 @@ import { addForks } from './passes/forks.js';
 import { nameGoals } from './passes/goals.js';
 import { markTurns } from './passes/landmarks.js';
 import { describeLongWalks } from './passes/longWalks.js';
+import { measureSteps } from './passes/measures.js';
 import { addOpening, dropEmptyOpening, joinFirstTurns } from './passes/opening.js';
 import { addArrival, addPassages } from './passes/passages.js';
-import { measureSteps } from './passes/measures.js';
+import { dropRepeats } from './passes/repeats.js';
+import { crossSquares } from './passes/squares.js';
+import { countTurnings } from './passes/turnings.js';
 import { addTurns } from './passes/turns.js';
+import { addWayOut } from './passes/wayOut.js';
 import { textOf } from './wording.js';
 
 /** Each pass takes the moves so far and the trip (see move.js), and returns the moves. */
@@ -15,24 +19,28 @@ const PASSES = [
   // What the walker does.
   addPassages,
   addArrival,
+  addWayOut,
   addOpening,
   addTurns,
   joinFirstTurns,
   dropEmptyOpening,
+  crossSquares,
   addForks,
-  measureSteps,
   // How they know where, and which way.
   markTurns,
+  countTurnings,
+  measureSteps,
   giveBearings,
   describeDoor,
   nameGoals,
   describeLongWalks,
+  dropRepeats,
 ];
 
 /** The worded steps of a walk that ends at the door of `place`. */
-export function buildSteps(walk, surroundings, { place, headingDeg, language }) {
+export function buildSteps(walk, surroundings, { place, stepFree, headingDeg, language }) {
   const ownRooms = [place, surroundings.placeAt(walk[0].vertex)];
-  const trip = { walk, place, headingDeg, ownRooms, surroundings };
+  const trip = { walk, place, stepFree, headingDeg, ownRooms, surroundings };
   const moves = PASSES.reduce((soFar, pass) => pass(soFar, trip), []);
   return moves.map(({ step }) => {
     step.text = textOf(step, language);

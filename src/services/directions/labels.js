@@ -1,9 +1,10 @@
 /** The names of a building or place, which a step keeps so that it can be worded alone. */
 export const nameFor = ({ nameAr, nameEn }) => (nameEn ? { nameAr, nameEn } : { nameAr });
 
-/** A place as something to walk to: its names and the code on its door. */
+/** A place as something to walk to: its names, its code, and whether it is known by a `door`. */
 export function placeGoal(place) {
-  const label = nameFor(place);
-  if (place.code) label.code = place.code;
-  return { type: 'place', label };
+  const goal = { type: 'place', label: nameFor(place) };
+  if (place.code) goal.label.code = place.code;
+  if (place.buildingId != null && !place.doorless && place.type !== 'building') goal.door = true;
+  return goal;
 }

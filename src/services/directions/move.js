@@ -2,6 +2,7 @@
  * @typedef {object} Trip What every pass may read.
  * @property {import('./walk.js').Point[]} walk the route's points
  * @property {object} place the destination
+ * @property {boolean} stepFree
  * @property {number} [headingDeg] the way that the walker faces a sign at the start
  * @property {object[]} ownRooms the rooms at its two ends, which are no landmarks
  * @property {object} surroundings
@@ -14,6 +15,7 @@
  * @property {import('./walk.js').Point} aim
  * @property {object} within a node of the building that it runs in, or one outdoors
  * @property {object} goal what lies at its end
+ * @property {import('./walk.js').Point[]} pillars where it steps aside in a hall, which goes untold
  */
 
 /**
@@ -28,6 +30,8 @@
  * @property {import('./line/corners.js').Corner} [corner] its corner, if it is a turn
  * @property {Leg} [leg] the leg on which the walker goes on; arriving has none
  * @property {object} [goal] what the step before calls the spot where it is done
+ * @property {object} [shape] how the ways lie at its corner
+ * @property {import('./walk.js').Point} [squareExit] where its walk leaves the square that it crosses
  * @property {number} [approachDeg] the way walked just before a passage
  * @property {boolean} isUnoriented whether nobody knows which way the walker then faces
  */
@@ -45,13 +49,16 @@ export const createMove = (point, step, leg) => ({
   corner: undefined,
   leg,
   goal: undefined,
+  shape: undefined,
+  squareExit: undefined,
   approachDeg: undefined,
   isUnoriented: false,
 });
 
 /**
  * A move that is more than walking and turning. Its `type` is `stairs`, `steps` (which stay on one
- * floor), `lift`, `ramp`, `entrance`, `exit`, `link` (between buildings) or the destination's `door`.
+ * floor), `lift`, `ramp`, `entrance`, `exit`, `link` (between buildings), `outerRoom` (on the way
+ * out of an inner one) or the destination's `door`.
  */
 export function createPassage(type, point, step, goal, endsAt = point.node) {
   const move = createMove(point, step);

@@ -12,22 +12,27 @@ const TOO_NEAR_M = 0.3;
  * @property {number} x metres east
  * @property {number} y metres north
  * @property {number} atM metres walked to reach it
+ * @property {number} area the square or hall that it is in; negative for none
+ * @property {boolean} branches whether anything but a door leads off the route there
  */
 
 /** The points along a path of graph links. */
-export function traceWalk({ nodes, edges, x, y, linkTo, linkEdge }, start, links) {
-  const walk = [
-    { index: 0, vertex: start, node: nodes[start], edge: null, x: x[start], y: y[start], atM: 0 },
-  ];
+export function traceWalk({ graph, areaOf, hasBranches }, start, links) {
+  const { nodes, edges, x, y, linkTo, linkEdge } = graph;
+  const walk = new Array(links.length + 1);
+  let vertex = start;
+  let edge = null;
   let atM = 0;
-  for (let index = 1; index <= links.length; index++) {
-    const link = links[index - 1];
-    const vertex = linkTo[link];
-    const edge = edges[linkEdge[link]];
+  for (let index = 0; ; index++) {
+    const node = nodes[vertex];
+    const area = areaOf[vertex];
+    const branches = hasBranches[vertex] === 1;
+    walk[index] = { index, vertex, node, edge, x: x[vertex], y: y[vertex], atM, area, branches };
+    if (index === links.length) return walk;
+    vertex = linkTo[links[index]];
+    edge = edges[linkEdge[links[index]]];
     atM += edge.lengthM;
-    walk[index] = { index, vertex, node: nodes[vertex], edge, x: x[vertex], y: y[vertex], atM };
   }
-  return walk;
 }
 
 /** The compass direction from one point to another. */
@@ -78,3 +83,6 @@ export function spotFrom(walk, point, metres) {
 
 /** The id of the building that a point is in; null outdoors. */
 export const buildingAt = (point) => point.node.buildingId ?? null;
+
+/** A compass direction as a step keeps it. */
+export const wholeDeg = (deg) => (Math.round(deg) + 360) % 360;

@@ -9,8 +9,13 @@ function phrasesOf(language) {
   return say;
 }
 
+/** Whether all that a step does is set the walker going, so that its title tells the direction. */
+const onlySetsOff = (step) =>
+  step.kind === 'walk' && !step.blockable && !step.keep && !step.through;
+
 function titleOf(step, say) {
   if (step.keep) return say.fork(step);
+  if (step.past) return say.carryOn(step);
   switch (step.kind) {
     case 'turnLeft':
     case 'turnRight':
@@ -22,20 +27,24 @@ function titleOf(step, say) {
     case 'takeElevator':
       return say.lift(step);
     case 'arrive':
-      return say.arrive(step);
+      return step.undrawn ? say.findUndrawn(step) : say.arrive(step);
     default:
       if (step.exit) return say.exit(step);
+      if (step.through) return say.leaveThrough(step);
       return step.ramp ? say.ramp(step) : say.setOff(step);
   }
 }
 
 function detailOf(step, say) {
-  if (step.undrawn) return say.undrawn(step);
+  if (step.undrawn) return say.noMap(step);
   if (!step.walkM) return '';
-  if (!step.blockable || step.nextTurn) return say.walk(step);
-  if (step.towards || step.compassDeg !== undefined) return say.thenHead(step);
+  if (onlySetsOff(step)) return say.walk(step, Boolean(step.from));
+  if (step.kind.startsWith('turn') && !step.keep) return say.walk(step, !step.towards);
+  if (!step.blockable || step.nextTurn) return say.walk(step, true);
+  if (step.beside?.atStart || (!step.across && (step.towards || step.compassDeg !== undefined)))
+    return say.thenHead(step);
   // The walk of a ramp that stays on its floor is the ramp itself.
-  return step.ramp && !step.vertical ? say.walk(step) : say.thenWalk(step);
+  return step.ramp && !step.vertical ? say.walk(step, true) : say.thenWalk(step);
 }
 
 /**
@@ -47,11 +56,20 @@ export function wordStep(step, language) {
   return { title: titleOf(step, say), detail: detailOf(step, say) };
 }
 
+/**
+ * The same for a step that is shown alone, with a live distance. It names its own landmark, and
+ * counts no turnings, since the walker may be past the first.
+ */
+export const wordComingStep = (step, language) =>
+  wordStep({ ...step, foretold: false, ordinal: undefined }, language);
+
 /** A whole route in the one line that a passer-by would give: "Library, floor 3, by the lift". */
 export const wordSummary = (route, language) => phrasesOf(language).summary(route.summary);
 
 /** A step's title and detail as one text. */
 export function textOf(step, language) {
-  const { title, detail } = wordStep(step, language);
-  return detail ? `${title}. ${detail}.` : `${title}.`;
+  const say = phrasesOf(language);
+  const title = titleOf(step, say);
+  const detail = detailOf(step, say);
+  return detail ? `${say.join(title, detail)}.` : `${title}.`;
 }

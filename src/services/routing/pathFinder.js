@@ -1,11 +1,10 @@
 import { aStar } from './aStar.js';
 import { ANYONE, STEP_FREE } from './graph.js';
-import { buildSkeleton, NONE } from './skeleton.js';
+import { NONE } from './skeleton.js';
 
 /** Cheapest paths and costs over one graph. Every search starts afresh, in the same arrays. */
-export function createPathFinder(graph) {
+export function createPathFinder(graph, skeleton) {
   const { nodes, firstLink, linkTo, linkBack, linkCost, linkAccess } = graph;
-  const skeleton = buildSkeleton(graph);
   const { wayOut, deadEnds, firstArc, arcLink, onward } = skeleton;
 
   const best = new Float64Array(nodes.length);

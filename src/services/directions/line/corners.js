@@ -5,9 +5,10 @@ import { bearing, frameAt, metresBetween } from '../walk.js';
 const WOBBLE_M = 1;
 // The tangent of half a degree.
 const DEAD_STRAIGHT = 0.009;
-const WANDER_IN_A_SQUARE_M = 6;
 const ONE_MOVE_M = 3;
 const JOG_M = 3;
+const TWO_PACES_M = 1.5;
+const FORCED_DEG = 48;
 const WIDEST_SWERVE_M = 3.5;
 const LONGEST_SWERVE_M = 20;
 
@@ -39,24 +40,6 @@ export function turnFields({ angle, apexDeg, second }) {
     return { kind: step.kind, nextTurn: { kind: step.kind } };
   }
   return step;
-}
-
-/** The points of a leg, but for those where it only weaves across an open square. */
-export function acrossSquares(walk, start, aim, surroundings) {
-  if (start.node.buildingId != null && aim.node.buildingId != null) {
-    return walk.slice(start.index, aim.index + 1);
-  }
-  const points = [];
-  for (let index = start.index; index <= aim.index; index++) {
-    let last = index;
-    if (surroundings.isInSquare(walk, index)) {
-      while (last < aim.index && surroundings.isInSquare(walk, last + 1)) last++;
-    }
-    if (last === index) points.push(walk[index]);
-    else points.push(...simplify(walk.slice(index, last + 1), WANDER_IN_A_SQUARE_M, true));
-    index = last;
-  }
-  return points;
 }
 
 /** A line without the points that it runs straight through, as it does past most doors. */
@@ -113,10 +96,10 @@ export function findBends(points, facingDeg) {
  * The index of the first of the `corners` that, with those after it and `bend`, only swerve or
  * jog the walker sideways by a pace or two; -1 if there is none.
  */
-function swerveStart(corners, bend) {
+function swerveStart(corners, bend, firstLoose) {
   let found = -1;
   let angle = bend.angle;
-  for (let i = corners.length - 1; i >= 0; i--) {
+  for (let i = corners.length - 1; i >= firstLoose; i--) {
     const first = corners[i];
     if (bend.point.atM - first.point.atM > LONGEST_SWERVE_M) break;
     angle += first.angle;
@@ -139,12 +122,25 @@ function absorb(corner, next) {
   corner.apexDeg = next.apexDeg;
 }
 
-/** Joins the bends that are one move, and drops those that leave the walker going straight. */
-export function joinBends(bends) {
+/** Whether a leg opens with a turn that a wall forces, which is too plain to pass off as a jog. */
+function opensWithTurn([first, next], { start, departure }) {
+  const isOutOfADoor = departure.facingDeg !== undefined && start.node.buildingId != null;
+  if (!isOutOfADoor || !next || first.point.atM - start.atM > JOG_M) return false;
+  const isSquare = Math.abs(first.angle) >= FORCED_DEG && Math.abs(next.angle) >= FORCED_DEG;
+  return (
+    isSquare && first.angle * next.angle < 0 && next.point.atM - first.point.atM >= TWO_PACES_M
+  );
+}
+
+/** Joins the bends of a leg that are one move, and drops those that leave the walker going straight. */
+export function joinBends(bends, leg) {
   const corners = [];
-  for (const bend of bends) {
-    const swerve = swerveStart(corners, bend);
-    const last = corners[corners.length - 1];
+  const goesStraightOut = bends[0]?.point === leg.start && bends[0].apexDeg < STRAIGHT_DEG;
+  const after = goesStraightOut ? bends.slice(1) : bends;
+  const firstLoose = opensWithTurn(after, leg) ? 1 : 0;
+  for (const bend of firstLoose ? after : bends) {
+    const swerve = swerveStart(corners, bend, firstLoose);
+    const last = corners.length > firstLoose && corners[corners.length - 1];
     if (swerve >= 0) {
       for (const next of [...corners.splice(swerve + 1), bend]) absorb(corners[swerve], next);
     } else if (last && metresBetween(last.apex, bend.point) < ONE_MOVE_M) absorb(last, bend);

@@ -11,6 +11,7 @@ const CURVE_DEG = 25;
 const BARELY_DEG = 30;
 // GPS cannot tell apart two turns that are this near.
 const ONE_STEP_OUTDOORS_M = 8;
+const ONE_STEP_INDOORS_M = 3.5;
 
 /** How far the walk bends within `reachM` of a corner, which on a wide curve is not far. */
 function bendNear({ point, end }, reachM, walk) {
@@ -20,7 +21,7 @@ function bendNear({ point, end }, reachM, walk) {
 
 function hasChoice({ point, end }, walk, surroundings) {
   for (let index = point.index; index <= end.index; index++) {
-    if (surroundings.branchesAt(walk, index)) return true;
+    if (surroundings.branchesAt(walk, walk[index])) return true;
   }
   return false;
 }
@@ -54,15 +55,15 @@ export function decisionsAmong(corners, { start, aim, departure }, walk, surroun
   });
 }
 
-/** Makes one step of two outdoor corners that follow at once: "Turn right, then left". */
-export function pairCloseCorners(corners) {
+/** Makes one step of two corners that follow at once: "Turn right, then left". */
+export function pairCloseCorners(corners, { start, departure }) {
   const paired = [];
   for (const corner of corners) {
     const last = paired[paired.length - 1];
     // The turn away from a sign is made on the spot, so it stays a step of its own.
-    const canPair =
-      last && !last.second && last.point.index > 0 && corner.point.node.buildingId == null;
-    if (canPair && corner.point.atM - last.end.atM <= ONE_STEP_OUTDOORS_M) last.second = corner;
+    const canPair = last && !last.second && !(last.point === start && departure.from === 'sign');
+    const withinM = corner.point.node.buildingId == null ? ONE_STEP_OUTDOORS_M : ONE_STEP_INDOORS_M;
+    if (canPair && corner.point.atM - last.end.atM <= withinM) last.second = corner;
     else paired.push(corner);
   }
   return paired;

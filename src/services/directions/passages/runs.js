@@ -12,7 +12,7 @@ const climbTo = (walk, index) => floorsClimbed(walk[index - 1].node, walk[index]
 function turnsOff(walk, point, surroundings) {
   const { index } = point;
   const angle = turnDeg(bearing(walk[index - 1], point), bearing(point, walk[index + 1]));
-  return Math.abs(angle) > STRAIGHT_ON_DEG && surroundings.branchesAt(walk, index);
+  return Math.abs(angle) > STRAIGHT_ON_DEG && surroundings.branchesAt(walk, point);
 }
 
 /**

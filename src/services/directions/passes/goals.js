@@ -1,6 +1,8 @@
 /** Tells the step before a turn what marks that turn. Of many junctions, none is "the" junction. */
-function foretellTurn({ step, corner, goal: ownMark }, mark) {
+function foretellTurn({ step, corner, goal: ownMark }, { goal: mark, step: { ordinal } }) {
   if (!mark || mark.relation === 'leaving' || mark.type === 'junction') return;
+  // Turnings are counted from the step before, and not from a landmark that ends its walk.
+  if (ordinal) return;
   if (mark.label && mark.label.nameAr === step.towards?.label?.nameAr) return;
   const { relation, ...goal } = mark;
   step.goal = goal;
@@ -22,7 +24,7 @@ function foretellPassage({ step, isUnoriented }, { goal, step: { side, doorCount
 export function nameGoals(moves) {
   for (let i = 1; i < moves.length; i++) {
     if (moves[i].passage) foretellPassage(moves[i - 1], moves[i]);
-    else foretellTurn(moves[i - 1], moves[i].goal);
+    else foretellTurn(moves[i - 1], moves[i]);
   }
   return moves;
 }

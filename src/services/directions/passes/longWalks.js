@@ -1,11 +1,70 @@
-import { describeStretch } from '../surroundings/sights.js';
+import { turnDeg } from '../../../utils/geo.js';
+import { besideOf, sightBeside } from '../surroundings/sights.js';
+import { bearing, spotFrom } from '../walk.js';
 
-/** Says what a long walk outdoors passes. */
-export function describeLongWalks(moves, { walk, surroundings }) {
+// A walk this long needs something named, and from the second length something passed as well.
+const LONG_WALK_M = 25;
+const VERY_LONG_WALK_M = 100;
+const CURVE_DEG = 60;
+// How far along a walk to look to the sides, and how far off.
+const LOOKS = [
+  [0.5, 30],
+  [0.75, 55],
+  [0.25, 55],
+  [0.9, 55],
+];
+
+const namesOf = ({ goal, towards, landmark, beside, past, building }) =>
+  [goal?.label, towards?.label, landmark?.label, beside?.label, past?.label, building].map(
+    (each) => each?.nameAr,
+  );
+
+/** Something beside the walk that the step does not name already. */
+function sightPassed(from, lengthM, named, { walk, surroundings }) {
+  for (const [share, withinM] of LOOKS.slice(0, lengthM < VERY_LONG_WALK_M ? 1 : LOOKS.length)) {
+    const spot = spotFrom(walk, from, share * lengthM);
+    const deg = bearing(spot, spotFrom(walk, from, (share + 0.05) * lengthM));
+    const seen = sightBeside(spot, deg, withinM, surroundings);
+    if (seen && !seen.named.square && !named.includes(seen.named.nameAr)) return seen;
+  }
+  return undefined;
+}
+
+function describeWalk(before, { step, goesOnFrom, squareExit }, { point: to, step: next }, trip) {
+  const from = squareExit ?? goesOnFrom;
+  const lengthM = to.atM - from.atM;
+  if (lengthM < LONG_WALK_M) return;
+  const named = namesOf(step);
+  const needsMore = !named.some(Boolean) || (lengthM >= VERY_LONG_WALK_M && !step.goal?.past);
+  named.push((before?.passing ?? before?.beside)?.label?.nameAr, next.past?.label.nameAr);
+  const passed = needsMore && sightPassed(from, lengthM, named, trip);
+  if (passed) {
+    step[step.beside ? 'passing' : 'beside'] = besideOf(passed);
+  } else if (step.compassDeg === undefined || step.towards || step.beside) {
+    const middle = spotFrom(trip.walk, from, lengthM / 2);
+    // The chords to and from the middle of an arc show half of its whole bend.
+    const bendDeg = 2 * turnDeg(bearing(from, middle), bearing(middle, to));
+    if (Math.abs(bendDeg) >= CURVE_DEG) step.curves = bendDeg > 0 ? 'right' : 'left';
+  }
+}
+
+/** Says where a long walk ends that would name no end: at its turning, or at a fork. */
+function nameEnd(step, next) {
+  if (step.goal || step.walkM < VERY_LONG_WALK_M) return;
+  if (next.keep) step.goal = { type: 'fork' };
+  else if (next.ordinal && !step.across && !namesOf(step).some(Boolean)) {
+    const side = next.kind === 'turnLeft' ? 'left' : 'right';
+    step.goal = { type: 'junction', side, ordinal: next.ordinal };
+  }
+}
+
+/** Says what a long walk outdoors passes, or else how it curves, and where it ends. */
+export function describeLongWalks(moves, trip) {
   for (let i = 1; i < moves.length; i++) {
-    const { step, goesOnFrom, endsAt } = moves[i - 1];
-    if (!step.walkM || endsAt.buildingId != null) continue;
-    describeStretch(step, walk, goesOnFrom, moves[i].point, surroundings);
+    const move = moves[i - 1];
+    if (!move.step.walkM || move.endsAt.buildingId != null) continue;
+    describeWalk(moves[i - 2]?.step, move, moves[i], trip);
+    nameEnd(move.step, moves[i].step);
   }
   return moves;
 }

@@ -1,5 +1,7 @@
 import { placeGoal } from '../labels.js';
 import { createMove } from '../move.js';
+import { wholeDeg } from '../walk.js';
+import { WORTH_TELLING_M } from './measures.js';
 
 // A turn this soon is told by what the walker has just left: "Once inside, turn left".
 const AT_ONCE_M = 4.5;
@@ -8,8 +10,10 @@ const ABOUT_TURN_DEG = 150;
 /** Puts first the move that gets a walker going. */
 export const addOpening = (moves, { walk }) => [createMove(walk[0], { kind: 'walk' }), ...moves];
 
-function tellWhatWasLeft(step, { from, room }) {
-  if (from) step.from = from;
+function tellWhatWasLeft(step, { from, room, facingDeg }) {
+  if (!from) return;
+  step.from = from;
+  step.facingDeg ??= wholeDeg(facingDeg);
   if (room) step.place = placeGoal(room);
 }
 
@@ -27,9 +31,11 @@ export function joinFirstTurns(moves) {
     const move = moves[i];
     if (before.corner || move.passage || !followsAtOnce(move)) {
       joined.push(move);
-    } else if (before.passage === 'exit') {
-      // GPS takes over at the exit, and would pass a turn that is right outside it unseen.
-      before.step.nextTurn = move.step;
+    } else if (before.passage === 'exit' || before.passage === 'outerRoom') {
+      // It is part of going out. Outdoors GPS takes over, and would pass it unseen.
+      const { facingDeg, ...turn } = move.step;
+      before.step.nextTurn = turn;
+      before.step.facingDeg ??= facingDeg;
       before.straightFrom = move.straightFrom;
     } else {
       const { step, corner, leg } = move;
@@ -42,6 +48,15 @@ export function joinFirstTurns(moves) {
   return joined;
 }
 
-/** Drops an opening that has nothing to say, since the route begins at a passage. */
-export const dropEmptyOpening = (moves) =>
-  moves[1].passage && moves[1].point.index === 0 ? moves.slice(1) : moves;
+/** Drops an opening that has nothing to say, since the route begins at a passage or a pace from it. */
+export function dropEmptyOpening(moves) {
+  const [opening, next] = moves;
+  if (!next.passage) return moves;
+  if (next.point.index > 0) {
+    const needsFacing = next.passage === 'door' || opening.step.from === 'room';
+    if (needsFacing || next.point.atM >= WORTH_TELLING_M) return moves;
+    next.point = opening.point;
+    delete next.step.side;
+  }
+  return moves.slice(1);
+}

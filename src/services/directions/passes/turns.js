@@ -1,17 +1,38 @@
 import { approach, sideOfLastCorner } from '../line/approach.js';
-import { acrossSquares, findBends, joinBends, turnFields } from '../line/corners.js';
+import { findBends, joinBends, turnFields } from '../line/corners.js';
 import { decisionsAmong, pairCloseCorners } from '../line/decisions.js';
 import { departFromPassage, departFromStart } from '../line/departure.js';
+import { acrossSquares, cornersAtPillars, pastPillars } from '../line/openSpaces.js';
 import { createMove } from '../move.js';
+import { wholeDeg } from '../walk.js';
 
 const FIRST_PACES_M = 3;
 
 function turnMove(corner, leg) {
   const move = createMove(corner.apex, turnFields(corner), leg);
+  move.step.facingDeg = wholeDeg(corner.inDeg);
   move.corner = corner;
   move.straightTo = corner.point;
   move.straightFrom = (corner.second ?? corner).end;
   return move;
+}
+
+function readLine(points, leg, passage, trip) {
+  const line = findBends(points, leg.departure.facingDeg);
+  const end = approach(leg, passage, line, trip);
+  const corners = decisionsAmong(joinBends(line.bends, leg), leg, trip.walk, trip.surroundings);
+  return { corners, end, lastDeg: line.lastDeg };
+}
+
+/** The `corners` of a leg that are decisions, and how it meets the passage at its `end`. */
+function readLeg(leg, passage, trip) {
+  const read = readLine(acrossSquares(trip.walk, leg.start, leg.aim), leg, passage, trip);
+  if (leg.within.buildingId == null || read.corners.length < 2) return read;
+  const pillars = cornersAtPillars(read.corners, trip);
+  const straighter = pillars.length > 1 && pastPillars(read.corners, pillars, leg, trip);
+  if (!straighter) return read;
+  leg.pillars = pillars.map(({ apex }) => apex);
+  return readLine(straighter, leg, passage, trip);
 }
 
 /**
@@ -19,28 +40,27 @@ function turnMove(corner, leg) {
  * @returns {{ turns: object[], lastDeg?: number }} `lastDeg` is the direction at the leg's end
  */
 function walkLeg(from, to, departure, trip) {
-  const { walk, surroundings } = trip;
+  const { walk } = trip;
   const aim = to.point;
   const start = walk[Math.min(departure.index, aim.index)];
-  const leg = { departure, start, aim, within: from.endsAt, goal: to.goal };
-  const line = findBends(acrossSquares(walk, start, aim, surroundings), departure.facingDeg);
-  const end = approach(leg, to.passage, line, trip);
-
-  const corners = decisionsAmong(joinBends(line.bends), leg, walk, surroundings);
+  const leg = { departure, start, aim, within: from.endsAt, goal: to.goal, pillars: [] };
+  const { corners, end, lastDeg } = readLeg(leg, to.passage, trip);
   const last = corners[corners.length - 1];
   const cornerSide = last && end.side === 'ahead' && sideOfLastCorner(walk, last, leg);
   if (cornerSide) corners.pop();
   const side = cornerSide || end.side;
   if (side && (to.passage === 'door' || side !== 'ahead')) to.step.side = side;
   if (!cornerSide) to.approachDeg = end.alongDeg;
+  const facingDeg = cornerSide ? last.inDeg : end.alongDeg;
+  if (to.step.side && facingDeg !== undefined) to.step.facingDeg = wholeDeg(facingDeg);
 
   from.leg = leg;
   from.isUnoriented = departure.facingDeg === undefined && aim !== start;
   // Someone who could be facing any way is better told where to aim after the first few paces.
   const skipsTurn = from.isUnoriented && corners[0]?.point.atM - start.atM < FIRST_PACES_M;
   from.straightFrom = skipsTurn ? corners.shift().end : start;
-  const turns = pairCloseCorners(corners).map((corner) => turnMove(corner, leg));
-  return { turns, lastDeg: line.lastDeg };
+  const turns = pairCloseCorners(corners, leg).map((corner) => turnMove(corner, leg));
+  return { turns, lastDeg };
 }
 
 /** Adds the turns between one passage and the next, and tells on which side each passage lies. */

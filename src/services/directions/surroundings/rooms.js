@@ -9,6 +9,7 @@ const SAME_JUNCTION_M = 3;
 const FACING_THE_CORNER_M = 2;
 const PASSED_M = 1.5;
 const A_FEW_PACES_M = 4;
+const ASIDE_M = 0.6;
 const CLEARLY_AHEAD_M = 2.5;
 
 // A made-up label with no code, such as "Office", is on no door, and a building is not a room.
@@ -31,7 +32,7 @@ function eachRoomAt(point, own, surroundings, visit) {
 }
 
 /** Whether the walk goes `into` or is `leaving` a room at a point, where it passes through a door. */
-function passingAt(walk, { index, node }) {
+export function passingAt(walk, { index, node }) {
   const next = walk[index + 1];
   if (node.kind !== 'door' || node.facingDeg == null || !index || !next) return undefined;
   const angle = Math.abs(turnDeg(bearing(walk[index - 1], next), node.facingDeg));
@@ -88,7 +89,7 @@ export function roomAtTurn(corner, since, until, leg, { walk, ownRooms, surround
     const backM = corner.point.atM - walk[index].atM;
     if (backM > Math.min(JUST_BEFORE_M, bestM)) break;
     // A room before an earlier junction would send the walker down that one.
-    if (backM > SAME_JUNCTION_M && surroundings.branchesAt(walk, index)) break;
+    if (backM > SAME_JUNCTION_M && surroundings.branchesAt(walk, walk[index])) break;
     eachRoomAt(walk[index], ownRooms, surroundings, consider);
   }
   if (!best) return undefined;
@@ -97,7 +98,7 @@ export function roomAtTurn(corner, since, until, leg, { walk, ownRooms, surround
 }
 
 /** The first room that someone passes between two points of an indoor walk, within `withinM`. */
-export function roomAhead(walk, from, to, withinM, ownRooms, surroundings) {
+export function roomAhead(from, to, withinM, { walk, ownRooms, surroundings }) {
   let found;
   for (let index = from.index + 1; index <= to.index && !found; index++) {
     const aheadM = walk[index].atM - from.atM;
@@ -106,4 +107,19 @@ export function roomAhead(walk, from, to, withinM, ownRooms, surroundings) {
     eachRoomAt(walk[index], ownRooms, surroundings, (door, place) => (found ??= place));
   }
   return found && placeGoal(found);
+}
+
+/** A room whose door is within a few paces of a point, with its side for someone facing `deg`. */
+export function roomBeside(from, deg, { walk, ownRooms, surroundings }) {
+  const frame = frameAt(from, deg);
+  let found;
+  for (let point = from; point && !found && point.atM - from.atM < CLEARLY_AHEAD_M;) {
+    eachRoomAt(point, ownRooms, surroundings, (door, place) => {
+      const rightM = frame.right(door);
+      if (Math.abs(rightM) < ASIDE_M) return;
+      found ??= { ...placeGoal(place), side: rightM > 0 ? 'right' : 'left' };
+    });
+    point = walk[point.index + 1];
+  }
+  return found;
 }

@@ -1,118 +1,95 @@
-// What to send a walker towards.
-import { turnDeg } from '../../../utils/geo.js';
-import { roomAhead } from './rooms.js';
+// What a walker outdoors can steer by. Nothing is named unless a straight look reaches it.
 import { nameFor } from '../labels.js';
-import { bearing, frameAt, spotFrom } from '../walk.js';
+import { metresBetween } from '../walk.js';
+import { FARTHEST_SIGHT_M } from './skyline.js';
 
-const FIRST_STRETCH_M = 10;
-const ACROSS_A_SQUARE_M = 40;
-const NEAREST_SIGHT_M = 10;
-const FARTHEST_SIGHT_M = 150;
-const NEARLY_THERE_M = 30;
-const WORTH_AIMING_M = 15;
-const LONG_WALK_M = 25;
-const BESIDE_M = 18;
-const CURVE_DEG = 60;
-const SIGHT_SPREAD = Math.tan((20 * Math.PI) / 180);
+const RADIANS = Math.PI / 180;
+const UNDERFOOT_M = 3;
+const ARCADE_M = 5;
+const TOUCHING_M = 1;
+// The tangents of how far off a direction something may lie, and still be said to lie that way.
+const AHEAD_SPREAD = Math.tan(14 * RADIANS);
+const BESIDE_SPREAD = Math.tan(50 * RADIANS);
 
-/** The nearest of `sights` that lies in a direction, up to `withinM` away. */
-function nearestAhead(sights, from, deg, withinM) {
-  const { east, north } = frameAt(from, deg);
-  const { x, y } = from;
-  let nearestM = withinM;
+/** @typedef {{ named: object, metres: number, side?: string }} Seen */
+
+export const goalOf = ({ named }) => ({ type: 'place', label: nameFor(named) });
+
+/** Whether no building stands between two points. */
+export function isInSight(from, to, { skyline }) {
+  const metres = metresBetween(from, to);
+  return !skyline.firstWall(
+    from,
+    (to.x - from.x) / metres,
+    (to.y - from.y) / metres,
+    metres - TOUCHING_M,
+  );
+}
+
+/** @returns {Seen | undefined} the building that a look in direction `deg` meets, if it has a name */
+export function buildingAlong(from, deg, withinM, { skyline }) {
+  const wall = skyline.firstWall(from, Math.sin(deg * RADIANS), Math.cos(deg * RADIANS), withinM);
+  return wall?.sight.named && { named: wall.sight.named, metres: wall.metres, side: undefined };
+}
+
+/** @returns {Seen | undefined} the nearest outdoor place within `spread` of direction `deg` */
+function placeAlong(from, deg, spread, [nearestM, withinM], surroundings) {
+  const east = Math.sin(deg * RADIANS);
+  const north = Math.cos(deg * RADIANS);
   let found;
-  for (let i = 0; i < sights.length; i++) {
-    const sight = sights[i];
-    const aheadM = (sight.x - x) * east + (sight.y - y) * north;
-    if (aheadM < NEAREST_SIGHT_M || aheadM > nearestM) continue;
-    if (Math.abs((sight.x - x) * north - (sight.y - y) * east) > aheadM * SIGHT_SPREAD) continue;
-    nearestM = aheadM;
-    found = sight;
+  for (const sight of surroundings.skyline.placesAround(from)) {
+    const dx = sight.x - from.x;
+    const dy = sight.y - from.y;
+    const aheadM = dx * east + dy * north;
+    if (aheadM < nearestM || Math.abs(dx * north - dy * east) > aheadM * spread) continue;
+    const metres = metresBetween(from, sight);
+    if (metres >= (found?.metres ?? withinM) || !isInSight(from, sight, surroundings)) continue;
+    // A square is no landmark for someone who is in it, or at its edge.
+    if (sight.named.square && from.area >= 0) continue;
+    found = { named: sight.named, metres, side: undefined };
   }
   return found;
 }
 
-/** The building or outdoor place to aim at in a direction. */
-function sightAhead(from, deg, surroundings) {
-  const sight = nearestAhead(surroundings.sights(), from, deg, FARTHEST_SIGHT_M);
-  return sight && { type: 'place', label: nameFor(sight.named) };
+/** @returns {Seen | undefined} what lies in a direction. A place counts only from `nearestM` on. */
+export function sightAhead(from, deg, surroundings, nearestM = UNDERFOOT_M) {
+  const building = buildingAlong(from, deg, FARTHEST_SIGHT_M, surroundings);
+  const range = [nearestM, building?.metres ?? FARTHEST_SIGHT_M];
+  return placeAlong(from, deg, AHEAD_SPREAD, range, surroundings) ?? building;
 }
 
-/**
- * What a turn with no room beside it sends the walker towards, on the stretch up to point `until`.
- * The last turn of a leg needs no distant sight, since its walk names the leg's goal.
- */
-export function sightAfterTurn({ end, outDeg }, until, leg, { walk, ownRooms, surroundings }) {
-  const isLast = until === leg.aim;
-  const stretchM = until.atM - end.atM;
-  let goal;
-  if (!isLast && nearestAhead([leg.aim], end, outDeg, NEARLY_THERE_M)) goal = leg.goal;
-  else if (isLast && stretchM < WORTH_AIMING_M) return undefined;
-  else if (end.node.buildingId != null) {
-    goal = roomAhead(walk, end, until, FIRST_STRETCH_M, ownRooms, surroundings);
-  } else if (!isLast && stretchM >= WORTH_AIMING_M) goal = sightAhead(end, outDeg, surroundings);
-  return goal && { relation: 'towards', ...goal };
+/** The nearer of two sights, with its side. One thing that is on both sides tells nothing. */
+function nearerSide(left, right) {
+  if (left?.named === right?.named) return undefined;
+  const nearer = !right || left?.metres < right.metres ? left : right;
+  nearer.side = nearer === left ? 'left' : 'right';
+  return nearer;
 }
 
-/**
- * The fields that send off someone whose facing is unknown, on the stretch between two points:
- * `towards`, something to aim at, and `compassDeg` outdoors or where that is round a corner.
- */
-export function bearings(from, to, leg, { walk, ownRooms, surroundings }) {
-  const reachM = surroundings.isInSquare(walk, from.index) ? ACROSS_A_SQUARE_M : FIRST_STRETCH_M;
-  const deg = bearing(from, spotFrom(walk, from, Math.min(reachM, to.atM - from.atM)));
-  const compassDeg = Math.round(deg) % 360;
-  const goal = to === leg.aim ? leg.goal : undefined;
-  const isNear = goal && to.atM - from.atM <= NEARLY_THERE_M;
-  let towards;
-  if (from.node.buildingId == null || to.node.buildingId == null) {
-    towards = isNear ? goal : sightAhead(from, deg, surroundings);
-  } else {
-    const inSight = roomAhead(walk, from, to, Infinity, ownRooms, surroundings) ?? goal;
-    if (inSight) return { towards: inSight };
-    towards = roomAhead(walk, to, leg.aim, NEARLY_THERE_M, ownRooms, surroundings) ?? leg.goal;
-  }
-  return towards ? { towards, compassDeg } : { compassDeg };
+/** @returns {Seen | undefined} the nearer building that is `offDeg` to the left or right of `deg` */
+export const buildingAside = (from, deg, offDeg, withinM, surroundings) =>
+  nearerSide(
+    buildingAlong(from, deg - offDeg, withinM, surroundings),
+    buildingAlong(from, deg + offDeg, withinM, surroundings),
+  );
+
+/** @returns {Seen | undefined} a building or else a place to the left or right of someone facing `deg` */
+export const sightBeside = (from, deg, withinM, surroundings) =>
+  buildingAside(from, deg, 90, withinM, surroundings) ??
+  nearerSide(
+    placeAlong(from, deg - 90, BESIDE_SPREAD, [UNDERFOOT_M, withinM], surroundings),
+    placeAlong(from, deg + 90, BESIDE_SPREAD, [UNDERFOOT_M, withinM], surroundings),
+  );
+
+/** @returns {Seen | undefined} the building over an arcade, on the side that is not the open one */
+export function buildingOverArcade(from, deg, surroundings) {
+  const fromOutside = (offDeg) => {
+    const x = from.x - ARCADE_M * Math.sin((deg + offDeg) * RADIANS);
+    const y = from.y - ARCADE_M * Math.cos((deg + offDeg) * RADIANS);
+    return buildingAlong({ x, y }, deg + offDeg, ARCADE_M, surroundings);
+  };
+  return nearerSide(fromOutside(-90), fromOutside(90));
 }
 
-/** The building whose wall is nearest to a spot, if one is beside it, with that wall's point. */
-function buildingBeside(spot, surroundings) {
-  let found;
-  let nearestM = BESIDE_M;
-  const sights = surroundings.sights();
-  for (let i = 0; i < sights.length; i++) {
-    const { named, x, y, radiusM } = sights[i];
-    const dx = x - spot.x;
-    const dy = y - spot.y;
-    const reachM = radiusM + nearestM;
-    if (!radiusM || dx * dx + dy * dy > reachM * reachM) continue;
-    const wall = surroundings.nearestWall(spot, named.id);
-    if (wall.distance >= nearestM) continue;
-    nearestM = wall.distance;
-    found = { named, x: wall.point[0], y: wall.point[1] };
-  }
-  return found;
-}
-
-/**
- * Adds what keeps a walker sure of the way on a long outdoor walk between two points: the building
- * `beside` it where the step names nothing else, or else the way that it `curves`.
- */
-export function describeStretch(step, walk, from, to, surroundings) {
-  const lengthM = to.atM - from.atM;
-  if (lengthM < LONG_WALK_M) return;
-  const isOriented = step.compassDeg === undefined;
-  const at = (share) => spotFrom(walk, from, share * lengthM);
-  const middle = at(0.5);
-  const isNamed = step.goal?.label || step.towards || step.landmark?.label || step.building;
-  const building = !isNamed && buildingBeside(middle, surroundings);
-  if (building) {
-    step.beside = { type: 'place', label: nameFor(building.named) };
-    const side = turnDeg(bearing(middle, at(0.55)), bearing(middle, building));
-    if (isOriented) step.beside.side = side > 0 ? 'right' : 'left';
-  } else if (isOriented) {
-    // The chords to and from the middle of an arc show half of its whole bend.
-    const bendDeg = 2 * turnDeg(bearing(from, middle), bearing(middle, to));
-    if (Math.abs(bendDeg) >= CURVE_DEG) step.curves = bendDeg > 0 ? 'right' : 'left';
-  }
-}
+/** A sight as a step's `beside`. */
+export const besideOf = (seen) => ({ type: 'place', label: nameFor(seen.named), side: seen.side });

@@ -1,0 +1,149 @@
+import { sketchCampus } from '../support/sketchCampus.js';
+import { directions, inside, routeOn } from './trips.js';
+
+const TURNED_DEG = 40;
+
+/** One building, with nodes at `points`, joined along each of `lines`. Room `end` is at node `end`. */
+function floorPlan(points, lines) {
+  const sketch = sketchCampus(TURNED_DEG);
+  sketch.building('A', [-100, -100, 100, 100]);
+  for (const [id, [x, y, level, kind]] of Object.entries(points))
+    sketch.node(id, x, y, inside(level, kind));
+  for (const line of lines) sketch.join(line.split(' '));
+  sketch.place('end', 'end', points.end[0], points.end[1]);
+
+  /** A room whose door at `[x, y]` opens off node `from`, facing `deg` as one goes in. */
+  function room(id, from, [x, y], deg) {
+    sketch.node(id, x, y, { ...inside(0, 'door'), facingDeg: (deg + TURNED_DEG) % 360 });
+    sketch.join([from, id]);
+    sketch.place(id, id, x, y);
+  }
+  return { ...sketch, room };
+}
+
+describe('the room that marks a turn', () => {
+  const plan = () =>
+    floorPlan(
+      {
+        start: [0, 0],
+        by: [0, 21],
+        earlier: [0, 24],
+        turn: [0, 30],
+        end: [20, 30],
+        side: [20, 24],
+        on: [0, 50],
+      },
+      ['start by earlier turn end', 'turn on'],
+    );
+  const markOf = ({ campus }) => routeOn(campus, 'start', 'end').steps[1].landmark;
+
+  test('is the last one before it', () => {
+    const sketch = plan();
+    sketch.room('R', 'by', [1.5, 21], 90);
+    expect(markOf(sketch)).toMatchObject({ relation: 'after', label: { code: 'R' } });
+  });
+
+  test('is never one before an earlier junction, which it would send the walker down', () => {
+    const sketch = plan();
+    sketch.room('R', 'by', [1.5, 21], 90);
+    sketch.join(['earlier', 'side']);
+    expect(markOf(sketch).label).toBeUndefined();
+    expect(directions(sketch.campus, 'start', 'end')[1]).toMatch(/^Take the second right\./);
+  });
+});
+
+describe('leaving a room', () => {
+  test('for a corridor that begins two paces aside turns twice, and does not face a wall', () => {
+    const { campus, room } = floorPlan({ mat: [0, 1.3], mouth: [-2.4, 1.3], end: [-2.4, 30] }, [
+      'mat mouth end',
+    ]);
+    room('R', 'mat', [0, 0], 180);
+    expect(directions(campus, 'R', 'end')[0]).toMatch(
+      /^With your back to Room R, turn left, then right\./,
+    );
+  });
+
+  test('with two turns in its first paces is told once', () => {
+    const { campus, room } = floorPlan({ mat: [0, 1], mouth: [3.2, 1], end: [3.2, -30] }, [
+      'mat mouth end',
+    ]);
+    room('R', 'mat', [0, 0], 180);
+    expect(directions(campus, 'R', 'end').slice(0, -1)).toEqual([
+      'With your back to Room R, turn right. Walk 4 m to the far end.',
+      'Turn right. Walk 30 m to Room end.',
+    ]);
+  });
+
+  test('through an outer one keeps the turn into the corridor, though the way only jogs', () => {
+    const { campus, room, join } = floorPlan({ mid: [3, 0], foot: [0, 0], end: [0, -40] }, [
+      'foot end',
+    ]);
+    room('Outer', 'foot', [1.2, 0], 90);
+    join(['Outer', 'mid']);
+    room('Inner', 'mid', [3, 1.5], 0);
+    expect(directions(campus, 'Inner', 'end')[0]).toMatch(
+      /^Leave through Room Outer, then turn left\./,
+    );
+    expect(directions(campus, 'Inner', 'end', { language: 'ar' })[0]).toMatch(
+      /^اخرج عبر القاعة Outer، ثم انعطف يسارًا\./,
+    );
+  });
+});
+
+describe('stairs', () => {
+  function stairwell() {
+    const sketch = floorPlan(
+      {
+        landing: [0, -1, 0],
+        foot: [0, 0, 0, 'stair'],
+        top: [0, 0, 1, 'stair'],
+        north: [0, 2.5, 1],
+        south: [0, -6, 1],
+        end: [-40, 2.5, 1],
+      },
+      ['landing foot', 'south top north end'],
+    );
+    sketch.join(['foot', 'top'], { kind: 'stairs' });
+    return sketch.campus;
+  }
+
+  test('that can be left on two sides are themselves the thing to keep on one side', () => {
+    expect(directions(stairwell(), 'foot', 'end')[0]).toBe(
+      'Take the stairs up to floor 1. Then, with the stairs on your left, walk 40 m to Room end.',
+    );
+  });
+
+  test.each([undefined, 0, 200])(
+    'are the first step from a sign on their landing (facing %s)',
+    (headingDeg) => {
+      const { steps, totalM } = routeOn(stairwell(), 'landing', 'end', { headingDeg });
+      expect(steps[0]).toMatchObject({ kind: 'takeStairs', pathIndex: 0, distanceM: totalM });
+    },
+  );
+});
+
+describe('a zigzag', () => {
+  /** Four steps of 6 m north and east. With `pillars`, each can be taken the other way round too. */
+  function zigzag(pillars) {
+    const points = { start: [0, -10] };
+    for (let i = 0; i <= 4; i++) {
+      Object.assign(points, {
+        [`a${i}`]: [6 * i, 6 * i],
+        [`b${i}`]: [6 * i + 6, 6 * i],
+        [`c${i}`]: [6 * i - 0.3, 6 * i + 6.3],
+      });
+    }
+    points.end = [24, 40];
+    const others = pillars ? [0, 1, 2, 3].map((i) => `a${i} c${i} a${i + 1}`) : [];
+    return floorPlan(points, ['start a0 b0 a1 b1 a2 b2 a3 b3 a4 end', ...others]).campus;
+  }
+  const turnsOn = (campus) =>
+    routeOn(campus, 'start', 'end').steps.filter(({ kind }) => kind.startsWith('turn'));
+
+  test('between pillars is a walk across the hall', () => {
+    expect(turnsOn(zigzag(true)).length).toBeLessThanOrEqual(2);
+    expect(directions(zigzag(true), 'start', 'end').join(' ')).toMatch(/across the hall/);
+  });
+
+  test('between walls keeps every turn', () => expect(turnsOn(zigzag(false))).toHaveLength(8));
+});

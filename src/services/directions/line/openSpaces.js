@@ -1,0 +1,68 @@
+// In the open a route weaves from node to node, where a walker goes straight.
+import simplify from 'simplify-js';
+
+const WANDER_M = 7;
+const LONGEST_SIDESTEP_M = 12;
+
+/** The points of a leg, but for those where it only weaves across a square. */
+export function acrossSquares(walk, start, aim) {
+  if (start.node.buildingId != null && aim.node.buildingId != null) {
+    return walk.slice(start.index, aim.index + 1);
+  }
+  const points = [];
+  for (let index = start.index; index <= aim.index; index++) {
+    const { area } = walk[index];
+    let last = index;
+    if (area >= 0) while (last < aim.index && walk[last + 1].area === area) last++;
+    if (last === index) points.push(walk[index]);
+    else points.push(...simplify(walk.slice(index, last + 1), WANDER_M, true));
+    index = last;
+  }
+  return points;
+}
+
+const isSidestep = (one, other) =>
+  one &&
+  other &&
+  one.angle * other.angle < 0 &&
+  other.point.atM - one.end.atM <= LONGEST_SIDESTEP_M;
+
+/** Whether a branch at a corner, or a sidestep before it, comes back to the walk. */
+function isAtAnIsland({ point, end }, walk, { branchesOff, rejoins }) {
+  for (
+    let index = end.index;
+    index > 0 && point.atM - walk[index].atM <= LONGEST_SIDESTEP_M;
+    index--
+  ) {
+    const at = walk[index];
+    if (at.branches && branchesOff(walk, at).some(({ vertex }) => rejoins(walk, at, vertex)))
+      return true;
+  }
+  return false;
+}
+
+/** The corners of an indoor leg that only step aside for something that one can walk round. */
+export const cornersAtPillars = (corners, { walk, surroundings }) =>
+  corners.filter(
+    (corner, i) =>
+      corner.point.index > 0 &&
+      (isSidestep(corners[i - 1], corner) || isSidestep(corner, corners[i + 1])) &&
+      isAtAnIsland(corner, walk, surroundings),
+  );
+
+/**
+ * The points of an indoor leg, straightened around its corners at `pillars` as far as the other
+ * corners on either side. Undefined where the straight line would go through a room.
+ */
+export function pastPillars(corners, pillars, { start, aim }, { walk, surroundings }) {
+  const before = corners[corners.indexOf(pillars[0]) - 1]?.end ?? start;
+  const after = corners[corners.indexOf(pillars[pillars.length - 1]) + 1]?.point ?? aim;
+  const line = simplify(walk.slice(before.index, after.index + 1), WANDER_M, true);
+  if (line.some((point, i) => i > 0 && surroundings.isRoomBetween(line[i - 1], point)))
+    return undefined;
+  return [
+    ...walk.slice(start.index, before.index),
+    ...line,
+    ...walk.slice(after.index + 1, aim.index + 1),
+  ];
+}
