@@ -1,12 +1,10 @@
-const { execFileSync } = require('node:child_process');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { campusFolder } = require('./plugins/bundledCampus.cjs');
 const { mapboxToken } = require('./plugins/mapboxToken.cjs');
 
 const CAMPUS_PREFIX = '#campus/';
 const MAPBOX_VIEW = path.join(__dirname, 'src/map/mapbox/index.js');
-const otherCampus = process.env.CAMPUS_BUILD_DIR;
-const campusFolder = path.resolve(__dirname, otherCampus || 'build/campus');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
@@ -18,16 +16,8 @@ config.transformer.getTransformOptions = async () => ({
 // Metro's cache is shared by every checkout, and Expo caches the map page's absolute path in it.
 config.cacheVersion = __dirname;
 
-if (otherCampus) {
-  // Metro sees only the files in watched folders, and this one may lie outside the project.
-  config.watchFolders = [...config.watchFolders, campusFolder];
-} else {
-  // Gradle and Xcode start Metro without npm's scripts, so the campus is refreshed here.
-  execFileSync(process.execPath, ['tools/cli.js', 'import', '--refresh', '--quiet'], {
-    cwd: __dirname,
-    stdio: 'inherit',
-  });
-}
+// Metro sees only the files in watched folders, and this one may lie outside the project.
+if (process.env.CAMPUS_BUILD_DIR) config.watchFolders = [...config.watchFolders, campusFolder];
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const target = name.startsWith(CAMPUS_PREFIX)

@@ -4,6 +4,9 @@ import { expect, test } from '@playwright/test';
 import { mapboxStyle } from '../src/map/mapbox/mapboxStyle.js';
 import { FONTS } from '../src/map/style/constants.js';
 import { BUILDS, FAKE_TOKEN, prebuildCopy, runExpo } from './support/phoneBuilds.js';
+import { campusFolder, runCommand } from './support/webBuilds.js';
+
+const env = { CAMPUS_BUILD_DIR: path.resolve(campusFolder('projects')) };
 
 const ANDROID = 'android/app/src';
 const IOS = 'ios/CampusWayfinding';
@@ -33,6 +36,8 @@ function mergePermissions(manifests) {
   return [...kept].sort();
 }
 
+test.beforeAll(() => runCommand('import', 'campus/demo', '--out', env.CAMPUS_BUILD_DIR, '--quiet'));
+
 for (const { name, token } of BUILDS) {
   test.describe(`the native projects ${name}`, () => {
     let cwd;
@@ -41,12 +46,12 @@ for (const { name, token } of BUILDS) {
     const readIfPresent = (file) => (existsSync(inCopy(file)) ? read(file) : '');
     const autolinking = (command, platform) =>
       JSON.parse(
-        runExpo('autolinking', [command, '--platform', platform, '--json'], { token, cwd }),
+        runExpo('autolinking', [command, '--platform', platform, '--json'], { token, cwd, env }),
       );
 
     test.beforeAll(() => {
       test.setTimeout(300_000);
-      cwd = prebuildCopy(token);
+      cwd = prebuildCopy({ token, env });
     });
     test.afterAll(() => rmSync(cwd, { recursive: true }));
 
@@ -80,6 +85,7 @@ for (const { name, token } of BUILDS) {
       expect(manifest).toContain('android:screenOrientation="portrait"');
       expect(manifest).toContain('android:windowSoftInputMode="adjustResize"');
       expect(manifest).toContain('<data android:scheme="campuswayfinding"/>');
+      expect(manifest).not.toContain('autoVerify');
       expect(manifest).toContain('name="expo.modules.updates.ENABLED" android:value="false"');
       expect(read('android/app/build.gradle')).toContain('outputs.upToDateWhen { false }');
     });
@@ -163,6 +169,8 @@ for (const { name, token } of BUILDS) {
         '@rnmapbox/maps' in linked('ios'),
         /mapbox/i.test(read('android/build.gradle')),
         /mapbox/i.test(read('ios/Podfile')),
+        read('ios/Podfile').includes('RNMBXMapView.swift'),
+        readIfPresent('ios/RNMBXMapView.swift').includes('MapInitOptions(styleURI: nil)'),
         ...arabicGlyphs.map((file) => existsSync(inCopy(`${ANDROID}/main/assets/${file}`))),
         ...arabicGlyphs.map((file) => existsSync(inCopy(`${IOS}/${file}`))),
         /glyphs in Resources \*\/,/.test(read(`${IOS}.xcodeproj/project.pbxproj`)),
@@ -174,7 +182,7 @@ for (const { name, token } of BUILDS) {
     });
 
     test('the token reaches the app through its config', () => {
-      const config = runExpo('cli', ['config', '--type', 'public', '--json'], { token, cwd });
+      const config = runExpo('cli', ['config', '--type', 'public', '--json'], { token, cwd, env });
       expect(JSON.parse(config).extra.mapboxToken).toBe(token ? FAKE_TOKEN : undefined);
     });
   });

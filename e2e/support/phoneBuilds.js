@@ -12,13 +12,13 @@ export const BUILDS = [
 const NATIVE_PROJECT_SOURCES = [
   'app.config.js',
   'app.json',
-  'assets',
   'locales',
   'package.json',
   'plugins',
   'react-native.config.js',
   'scripts',
   'src',
+  'tools',
 ];
 
 export const scratchFolder = () => mkdtempSync(path.join(tmpdir(), 'campus-phone-'));
@@ -33,11 +33,11 @@ export const runExpo = (program, args, { token, cwd, env }) =>
   });
 
 /** Writes both native projects into a copy of the app, and gives the copy's folder. */
-export function prebuildCopy(token) {
+export function prebuildCopy({ token, env }) {
   const cwd = scratchFolder();
   for (const name of NATIVE_PROJECT_SOURCES)
     cpSync(name, path.join(cwd, name), { recursive: true });
   symlinkSync(path.resolve('node_modules'), path.join(cwd, 'node_modules'));
-  runExpo('cli', ['prebuild', '--no-install'], { token, cwd });
+  runExpo('cli', ['prebuild', '--no-install'], { token, cwd, env });
   return cwd;
 }

@@ -2,23 +2,17 @@ import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
-
-const run = (args, env) =>
-  execFileSync(process.execPath, args, { env: { ...process.env, ...env }, stdio: 'pipe' });
+import { exportWeb as exportTo } from '../../scripts/site/exportWeb.js';
 
 export const campusFolder = (name) => `build/test/${name}`;
 export const webFolder = (name) => `build/test/web-${name}`;
 
-export const runCommand = (...args) => run(['tools/cli.js', ...args]).toString();
+export const runCommand = (...args) =>
+  execFileSync(process.execPath, ['tools/cli.js', ...args], { encoding: 'utf8', stdio: 'pipe' });
 
 /** Exports the web app with the campus that is built under `name`. */
-export function exportWeb(name) {
-  run(['node_modules/expo/bin/cli', 'export', '--platform=web', '--output-dir', webFolder(name)], {
-    CAMPUS_BUILD_DIR: campusFolder(name),
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-  });
-}
+export const exportWeb = (name) =>
+  exportTo(webFolder(name), { CAMPUS_BUILD_DIR: campusFolder(name) });
 
 /** Serves a folder on this machine alone. */
 export async function serveFolder(folder) {

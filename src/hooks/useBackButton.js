@@ -1,17 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { takeBackButton } from '../device/backButton';
 
-/** Gives Android's back button to `onBack` while the screen is in front. Pass null to let go. */
+/** Gives Android's or the browser's Back to `onBack` while the screen is in front. Null lets go. */
 export function useBackButton(onBack) {
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack || Platform.OS === 'web') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  useFocusEffect(useCallback(() => (onBack ? takeBackButton(onBack) : undefined), [onBack]));
 }

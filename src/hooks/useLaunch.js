@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { openNewestRelease } from '../device/site';
 import { useSettings } from '../store/settingsStore.js';
 import { loadSettings } from '../store/startup.js';
 import { fontFiles } from '../theme/fontFiles.js';
@@ -14,7 +15,7 @@ export function useLaunch() {
   const isReady = hasSettings && (hasFonts || fontError !== null);
 
   useEffect(() => {
-    loadSettings();
+    openNewestRelease().then(loadSettings);
   }, []);
 
   useEffect(() => {

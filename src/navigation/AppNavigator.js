@@ -1,9 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, useState } from 'react';
+import { lazy, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { overview } from '../data/campus.js';
+import { takeBackButton } from '../device/backButton';
+import { holdRelease } from '../device/site';
 import { useGps } from '../hooks/useGps.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { appNameOf } from '../i18n/appName.js';
@@ -38,6 +40,10 @@ export default function AppNavigator() {
   const [screen, setScreen] = useState(onboarded ? 'Map' : 'Onboarding');
   // Search lists the nearest first, so it needs a position too.
   useGps(!isIdle || screen === 'Map' || screen === 'Search');
+  useEffect(() => (isIdle ? undefined : holdRelease()), [isIdle]);
+  // React Navigation closes a screen on Android's Back, but not on a browser's.
+  const needsBack = Platform.OS === 'web' && onboarded && screen !== 'Map';
+  useEffect(() => (needsBack ? takeBackButton(navigationRef.goBack) : undefined), [needsBack]);
 
   return (
     <NavigationContainer

@@ -1,5 +1,4 @@
 export const ar = {
-  appName: 'دليل الكلية',
   // A middle dot would read as the Eastern digit zero.
   separator: '، ',
   common: {
@@ -20,7 +19,6 @@ export const ar = {
 };
 
 export const en = {
-  appName: 'Campus Wayfinding',
   separator: ' · ',
   common: {
     back: 'Back',

@@ -6,6 +6,11 @@ export const ar = {
     setStart: 'ابدأ من هنا',
     addFavourite: 'أضف إلى المفضلة',
     removeFavourite: 'أزل من المفضلة',
+    share: 'شارك هذا المكان',
+  },
+  toast: {
+    linkCopied: 'نُسخ رابط المكان.',
+    shareFailed: 'تعذّرت مشاركة المكان.',
   },
 };
 
@@ -17,5 +22,10 @@ export const en = {
     setStart: 'Set as start',
     addFavourite: 'Add to favourites',
     removeFavourite: 'Remove from favourites',
+    share: 'Share this place',
+  },
+  toast: {
+    linkCopied: 'The link to this place is copied.',
+    shareFailed: 'This place could not be shared.',
   },
 };

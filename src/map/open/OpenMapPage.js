@@ -9,6 +9,7 @@ import { useEffect, useRef } from 'react';
 import { icons } from '../icons.js';
 import { FONTS } from '../style/constants.js';
 import { useStableCallback } from '../useStableCallback.js';
+import { askedTogether } from './askedTogether.js';
 import { createOpenMap } from './createOpenMap.js';
 import { loadWorkerUrl } from './workerUrl.js';
 
@@ -23,8 +24,8 @@ const bundledFiles = () => ({
     [FONTS.regular]: IBMPlexSansArabic_400Regular,
     [FONTS.bold]: IBMPlexSansArabic_700Bold,
   }),
-  icons: urlsOf(icons),
-  plans: urlsOf(planImages),
+  icons: askedTogether('icons', urlsOf(icons)),
+  plans: askedTogether('plans', urlsOf(planImages)),
 });
 
 const baseUrl = (process.env.EXPO_BASE_URL ?? '').replace(/\/$/, '');

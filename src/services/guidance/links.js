@@ -20,7 +20,7 @@ function decoded(text) {
 }
 
 /** The site's address as a person would type it. */
-export const shortAddress = (siteUrl) => decoded(siteUrl.replace(/^https?:\/\/|\/$/g, ''));
+export const shortAddress = (siteUrl) => decoded(siteUrl.replace(/^https?:\/\/|\/$/gi, ''));
 
 /** @returns {?{ kind: 'qr' | 'place', id: string }} What `qr/<code>` or `place/<id>` names. */
 export function readTarget(text) {
