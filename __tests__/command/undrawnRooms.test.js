@@ -7,7 +7,7 @@ test.each([
   [1, '1|01|1.0|1st|First floor|L1|1F|الأول|اول|الدور الأول علوي'],
   [2, '2|٢|۲|2nd floor|Floor 2|Level two|الثاني|التاني|الطابق الثانى|الدور رقم ٢'],
   [12, '12|twelfth|الثاني عشر'],
-  [-1, '-1|−1|1-|B|B1|Basement|Lower ground|البدروم|القبو|الطابق السفلي|تحت الأرض'],
+  [-1, '-1|−1|1-|(1)|B|B1|Basement|Lower ground|البدروم|القبو|الطابق السفلي|تحت الأرض'],
   [-2, '-2|Level -2|B2|second basement|بدروم ٢|الطابق السفلي الثاني'],
   [undefined, 'roof|الميزانين|1.5|1-2|الأرضي والأول|204|floor|ground 2'],
 ])('the floor %s is read from %s', (floor, spellings) => {

@@ -55,7 +55,7 @@ describe('QR codes', () => {
       [-42, 200],
     ]);
     const gate = point(-42, 200, { barrier: 'gate', name: 'البوابة' });
-    expect(update({ extra: [road, gate] }).stdout).toMatch(/Unreachable.*Look for a gap/);
+    expect(update({ extra: [road, gate] }).stdout).toMatch(/stops short of the rest.*Cuts off 1 place/);
     expect(codes()).toEqual(expect.arrayContaining(proposed));
   });
 

@@ -19,8 +19,8 @@ const NUMBER_BY_WORD = new Map(
 );
 
 const WHOLE_NUMBER = /^\d{1,2}$/;
-// In right-to-left text a minus is often typed after its number.
-const NEGATIVE = /(^|\s)[-−–]\d|\d[-−–]$/;
+// In right-to-left text a minus is often typed after its number. Accounts put it in brackets.
+const NEGATIVE = /(^|\s)[-−–]\d|\d[-−–]$|^\(\d+\)$/;
 
 function numberIn([word, ...rest]) {
   const number = WHOLE_NUMBER.test(word) ? Number(word) : NUMBER_BY_WORD.get(word);

@@ -76,7 +76,7 @@ export const isHeaderLine = ({ cells }) => isTitleRow(cells) && isHeader(oneRow(
 
 /** Whether values count the rows, though they be sorted another way or start again in each part. */
 function isSerial(values) {
-  const counts = values.filter((value) => /^[1-9]\d*\.?$/.test(value)).map(parseFloat);
+  const counts = values.filter((value) => /^[1-9]\d*(\.0*)?$/.test(value)).map(parseFloat);
   const isLow = (count) => count <= counts.length * SERIAL_GAPS;
   return counts.length * 2 > values.length && counts.every(isLow);
 }

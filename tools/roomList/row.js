@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { error, warning } from '../findings.js';
 import { hasArabic } from '../text.js';
 import { clean, isBlank, isDitto, isFormulaError } from './cells.js';
@@ -43,12 +44,11 @@ export function readRow(values) {
 }
 
 /**
- * What is wrong with a row.
- * @param {number} width how many cells it may have
+ * What is wrong with a row, which may have up to `width` cells.
  * @returns {object[]} findings
  */
 export function faultsIn(row, values, cells, { columns, width }) {
-  const broken = Object.values(columns)
+  const broken = Object.values(omit(columns, ['serial']))
     .map((index) => clean(cells[index]))
     .filter(isFormulaError);
   const { category } = values;

@@ -8,6 +8,7 @@ export const NO_HEADER = 'no row holds the titles of the columns';
 export const HEADER_ADVICE =
   'The columns are titled code, building, floor, name_ar, name_en, aliases and category.';
 
+const SAYS_SOMETHING = /[\p{L}\p{N}]/u;
 const TOTAL = /^(grand |sub-?)?totals?\b|^(ال)?([اإ]جمال[يى]|مجموع)(?!\p{L})/iu;
 
 const filledIn = ({ cells, merged }) =>
@@ -82,7 +83,8 @@ function readBody(body, titles, { source, name }) {
     };
     const faults = faultsIn(row, values, cells, layout);
     findings.push(...faults);
-    if (!faults.some(isError) && (row.code || row.nameAr || row.nameEn)) rows.push(row);
+    if (!faults.some(isError) && SAYS_SOMETHING.test(row.code + row.nameAr + row.nameEn))
+      rows.push(row);
   }
   return { rows, findings };
 }

@@ -1,0 +1,103 @@
+import { keepPlaceIds } from '../../tools/issued/placeIds.js';
+import { recordText } from '../../tools/issued/record.js';
+import { toLngLat } from './helpers.js';
+
+/** A room `x` metres along a corridor. With no name it has a generated label. */
+const room = (code, name, x, fields) => ({
+  id: `b/${code || 'wc'}`,
+  code,
+  nameAr: name ?? `غرفة ${code}`,
+  generatedLabel: !name,
+  aliases: [],
+  category: 'facility',
+  buildingId: 'b',
+  level: 0,
+  centroid: toLngLat(x, 0),
+  ...fields,
+});
+const listed = (code, name, fields) => room(code, name, 50, { undrawn: true, ...fields });
+
+const [dean, cashier] = [room('1', 'العميد', 0), room('2', 'الخزينة', 10)];
+
+/** Imports each version in turn, and returns what the last one gave. */
+function after(...versions) {
+  let [issued, result] = [[]];
+  for (const places of versions) {
+    result = keepPlaceIds({ places, buildings: [] }, issued);
+    const record = { dataVersion: null, qrAnchors: [], places: result.entries };
+    issued = JSON.parse(recordText(record)).places;
+  }
+  return { ...result, ids: result.places.map(({ id }) => id) };
+}
+
+test.each([
+  ['code and name', dean, room('001', 'العميد', 40, { level: 2 })],
+  ['code and spot', dean, room('1', 'المخزن', 0.5)],
+  ['name and spot', dean, room('9', 'العميد', 0.5)],
+  ['code alone', dean, room('1', 'المخزن', 40)],
+  ['spot alone', dean, room('9', 'المخزن', 0)],
+  ['code, name and spot in a renamed building', dean, { ...dean, id: 'c/1', buildingId: 'c' }],
+  ['name, having no code, and is redrawn', room('', 'دورة مياه', 20), room('', 'دورة مياه', 24)],
+  ['code when it is drawn', listed('1'), room('1', undefined, 30)],
+  ['name and floor while undrawn', listed('1', 'العميد'), listed('9', 'العميد')],
+])('an id stays with the room that keeps its %s', (_, before, changed) => {
+  expect(after([before, cashier], [changed, cashier]).ids).toEqual([before.id, 'b/2']);
+});
+
+test('a name alone keeps no id', () => {
+  expect(after([dean], [room('9', 'العميد', 40)])).toMatchObject({
+    ids: ['b/9'],
+    retired: [{ id: 'b/1', isInDoubt: false }],
+  });
+});
+
+test.each([
+  ['codes', [room('2', 'العميد', 0), room('1', 'الخزينة', 10)]],
+  ['names', [room('1', 'الخزينة', 0), room('2', 'العميد', 10)]],
+  ['spots', [room('1', 'العميد', 10), room('2', 'الخزينة', 0)]],
+])('rooms that swap %s keep their ids by the other two', (_, swapped) => {
+  expect(after([dean, cashier], swapped).ids).toEqual(['b/1', 'b/2']);
+});
+
+test.each([
+  ['unnamed', undefined],
+  ['of one name', 'مكتب معيدين'],
+])('rooms %s that swap codes are in doubt, until the edit is undone', (_, name) => {
+  const before = [room('1', name, 0), room('2', name, 10)];
+  const swapped = [room('2', name, 0), room('1', name, 10)];
+  const { ids, retired } = after(before, swapped);
+  expect(ids).toEqual(['b/2~2', 'b/1~2']);
+  expect(retired.map(({ isInDoubt }) => isInDoubt)).toEqual([true, true]);
+  expect(after(before, swapped, before).ids).toEqual(['b/1', 'b/2']);
+});
+
+test('a list that is renumbered before anything is drawn passes no id on', () => {
+  const before = [listed('1', 'العميد'), listed('2', 'الخزينة')];
+  expect(after(before, [listed('2', 'العميد'), listed('3', 'الخزينة')]).ids).toEqual([
+    'b/2~2',
+    'b/3',
+  ]);
+});
+
+test.each([
+  ['code', room('2', 'المخزن', 40), 'b/2~2'],
+  ['spot', room('9', 'المخزن', 10), 'b/9'],
+  ['code and spot', room('2', 'المخزن', 10), 'b/2'],
+  ['name and spot', room('9', 'الخزينة', 10), 'b/2'],
+])("a new room with a retired id's %s", (_, added, id) => {
+  const { ids, retired } = after([dean, cashier], [dean], [dean, added]);
+  expect([ids, retired]).toEqual([['b/1', id], []]);
+});
+
+describe('old names', () => {
+  const aliasesAfter = (...names) =>
+    after(...names.map((name) => [room('1', name, 0), cashier])).places[0].aliases;
+
+  test('become aliases, and outlast further imports', () => {
+    expect(aliasesAfter('العميد', 'الوكيل', 'الأمن', 'الأمن')).toEqual(['الوكيل', 'العميد']);
+  });
+
+  test('leave out generated labels, the present name and one that another room bears', () => {
+    expect(aliasesAfter(undefined, 'العميد', 'الخزينة', 'العميد')).toEqual([]);
+  });
+});
