@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.js';
+import { compareText, groupBy } from '../collections.js';
 import { hashOf } from '../hash.js';
 
 const LONGEST_SLUG = 40;
@@ -24,16 +24,20 @@ export const slugOfPosition = (plane, at) =>
   );
 
 /**
- * Sets each item's `id` to its first part, and adds further parts only to those that clash.
+ * Copies of `items`, each with an `id`: its first part, and further parts only where ids clash.
  * @param {(item: object) => string[]} partsOf
  */
-export function assignIds(items, partsOf) {
+export function withIds(items, partsOf) {
+  const ids = new Map();
   const settle = (group, count) => {
     const idOf = (item) => partsOf(item).slice(0, count).join('.');
     for (const [id, alike] of groupBy(group, idOf)) {
       if (alike.length > 1 && count < partsOf(alike[0]).length) settle(alike, count + 1);
-      else alike.forEach((item, i) => (item.id = i ? `${id}.${i + 1}` : id));
+      else alike.forEach((item, i) => ids.set(item, i ? `${id}.${i + 1}` : id));
     }
   };
   settle(items, 1);
+  return items.map((item) => ({ ...item, id: ids.get(item) }));
 }
+
+export const byId = (a, b) => compareText(a.id, b.id);

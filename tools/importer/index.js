@@ -1,111 +1,66 @@
-import { mapById } from '../collections.js';
-import { floorKey } from '../describe.js';
-import { findBuildings } from './buildings.js';
+import { openDoors } from './doors/openDoors.js';
 import { Graph } from './graph/Graph.js';
 import { tidy } from './graph/tidy.js';
 import { findBlocks } from './indoor/blocks.js';
-import { openDoors } from './indoor/passages.js';
-import { wireBlock } from './indoor/wireBlock.js';
-import { createNotes } from './notes.js';
-import { findEntrances, settleEntrances } from './outdoor/entrances.js';
-import { groundOf } from './outdoor/ground.js';
+import { wireIndoors } from './indoor/wireIndoors.js';
+import { layOut } from './layout/layOut.js';
+import { noteFeatures, notePlaces, noteFenceCrossings } from './notes/findings.js';
+import { createNotes } from './notes/notes.js';
+import { findObstacles } from './obstacles/findObstacles.js';
+import { indexObstacles } from './obstacles/obstacle.js';
+import { restrictEdges } from './obstacles/restrict.js';
+import { settleEntrances } from './outdoor/entrances.js';
 import { wireOutdoors } from './outdoor/wireOutdoors.js';
-import { findAnchors, toAnchor } from './places/anchors.js';
-import { pointDrafts } from './places/indoorPoints.js';
-import { buildingDrafts, outdoorDrafts } from './places/outdoorPlaces.js';
-import { roomDrafts } from './places/rooms.js';
-import { sketchFloors } from './plans/sketches.js';
+import { findPlaces } from './places/findPlaces.js';
 import { readMaps } from './read/readMaps.js';
-import { buildingRecords, edgeRecords, geometryIn, nodeRecords, placeRecords } from './records.js';
-import { isSet } from './tags/access.js';
+import { writeCampus } from './records/writeCampus.js';
 
 export { drawPlans } from './plans/drawPlans.js';
 
 const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
 
-function noteMisdrawn(features, notes) {
-  for (const feature of features) {
-    const { role, tags } = feature;
-    if (role === 'unclosed') notes.add('unclosed', feature);
-    const isOneWayPoint = ['door', 'gate'].includes(role) && isSet(tags.oneway);
-    if (isOneWayPoint && !['entrance', 'exit'].includes(tags.entrance))
-      notes.add('oneWayPoint', feature, feature.levels[0]);
-  }
-}
-
-/** Builds the walking graph, and finds the places and anchors on it. */
-function survey(features, buildings, notes, onProgress) {
-  const graph = new Graph();
-  const blocks = findBlocks(buildings.indoorFeatures, features, notes);
-  for (const block of blocks) wireBlock(graph, block, notes, onProgress);
-  const storeys = blocks.flatMap((block) => [...block.storeys.values()]);
-
-  onProgress('Joining the paths outdoors');
-  const entrances = findEntrances(graph, features, buildings.own, storeys);
-  const outdoors = wireOutdoors(graph, { features, buildings, storeys, entrances }, notes);
-  openDoors(graph, storeys, notes);
-  const entrancesByBuilding = settleEntrances(graph, entrances);
-
-  const drafts = [
-    ...roomDrafts(graph, blocks),
-    ...pointDrafts(features, storeys, notes),
-    ...buildingDrafts(entrancesByBuilding),
-    ...outdoorDrafts(features, buildings, outdoors, entrancesByBuilding, notes),
-  ];
-  const anchors = findAnchors(features, storeys, outdoors, notes);
-  for (const node of [
-    ...drafts.flatMap(({ doors }) => doors),
-    ...anchors.map(({ node }) => node),
-  ]) {
-    node.pinned = true;
-  }
-  tidy(graph);
-  return { graph, storeys, drafts, anchors };
-}
-
-/** Stairwells are often drawn down to a basement that nobody has mapped. */
-function withoutEmptyFloors(sketches, nodes) {
-  const walked = new Set([...nodes.values()].map(floorKey));
-  return sketches.filter(
-    (sketch) => sketch.halls.length || sketch.rooms.length || walked.has(floorKey(sketch)),
-  );
-}
-
 /**
- * Turns OpenStreetMap XML and GeoJSON files into a campus, less its plans and its version.
+ * Turns OpenStreetMap XML and GeoJSON files into a campus, less its plans and its version. Each
+ * stage returns what it made; only `graph` and `notes` are added to. See docs/importer.md.
  * @param {string[]} files
- * @param {{ onProgress?: (message: string) => void }} [options]
+ * @param {{ onProgress?: (message: string) => void }} [options] and those of `readMaps`
  * @returns {Promise<{ campus: object, drawings: object, notes: object[] }>} `drawings` is for `drawPlans`
  * @throws {InputError} where a file cannot be read as a map
  */
-export async function importMaps(files, { onProgress = () => {} } = {}) {
+export async function importMaps(files, { onProgress = () => {}, ...options } = {}) {
   onProgress('Reading the map');
-  const { features, plane, isFromOsm, warnings } = readMaps(files);
-  const notes = createNotes(plane);
-  noteMisdrawn(features, notes);
-  const buildings = findBuildings(features, plane, notes);
-  const { graph, storeys, drafts, anchors } = survey(features, buildings, notes, onProgress);
+  const { features, plane, isFromOsm, warnings } = readMaps(files, options);
+  const notes = createNotes();
+  const layout = layOut(features, plane, notes);
+  noteFeatures(features, layout, notes);
+  const obstacles = findObstacles(features, layout);
+  const blocks = findBlocks(features, layout, notes);
 
-  const geometry = geometryIn(plane);
-  const nodes = nodeRecords(graph, geometry);
-  const places = placeRecords(drafts, nodes, plane);
-  for (const draft of drafts.filter(({ doorless }) => doorless))
-    notes.add('doorless', draft, draft.storey.level);
+  const graph = new Graph();
+  const indoors = wireIndoors(graph, blocks, { layout, obstacles, notes, onProgress });
+  onProgress('Joining the paths outdoors');
+  const outdoors = wireOutdoors(graph, { features, layout, indoors, obstacles, notes });
 
-  const sketches = withoutEmptyFloors(sketchFloors(storeys, drafts, geometry), nodes);
-  const records = buildingRecords(buildings.own, sketches, nodes, geometry);
-  const buildingById = mapById(records);
-  const campus = {
-    ...(isFromOsm && { attribution: OSM_ATTRIBUTION }),
-    buildings: records,
-    places,
-    nodes: [...nodes.values()],
-    edges: edgeRecords(nodes),
-    qrAnchors: anchors.map((anchor) => {
-      const node = nodes.get(anchor.node);
-      return toAnchor(anchor, node, buildingById.get(node.buildingId));
-    }),
-    ground: groundOf(features, buildings, geometry),
+  const withGaps = indexObstacles([...obstacles.all, ...indoors.gaps, ...outdoors.gaps]);
+  noteFenceCrossings(restrictEdges(graph, graph.edges, withGaps), notes);
+  const { entriesOf, opened } = openDoors(graph, indoors, { ...outdoors, obstacles, notes });
+  const entrancesOf = settleEntrances(graph, outdoors.entrances, opened);
+
+  const context = { features, layout, indoors, outdoors, entriesOf, entrancesOf, notes };
+  const { drafts, anchors } = findPlaces(graph, context);
+  tidy(graph);
+
+  const { campus, sketches, named } = writeCampus(graph, {
+    layout,
+    indoors,
+    drafts,
+    anchors,
+    plane,
+  });
+  notePlaces(named, notes);
+  return {
+    campus: { ...(isFromOsm && { attribution: OSM_ATTRIBUTION }), ...campus },
+    drawings: { sketches, plane },
+    notes: [...warnings, ...notes.toFindings(plane, layout.buildings.own)],
   };
-  return { campus, drawings: { sketches, plane }, notes: [...warnings, ...notes.list()] };
 }

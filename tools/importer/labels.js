@@ -1,24 +1,7 @@
-import { CATEGORY_NAMES } from '../../src/i18n/names.js';
+import { PLACE_CATEGORIES, typeKindOf } from '../../src/services/campus/placeKinds.js';
 
-const TYPE_NAMES = {
-  toilets: { ar: 'دورة مياه', en: 'Toilets' },
-  prayer: { ar: 'مصلى', en: 'Prayer room' },
-  food: { ar: 'مقصف', en: 'Cafeteria' },
-  library: { ar: 'مكتبة', en: 'Library' },
-  clinic: { ar: 'عيادة', en: 'Clinic' },
-  atm: { ar: 'صراف آلي', en: 'Cash machine' },
-  parking: { ar: 'موقف سيارات', en: 'Car park' },
-  busStop: { ar: 'محطة حافلات', en: 'Bus stop' },
-  kitchen: { ar: 'مطبخ', en: 'Kitchen' },
-  storage: { ar: 'مخزن', en: 'Store room' },
-  technical: { ar: 'غرفة خدمات', en: 'Service room' },
-  meeting: { ar: 'قاعة اجتماعات', en: 'Meeting room' },
-  reception: { ar: 'استقبال', en: 'Reception' },
-  outdoors: { ar: 'ساحة', en: 'Grounds' },
-  gate: { ar: 'بوابة', en: 'Gate' },
-  building: { ar: 'مبنى', en: 'Building' },
-};
 const PLAIN_ROOM = { ar: 'غرفة', en: 'Room' };
+const PLAIN_HALL = { ar: 'بهو', en: 'Hall' };
 
 // `said` finds a name that already tells whom the place is for.
 const AUDIENCES = {
@@ -37,7 +20,7 @@ const ACCESSIBLE = {
 
 /** Makes the label of a toilet or prayer room say whom it is for, unless it does already. */
 export function withAudience(place) {
-  if (!['toilets', 'prayer'].includes(place.type)) return place;
+  if (!typeKindOf(place).hasAudience) return place;
   const isAccessible = place.type === 'toilets' && place.wheelchair;
   const groups = [AUDIENCES[place.audience], isAccessible && ACCESSIBLE].filter(Boolean);
   const label = (name, language, comma) => {
@@ -52,15 +35,18 @@ export function withAudience(place) {
 }
 
 /** Labels made from a place's kind and code: معمل B-204 and Lab B-204. */
-export function generatedNames({ category, type, code }) {
+export function generatedNames({ category, type, code }, { isHall } = {}) {
+  const plain = isHall ? PLAIN_HALL : PLAIN_ROOM;
   const kind =
-    category === 'facility' ? (TYPE_NAMES[type] ?? PLAIN_ROOM) : CATEGORY_NAMES[category];
+    category === 'facility'
+      ? (typeKindOf({ type }).name ?? plain)
+      : PLACE_CATEGORIES[category].name;
   return { nameAr: `${kind.ar} ${code ?? ''}`.trim(), nameEn: `${kind.en} ${code ?? ''}`.trim() };
 }
 
 /** Gives a place the names that its map left out. */
-export function withLabels(place) {
+export function withLabels(place, shape) {
   if (place.nameAr) return withAudience(place);
-  const { nameAr, nameEn } = generatedNames({ ...place, code: place.code || place.nameEn });
+  const { nameAr, nameEn } = generatedNames({ ...place, code: place.code || place.nameEn }, shape);
   return withAudience({ ...place, nameAr, nameEn: place.nameEn ?? nameEn, generatedLabel: true });
 }

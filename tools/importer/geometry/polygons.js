@@ -2,12 +2,14 @@
 import { Clipper, ClipType, EndType, FillRule, JoinType, PolyTree64 } from 'clipper2-ts';
 import polylabel from 'polylabel';
 import { nearestOnSegment, ringsContain } from '../../../src/utils/geo.js';
+import { signedArea } from '../../../src/utils/rings.js';
 import { minBy } from '../../collections.js';
-import { cross, minus, segmentsOfRings } from './vectors.js';
+import { segmentsOfLine, segmentsOfRings } from './vectors.js';
 
 const UNITS_PER_M = 1000;
 const MITER_LIMIT = 2;
 const ARC_TOLERANCE_UNITS = 50;
+const SMALLEST_PART_M2 = 0.3;
 
 const toPath = (ring) =>
   ring.map(([x, y]) => ({ x: Math.round(x * UNITS_PER_M), y: Math.round(y * UNITS_PER_M) }));
@@ -56,13 +58,6 @@ export const straighten = (polygon, toleranceM) =>
     return kept.length >= 3 ? kept : ring;
   });
 
-/** Positive for an anticlockwise ring. */
-export const signedArea = (ring) =>
-  segmentsOfRings([ring]).reduce(
-    (sum, [a, b]) => sum + cross(minus(a, ring[0]), minus(b, ring[0])) / 2,
-    0,
-  );
-
 export const areaOf = (polygon) => polygon.reduce((sum, ring) => sum + signedArea(ring), 0);
 
 export const contains = (polygon, [x, y]) => ringsContain(polygon, x, y);
@@ -82,3 +77,27 @@ export function middleOf(polygon) {
   const [x, y] = polylabel(polygon, 0.2);
   return [x, y];
 }
+
+/** Drops the parts of polygons that are narrower than `widthM`, and the scraps that this leaves. */
+export const partsWiderThan = (polygons, widthM) =>
+  intersect(grow(grow(polygons, -widthM / 2), widthM / 2), polygons).filter(
+    (part) => areaOf(part) > SMALLEST_PART_M2,
+  );
+
+/** Fills the gaps between polygons that are narrower than `widthM`. */
+export const withGapsClosed = (polygons, widthM) => grow(grow(polygons, widthM / 2), -widthM / 2);
+
+export const squareAround = ([x, y], halfM) => [
+  [
+    [x - halfM, y - halfM],
+    [x + halfM, y - halfM],
+    [x + halfM, y + halfM],
+    [x - halfM, y + halfM],
+  ],
+];
+
+export const polygonsOf = (shapes) => shapes.map(({ polygon }) => polygon);
+
+/** The straight pieces of shapes that are lines or polygons. */
+export const segmentsOf = (shapes) =>
+  shapes.flatMap(({ line, polygon }) => (line ? segmentsOfLine(line) : segmentsOfRings(polygon)));

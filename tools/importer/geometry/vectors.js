@@ -39,3 +39,8 @@ export function meetingFraction(a, b, c, d) {
 export const pointKey = ([x, y]) => `${Math.round(x * 1000)},${Math.round(y * 1000)}`;
 
 export const comparePoints = (a, b) => a[0] - b[0] || a[1] - b[1];
+
+export const endsOfLine = (line) => [line[0], line.at(-1)];
+
+/** The sine of the angle between two segments: 0 where they are parallel. */
+export const skewOf = (a, b) => Math.abs(cross(directionTo(...a), directionTo(...b)));

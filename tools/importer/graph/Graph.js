@@ -1,6 +1,19 @@
 import { distance } from '../geometry/vectors.js';
+import { OPEN_TO_ALL } from '../tags/passage.js';
 
-const WALK = { kind: 'walk', stepFree: true, oneWay: false, isPrivate: false };
+/**
+ * @typedef {object} Node
+ * @property {number[]} at
+ * @property {'path' | 'door' | 'stair' | 'elevator' | 'entrance'} kind
+ * @property {object} [storey] absent outdoors
+ * @property {object} [building] where its position alone would not tell
+ * @property {number[]} [facing] the direction of stepping in at a door
+ * @property {boolean} [stepped] whether it stops wheelchairs
+ * @property {boolean} [pinned] whether it outlives tidying
+ * @property {Set<{ from: Node, to: Node, traits: object }>} edges
+ */
+
+const WALK = { ...OPEN_TO_ALL, kind: 'walk', oneWay: false, height: 0 };
 
 export const otherEnd = (edge, node) => (edge.from === node ? edge.to : edge.from);
 export const neighboursOf = (node) => [...node.edges].map((edge) => otherEnd(edge, node));
@@ -11,13 +24,10 @@ export const lengthOf = (edge) => distance(edge.from.at, edge.to.at);
 /** The node that stands for this one after any merges. */
 export const current = (node) => (node.mergedInto ? current(node.mergedInto) : node);
 
-/**
- * The walking graph while it is built. A node is `{ at, kind, storey?, edges }`, with no storey
- * outdoors. A `pinned` node outlives tidying, and a `stepped` one stops wheelchairs.
- * An edge is `{ from, to, traits }`.
- */
+/** The walking graph while it is built: the one thing that several stages add to. */
 export class Graph {
   nodes = new Set();
+  #journals = [];
 
   addNode(at, fields) {
     const node = { at, kind: 'path', ...fields, edges: new Set() };
@@ -31,14 +41,27 @@ export class Graph {
     if (from === to) return undefined;
     const traits = { ...WALK, ...changes };
     const twin = edgeBetween(from, to);
-    const isAlike = ['kind', 'stepFree', 'isPrivate'].every(
+    const isAlike = ['kind', 'stepFree', 'access', 'unmapped'].every(
       (key) => twin?.traits[key] === traits[key],
     );
     if (isAlike && !twin.traits.oneWay) return twin;
     const edge = { from, to, traits };
     from.edges.add(edge);
     to.edges.add(edge);
+    for (const journal of this.#journals) journal.push(edge);
     return edge;
+  }
+
+  /** Runs `work`, and returns the edges that it has added. */
+  edgesMadeBy(work) {
+    this.#journals.push([]);
+    work();
+    return this.#journals.pop().filter((edge) => edge.from.edges.has(edge));
+  }
+
+  /** Says what a node has turned out to be, keeps it from being tidied away, and returns it. */
+  pin(node, fields) {
+    return Object.assign(current(node), fields, { pinned: true });
   }
 
   unlink(edge) {
@@ -90,3 +113,15 @@ export class Graph {
 /** Each edge that starts at one of `nodes`. */
 export const edgesOf = (nodes) =>
   [...nodes].flatMap((node) => [...node.edges].filter((edge) => edge.from === node));
+
+/** The nodes that a walk from `starts` comes to, over the edges that `canTake` allows. */
+export function spreadFrom(starts, canTake = () => true) {
+  const reached = new Set(starts);
+  for (const node of reached) {
+    for (const edge of node.edges) {
+      if ((!edge.traits.oneWay || edge.from === node) && canTake(edge))
+        reached.add(otherEnd(edge, node));
+    }
+  }
+  return reached;
+}

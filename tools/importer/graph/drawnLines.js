@@ -1,22 +1,19 @@
 import { getOrAdd } from '../../collections.js';
-import { pointKey, segmentsOfLine } from '../geometry/vectors.js';
-import { edgeTraitsOf, walkingOrder } from '../tags/access.js';
+import { endsOfLine, pointKey, segmentsOfLine } from '../geometry/vectors.js';
+import { edgeTraitsOf, walkingOrder } from '../tags/wayTraits.js';
 import { current, edgesOf, endsOf } from './Graph.js';
 import { createTracks } from './tracks.js';
 
 const LOOSE_END_M = 0.5;
 
-// Ways on a bridge or in a tunnel pass each other without meeting.
-const tierOf = ({ layer = '0', bridge = 'no', tunnel = 'no', level = '0' }) =>
-  [layer, bridge, tunnel, level].join();
-
 /** A GIS lets lines cross, or stop just short of each other, with no shared vertex. */
-function joinUnsharedMeetings(graph, nodes, tiers, canJoin) {
-  const edges = edgesOf(nodes);
+function joinUnsharedMeetings(graph, nodes, canJoin) {
+  const edges = edgesOf(nodes).filter(({ traits }) => traits.kind !== 'elevator');
   const tracks = createTracks(graph, edges);
   const touches = (edge, node) => edge.from === node || edge.to === node;
   const looseEnds = nodes.filter((node) => node.edges.size === 1);
-  const tierOfEnd = new Map(looseEnds.map((node) => [node, tiers.get([...node.edges][0])]));
+  // Ways on a bridge or in a tunnel pass each other without meeting.
+  const areLevel = (a, b) => Boolean(a.from.storey) || a.traits.height === b.traits.height;
   const stopAt = (spot) => {
     const node = tracks.nodeAt(spot, 0.05);
     nodes.push(node);
@@ -26,7 +23,7 @@ function joinUnsharedMeetings(graph, nodes, tiers, canJoin) {
   for (const edge of edges) {
     for (const spot of tracks.crossings(...endsOf(edge))) {
       if (touches(spot.edge, edge.from) || touches(spot.edge, edge.to)) continue;
-      if (tiers.get(spot.edge) !== tiers.get(edge)) continue;
+      if (!areLevel(spot.edge, edge)) continue;
       const ownSpot = tracks.nearest(spot.point, 0.01, (near) => near.edge === edge);
       graph.merge(stopAt(ownSpot), stopAt(spot));
     }
@@ -40,7 +37,7 @@ function joinUnsharedMeetings(graph, nodes, tiers, canJoin) {
       ({ edge, point }) =>
         !touches(edge, own.from) &&
         !touches(edge, own.to) &&
-        tiers.get(edge) === tierOfEnd.get(end) &&
+        areLevel(edge, own) &&
         canJoin(end.at, point),
     );
     if (spot) graph.merge(stopAt(spot), end);
@@ -54,14 +51,16 @@ function joinUnsharedMeetings(graph, nodes, tiers, canJoin) {
 export function addDrawnLines(graph, ways, { storey, canJoin }) {
   const byPoint = new Map();
   const nodeFor = (at) => getOrAdd(byPoint, pointKey(at), () => graph.addNode(at, { storey }));
-  const tiers = new Map();
   for (const { line, tags } of ways) {
-    for (const [a, b] of segmentsOfLine(walkingOrder(tags, line))) {
-      tiers.set(graph.link(nodeFor(a), nodeFor(b), edgeTraitsOf(tags)), storey ? '' : tierOf(tags));
+    const traits = edgeTraitsOf(tags);
+    // A ride is one edge, however many bends its track has.
+    const points = traits.kind === 'elevator' ? endsOfLine(line) : line;
+    for (const [a, b] of segmentsOfLine(walkingOrder(tags, points))) {
+      graph.link(nodeFor(a), nodeFor(b), traits);
     }
   }
   const nodes = [...byPoint.values()];
-  joinUnsharedMeetings(graph, nodes, tiers, canJoin);
+  joinUnsharedMeetings(graph, nodes, canJoin);
   return {
     nodes: [...new Set(nodes.map(current))],
     nodeOn: (point) =>

@@ -3,15 +3,15 @@ import { grow, straighten } from '../geometry/polygons.js';
 import { cross, distance, minus } from '../geometry/vectors.js';
 
 const ELBOW_ROOM_M = 0.45;
-const CORNER_BERTH_M = 0.9;
+const CORNER_CLEARANCE_M = 0.9;
 // A line that saves less than this over going by way of a third point is not worth an edge.
 const WORTHWHILE_M = 0.2;
 const MOST_PAIRS = 20_000;
 const FEWEST_NEIGHBOURS = 16;
 
 /** Where a walker passes the corners that jut into an open space. */
-export const cornerBerths = (polygon) =>
-  grow([polygon], -CORNER_BERTH_M)
+export const turningPoints = (polygon) =>
+  grow([polygon], -CORNER_CLEARANCE_M)
     .flatMap((inner) => straighten(inner, 0.15))
     .flatMap((ring) =>
       ring.filter((point, i) => {
@@ -69,11 +69,11 @@ function shortestWays(sees, start) {
 }
 
 /**
- * Joins `nodes` across an open space by straight lines, which bend only at `berths`.
+ * Joins `nodes` across an open space by straight lines, which bend only at `turns`.
  * @returns {{ edges: object[], isWhole: boolean }} `isWhole`: every node can reach every other
  */
-export function addSightLines(graph, nodes, berths, walls, traits) {
-  const points = [...nodes.map((node) => node.at), ...berths];
+export function addSightLines(graph, nodes, turns, walls, traits) {
+  const points = [...nodes.map((node) => node.at), ...turns];
   const sees = withoutNeedlessLines(visibility(points, walls));
   const made = [...nodes];
   const nodeFor = (i) => (made[i] ??= graph.addNode(points[i], { storey: nodes[0].storey }));

@@ -1,5 +1,5 @@
 import { nearestOnSegment } from '../../../src/utils/geo.js';
-import { connectedGroups, createJoins, longest } from '../../collections.js';
+import { connectedGroups, longest } from '../../collections.js';
 import { between, directionTo, distance, moved } from '../geometry/vectors.js';
 import { removeDetours } from './detours.js';
 import { edgeBetween, endsOf, lengthOf, neighboursOf, otherEnd } from './Graph.js';
@@ -23,27 +23,11 @@ export function subdivide(graph, edge) {
   return added;
 }
 
-/** Removes closed gates, and the private ways that would only be short cuts. */
-export function closePrivateWays(graph) {
-  for (const node of graph.nodes) {
-    if (node.access === 'closed') for (const edge of node.edges) graph.unlink(edge);
-  }
-  const isPrivate = ({ traits, from, to }) =>
-    traits.isPrivate || [from, to].some(({ access }) => access === 'private');
-  const joins = createJoins();
-  const { edges } = graph;
-  for (const edge of edges) if (!isPrivate(edge)) joins.join(edge.from, edge.to);
-  const penaltyOf = (edge) => lengthOf(edge) + (edge.traits.stepFree ? 0 : 1000);
-  for (const edge of edges.filter(isPrivate).sort((a, b) => penaltyOf(a) - penaltyOf(b))) {
-    if (!joins.join(edge.from, edge.to)) graph.unlink(edge);
-  }
-}
-
 function removeNeedlessNode(graph, node) {
   if (node.pinned || node.stepped || node.kind !== 'path' || node.edges.size !== 2) return;
   const [first, second] = [...node.edges].sort((a, b) => (b.to === node) - (a.to === node));
   const [before, after] = [first, second].map((edge) => otherEnd(edge, node));
-  const isAlike = ['kind', 'stepFree', 'oneWay', 'incline'].every(
+  const isAlike = ['kind', 'stepFree', 'oneWay', 'incline', 'unmapped'].every(
     (key) => first.traits[key] === second.traits[key],
   );
   if (!isAlike || before.storey !== node.storey || after.storey !== node.storey) return;
@@ -72,7 +56,7 @@ function markBuildingChanges(graph, edge) {
 
 /** Removes what no route uses, and keeps outdoor nodes close enough for GPS to snap to. */
 export function tidy(graph) {
-  const isPrivateEnd = (node) => [...node.edges].every(({ traits }) => traits.isPrivate);
+  const isPrivateEnd = (node) => [...node.edges].every(({ traits }) => traits.access === 'private');
   let nodeCount;
   do {
     nodeCount = graph.nodes.size;
@@ -89,6 +73,6 @@ export function tidy(graph) {
   for (const node of graph.nodes) removeNeedlessNode(graph, node);
   for (const edge of graph.edges) {
     if (edge.from.storey && edge.to.storey) markBuildingChanges(graph, edge);
-    else subdivide(graph, edge);
+    else if (edge.traits.kind !== 'elevator') subdivide(graph, edge);
   }
 }

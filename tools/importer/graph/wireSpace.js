@@ -4,7 +4,7 @@ import { createWalls } from '../geometry/spatialIndex.js';
 import { between, segmentsOfRings } from '../geometry/vectors.js';
 import { centreLines } from './centreLines.js';
 import { edgesOf, endsOf, lengthOf, otherEnd } from './Graph.js';
-import { addSightLines, cornerBerths } from './sightLines.js';
+import { addSightLines, turningPoints } from './sightLines.js';
 import { addSpur, approachNode, approachPoint, planSpur } from './spurs.js';
 import { createTracks } from './tracks.js';
 
@@ -76,7 +76,7 @@ function crossFoyers(hall, foyers) {
   const isInCorridor = (node) => [...node.edges].some((edge) => !foyerEdges.has(edge));
   graph.prune(axis, (node) => axis.has(node) && isInCorridor(node));
 
-  const berths = cornerBerths(polygon);
+  const turns = turningPoints(polygon);
   const mouthsOf = (foyer) =>
     unique(linesIn.get(foyer).flatMap(({ from, to }) => [from, to]))
       .filter(isInCorridor)
@@ -86,11 +86,11 @@ function crossFoyers(hall, foyers) {
     const approaches = foyer.terminals.map((terminal) =>
       approachNode(graph, terminal, walls, traits),
     );
-    const ownBerths = berths.filter((point) => contains(foyer.floor, point));
+    const ownTurns = turns.filter((point) => contains(foyer.floor, point));
     const { edges, isWhole } = addSightLines(
       graph,
       unique([...mouths, ...approaches]),
-      ownBerths,
+      ownTurns,
       walls,
       traits,
     );
@@ -135,8 +135,8 @@ export function wireRoom(graph, polygon, terminals, traits) {
   if (terminals.length < 2) return;
   const walls = createWalls(segmentsOfRings(polygon));
   const nodes = terminals.map((terminal) => approachNode(graph, terminal, walls, traits));
-  const berths = [...cornerBerths(polygon), middleOf(polygon)];
-  if (addSightLines(graph, nodes, berths, walls, traits).isWhole) return;
+  const turns = [...turningPoints(polygon), middleOf(polygon)];
+  if (addSightLines(graph, nodes, turns, walls, traits).isWhole) return;
   wireHall(
     graph,
     polygon,

@@ -1,14 +1,32 @@
-// A block is one building, or several that a corridor or a door may join. A storey is one exact
-// level of a block, so a half level is a storey of its own.
 import { boxAround } from '../../../src/utils/geo.js';
-import { ascending, connectedGroups, getOrAdd, groupBy, minBy, unique } from '../../collections.js';
-import { createBuildingFinder } from '../buildings.js';
-import { nearestOnOutline } from '../geometry/polygons.js';
-import { createIndex } from '../geometry/spatialIndex.js';
+import { ascending, connectedGroups, groupBy, minBy, unique } from '../../collections.js';
+import { contains, nearestOnOutline, segmentsOf, union } from '../geometry/polygons.js';
+import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { pointKey } from '../geometry/vectors.js';
+import { createBuildingFinder } from '../layout/buildings.js';
+import { outlinesAround } from '../layout/housing.js';
 import { pointsOf } from '../read/features.js';
-import { floorOf } from '../tags/levels.js';
+import { floorOf, standsOn } from '../tags/levels.js';
 import { findFlights } from './flights.js';
+import { findShafts, withShaftRooms } from './shaftStacks.js';
+
+/**
+ * @typedef {object} Block one building, or several that a corridor or a door may join
+ * @property {object[]} buildings
+ * @property {(at: number[]) => object} buildingAt
+ * @property {number} groundLevel
+ * @property {Map<number, Storey>} storeys by level
+ * @property {object[]} flights
+ * @property {object[]} shafts
+ *
+ * @typedef {object} Storey one exact level of a block, so a half level is a storey of its own
+ * @property {Block} block
+ * @property {number} level
+ * @property {number} floor the whole level that it is shown on
+ * @property {(role: string) => object[]} withRole its features
+ * @property {object} facades its outer walls
+ * @property {(at: number[]) => boolean} isInside
+ */
 
 const TOUCHING_M = 1;
 const POINT_ROLES = ['door', 'lift', 'stairwell', 'gate', 'spot', 'sign'];
@@ -24,31 +42,40 @@ function cornersAround(features) {
   ];
 }
 
+/** Rooms and corridors with no level are on the ground floor. */
+function withLevels(features, notes) {
+  const hasOtherFloors = features.some(({ levels }) => levels.some(Boolean));
+  return features.map((feature) => {
+    if (feature.levels.length) return feature;
+    if (feature.role === 'room' || (hasOtherFloors && WALKED_ROLES.includes(feature.role)))
+      notes.add('noLevel', feature);
+    return { ...feature, levels: [0] };
+  });
+}
+
 /** A door with no level belongs to the rooms that have it as a vertex, or else to the ground. */
-function levelPoints(points, areas, levels) {
-  const groundLevel = minBy(levels, (level) => Math.abs(level - 0.01));
-  const unlevelled = groupBy(
-    points.filter((point) => !point.levels.length),
-    ({ at }) => pointKey(at),
-  );
-  for (const { role, polygon, levels: own } of unlevelled.size ? areas : []) {
-    if (!polygon || role === 'hall' || role === 'slab') continue;
-    for (const point of polygon.flat().flatMap((at) => unlevelled.get(pointKey(at)) ?? [])) {
-      if (point.role === 'door' && !point.tags.entrance)
-        point.levels = unique([...point.levels, ...own]);
-    }
-  }
-  for (const point of [...unlevelled.values()].flat()) {
-    if (point.levels.length) continue;
-    if (point.role === 'lift') point.levels = levels;
-    else point.levels = [groundLevel];
-    point.isLevelGuessed = true;
-  }
+function pointsWithLevels(points, areas, levels, groundLevel) {
+  const corners = areas
+    .filter(({ role, polygon }) => polygon && role !== 'hall' && role !== 'slab')
+    .flatMap((area) => area.polygon.flat().map((at) => ({ at, levels: area.levels })));
+  const isLevelled = (point) => point.levels.length > 0;
+  const cornersAt = groupBy(points.every(isLevelled) ? [] : corners, ({ at }) => pointKey(at));
+  return points.map((point) => {
+    if (isLevelled(point)) return point;
+    const shared =
+      point.role === 'door' && !point.tags.entrance && cornersAt.get(pointKey(point.at));
+    if (shared) return { ...point, levels: unique(shared.flatMap((corner) => corner.levels)) };
+    return {
+      ...point,
+      levels: point.role === 'lift' ? levels : [groundLevel],
+      isLevelGuessed: true,
+    };
+  });
 }
 
 /** A half level is a storey only if something is drawn that leads to it. Rooms alone join the floor below. */
 function storeyLevels(features, points) {
-  const walked = features.filter(({ role }) => !['slab', 'wall', 'obstacle'].includes(role));
+  const walked = features.filter(({ role }) => !['slab', 'wall', 'furniture'].includes(role));
   const ledTo = new Set(
     walked.filter(({ role }) => role !== 'room').flatMap(({ levels }) => levels),
   );
@@ -64,56 +91,73 @@ function storeyLevels(features, points) {
   return unique([...ledTo, ...ofRooms.map(floorOf)]).sort(ascending);
 }
 
-function createBlock(members, points, notes) {
+/** The levels of the storeys that a feature stands on. A stairwell also stops at the half levels that it passes. */
+function levelsUnder(feature, levels) {
+  const isLanding = (level) => feature.role === 'stairwell' && level % 1 && passes(feature, level);
+  const own = [...feature.levels, ...levels.filter(isLanding)];
+  return unique(own.map((level) => (levels.includes(level) ? level : floorOf(level))));
+}
+
+/** A storey's outer walls: its buildings' outlines, widened by their annexes on that level. */
+function shellOf(buildings, annexes, level) {
+  const shapes = buildings.flatMap((building) => {
+    const beyond = annexes
+      .filter((annex) => annex.building === building)
+      .flatMap(({ features }) => features.filter((feature) => standsOn(feature, level)));
+    const { polygon } = building;
+    return beyond.length ? union([polygon, ...outlinesAround(beyond)]) : [polygon];
+  });
+  const index = createIndex(shapes, ([outer]) => outer);
+  return {
+    facades: createWalls(segmentsOf(shapes.map((polygon) => ({ polygon })))),
+    isInside: (at) => index.around([at]).some((polygon) => contains(polygon, at)),
+  };
+}
+
+function createBlock(members, loosePoints, annexes, notes) {
   const buildings = members.map(({ building }) => building);
-  const features = members.flatMap((member) => member.features);
-  const hasOtherFloors = features.some(({ levels }) => levels.some(Boolean));
-  for (const feature of features.filter(({ levels }) => !levels.length)) {
-    const { role } = feature;
-    if (role === 'room' || (hasOtherFloors && WALKED_ROLES.includes(role)))
-      notes.add('noLevel', feature);
-    feature.levels = [0];
-  }
-  const { flights, flatWays } = findFlights(features.filter(({ role }) => role === 'way'));
-  const drawn = [...features.filter(({ role }) => role !== 'way'), ...flatWays];
-  const levels = storeyLevels([...drawn, ...flights], points);
-  levelPoints(points, drawn, levels);
+  const levelled = withLevels(
+    members.flatMap(({ features }) => features),
+    notes,
+  );
+  const { flights, flatWays } = findFlights(levelled.filter(({ role }) => role === 'way'));
+  const drawn = [...levelled.filter(({ role }) => role !== 'way'), ...flatWays];
+  const levels = storeyLevels([...drawn, ...flights], loosePoints);
+  const groundLevel = minBy(levels, (level) => Math.abs(level - 0.01));
+  const points = pointsWithLevels(loosePoints, drawn, levels, groundLevel);
+  const features = [...withShaftRooms(drawn, points), ...points];
 
   const findBuilding = createBuildingFinder(buildings);
-  const block = { buildings, flights, features: [...drawn, ...points], storeys: new Map() };
-  block.buildingAt = (at) => (buildings.length > 1 && findBuilding(at, 500)) || buildings[0];
-  block.isInside = (at) => Boolean(findBuilding(at));
+  const block = {
+    buildings,
+    buildingAt: (at) => (buildings.length > 1 && findBuilding(at, 500)) || buildings[0],
+    groundLevel,
+    storeys: new Map(),
+    ...findShafts(features, flights),
+  };
+  const standings = features.flatMap((feature) =>
+    levelsUnder(feature, levels).map((level) => ({ feature, key: `${feature.role}@${level}` })),
+  );
+  const byKey = groupBy(standings, ({ key }) => key);
   for (const level of levels) {
-    const byRole = new Map();
-    const withRole = (role) => getOrAdd(byRole, role, () => []);
-    block.storeys.set(level, { block, level, floor: floorOf(level), withRole });
-  }
-  for (const feature of block.features) {
-    for (const storey of storeysOf(feature, block)) storey.withRole(feature.role).push(feature);
+    block.storeys.set(level, {
+      block,
+      level,
+      floor: floorOf(level),
+      withRole: (role) => (byKey.get(`${role}@${level}`) ?? []).map(({ feature }) => feature),
+      ...shellOf(buildings, annexes, level),
+    });
   }
   return block;
 }
 
-/** The storeys that a feature stands on. A stairwell also stops at the half levels that it passes. */
-export function storeysOf({ role, levels }, { storeys }) {
-  const passed = [...storeys.keys()].filter(
-    (level) => role === 'stairwell' && level % 1 && passes({ levels }, level),
-  );
-  const found = [...levels, ...passed].map(
-    (level) => storeys.get(level) ?? storeys.get(floorOf(level)),
-  );
-  return unique(found.filter(Boolean));
-}
-
-/** Gathers indoor features, and the points among them, into blocks and their storeys. */
-export function findBlocks(indoorFeatures, features, notes) {
-  const members = [...groupBy(indoorFeatures, ({ building }) => building)].map(
-    ([building, own]) => ({
-      building,
-      features: own,
-      corners: cornersAround([building, ...own]),
-    }),
-  );
+/** @returns {Block[]} the indoor features, and the points among them, by block and storey */
+export function findBlocks(features, { indoors, annexes }, notes) {
+  const members = [...groupBy(indoors, ({ building }) => building)].map(([building, own]) => ({
+    building,
+    features: own,
+    corners: cornersAround([building, ...own]),
+  }));
   const index = createIndex(members, ({ corners }) => corners);
   const groups = connectedGroups(members, ({ corners }) => index.around(corners, 2 * TOUCHING_M));
   const groupOf = new Map(groups.flatMap((group) => group.map((member) => [member, group])));
@@ -122,6 +166,6 @@ export function findBlocks(indoorFeatures, features, notes) {
     ({ at }) => groupOf.get(index.around([at], TOUCHING_M)[0]),
   );
   return groups
-    .map((group) => createBlock(group, points.get(group) ?? [], notes))
+    .map((group) => createBlock(group, points.get(group) ?? [], annexes, notes))
     .filter(({ storeys }) => storeys.size);
 }

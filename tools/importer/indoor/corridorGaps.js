@@ -8,6 +8,7 @@ import {
   nearestOnOutline,
   subtract,
   union,
+  withGapsClosed,
 } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { addDoor } from './doors.js';
@@ -18,10 +19,10 @@ const SMALLEST_GAP_M2 = 0.08;
 const DOOR_IN_GAP_M = 0.75;
 
 /** The strips of undrawn floor that lie between two corridors of a storey. */
-function gapsOf(storey) {
-  const drawn = storey.hallFeatures.map(({ polygon }) => polygon);
+function gapsOf(interior) {
+  const drawn = interior.hallFeatures.map(({ polygon }) => polygon);
   if (drawn.length < 2) return [];
-  const closed = grow(grow(drawn, WIDEST_GAP_M / 2), -WIDEST_GAP_M / 2);
+  const closed = withGapsClosed(drawn, WIDEST_GAP_M);
   const corridors = createIndex(drawn, ([outer]) => outer);
   const betweenTwo = (strip) => {
     const reaches = corridors
@@ -30,15 +31,15 @@ function gapsOf(storey) {
     return union(reaches.flatMap((reach, i) => intersect(reach, reaches.slice(i + 1).flat())));
   };
   const isNoticeable = (strip) => areaOf(strip) > SMALLEST_GAP_M2;
-  return subtract(closed, [...drawn, ...storey.spaces.map(({ polygon }) => polygon)])
+  return subtract(closed, [...drawn, ...interior.spaces.map(({ polygon }) => polygon)])
     .filter(isNoticeable)
     .flatMap(betweenTwo)
     .filter(isNoticeable);
 }
 
 /** Whether the corridors meet right beside a gap, which is then only a crack in the floor. */
-function isBypassed(storey, gap) {
-  const halls = storey.spacesAround(gap[0], WIDEST_GAP_M).filter(({ kind }) => kind === 'hall');
+function isBypassed(interior, gap) {
+  const halls = interior.spacesAround(gap[0], WIDEST_GAP_M).filter(({ kind }) => kind === 'hall');
   const around = grow([gap], WIDEST_GAP_M);
   return halls.length === 1 && intersect([halls[0].polygon], around).length === 1;
 }
@@ -54,17 +55,17 @@ function centreOfGap([outer]) {
  * A narrow gap between corridors is a slip of the hand or the thickness of a wall, and the map
  * does not say which. It is reported, and becomes a door of last resort.
  */
-export function addGapCrossings(graph, storey, notes) {
-  for (const gap of gapsOf(storey)) {
-    const feature = { role: 'corridor', tags: {}, at: centreOfGap(gap), isLastResort: true };
-    const hasDoor = storey.doorways.some(({ at }) => distanceToPolygon(gap, at) <= DOOR_IN_GAP_M);
-    const isWall = [storey.walls, storey.facades].some(
+export function addGapCrossings(graph, interior, doorways, notes) {
+  return gapsOf(interior).flatMap((gap) => {
+    const feature = { role: 'corridor', tags: {}, at: centreOfGap(gap) };
+    const hasDoor = doorways.some(({ at }) => distanceToPolygon(gap, at) <= DOOR_IN_GAP_M);
+    const isWall = [interior.walls, interior.storey.facades].some(
       (walls) => walls.near(feature.at, WIDEST_GAP_M / 2).length,
     );
-    if (hasDoor || isWall || isBypassed(storey, gap)) continue;
-    notes.add('corridorGap', feature, storey.level);
-    const doorway = findDoorway(storey, feature);
-    if (doorway?.sides.every(({ space }) => space?.kind === 'hall'))
-      addDoor(graph, storey, feature, doorway);
-  }
+    if (hasDoor || isWall || isBypassed(interior, gap)) return [];
+    notes.add('corridorGap', feature, { level: interior.storey.level });
+    const doorway = findDoorway(interior, feature);
+    if (!doorway?.sides.every(({ space }) => space?.kind === 'hall')) return [];
+    return [addDoor(graph, interior, doorway, { isLastResort: true })];
+  });
 }

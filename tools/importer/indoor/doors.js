@@ -1,35 +1,49 @@
-// A door is `{ at, storey, ends, isPrivate, isOpen }`. Each end has a node of its own, on its side
-// of the wall; opening the door makes the two nodes one.
 import { minBy } from '../../collections.js';
-import { createIndex, createWalls } from '../geometry/spatialIndex.js';
-import { segmentsOfLine, segmentsOfRings } from '../geometry/vectors.js';
-import { accessOf, isEmergencyExit, isSet, isStepFree } from '../tags/access.js';
+import { segmentsOf } from '../geometry/polygons.js';
+import { createWalls } from '../geometry/spatialIndex.js';
+import { isEmergencyExit, passageOf } from '../tags/passage.js';
+import { isSet } from '../tags/values.js';
 import { findDoorway, leadsSomewhere } from './doorways.js';
-import { addLineSpur } from './terminals.js';
+import { addLineSpur } from './joining.js';
 
-const SAME_DOOR_M = 0.75;
+/**
+ * A door is found shut. Each end has a node of its own, and opening the door makes the two one.
+ * @typedef {object} Door
+ * @property {number[]} at
+ * @property {object} storey
+ * @property {object} feature
+ * @property {object[]} ends its two sides, each with its `node` and this `door`
+ * @property {boolean} stepped
+ * @property {boolean} isLastResort used only where it is the only way
+ * @property {string} [guess] the cause of the note that it earns if it is a way on
+ */
 
 export const farEnd = (end) => end.door.ends.find((other) => other !== end);
 
-export function addDoor(graph, storey, feature, { at, sides }) {
-  const { tags } = feature;
-  const isPrivate =
-    feature.isLastResort ||
-    accessOf(tags) === 'private' ||
-    sides.some(({ space }) => space?.isPrivate);
+/** @returns {Door} */
+export function addDoor(graph, interior, { at, sides }, options = {}) {
+  const { storey } = interior;
+  const { feature = { role: 'door', at, tags: {} }, isLastResort = false, guess } = options;
+  const { access, stepFree } = passageOf(feature.tags);
   // A door on a half level that is not drawn has steps to it that are not drawn either.
   const isOffFloor = feature.levels?.every((level) => level !== storey.level) ?? false;
-  const stepped = !isStepFree(tags) || isOffFloor;
-  const door = { at, storey, feature, isPrivate, stepped };
-  door.ends = sides.map((side) => {
-    const node = graph.addNode(at, { storey: side.isOutdoors ? undefined : storey, stepped });
-    const end = { ...side, node, door, isPrivate };
-    if (side.spur) addLineSpur(graph, storey, end, side.spur);
-    side.space?.doors.push(end);
-    if (side.space && side.space.kind !== 'room') side.space.terminals.push(end);
-    return end;
-  });
-  storey.doors.push(door);
+  const door = {
+    at,
+    storey,
+    feature,
+    ends: [],
+    stepped: !stepFree || isOffFloor,
+    isLastResort:
+      isLastResort || access === 'private' || sides.some(({ space }) => space?.isPrivate),
+    guess: access === 'private' ? 'privateWay' : guess,
+  };
+  for (const side of sides) {
+    const fields = { storey: side.isOutdoors ? undefined : storey, stepped: door.stepped };
+    const end = { ...side, node: graph.addNode(at, fields), door };
+    if (side.spur) addLineSpur(graph, interior, end, side.spur);
+    door.ends.push(end);
+  }
+  return door;
 }
 
 /** Whether routes keep out of a door to the outdoors. One with several levels opens on the ground. */
@@ -39,62 +53,54 @@ function isUnusedExit({ tags, levels }, storey, inner) {
   return isEmergencyExit(tags) || isAboveItself || isRoomExit;
 }
 
-function addMappedDoor(graph, storey, feature, notes) {
-  const doorway = findDoorway(storey, feature);
-  const isEntrance = isSet(feature.tags.entrance);
-  if (!doorway) {
-    const isLost =
-      storey.block.isInside(feature.at) && feature.role === 'door' && feature.levels.length === 1;
-    if (isLost && !feature.isLevelGuessed) notes.add('strayDoor', feature, storey.level);
-    return;
-  }
-  storey.doorways.push({ ...doorway, isEntrance });
-  if (accessOf(feature.tags) === 'closed') return;
+/** The door in a doorway, as a list that is empty where routes never use it. */
+function addMappedDoor(graph, interior, feature, doorway, notes) {
+  const { storey } = interior;
+  const { access } = passageOf(feature.tags);
   const inner = doorway.sides.filter(({ isOutdoors }) => !isOutdoors);
-  if (inner.length === 0 || (inner.length === 1 && isUnusedExit(feature, storey, inner[0]))) return;
-  if (doorway.sides.every(leadsSomewhere)) {
-    addDoor(graph, storey, feature, doorway);
-  } else if (isEntrance && accessOf(feature.tags) === 'public') {
-    notes.add('blindEntrance', feature, storey.level);
-  }
+  if (access === 'closed' || inner.length === 0) return [];
+  if (inner.length === 1 && isUnusedExit(feature, storey, inner[0])) return [];
+  if (doorway.sides.every(leadsSomewhere)) return [addDoor(graph, interior, doorway, { feature })];
+  if (doorway.isEntrance && access === 'public')
+    notes.add('blindEntrance', feature, { level: storey.level });
+  return [];
 }
 
-/** A line that is drawn through a wall shows that there is a way through. */
-function addDoorsOnLines(graph, storey) {
-  const mapped = createIndex(storey.doorways, ({ at }) => [at]);
-  const doorless = new Set(
-    storey.spaces.filter(({ kind, doors }) => kind === 'hall' || !doors.length),
-  );
-  const isOpen = (side) => leadsSomewhere(side) && (!side.space || doorless.has(side.space));
-  const cuts = createIndex(storey.lines.cuts, (at) => [at]);
-  const done = new Set();
-  for (const at of storey.lines.cuts) {
-    if (done.has(at) || mapped.around([at], SAME_DOOR_M).length) continue;
-    const feature = { role: 'door', at, tags: {} };
-    const doorway = findDoorway(storey, feature);
-    if (!doorway?.sides.every(isOpen) || doorway.sides.every((side) => side.isOutdoors)) continue;
-    for (const near of cuts.around([at], SAME_DOOR_M)) done.add(near);
-    storey.doorways.push(doorway);
-    addDoor(graph, storey, feature, doorway);
-  }
-}
-
-/** Finds a storey's doors, and sets `storey.doors` and, for its plan, `storey.doorways`. */
-export function addDoors(graph, storey, notes) {
-  storey.doors = [];
-  storey.doorways = [];
-  const corridors = createWalls([
-    ...storey.hallFeatures.flatMap(({ polygon }) => segmentsOfRings(polygon)),
-    ...storey.withRole('way').flatMap(({ line }) => segmentsOfLine(line)),
-  ]);
+/** The doors and gates of a storey that stand in a wall, or that nothing else explains. */
+function doorFeaturesOf(interior) {
+  const { storey, hallFeatures, walls, wallLines, borders } = interior;
+  const corridors = createWalls(segmentsOf([...hallFeatures, ...storey.withRole('way')]));
   // Corridors are merged, so a door on the seam between two, or along a line, is no obstacle.
   const isBetweenCorridors = (at) =>
     corridors.clearance(at, 1) < 0.1 &&
-    [storey.walls, storey.edges].every((walls) => walls.clearance(at, 1) > 0.35) &&
-    (Boolean(storey.spaceAt(at)) || storey.facades.clearance(at, 1) > 0.35);
-  const gates = storey.withRole('gate').filter(({ at }) => storey.wallLines.near(at, 0.1).length);
-  for (const feature of [...storey.withRole('door'), ...gates]) {
-    if (!isBetweenCorridors(feature.at)) addMappedDoor(graph, storey, feature, notes);
+    [walls, borders].every((each) => each.clearance(at, 1) > 0.35) &&
+    (Boolean(interior.spaceAt(at)) || storey.facades.clearance(at, 1) > 0.35);
+  const isInWall = ({ at, isLevelGuessed }) =>
+    wallLines.near(at, 0.4).length ||
+    (walls.near(at, 0.1).length && (!isLevelGuessed || storey.isInside(at))) ||
+    storey.facades.near(at, 0.1).length;
+  return [...storey.withRole('door'), ...storey.withRole('gate').filter(isInWall)].filter(
+    ({ at }) => !isBetweenCorridors(at),
+  );
+}
+
+/**
+ * The doors that the map draws on a storey.
+ * @returns {{ doors: Door[], doorways: object[] }} `doorways` include those that are never opened
+ */
+export function addMappedDoors(graph, interior, notes) {
+  const { storey } = interior;
+  const [doors, doorways] = [[], []];
+  for (const feature of doorFeaturesOf(interior)) {
+    const found = findDoorway(interior, feature);
+    if (found) {
+      const doorway = { ...found, feature, isEntrance: isSet(feature.tags.entrance) };
+      doorways.push(doorway);
+      doors.push(...addMappedDoor(graph, interior, feature, doorway, notes));
+    } else if (feature.role === 'door' && feature.levels.length === 1) {
+      if (storey.isInside(feature.at) && !feature.isLevelGuessed)
+        notes.add('strayDoor', feature, { level: storey.level });
+    }
   }
-  addDoorsOnLines(graph, storey);
+  return { doors, doorways };
 }

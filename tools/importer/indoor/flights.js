@@ -1,32 +1,31 @@
-// A flight is a line of steps or a ramp: `{ line, tags, levels: [start, end] }`.
+// A flight is a line of steps, a ramp or an inclined lift: `{ line, tags, levels: [start, end] }`.
 import { connectedGroups, groupBy } from '../../collections.js';
-import { contains, thicken } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {
   directionTo,
   distance,
-  leftOf,
-  moved,
+  endsOfLine,
   pointKey,
-  reversed,
   segmentsOfLine,
-  segmentsOfRings,
 } from '../geometry/vectors.js';
-import { accessOf, edgeTraitsOf, inclineOf, isRamp, isStepFree, oneWayOf } from '../tags/access.js';
-import { joinPoint, spaceNear } from './terminals.js';
+import { isSteps, passageOf, strictestOf } from '../tags/passage.js';
+import { edgeKindOf, edgeTraitsOf, inclineOf, isRamp, oneWayOf } from '../tags/wayTraits.js';
+import { joinPoint, spaceNear } from './joining.js';
+import { isAisle } from './lines.js';
 
-const USUAL_WIDTH_M = 1.5;
-const WIDEST_CORRIDOR_M = 6;
 const LANDING_REACH_M = 1.5;
+const ON_FLIGHT_M = 0.3;
+const NODE_KINDS = { stairs: 'stair', elevator: 'elevator', ramp: 'path' };
 
-const isSloped = ({ tags }) => tags.highway === 'steps' || isRamp(tags);
-const endsOf = ({ line }) => [line[0], line.at(-1)];
-
-export const widthOf = ({ tags }) => Math.min(parseFloat(tags.width) || USUAL_WIDTH_M, 20);
+const isSloped = ({ tags }) => edgeKindOf(tags) !== 'walk' || isRamp(tags);
+// A moving walkway between two levels is a ramp, whether or not it has an incline.
+const isFlight = (way) =>
+  isSloped(way) || (way.ownLevels.length > 1 && oneWayOf({ conveying: way.tags.conveying }));
+const endsOf = ({ line }) => endsOfLine(line);
 
 /** Extends the first sloped way of a chain by the others, which meet it end to end. */
 function joinChain(ways) {
-  const first = ways.find(({ tags }) => tags.highway === 'steps') ?? ways.find(isSloped);
+  const first = ways.find(({ tags }) => isSteps(tags)) ?? ways.find(isFlight);
   const rest = new Set(ways.filter((way) => way !== first));
   let line = first.line;
   for (let turn = 0; turn < 2; turn += 1) {
@@ -41,8 +40,12 @@ function joinChain(ways) {
     }
     line = line.toReversed();
   }
-  const isAllStepFree = ways.every(({ tags }) => isStepFree(tags));
-  return { ...first, line, tags: isAllStepFree ? first.tags : { ...first.tags, wheelchair: 'no' } };
+  const { access, stepFree } = strictestOf(ways.map(({ tags }) => passageOf(tags)));
+  const restrictions = {
+    ...(access !== 'public' && { foot: access === 'closed' ? 'no' : 'private' }),
+    ...(!stepFree && { wheelchair: 'no' }),
+  };
+  return { ...first, line, tags: { ...first.tags, ...restrictions } };
 }
 
 /** One flight for each pair of floors that a way spans, and again where it repeats. */
@@ -67,79 +70,82 @@ export function findFlights(ways) {
     keysOf(way).flatMap((key) =>
       atEnd.get(key).length === 2 ? atEnd.get(key).map((end) => end.way) : [],
     ),
-  ).filter((chain) => chain.some(isSloped));
+  ).filter((chain) => chain.some(isFlight));
   const chained = new Set(chains.flat());
   const single = ways.filter((way) => !chained.has(way));
   return {
-    flights: [...chains.map(joinChain), ...single.filter(isSloped)]
-      .filter(({ tags }) => accessOf(tags) !== 'closed')
-      .flatMap(flightsOf),
-    flatWays: single.filter((way) => !isSloped(way)),
+    flights: [...chains.map(joinChain), ...single.filter(isFlight)].flatMap(flightsOf),
+    flatWays: single.filter((way) => !isFlight(way)),
   };
 }
 
-/** The floor that a flight covers. Steps that stay on a floor fill their corridor, wall to wall. */
-export function footprintOf(flight, halls) {
-  const { line, tags, at, levels } = flight;
-  const hall = halls.find((polygon) => contains(polygon, at));
-  if (hall && levels[0] === levels[1] && !tags.width) {
-    const [start, end] = endsOf(flight);
-    const left = leftOf(directionTo(start, end));
-    const walls = createWalls(segmentsOfRings(hall));
-    const [leftM, rightM] = [left, reversed(left)].map((side) =>
-      walls.freeRun(at, side, WIDEST_CORRIDOR_M),
-    );
-    if (leftM + rightM <= WIDEST_CORRIDOR_M) {
-      const centred = line.map((point) => moved(point, left, (leftM - rightM) / 2));
-      return thicken([centred], leftM + rightM + 0.1);
-    }
-  }
-  return thicken([line], widthOf(flight));
-}
-
 /** With no `incline`, a flight runs whichever way puts its ends on its floors. */
-function levelsAtEnds(flight, storeys) {
-  const fit = (levels) =>
-    endsOf(flight).filter((end, i) => {
-      const storey = storeys.get(levels[i]);
-      return spaceNear(storey, end, 0.5) || storey.lines.tracks.nearest(end, 0.5);
-    }).length;
-  const turned = flight.levels.toReversed();
-  return !flight.tags.incline && fit(turned) > fit(flight.levels) ? turned : flight.levels;
+function interiorsAtEnds(flight, interiorAt) {
+  const fit = (interiors) =>
+    endsOf(flight).filter(
+      (end, i) => spaceNear(interiors[i], end, 0.5) || interiors[i].lines.tracks.nearest(end, 0.5),
+    ).length;
+  const drawn = flight.levels.map(interiorAt);
+  const turned = drawn.toReversed();
+  return !flight.tags.incline && fit(turned) > fit(drawn) ? turned : drawn;
 }
 
-/** Adds a block's flights to the graph, and joins their ends to their floors. */
-export function addFlights(graph, { flights, storeys }, notes) {
-  const landings = new Map();
-  for (const flight of flights) {
-    const { line, tags } = flight;
-    const [start, end] = levelsAtEnds(flight, storeys).map((level) => storeys.get(level));
-    const traits = edgeTraitsOf(tags);
-    if (traits.kind === 'walk') traits.kind = 'ramp';
-    const kind = traits.kind === 'stairs' ? 'stair' : 'path';
-    const nodes = line.map((at, i) =>
-      graph.addNode(at, { kind, storey: i === line.length - 1 ? end : start }),
-    );
-    const walked = oneWayOf(tags) < 0 ? nodes.toReversed() : nodes;
-    for (const [a, b] of segmentsOfLine(walked)) graph.link(a, b, traits);
+/** What a flight's edges are like, with any gate that stands on it. */
+function traitsOf({ line, tags }, interiors) {
+  const track = createWalls(segmentsOfLine(line));
+  const gates = interiors
+    .flatMap(({ storey }) => [...storey.withRole('gate'), ...storey.withRole('door')])
+    .filter(({ at }) => track.near(at, ON_FLIGHT_M).length);
+  const traits = edgeTraitsOf(tags);
+  return {
+    ...traits,
+    ...strictestOf([traits, ...gates.map((gate) => passageOf(gate.tags))]),
+    kind: traits.kind === 'walk' ? 'ramp' : traits.kind,
+  };
+}
 
+function addFlightNodes(graph, flight, [start, end]) {
+  const traits = traitsOf(flight, [start, end]);
+  const points = traits.kind === 'elevator' ? endsOf(flight) : flight.line;
+  const nodes = points.map((at, i) =>
+    graph.addNode(at, {
+      kind: NODE_KINDS[traits.kind],
+      storey: (i === points.length - 1 ? end : start).storey,
+    }),
+  );
+  const walked = oneWayOf(flight.tags) < 0 ? nodes.toReversed() : nodes;
+  for (const [a, b] of segmentsOfLine(walked)) graph.link(a, b, traits);
+  return nodes;
+}
+
+/** Adds a block's flights to the graph, and returns the terminals at which they meet their floors. */
+export function addFlights(graph, { flights, storeys }, interiorOf, notes) {
+  const interiorAt = (level) => interiorOf.get(storeys.get(level));
+  const landings = new Map();
+  for (const flight of flights.filter((each) => !isAisle(each, interiorAt(each.levels[0])))) {
+    const nodes = addFlightNodes(graph, flight, interiorsAtEnds(flight, interiorAt));
     for (const [node, inner] of [nodes.slice(0, 2), nodes.slice(-2).reverse()]) {
       const key = `${node.storey.level}@${pointKey(node.at)}`;
       const met = landings.get(key);
       if (met) {
         graph.merge(met.node, node);
-        met.isJoined = true;
+        met.terminals ??= [];
         continue;
       }
       const direction = distance(inner.at, node.at) ? directionTo(inner.at, node.at) : undefined;
-      landings.set(key, {
+      const terminals = joinPoint(
+        graph,
+        interiorOf.get(node.storey),
         node,
-        flight,
-        isJoined: joinPoint(graph, node, LANDING_REACH_M, direction),
-      });
+        LANDING_REACH_M,
+        direction,
+      );
+      landings.set(key, { node, flight, terminals });
     }
   }
-  for (const { node, flight, isJoined } of landings.values()) {
-    if (!isJoined) notes.add('looseFlight', { ...flight, at: node.at }, node.storey.level);
-  }
+  return [...landings.values()].flatMap(({ node, flight, terminals }) => {
+    if (!terminals)
+      notes.add('looseFlight', { ...flight, at: node.at }, { level: node.storey.level });
+    return terminals ?? [];
+  });
 }

@@ -1,57 +1,72 @@
 import { groupBy } from '../../collections.js';
-import { areaOf, grow, intersect, subtract } from '../geometry/polygons.js';
-import { accessOf, isStepFree } from '../tags/access.js';
-import { footprintOf } from './flights.js';
+import {
+  distanceToPolygon,
+  partsWiderThan,
+  polygonsOf,
+  subtract,
+  thicken,
+  withGapsClosed,
+} from '../geometry/polygons.js';
+import { widthOf } from '../obstacles/areas.js';
+import { crossingOf } from '../tags/passage.js';
+import { oneWayOf } from '../tags/wayTraits.js';
+import { ON_WALL_M } from './wallLines.js';
 
-const DRAWING_SLIP_M = 0.04;
-const NARROWEST_PASSAGE_M = 0.44;
+const DRAWING_SLIP_M = 0.08;
+export const NARROWEST_PASSAGE_M = 0.44;
 
 /** Drops slivers, such as the gap that is left where a wall stops just short of another. */
-function walkableParts(polygons) {
-  const halfM = NARROWEST_PASSAGE_M / 2;
-  return intersect(grow(grow(polygons, -halfM), halfM), polygons).filter(
-    (part) => areaOf(part) > 0.3,
-  );
-}
+const walkableParts = (polygons) => partsWiderThan(polygons, NARROWEST_PASSAGE_M);
 
 /** Nobody walks through a flight that rises from the floor, unless it leaves no way past. */
 function withoutFlights(storey, parts) {
+  const doorsOn = (floor) =>
+    storey
+      .withRole('door')
+      .filter(({ at }) => floor.some((part) => distanceToPolygon(part, at) <= ON_WALL_M)).length;
   let remaining = parts;
   for (const flight of storey.block.flights) {
-    if (Math.min(...flight.levels) !== storey.level) continue;
-    const cut = walkableParts(subtract(remaining, footprintOf(flight, parts)));
-    if (flight.levels[0] === flight.levels[1] || cut.length <= remaining.length) remaining = cut;
+    const [start, end] = flight.levels;
+    if (Math.min(start, end) !== storey.level || (start === end && !oneWayOf(flight.tags)))
+      continue;
+    const cut = walkableParts(subtract(remaining, thicken([flight.line], widthOf(flight))));
+    const leavesWay = cut.length <= remaining.length && doorsOn(cut) === doorsOn(remaining);
+    if (start === end || leavesWay) remaining = cut;
   }
   return remaining;
 }
 
-/** The floor that corridors leave around `solids`. They merge unless they differ in who can use them. */
-export function hallsOf(storey, features, solids) {
-  const classOf = ({ tags, role }) => JSON.stringify([accessOf(tags), isStepFree(tags), role]);
-  const isPlain = (hall) => classOf(hall) === classOf({ tags: {}, role: 'hall' });
-  const taken = [...solids];
-  const classes = groupBy(
-    [...features.filter((hall) => !isPlain(hall)), ...features.filter(isPlain)],
-    classOf,
+/** Steps and rough floor are obstacles on a hall. Ramps, and halls that are not public, stand apart. */
+function classOf({ role, tags }) {
+  const { access, stepFree } = crossingOf(tags);
+  return JSON.stringify(
+    role === 'slope'
+      ? { access, kind: 'ramp', stepFree }
+      : { access, kind: 'walk', stepFree: true },
   );
-  return [...classes.values()].flatMap((alike) => {
-    const [{ tags, role }] = alike;
-    const merged = grow(
-      grow(
-        alike.map(({ polygon }) => polygon),
-        DRAWING_SLIP_M,
-      ),
-      -DRAWING_SLIP_M,
+}
+
+const PLAIN = classOf({ role: 'hall', tags: {} });
+// Where halls overlap, the stricter one has the floor.
+const RANKS = ['closed', 'private', 'public'];
+
+/** The floor that corridors leave around `solids`, in as few halls as their passage allows. */
+export function hallsOf(storey, features, solids) {
+  const taken = [...solids];
+  const classes = [...groupBy(features, classOf)]
+    .map(([key, alike]) => ({ ...JSON.parse(key), alike, isSetApart: key !== PLAIN }))
+    .sort(
+      (a, b) =>
+        RANKS.indexOf(a.access) - RANKS.indexOf(b.access) ||
+        b.isSetApart - a.isSetApart ||
+        a.stepFree - b.stepFree,
     );
+  return classes.flatMap(({ access, kind, stepFree, alike, isSetApart }) => {
+    const merged = withGapsClosed(polygonsOf(alike), DRAWING_SLIP_M);
     const parts = withoutFlights(storey, walkableParts(subtract(merged, taken)));
     taken.push(...merged);
-    if (accessOf(tags) === 'closed') return [];
-    const traits = { kind: role === 'slope' ? 'ramp' : 'walk', stepFree: isStepFree(tags) };
-    const fields = {
-      traits,
-      isPrivate: accessOf(tags) === 'private',
-      isSpecial: !isPlain(alike[0]),
-    };
+    if (access === 'closed') return [];
+    const fields = { traits: { kind, stepFree }, isPrivate: access === 'private', isSetApart };
     return parts.map((polygon) => ({ polygon, ...fields }));
   });
 }

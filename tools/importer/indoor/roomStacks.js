@@ -18,8 +18,8 @@ function areOneRoom(a, b) {
 }
 
 /** A block's rooms, gathered into one list for each place: a tall room stands on several floors. */
-export function roomsByPlace(storeys) {
-  const rooms = storeys.flatMap(({ spaces }) => spaces).filter(({ kind }) => kind === 'room');
+export function roomsByPlace(interiors) {
+  const rooms = interiors.flatMap(({ spaces }) => spaces).filter(({ kind }) => kind === 'room');
   const namesakes = groupBy(
     rooms,
     ({ feature }) => feature.tags.ref ?? feature.tags.name ?? feature,

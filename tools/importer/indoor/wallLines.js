@@ -1,5 +1,5 @@
 import { minBy } from '../../collections.js';
-import { straighten } from '../geometry/polygons.js';
+import { contains, segmentsOf, straighten } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {
   directionTo,
@@ -7,16 +7,14 @@ import {
   leftOf,
   moved,
   reversed,
-  segmentsOfLine,
   segmentsOfRings,
 } from '../geometry/vectors.js';
-import { accessOf, isStepFree } from '../tags/access.js';
+import { WIDEST_CORRIDOR_M } from '../obstacles/areas.js';
+import { stopsSomeone } from '../tags/passage.js';
 
 export const ON_WALL_M = 0.4;
-const WIDEST_CORRIDOR_M = 6;
-const ACROSS_LINE_M = 0.6;
-
-export const outlinesOf = (shapes) => shapes.flatMap(({ polygon }) => segmentsOfRings(polygon));
+const OFF_LINE_M = 1;
+const ACROSS_LINE_M = 1.2;
 
 /** The wall that a door must stand in: the seam between two corridors, or one across its way. */
 function wallAround({ at }, hallEdges, lines) {
@@ -24,7 +22,7 @@ function wallAround({ at }, hallEdges, lines) {
   if (seam) return [seam.segment];
   const nearest = (walls, withinM) => minBy(walls.near(at, withinM), (near) => near.distance);
   const side = nearest(hallEdges, WIDEST_CORRIDOR_M / 2);
-  const along = side ?? nearest(lines, ON_WALL_M);
+  const along = side ?? nearest(lines, OFF_LINE_M);
   if (!along) return [];
   const across = leftOf(directionTo(...along.segment));
   const endTowards = (direction) =>
@@ -36,30 +34,29 @@ function wallAround({ at }, hallEdges, lines) {
   return [[endTowards(across), endTowards(reversed(across))]];
 }
 
-const stopsSomeone = ({ tags }) => accessOf(tags) !== 'public' || !isStepFree(tags);
-
 /**
  * A storey's walls that are no room's outline: those drawn as lines, and those implied by a door
  * or turnstile that stands in the open and does not let everyone through.
  */
 export function wallLinesOf(storey, closedSpaces, halls) {
-  const drawn = storey
-    .withRole('wall')
-    .flatMap(({ line, polygon }) => (line ? segmentsOfLine(line) : segmentsOfRings(polygon)));
+  const drawn = segmentsOf(storey.withRole('wall'));
   const gates = storey
     .withRole('gate')
-    .filter(({ at, isLevelGuessed }) => !isLevelGuessed || storey.block.isInside(at));
-  const guarded = [...storey.withRole('door'), ...gates].filter(stopsSomeone);
+    .filter(({ at, isLevelGuessed }) => !isLevelGuessed || storey.isInside(at));
+  const guarded = [...storey.withRole('door'), ...gates].filter(({ tags }) => stopsSomeone(tags));
   if (!guarded.length) return drawn;
 
-  const solid = createWalls([...drawn, ...outlinesOf(closedSpaces)]);
+  const solid = createWalls([...drawn, ...segmentsOf(closedSpaces)]);
   const hallEdges = createWalls(
     halls.flatMap(({ polygon }) => segmentsOfRings(straighten(polygon, 0.05))),
   );
-  const lines = createWalls(storey.withRole('way').flatMap(({ line }) => segmentsOfLine(line)));
+  const lines = createWalls(segmentsOf(storey.withRole('way')));
   const isIn = (walls, { at }) => walls.near(at, ON_WALL_M).length > 0;
   const inTheOpen = guarded.filter(
-    (door) => !isIn(solid, door) && !(door.tags.entrance && isIn(storey.facades, door)),
+    (door) =>
+      !isIn(solid, door) &&
+      !(door.tags.entrance && isIn(storey.facades, door)) &&
+      !closedSpaces.some(({ shaft, polygon }) => shaft && contains(polygon, door.at)),
   );
   return [...drawn, ...inTheOpen.flatMap((door) => wallAround(door, hallEdges, lines))];
 }

@@ -1,65 +1,91 @@
-// An entrance is `{ node, feature, building, level, at, outward, door? }`; its node faces outdoors.
 import { groupBy, minBy } from '../../collections.js';
-import { createBuildingFinder } from '../buildings.js';
+import { segmentsOf } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
-import { directionTo, leftOf, reversed, segmentsOfRings } from '../geometry/vectors.js';
+import { directionTo, leftOf, moved, reversed } from '../geometry/vectors.js';
 import { current, neighboursOf } from '../graph/Graph.js';
-import { accessOf, isSet, isStepFree } from '../tags/access.js';
+import { createBuildingFinder } from '../layout/buildings.js';
 import { floorOf } from '../tags/levels.js';
+import { passageOf } from '../tags/passage.js';
+import { isSet } from '../tags/values.js';
+import { DOORSTEP_M } from './paths.js';
+
+/**
+ * @typedef {object} Entrance
+ * @property {object} node on the wall, facing outdoors
+ * @property {number[]} at
+ * @property {number[]} outward
+ * @property {object} building
+ * @property {object} feature
+ * @property {number} level
+ * @property {boolean} isAtGround
+ * @property {object} [door] where a floor is drawn behind it
+ * @property {boolean} [isGuessed] the map has no door there
+ * @property {object} [room] the doorless room that a guessed one serves
+ */
 
 const ON_OUTLINE_M = 1;
 
-const fromDoors = (storeys) =>
-  storeys.flatMap(({ doors }) =>
-    doors.flatMap((door) =>
-      door.ends
-        .filter((end) => end.isOutdoors)
-        .map(({ node, direction }) => ({
-          node,
-          door,
-          feature: door.feature,
-          building: door.storey.block.buildingAt(door.at),
-          at: door.at,
-          outward: direction,
-          level: door.storey.level,
-        })),
-    ),
-  );
+export const inFrontOf = ({ at, outward }) => moved(at, outward, DOORSTEP_M);
 
-/** The public entrances of buildings that have no floors drawn behind their doors. */
-function onOutlines(graph, features, buildings) {
-  const buildingAt = createBuildingFinder(buildings);
-  return features
-    .filter(({ role, tags }) => role === 'door' && isSet(tags.entrance) && tags.entrance !== 'exit')
-    .filter(({ tags }) => accessOf(tags) === 'public')
-    .flatMap((feature) => {
-      const building = buildingAt(feature.at, ON_OUTLINE_M);
-      const walls = building
-        ? createWalls(segmentsOfRings(building.polygon)).near(feature.at, ON_OUTLINE_M)
-        : [];
-      const wall = minBy(walls, (each) => each.distance);
-      if (!wall) return [];
-      const level = minBy(feature.ownLevels, Math.abs) ?? 0;
-      const fields = { kind: 'entrance', building, storey: { level, floor: floorOf(level) } };
-      const node = graph.addNode(wall.point, { ...fields, stepped: !isStepFree(feature.tags) });
-      return [
-        {
-          node,
-          feature,
-          building,
-          at: wall.point,
-          outward: reversed(leftOf(directionTo(...wall.segment))),
-          level,
-        },
-      ];
-    });
+/** Whether the map says that anyone may come in here. */
+export const isMarkedWayIn = ({ feature: { tags } }) =>
+  isSet(tags.entrance) && tags.entrance !== 'exit' && passageOf(tags).access === 'public';
+
+const fromDoors = (doors) =>
+  doors.flatMap((door) => {
+    const { at, feature, storey } = door;
+    return door.ends
+      .filter((end) => end.isOutdoors)
+      .map(({ node, direction }) => ({
+        node,
+        at,
+        outward: direction,
+        building: storey.block.buildingAt(at),
+        feature,
+        level: storey.level,
+        isAtGround: storey.level === storey.block.groundLevel && Math.abs(storey.level) <= 1,
+        door,
+      }));
+  });
+
+/** An entrance with no floor drawn behind it. */
+export function addBareEntrance(graph, { at, outward, building, feature, level = 0, room }) {
+  const storey = room?.storey ?? { level, floor: floorOf(level) };
+  const stepped = !passageOf(feature.tags).stepFree;
+  const node = graph.addNode(at, { building, storey, stepped });
+  return { node, at, outward, building, feature, level, isAtGround: level === 0, room };
 }
 
-export function findEntrances(graph, features, buildings, storeys) {
-  const mapped = fromDoors(storeys);
-  const entered = new Set(mapped.map(({ building }) => building));
-  const used = new Set(mapped.map(({ feature }) => feature));
-  const rest = features.filter((feature) => !used.has(feature));
+export const outwardOf = (segment) => reversed(leftOf(directionTo(...segment)));
+
+function onOutlines(graph, features, buildings) {
+  const buildingAt = createBuildingFinder(buildings);
+  return features.flatMap((feature) => {
+    const building = isMarkedWayIn({ feature }) && buildingAt(feature.at, ON_OUTLINE_M);
+    const walls = building
+      ? createWalls(segmentsOf([building])).near(feature.at, ON_OUTLINE_M)
+      : [];
+    const wall = minBy(walls, (each) => each.distance);
+    if (!wall) return [];
+    const level = minBy(feature.ownLevels, Math.abs);
+    return addBareEntrance(graph, {
+      at: wall.point,
+      outward: outwardOf(wall.segment),
+      building,
+      feature,
+      level,
+    });
+  });
+}
+
+/** @returns {Entrance[]} the doors to the outdoors, and the public entrances of buildings with none drawn inside */
+export function findEntrances(graph, features, buildings, doors) {
+  const mapped = fromDoors(doors);
+  const entered = new Set(
+    mapped.filter(({ door }) => !door.isLastResort).map(({ building }) => building),
+  );
+  const used = new Set(mapped.map(({ feature }) => feature.at));
+  const rest = features.filter(({ role, at }) => role === 'door' && !used.has(at));
   return [
     ...mapped,
     ...onOutlines(
@@ -70,17 +96,21 @@ export function findEntrances(graph, features, buildings, storeys) {
   ];
 }
 
-/** Keeps the entrances that routes use, and returns those that lead in, by building. */
-export function settleEntrances(graph, entrances) {
-  const inUse = [];
-  for (const { node: drawn, building, outward, feature } of entrances) {
-    const node = current(drawn);
-    if (node.kind === 'entrance' && neighboursOf(node).some(({ storey }) => !storey)) {
-      Object.assign(node, { building, pinned: true, facing: reversed(outward) });
-      inUse.push({ node, tags: feature.tags });
-    } else if (node.kind === 'entrance') node.kind = 'path';
-    else graph.remove(node);
-  }
-  const waysIn = inUse.filter(({ tags }) => tags.entrance !== 'exit');
-  return groupBy(waysIn, ({ node }) => node.building);
+/**
+ * Marks the entrances that routes use.
+ * @returns {Map<object, Entrance[]>} those that lead in, by building, each with its final `node`
+ */
+export function settleEntrances(graph, entrances, openedDoors) {
+  const inUse = entrances.flatMap((entrance) => {
+    const { door, building, outward } = entrance;
+    const node = current(entrance.node);
+    if (door && !openedDoors.has(door)) graph.remove(node);
+    if (!neighboursOf(node).some(({ storey }) => !storey)) return [];
+    graph.pin(node, { kind: 'entrance', building, facing: reversed(outward) });
+    return { ...entrance, node };
+  });
+  return groupBy(
+    inUse.filter(({ feature }) => feature.tags.entrance !== 'exit'),
+    ({ building }) => building,
+  );
 }

@@ -1,23 +1,85 @@
-import { unique } from '../../collections.js';
-import { areaOf, grow } from '../geometry/polygons.js';
+// Ways over ground that the map leaves blank, for the entrances that no path joins to the rest.
+import { groupBy, minBy, unique } from '../../collections.js';
+import { contains, grow, squareAround, subtract } from '../geometry/polygons.js';
+import { createWalls } from '../geometry/spatialIndex.js';
+import { segmentsOfRings } from '../geometry/vectors.js';
+import { addSightLines, turningPoints } from '../graph/sightLines.js';
+import { UNMAPPED } from './doorsteps.js';
+import { wireOpenArea } from './openArea.js';
 
 const WIDEST_GAP_M = 300;
 const APRON_M = 15;
 
+/** The ground around and between some shapes, where they lie near enough to each other. */
+const groundAround = (polygons) =>
+  grow(grow(polygons, WIDEST_GAP_M / 2), APRON_M - WIDEST_GAP_M / 2).map(([outer]) => [outer]);
+
 /**
- * The ground around and between the buildings that have entrances, as squares to cross.
- * One building alone needs none, since its routes start in front of its doors.
+ * The spot at which each cut-off building comes nearest to paths that it is not joined to: those
+ * that serve other buildings, or for a building with no path at all, also the main network.
  */
-export function openGround(entrances, notes) {
-  const buildings = unique(entrances.map(({ building }) => building));
-  if (buildings.length < 2) return [];
-  notes.add('noPaths', { role: 'outdoors', tags: {}, at: entrances[0].at });
-  const outlines = buildings.map(({ polygon }) => [polygon[0]]);
-  return grow(grow(outlines, WIDEST_GAP_M / 2), APRON_M - WIDEST_GAP_M / 2).map(([outer]) => ({
-    role: 'ground',
-    tags: { place: 'square' },
-    ownLevels: [],
-    polygon: [outer],
-    areaM2: areaOf([outer]),
-  }));
+function findPathSpots(doorsteps, paths, partOf) {
+  const serving = new Set(doorsteps.filter(({ isOnPath }) => isOnPath).map(({ part }) => part));
+  const largest = minBy([...groupBy(doorsteps, ({ part }) => part)], ([part, own]) =>
+    serving.has(part) ? -own.length : 0,
+  );
+  const cutOff = doorsteps.filter(({ part, isOnPath }) => !isOnPath || part !== largest[0]);
+  return [...groupBy(cutOff, ({ building }) => building).values()].flatMap((own) => {
+    const options = own.flatMap((doorstep) => {
+      const isWanted = ({ edge }) =>
+        paths.isOpen(edge) &&
+        partOf(edge.from) !== doorstep.part &&
+        (serving.has(partOf(edge.from)) || (!doorstep.isOnPath && paths.isOnMain(edge.from)));
+      const spot = paths.tracks.nearest(doorstep.node.at, WIDEST_GAP_M, isWanted);
+      return spot ? [{ doorstep, spot }] : [];
+    });
+    return minBy(options, ({ spot }) => spot.distance) ?? [];
+  });
+}
+
+/**
+ * Joins doorsteps that nothing else joins by straight lines over open ground, round what stands on it.
+ * @param {{ node: object, building: object, part: object, isOnPath: boolean }[]} doorsteps
+ * @param {(node: object) => object} context.partOf tells which nodes are joined already
+ * @returns {object[]} the nodes that were joined
+ */
+export function crossOpenGround(graph, doorsteps, { paths, partOf, blockersOn, notes }) {
+  const links = findPathSpots(doorsteps, paths, partOf);
+  const starts = unique([
+    ...doorsteps.filter(({ isOnPath }) => !isOnPath),
+    ...links.map(({ doorstep }) => doorstep),
+  ]);
+  const ends = [
+    ...starts,
+    ...links.map(({ spot }) => ({
+      node: paths.nodeAt(spot),
+      isOnPath: true,
+      part: partOf(spot.edge.from),
+    })),
+  ];
+  const areApart = (some) => new Set(some.map(({ part }) => part)).size > 1;
+  if (!areApart(ends)) return [];
+
+  const ground = groundAround([
+    ...unique(starts.map(({ building }) => building)).map(({ polygon }) => [polygon[0]]),
+    ...ends.map(({ node }) => squareAround(node.at, 1)),
+  ]);
+  return subtract(ground, blockersOn(ground, ['water'])).flatMap((polygon) => {
+    const own = ends.filter(({ node }) => contains(polygon, node.at));
+    if (!areApart(own)) return [];
+    const nodes = unique(own.map(({ node }) => node));
+    notes.add('openGround', { role: 'outdoors', tags: {}, at: nodes[0].at });
+    // Among drawn paths, a mesh of guesses would only offer short cuts that may not exist.
+    const isAmongPaths = own.filter(({ isOnPath }) => !isOnPath).length < 2;
+    if (isAmongPaths)
+      addSightLines(
+        graph,
+        nodes,
+        turningPoints(polygon),
+        createWalls(segmentsOfRings(polygon)),
+        UNMAPPED,
+      );
+    else wireOpenArea(graph, polygon, nodes, UNMAPPED);
+    return nodes;
+  });
 }

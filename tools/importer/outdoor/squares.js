@@ -1,117 +1,111 @@
-import { minBy, unique } from '../../collections.js';
-import { areaOf, contains, grow, subtract, thicken } from '../geometry/polygons.js';
-import { createIndex, createWalls } from '../geometry/spatialIndex.js';
-import { distance, minus, segmentsOfRings } from '../geometry/vectors.js';
-import { current, edgeBetween } from '../graph/Graph.js';
-import { addSightLines, cornerBerths } from '../graph/sightLines.js';
-import { LONGEST_OUTDOOR_EDGE_M, subdivide } from '../graph/tidy.js';
+import { groupBy, unique } from '../../collections.js';
+import {
+  areaOf,
+  contains,
+  grow,
+  nearestOnOutline,
+  partsWiderThan,
+  polygonsOf,
+  subtract,
+  withGapsClosed,
+} from '../geometry/polygons.js';
+import { createIndex } from '../geometry/spatialIndex.js';
+import { directionTo, moved, segmentsOfRings } from '../geometry/vectors.js';
+import { current } from '../graph/Graph.js';
+import { NARROWEST_PASSAGE_M } from '../indoor/halls.js';
+import { isImpassable } from '../obstacles/obstacle.js';
+import { wireAround } from '../obstacles/wireAround.js';
 import { pointsOf } from '../read/features.js';
-import { accessOf, isSet, isStepFree } from '../tags/access.js';
+import { passageOf } from '../tags/passage.js';
 import { groundKindOf } from '../tags/roles.js';
-import { boxAround, compassDeg } from '../../../src/utils/geo.js';
+import { isSet } from '../tags/values.js';
+import { heightOf } from '../tags/wayTraits.js';
+import { wireOpenArea } from './openArea.js';
 
-const EDGE_SLACK_M = 0.3;
-const FILLER_PITCH_M = 12;
-const SECTORS = 10;
+// A path that is drawn along a square's side runs just inside it.
+const MARGIN_M = 0.06;
+const DRAWING_SLIP_M = 0.6;
+const SMALLEST_SQUARE_M2 = 2;
 
-const isCrossable = ({ role, tags, ownLevels }) =>
-  role === 'ground' &&
-  groundKindOf(tags) === 'square' &&
-  accessOf(tags) === 'public' &&
-  !isSet(tags.tunnel) &&
-  !ownLevels.some(Boolean);
+const isPaving = ({ tags }) =>
+  groundKindOf(tags) === 'square' && passageOf(tags).access !== 'closed' && !isSet(tags.tunnel);
 
-/** The open paving of the map's squares, less what stands on them. */
-export function findSquares(features, buildings, barrierLines) {
-  const drawn = features.filter(isCrossable);
-  const standing = createIndex(
-    [
-      ...buildings,
-      ...features.filter(
-        ({ role, tags }) => role === 'ground' && ['water', 'green'].includes(groundKindOf(tags)),
-      ),
-    ],
-    pointsOf,
-  );
-  const barriers = createIndex(barrierLines, (line) => line);
-  return [true, false].flatMap((stepFree) => {
-    const alike = drawn.filter(({ tags }) => isStepFree(tags) === stepFree);
+/** What cannot be walked over on some ground: buildings, fences, closed ground, and smaller areas of `kinds`. */
+export function createBlockerFinder({ buildings, outdoors }, obstacles) {
+  const standing = createIndex([...buildings.enclosed, ...outdoors.areas], pointsOf);
+  return (polygons, kinds) => {
     // A park around a square does not stand on it.
-    const obstacles = alike.flatMap((square) =>
-      standing
-        .around(square.polygon[0])
-        .filter((each) => each.role === 'building' || each.areaM2 < square.areaM2),
+    const standsOn = (polygon) => (each) =>
+      each.role === 'building' ||
+      (kinds.includes(groundKindOf(each.tags)) && each.areaM2 < areaOf(polygon));
+    const things = polygons.flatMap((polygon) =>
+      standing.around(polygon[0]).filter(standsOn(polygon)),
     );
-    const cutters = [
-      ...grow(
-        unique(obstacles).map(({ polygon }) => polygon),
-        -0.05,
-      ),
-      ...thicken(unique(alike.flatMap(({ polygon }) => barriers.around(polygon[0]))), 0.1),
-    ];
-    return subtract(
-      grow(
-        alike.map(({ polygon }) => polygon),
-        EDGE_SLACK_M,
-      ),
-      cutters,
-    )
-      .filter((polygon) => areaOf(polygon) > 10)
-      .map((polygon) => ({ polygon, traits: { stepFree } }));
+    const shut = polygons.flatMap((polygon) => obstacles.on(polygon)).filter(isImpassable);
+    return [...grow(polygonsOf(unique(things)), -0.05), ...polygonsOf(unique(shut))];
+  };
+}
+
+/** The open paving of the map's squares, less what stands on them, as `{ polygon, height }`. */
+export function findSquares(areas, blockersOn) {
+  const byHeight = groupBy(areas.filter(isPaving), ({ tags }) => heightOf(tags));
+  return [...byHeight].flatMap(([height, drawn]) => {
+    const paving = grow(withGapsClosed(polygonsOf(drawn), DRAWING_SLIP_M), MARGIN_M);
+    const open = height
+      ? paving
+      : subtract(paving, blockersOn(polygonsOf(drawn), ['water', 'green']));
+    return partsWiderThan(open, NARROWEST_PASSAGE_M)
+      .filter((polygon) => areaOf(polygon) > SMALLEST_SQUARE_M2)
+      .map((polygon) => ({ polygon, height }));
   });
 }
 
-/** Points for the parts of a square that no line crosses, so that GPS has a node there too. */
-function fillers(polygon, walls, nodes) {
-  const [west, south, east, north] = boxAround(polygon[0]);
-  const index = createIndex(nodes, ({ at }) => [at]);
-  const points = [];
-  for (let x = west + FILLER_PITCH_M / 2; x < east; x += FILLER_PITCH_M) {
-    for (let y = south + FILLER_PITCH_M / 2; y < north; y += FILLER_PITCH_M) {
-      const isOpen = walls.surround([x, y]) && walls.clearance([x, y], 1) === 1;
-      if (isOpen && !index.around([[x, y]], FILLER_PITCH_M / 2).length) points.push([x, y]);
-    }
-  }
-  return points;
+/** The node by which a path that stops just short of a square steps onto it. */
+function steppedOnto(graph, { polygon }, node, walls, traits) {
+  if (contains(polygon, node.at)) return [node];
+  const { point, distance: gapM } = nearestOnOutline(polygon, node.at);
+  if (gapM > DRAWING_SLIP_M || !walls.isClear(node.at, point)) return [];
+  const inside = moved(point, directionTo(node.at, point), 0.1);
+  if (!contains(polygon, inside)) return [];
+  const stepped = graph.addNode(inside);
+  graph.link(node, stepped, traits);
+  return [stepped];
 }
 
-/** Lets someone who starts in mid-square set off in any direction, not only along one line. */
-function linkNeighbours(graph, nodes, walls, traits) {
-  const index = createIndex(nodes, ({ at }) => [at]);
-  for (const node of nodes) {
-    const near = index
-      .around([node.at], LONGEST_OUTDOOR_EDGE_M)
-      .filter((other) => other !== node && distance(node.at, other.at) <= LONGEST_OUTDOOR_EDGE_M);
-    for (let sector = 0; sector < SECTORS; sector += 1) {
-      const within = near.filter(
-        ({ at }) => Math.floor((compassDeg(...minus(at, node.at)) * SECTORS) / 360) === sector,
-      );
-      if (within.some((other) => edgeBetween(node, other))) continue;
-      const seen = within.filter((other) => walls.isClear(node.at, other.at, 0.05));
-      const nearest = minBy(seen, ({ at }) => distance(node.at, at));
-      if (nearest) graph.link(node, nearest, traits);
-    }
-  }
-}
-
-/** Joins the paths and entrances around a square by straight lines across it. */
-export function crossSquare(graph, { polygon, traits }, tracks, looseNodes) {
-  const walls = createWalls(segmentsOfRings(polygon));
-  const inner = grow([polygon], -EDGE_SLACK_M * 0.8);
-  const entering = inner
+/**
+ * Joins the paths and entrances around a square by straight lines across it.
+ * @param {object[]} looseNodes where paths stop or change kind, doorsteps, and places
+ * @returns {object[]} its narrow gaps, as obstacles
+ */
+export function crossSquare(graph, square, { tracks, looseNodes, walls, obstacles }) {
+  const { polygon, height } = square;
+  const isLevel = ({ traits }) => traits.height === height || (!height && !traits.isOffGround);
+  const entering = grow([polygon], -MARGIN_M / 2)
     .flatMap(segmentsOfRings)
     .flatMap((side) => tracks.crossings(...side))
-    .filter(({ edge }) => !edge.traits.isOffGround && edge.traits.kind !== 'stairs')
-    .map((spot) => tracks.nodeAt(spot, 0.15));
-  const ends = unique([...entering, ...looseNodes].map(current)).filter(({ at }) =>
-    contains(polygon, at),
+    .filter(({ edge }) => isLevel(edge) && !['stairs', 'elevator'].includes(edge.traits.kind))
+    .map((spot) => tracks.nodeAt(spot, MARGIN_M / 3));
+  const mayMeet = (node) =>
+    !node.edges.size
+      ? !height
+      : [...node.edges].some((edge) => isLevel(edge) || edge.traits.kind !== 'walk');
+  const traits = { isOnSquare: true, height };
+  const stopping = unique(looseNodes.around(polygon[0], DRAWING_SLIP_M).map(current))
+    .filter(mayMeet)
+    .flatMap((node) => steppedOnto(graph, square, node, walls, traits));
+  const terminals = unique([...entering.map(current), ...stopping])
+    .filter(({ at }) => contains(polygon, at))
+    .map((node) => ({ node, inside: node.at }));
+  return wireAround(
+    graph,
+    { polygon, terminals, height, marginM: MARGIN_M },
+    obstacles,
+    (part, own) =>
+      wireOpenArea(
+        graph,
+        part,
+        own.map(({ node }) => node),
+        traits,
+      ),
   );
-  if (!ends.length) return;
-  const { edges } = addSightLines(graph, ends, cornerBerths(polygon), walls, traits);
-  const onLines = unique([
-    ...ends,
-    ...edges.flatMap((edge) => [edge.from, edge.to, ...subdivide(graph, edge)]),
-  ]);
-  const filled = fillers(polygon, walls, onLines).map((at) => graph.addNode(at));
-  linkNeighbours(graph, [...onLines, ...filled], walls, traits);
 }

@@ -1,143 +1,176 @@
-import { connectedGroups, longest } from '../../collections.js';
-import { contains, grow } from '../geometry/polygons.js';
-import { createIndex, createWalls, cutAt } from '../geometry/spatialIndex.js';
-import {
-  between,
-  directionTo,
-  moved,
-  segmentsOfLine,
-  segmentsOfRings,
-} from '../geometry/vectors.js';
-import { addDrawnLines } from '../graph/drawnLines.js';
-import { edgesOf, neighboursOf } from '../graph/Graph.js';
+import { groupBy, unique } from '../../collections.js';
+import { findParts } from '../doors/parts.js';
+import { contains } from '../geometry/polygons.js';
+import { createIndex } from '../geometry/spatialIndex.js';
+import { edgesOf } from '../graph/Graph.js';
 import { createTracks } from '../graph/tracks.js';
-import { accessOf, isSet, isSolidBarrier, isStepFree } from '../tags/access.js';
 import { isNamed } from '../tags/placeKinds.js';
-import { inFrontOf, joinEntrances, withDoorsteps } from './doorsteps.js';
-import { openGround } from './openGround.js';
-import { crossSquare, findSquares } from './squares.js';
+import { isSet } from '../tags/values.js';
+import { addDoorstepToPath, linkDoorstep } from './doorsteps.js';
+import { findEntrances, inFrontOf, isMarkedWayIn } from './entrances.js';
+import { guessEntrances } from './guessedEntrances.js';
+import { addOutdoorLifts } from './lifts.js';
+import { crossOpenGround } from './openGround.js';
+import { addPaths, createPathFinder, outdoorWalls } from './paths.js';
+import { createBlockerFinder, crossSquare, findSquares } from './squares.js';
 
-const GATE_GAP_M = 1;
+/**
+ * @typedef {object} Outdoors
+ * @property {import('./entrances.js').Entrance[]} entrances
+ * @property {Set<object>} backDoors unmarked outer doors, which may be fire doors
+ * @property {object[]} gaps obstacles: paving that is too narrow for a wheelchair
+ * @property {object} walls what blocks the way from a point to a path
+ */
 
-const isWalkable = ({ tags }) =>
-  accessOf(tags) !== 'closed' &&
-  (!tags.highway?.startsWith('trunk') || isSet(tags.foot ?? tags.sidewalk));
+const isMarked = ({ feature }) => isSet(feature.tags.entrance);
 
-/** Drops the stretches of paths that run on through a mapped ground floor, which has its own ways. */
-function outsideRooms(ways, storeys) {
-  const groundFloors = createIndex(
-    storeys.filter(({ level }) => level === 0),
-    ({ block }) => block.buildings.flatMap(({ polygon }) => polygon[0]),
+const isPlaceOutdoors = ({ role, tags }) =>
+  role === 'sign' || (['spot', 'ground'].includes(role) && isNamed(tags));
+
+/** Adds what the map draws outdoors. Returns the squares' `gaps`, and the `doorsteps` of entrances on paths and squares. */
+function addDrawnGround(
+  graph,
+  { features, layout, interiors, entrances, obstacles, walls, blockersOn },
+) {
+  const { ways, lifts, areas } = layout.outdoors;
+  const paths = addPaths(graph, ways, { interiors, entrances, walls });
+  addOutdoorLifts(graph, lifts, paths.nodes);
+  const pathNodes = [...graph.nodes].filter(({ storey, edges }) => !storey && edges.size);
+  const squares = findSquares(areas, blockersOn);
+  const isOnSquare = (at) =>
+    squares.some(({ polygon, height }) => !height && contains(polygon, at));
+  const onSquares = entrances
+    .filter((each) => !paths.doorsteps.has(each) && each.isAtGround && isOnSquare(inFrontOf(each)))
+    .map((entrance) => [entrance, graph.addNode(inFrontOf(entrance))]);
+  const doorsteps = new Map([...paths.doorsteps, ...onSquares]);
+
+  const isLoose = ({ edges }) =>
+    edges.size === 1 || [...edges].some(({ traits }) => traits.kind !== 'walk');
+  const places = features.filter((each) => isPlaceOutdoors(each) && isOnSquare(each.at));
+  const looseNodes = createIndex(
+    [
+      ...pathNodes.filter(isLoose),
+      ...doorsteps.values(),
+      ...places.map(({ at }) => graph.addNode(at)),
+    ],
+    ({ at }) => [at],
   );
-  const outsideOf = (segments, storey) =>
-    segments
-      .flatMap((segment) => cutAt(storey.facades, segment))
-      .filter(([a, b]) => {
-        const middle = between(a, b);
-        const isUnderRoof =
-          storey.block.isInside(middle) && !storey.facades.near(middle, 0.2).length;
-        const isMapped = () =>
-          storey.spaceAt(middle) || !storey.walls.isClear(between(a, b, 0.02), between(a, b, 0.98));
-        return !isUnderRoof || !isMapped();
-      });
-  return ways.flatMap(({ line, tags }) => {
-    const passesOverOrUnder = [tags.bridge, tags.tunnel, tags.covered, tags.layer].some(isSet);
-    const floors = passesOverOrUnder ? [] : groundFloors.around(line);
-    return floors
-      .reduce(outsideOf, segmentsOfLine(line))
-      .map((segment) => ({ line: segment, tags }));
-  });
+  const tracks = createTracks(graph, edgesOf(pathNodes));
+  const gaps = squares.flatMap((square) =>
+    crossSquare(graph, square, { tracks, looseNodes, walls, obstacles }),
+  );
+  return { doorsteps, gaps };
 }
 
-function markBarriers(features, tracks) {
-  for (const { at, tags } of features.filter(
-    ({ role, ownLevels }) => role === 'gate' && !ownLevels.some(Boolean),
-  )) {
-    const access = isSolidBarrier(tags) && !tags.foot ? 'closed' : accessOf(tags);
-    const spot = (access !== 'public' || !isStepFree(tags)) && tracks.nearest(at, 0.2);
-    if (spot) Object.assign(tracks.nodeAt(spot, 0.2), { access, stepped: !isStepFree(tags) });
-  }
-}
-
-const barrierLinesOf = (features) =>
-  features
-    .filter(
-      ({ role, tags, line, polygon }) =>
-        ['barrier', 'ground'].includes(role) && isSolidBarrier(tags) && (line || polygon),
-    )
-    .flatMap(({ line, polygon }) => (line ? [line] : polygon.map((ring) => [...ring, ring[0]])));
-
-/** Finds the spot on the paths to walk to from a point: on the main network, if it is near. */
-function createPathFinder(graph, walls) {
-  const nodes = [...graph.nodes].filter((node) => !node.storey);
-  const tracks = createTracks(graph, edgesOf(nodes));
-  const main = new Set(longest(connectedGroups(nodes, neighboursOf)));
-  const isOpen = ({ traits }) =>
-    !traits.isPrivate && !traits.isOffGround && traits.kind !== 'stairs';
-  return (at, reachM, slackM = 0) => {
-    const isSeen = ({ point, distance: metres }) =>
-      metres <= slackM || walls.isClear(moved(at, directionTo(at, point), slackM), point);
-    const spot =
-      tracks.nearest(
-        at,
-        reachM,
-        (near) => main.has(near.edge.from) && isOpen(near.edge) && isSeen(near),
-      ) ??
-      tracks.nearest(
-        at,
-        reachM,
-        (near) => (!near.edge.traits.isOffGround || near.distance < slackM) && isSeen(near),
-      );
-    return spot && tracks.nodeAt(spot, 1);
+/** An outer door with no `entrance` tag and no path is a way in only where nothing else is. */
+function sortUnmarkedDoors(entrances, doorsteps, partOf, notes) {
+  const isWayIn = (each) =>
+    isMarkedWayIn(each) || (doorsteps.has(each) && !each.door?.isLastResort && !isMarked(each));
+  const entered = new Set(entrances.filter(isWayIn).map(({ node }) => partOf(node)));
+  const unmarked = entrances.filter((each) => !isMarked(each) && !doorsteps.has(each));
+  const isNeeded = ({ node, isAtGround }) => isAtGround && !entered.has(partOf(node));
+  for (const { feature, level } of unmarked.filter(isNeeded))
+    notes.add('unmarkedEntrance', feature, { level });
+  const spare = unmarked.filter((each) => !isNeeded(each));
+  return {
+    usable: entrances.filter((each) => !spare.includes(each) || each.isAtGround),
+    backDoors: new Set(spare.map(({ door }) => door)),
   };
 }
 
-/**
- * Adds paths, roads and squares to the graph, and joins the entrances to them.
- * @returns {{ stopNear: (at: number[], reachM: number) => object | undefined }} finds a path's node
- */
-export function wireOutdoors(graph, { features, buildings, storeys, entrances }, notes) {
-  const barrierLines = barrierLinesOf(features);
-  const walls = createWalls([
-    ...grow(
-      buildings.enclosed.map(({ polygon }) => polygon),
-      -0.05,
-    ).flatMap(segmentsOfRings),
-    ...barrierLines.flatMap(segmentsOfLine),
-  ]);
-  const ways = withDoorsteps(
-    outsideRooms(buildings.outdoorWays.filter(isWalkable), storeys),
-    entrances,
+/** Links each entrance to its doorstep on a path or square, or to the nearest path. Returns the doorsteps. */
+function joinToPaths(graph, entrances, { drawnDoorsteps, paths, backDoors, notes }) {
+  return entrances.flatMap((entrance) => {
+    const ownNotes = backDoors.has(entrance.door) ? undefined : notes;
+    const node =
+      drawnDoorsteps.get(entrance) ?? addDoorstepToPath(graph, entrance, paths, ownNotes);
+    if (!node) return [];
+    linkDoorstep(graph, entrance, node);
+    return { entrance, node, building: entrance.building, isOnPath: true };
+  });
+}
+
+/** Joins over open ground what paths leave apart, and reports the entrances that are left with no way to them. */
+function joinOverGround(graph, entrances, onPaths, { doors, notes, ...context }) {
+  const bare = groupBy(
+    entrances.filter(({ door, room }) => !door && !room),
+    ({ building }) => building,
   );
-  const lines = addDrawnLines(graph, ways, { canJoin: walls.isClear });
-  const tracks = createTracks(graph, edgesOf(lines.nodes));
-  markBarriers(features, tracks);
-
-  const drawnSquares = findSquares(features, buildings.enclosed, barrierLines);
-  const hasNoPaths = !buildings.outdoorWays.length && !drawnSquares.length;
-  const squares = hasNoPaths
-    ? findSquares([...features, ...openGround(entrances, notes)], buildings.enclosed, barrierLines)
-    : drawnSquares;
-  const isOnSquare = (at) => squares.some(({ polygon }) => contains(polygon, at));
-  const isStartOnSquare = ({ role, tags, at }) =>
-    (role === 'sign' || (['spot', 'ground'].includes(role) && isNamed(tags))) && isOnSquare(at);
-  for (const entrance of entrances) {
-    const ahead = inFrontOf(entrance);
-    // Ground that was never drawn does not show that an unmarked door is a way in.
-    if (hasNoPaths && !isSet(entrance.feature.tags.entrance)) continue;
-    if (entrance.doorstepAt) entrance.doorstep = lines.nodeOn(entrance.doorstepAt);
-    else if (entrance.level === 0 && isOnSquare(ahead)) entrance.doorstep = graph.addNode(ahead);
+  // Someone can walk through a building that has no floors drawn, though routes do not.
+  const partOf = findParts(
+    graph,
+    doors,
+    [...bare.values()].map((own) => own.map(({ node }) => node)),
+  );
+  const joined = new Set(onPaths.map(({ entrance }) => entrance));
+  const served = new Set(onPaths.map(({ node }) => partOf(node)));
+  const pathless = entrances.filter((entrance) => !joined.has(entrance));
+  const lone = pathless
+    .filter(({ node }) => !served.has(partOf(node)))
+    .map((entrance) => {
+      const node = graph.addNode(inFrontOf(entrance));
+      linkDoorstep(graph, entrance, node);
+      return { entrance, node, building: entrance.building, isOnPath: false };
+    });
+  const doorsteps = [...onPaths, ...lone]
+    .filter(({ entrance }) => entrance.isAtGround)
+    .map((doorstep) => ({ ...doorstep, part: partOf(doorstep.entrance.node) }));
+  const crossed = new Set(crossOpenGround(graph, doorsteps, { ...context, partOf, notes }));
+  for (const { entrance, node } of lone) if (crossed.has(node)) joined.add(entrance);
+  for (const entrance of pathless.filter(
+    (each) => !joined.has(each) && each.door && isMarkedWayIn(each),
+  )) {
+    notes.add('pathlessEntrance', entrance.feature, { level: entrance.level });
   }
-  const isLoose = (node) =>
-    node.edges.size === 1 || [...node.edges].some(({ traits }) => traits.kind === 'stairs');
-  const looseNodes = [
-    ...lines.nodes.filter(isLoose),
-    ...entrances.flatMap(({ doorstep }) => doorstep ?? []),
-    ...features.filter(isStartOnSquare).map(({ at }) => graph.addNode(at)),
-  ];
-  for (const square of squares) crossSquare(graph, square, tracks, looseNodes);
+}
 
-  const pathNear = createPathFinder(graph, walls);
-  joinEntrances(graph, entrances, pathNear, notes);
-  return { stopNear: (at, reachM) => pathNear(at, reachM, GATE_GAP_M) };
+/**
+ * Adds paths, roads, squares and lifts to the graph, joins the entrances to them, and guesses what
+ * that leaves unjoined.
+ * @returns {Outdoors}
+ */
+export function wireOutdoors(graph, { features, layout, indoors, obstacles, notes }) {
+  const { interiors, doors } = indoors;
+  const drawn = findEntrances(graph, features, layout.buildings.own, doors);
+  const indoorPartOf = findParts(graph, doors);
+  const walls = outdoorWalls(layout.buildings, obstacles);
+  const blockersOn = createBlockerFinder(layout, obstacles);
+  const ground = addDrawnGround(graph, {
+    features,
+    layout,
+    interiors,
+    entrances: drawn,
+    obstacles,
+    walls,
+    blockersOn,
+  });
+  const paths = createPathFinder(graph, walls);
+
+  const { usable, backDoors } = sortUnmarkedDoors(drawn, ground.doorsteps, indoorPartOf, notes);
+  const waysIn = usable.filter(
+    ({ door, feature }) => !backDoors.has(door) && feature.tags.entrance !== 'exit',
+  );
+  const enteredParts = new Set(waysIn.map(({ node }) => indoorPartOf(node)));
+  const needs = {
+    entered: waysIn.map(({ building }) => building),
+    doorless: indoors.doorless.filter(
+      ({ stops }) => !stops.some(({ node }) => enteredParts.has(indoorPartOf(node))),
+    ),
+  };
+  const entrances = [...usable, ...guessEntrances(graph, layout.buildings, needs, paths, notes)];
+
+  const onPaths = joinToPaths(graph, entrances, {
+    drawnDoorsteps: ground.doorsteps,
+    paths,
+    backDoors,
+    notes,
+  });
+  const isFront = ({ door }) => !backDoors.has(door);
+  joinOverGround(
+    graph,
+    entrances.filter(isFront),
+    onPaths.filter(({ entrance }) => isFront(entrance)),
+    { doors, paths, blockersOn, notes },
+  );
+  return { entrances: unique([...drawn, ...entrances]), backDoors, gaps: ground.gaps, walls };
 }

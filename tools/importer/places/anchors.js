@@ -1,6 +1,6 @@
 import { floorName } from '../../../src/i18n/names.js';
 import { current, lengthOf, otherEnd } from '../graph/Graph.js';
-import { isSet } from '../tags/access.js';
+import { isSet } from '../tags/values.js';
 import { namesOf } from '../tags/placeKinds.js';
 
 const COMPASS_POINTS = 'n nne ne ene e ese se sse s ssw sw wsw w wnw nw nnw'.split(' ');
@@ -21,34 +21,35 @@ function standingPlace(node) {
 }
 
 /** The map's QR anchors, each as `{ tags, node }`. */
-export function findAnchors(features, storeys, outdoors, notes) {
-  const indoors = storeys.flatMap(({ signs }) => signs);
-  const taken = new Set(indoors.map(({ feature }) => feature));
+export function findAnchors(graph, features, { signs, rooms, stopNear, notes }) {
+  const indoors = new Set(signs.map(({ feature }) => feature.at));
   const outside = features
     .filter(
-      (feature) =>
-        !feature.polygon && !feature.line && isSet(feature.tags.qr) && !taken.has(feature),
+      ({ polygon, line, tags, at }) => !polygon && !line && isSet(tags.qr) && !indoors.has(at),
     )
     .map((feature) => ({
       feature,
-      stop: feature.ownLevels.some(Boolean)
-        ? undefined
-        : outdoors.stopNear(feature.at, OUTDOOR_REACH_M),
+      stop: feature.ownLevels.some(Boolean) ? undefined : stopNear(feature.at, OUTDOOR_REACH_M),
     }));
-  return [...indoors, ...outside].flatMap(({ feature, node, room, stop }) => {
-    const door = room?.entries?.[0]?.node ?? room?.stop?.node;
-    const found = node ? standingPlace(current(node)) : (stop ?? door);
-    if (!found) notes.add('straySign', feature, feature.ownLevels[0]);
-    return found ? [{ tags: feature.tags, node: current(found) }] : [];
+  const doorOf = (room) => {
+    const draft = rooms.find(({ spaces }) => spaces.includes(room));
+    return draft?.doors.find(({ storey, edges }) => storey === room.storey && edges.size);
+  };
+  return [...signs, ...outside].flatMap(({ feature, node, room, stop }) => {
+    const found = node ? standingPlace(current(node)) : (stop ?? doorOf(room));
+    if (!found) notes.add('straySign', feature, { level: feature.ownLevels[0] });
+    return found ? [{ tags: feature.tags, node: graph.pin(found) }] : [];
   });
 }
 
 /** An anchor of the data model. One with no name is labelled by its building and floor. */
 export function toAnchor({ tags }, node, building) {
   const { nameAr, nameEn } = namesOf(tags);
-  const whereAr = building ? `${building.nameAr}، ${floorName(node.level, 'ar')}` : 'ساحة الكلية';
+  const whereAr = building
+    ? `${building.nameAr}، ${floorName(node.level, 'ar', building)}`
+    : 'ساحة الكلية';
   const whereEn = building
-    ? `${building.nameEn ?? building.nameAr}, ${floorName(node.level, 'en')}`
+    ? `${building.nameEn ?? building.nameAr}, ${floorName(node.level, 'en', building)}`
     : 'Campus grounds';
   return {
     code: tags.qr === 'yes' ? undefined : tags.qr,

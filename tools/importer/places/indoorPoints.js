@@ -1,76 +1,82 @@
-import { unique } from '../../collections.js';
 import { current } from '../graph/Graph.js';
-import { joinPoint, spaceNear } from '../indoor/terminals.js';
-import { isSet } from '../tags/access.js';
+import { joinPoint, spaceNear } from '../indoor/joining.js';
 import { isNamed, typeOf } from '../tags/placeKinds.js';
+import { kindNamed } from '../tags/spaceKinds.js';
+import { isSet } from '../tags/values.js';
 
 const SIGN_ON_WALL_M = 0.5;
 const POINT_REACH_M = 6;
 
-const isIndoors = (storey, { at, isLevelGuessed }) =>
-  storey.block.isInside(at) || (!isLevelGuessed && Boolean(spaceNear(storey, at, 0.2)));
-
 const isRoomPoint = ({ role, tags }) => role === 'spot' && tags.indoor === 'room';
 
-function joined(graph, storey, feature, reachM) {
-  const node = graph.addNode(feature.at, { storey });
-  return joinPoint(graph, node, reachM) ? node : undefined;
-}
+/** "Corridor 2" names no place that anyone goes to. */
+export const isPlace = ({ tags }) => Boolean(typeOf(tags)) || (isNamed(tags) && !kindNamed(tags));
 
 /**
  * Joins the places and signs that are drawn as points, and named foyers, to their corridors.
- * Sets `storey.spots`, `storey.points` and `storey.signs`; a point inside a room describes that room.
+ * @returns {{ spots: object[], signs: object[], terminals: object[] }} a spot or a sign is
+ *   `{ feature, storey, node?, room? }`; a spot inside a room describes that room
  */
-export function joinIndoorPoints(graph, storey, notes) {
-  const isPlace = ({ tags }) => isNamed(tags) || typeOf(tags);
+export function joinIndoorPoints(graph, interior, notes) {
+  const { storey } = interior;
+  const terminals = [];
+  const join = (feature, reachM) => {
+    const node = graph.addNode(feature.at, { storey });
+    const own = joinPoint(graph, interior, node, reachM);
+    terminals.push(...(own ?? []));
+    return own && node;
+  };
+  const roomOf = ({ at, polygon }) => {
+    const space = !polygon && interior.spaceAt(at);
+    return space?.kind === 'room' ? space : undefined;
+  };
+  const isIndoors = ({ at, isLevelGuessed }) =>
+    storey.isInside(at) || (!isLevelGuessed && Boolean(spaceNear(interior, at, 0.2)));
   // With no level, a point in a building of several floors could be on any of them.
   const isFloorUnknown = (point) => point.isLevelGuessed && storey.block.storeys.size > 1;
-  const spots = storey
+
+  const points = storey
     .withRole('spot')
     .filter((spot) => isRoomPoint(spot) || !isFloorUnknown(spot))
-    .filter((spot) => (isPlace(spot) || spot.tags.ref) && isIndoors(storey, spot));
-  const areas = storey.hallFeatures.filter(
+    .filter((spot) => (isPlace(spot) || spot.tags.ref) && isIndoors(spot));
+  const foyers = interior.hallFeatures.filter(
     (hall) => isPlace(hall) && !isSet(hall.tags.bridge) && hall.levels[0] === storey.level,
   );
-  storey.spots = spots;
-  storey.points = [];
-  for (const feature of [...spots, ...areas]) {
-    const room = !feature.polygon && storey.spaceAt(feature.at);
-    if (room?.kind === 'room') (room.lodgers ??= []).push(feature);
-    else storey.points.push({ feature, node: joined(graph, storey, feature, POINT_REACH_M) });
-  }
-
-  storey.signs = ['sign', 'door', 'spot', 'lift', 'stairwell', 'gate']
+  const spots = [...points, ...foyers].map((feature) => {
+    const room = roomOf(feature);
+    return { feature, storey, room, node: room ? undefined : join(feature, POINT_REACH_M) };
+  });
+  const signs = ['sign', 'door', 'spot', 'lift', 'stairwell', 'gate']
     .flatMap(storey.withRole)
-    .filter((sign) => !sign.polygon && isSet(sign.tags.qr) && isIndoors(storey, sign))
+    .filter((sign) => !sign.polygon && isSet(sign.tags.qr) && isIndoors(sign))
     .map((feature) => ({
       feature,
-      node: joined(graph, storey, feature, SIGN_ON_WALL_M),
-      room: storey.spaceAt(feature.at),
+      storey,
+      room: roomOf(feature),
+      node: join(feature, SIGN_ON_WALL_M),
     }));
-  const placed = unique([...spots, ...storey.signs.map(({ feature }) => feature)]);
-  for (const point of placed.filter(isFloorUnknown)) notes.add('noLevel', point);
-}
-
-/** Reports the rooms that are drawn as points on no mapped floor. */
-function noteStrayRooms(features, storeys, notes) {
-  const onFloors = new Set(storeys.flatMap(({ spots }) => spots));
-  for (const room of features.filter((each) => isRoomPoint(each) && !onFloors.has(each))) {
-    notes.add('strayPlace', room, room.levels[0]);
+  for (const point of new Set([...spots, ...signs].map(({ feature }) => feature))) {
+    if (isFloorUnknown(point)) notes.add('noLevel', point);
   }
+  return { spots, signs, terminals };
 }
 
-export function pointDrafts(features, storeys, notes) {
-  noteStrayRooms(features, storeys, notes);
-  return storeys.flatMap((storey) =>
-    storey.points.flatMap(({ feature, node }) => {
+/** The places that are drawn as points or named halls. Those that no corridor serves are reported. */
+export function pointDrafts(graph, features, spots, notes) {
+  const onFloors = new Set(spots.map(({ feature }) => feature.at));
+  for (const room of features.filter((each) => isRoomPoint(each) && !onFloors.has(each.at))) {
+    notes.add('strayPlace', room, { level: room.levels[0] });
+  }
+  return spots
+    .filter(({ room }) => !room)
+    .flatMap(({ feature, storey, node }) => {
       if (!node) {
-        notes.add('strayPlace', feature, storey.level);
+        notes.add('strayPlace', feature, { level: storey.level });
         return [];
       }
-      const { tags, at } = feature;
-      const building = (current(node).building ??= storey.block.buildingAt(at));
-      return [{ tags, at, building, storey, doors: [current(node)] }];
-    }),
-  );
+      const { tags, at, sourceId, polygon } = feature;
+      const building = current(node).building ?? storey.block.buildingAt(at);
+      const doors = [graph.pin(node, { building })];
+      return [{ tags, at, sourceId, building, storey, doors, isHall: Boolean(polygon) }];
+    });
 }

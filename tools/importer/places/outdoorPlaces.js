@@ -1,20 +1,20 @@
 import { groupBy, minBy } from '../../collections.js';
-import { createBuildingFinder } from '../buildings.js';
-import { contains } from '../geometry/polygons.js';
 import { neighboursOf } from '../graph/Graph.js';
-import { accessOf } from '../tags/access.js';
+import { createBuildingFinder } from '../layout/buildings.js';
+import { passageOf } from '../tags/passage.js';
 import { isNamed, namesOf, typeOf } from '../tags/placeKinds.js';
-import { isSite } from '../tags/roles.js';
+import { groundKindOf, isSite } from '../tags/roles.js';
 
 const GATES = ['gate', 'lift_gate', 'swing_gate', 'sliding_gate', 'entrance', 'turnstile'];
 const GATE_REACH_M = 5;
 const PLACE_REACH_M = 40;
-const NEAR_CAMPUS_M = 40;
 const BUS_STOP_WALK_M = 300;
 
 const mainFirst = (entrances) => {
-  const rank = ({ tags, node }) => (tags.entrance === 'main' ? 0 : 2) + (node.stepped ? 1 : 0);
-  return entrances.toSorted((a, b) => rank(a) - rank(b));
+  const rank = ({ feature, node }) =>
+    (feature.tags.entrance === 'main' ? 0 : 2) + (node.stepped ? 1 : 0);
+  const drawn = entrances.filter(({ isGuessed }) => !isGuessed);
+  return (drawn.length ? drawn : entrances).toSorted((a, b) => rank(a) - rank(b));
 };
 
 /** A building is a place too, reached at any of its entrances. */
@@ -32,39 +32,44 @@ export const buildingDrafts = (entrancesByBuilding) =>
   });
 
 /** With no gate on the map, routes from outside start in front of the main entrances. */
-function entranceDrafts(entrancesByBuilding) {
+function entranceDrafts(graph, entrancesByBuilding) {
   const all = [...entrancesByBuilding];
-  const mapped = all.filter(([, entrances]) => entrances.some(({ node }) => node.storey.block));
-  return (mapped.length ? mapped : all).map(([building, entrances]) => {
+  const having = (isWanted) => all.filter(([, entrances]) => entrances.some(isWanted));
+  const largest = all.toSorted(([a], [b]) => b.areaM2 - a.areaM2).slice(0, 1);
+  const options = [having(({ door }) => door), having(({ isGuessed }) => !isGuessed), largest];
+  return (options.find(({ length }) => length) ?? []).map(([building, entrances]) => {
     const { node } = mainFirst(entrances)[0];
     const outside = minBy(neighboursOf(node), (next) => Number(Boolean(next.storey)));
-    return { tags: {}, type: 'gate', entranceOf: building, at: outside.at, doors: [outside] };
+    return {
+      tags: {},
+      type: 'gate',
+      entranceOf: building,
+      at: outside.at,
+      doors: [graph.pin(outside)],
+    };
   });
 }
 
 /** Gates, bus stops, and the named gardens, squares, kiosks and car parks of the campus. */
-export function outdoorDrafts(features, buildings, outdoors, entrancesByBuilding, notes) {
+export function outdoorDrafts(graph, features, { layout, entrancesOf, stopNear, notes }) {
+  const { buildings, isOnCampus } = layout;
   const ownAt = createBuildingFinder(buildings.own);
   const anyAt = createBuildingFinder(buildings.enclosed);
-  const isOnCampus = ({ at }) =>
-    buildings.sites.length
-      ? buildings.sites.some(({ polygon }) => contains(polygon, at))
-      : ownAt(at, NEAR_CAMPUS_M);
   const named = features.filter(
     ({ tags, at, role }) =>
       ['gate', 'door', 'spot', 'ground'].includes(role) &&
       isNamed(tags) &&
-      accessOf(tags) === 'public' &&
+      passageOf(tags).access === 'public' &&
       !isSite(tags) &&
       tags.indoor !== 'room' &&
       !anyAt(at),
   );
   const draftOf = (alike, reachM, type) => {
-    const doors = [
-      ...new Set(alike.map(({ at }) => outdoors.stopNear(at, reachM)).filter(Boolean)),
-    ];
+    const doors = [...new Set(alike.map(({ at }) => stopNear(at, reachM)).filter(Boolean))];
     if (!doors.length) notes.add('strayPlace', alike[0]);
-    return doors.length ? [{ tags: alike[0].tags, type, at: alike[0].at, doors }] : [];
+    const [{ tags, at, role, sourceId }] = alike;
+    const isSquare = role === 'ground' && groundKindOf(tags) === 'square';
+    return doors.length ? [{ tags, type, at, sourceId, doors, isSquare }] : [];
   };
 
   const isGate = ({ role, tags, at }) =>
@@ -74,14 +79,14 @@ export function outdoorDrafts(features, buildings, outdoors, entrancesByBuilding
   const nearStops = named.filter((stop) => isBusStop(stop) && ownAt(stop.at, BUS_STOP_WALK_M));
 
   const others = named.filter(
-    (each) => ['spot', 'ground'].includes(each.role) && !isBusStop(each) && isOnCampus(each),
+    (each) => ['spot', 'ground'].includes(each.role) && !isBusStop(each) && isOnCampus(each.at),
   );
   // A bus stop stands on both sides of its road, and a sports ground has several courts.
   const namesakes = groupBy([...nearStops, ...others], ({ tags }) =>
     JSON.stringify([namesOf(tags), typeOf(tags)]),
   );
   return [
-    ...(gates.length ? gates : entranceDrafts(entrancesByBuilding)),
+    ...(gates.length ? gates : entranceDrafts(graph, entrancesOf)),
     ...[...namesakes.values()].flatMap((alike) =>
       draftOf(alike, PLACE_REACH_M, typeOf(alike[0].tags) ?? 'outdoors'),
     ),

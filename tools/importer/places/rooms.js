@@ -1,61 +1,95 @@
-// A draft is a place before it has an id: `{ tags, at, doors, building?, storey?, polygon? }`.
-import { minBy, unique } from '../../collections.js';
+import { groupBy, minBy, unique } from '../../collections.js';
 import { current } from '../graph/Graph.js';
 import { farEnd } from '../indoor/doors.js';
-import { isPassageRoom } from '../indoor/spaces.js';
-import { isNamed } from '../tags/placeKinds.js';
+import { isPassageRoom } from '../tags/spaceKinds.js';
+import { isPlace } from './indoorPoints.js';
 
-function markDoor({ node: drawnNode, direction }, building) {
-  const node = current(drawnNode);
-  if (node.kind !== 'entrance') Object.assign(node, { kind: 'door', facing: direction });
-  node.building ??= building;
-  return node;
+/**
+ * @typedef {object} Draft a place before it is a record
+ * @property {object} tags
+ * @property {number[]} at
+ * @property {object[]} doors nodes, the main one first
+ * @property {object} [building]
+ * @property {object} [storey]
+ * @property {string} [type] where its tags do not give it
+ * @property {number[][][]} [polygon]
+ * @property {object[]} [spaces] a room's, one for each floor
+ * @property {object[]} [pointsInside] the features that describe a room
+ * @property {'doorless' | 'streetFront' | 'sealedRoom'} [lack] the note that a room with no door earns
+ */
+
+function markDoor(graph, { node, facing }, building) {
+  const own = current(node);
+  const kind = own.kind === 'entrance' ? {} : { kind: 'door', facing };
+  return graph.pin(own, { ...kind, building: own.building ?? building });
 }
 
-function draftOf(graph, floors) {
-  const entries = floors.flatMap((room) => room.entries);
-  const stops = floors.flatMap((room) => (room.stop ? [room.stop] : []));
-  const lastResort = () => ({
-    node: graph.addNode(floors[0].feature.at, { storey: floors[0].storey }),
-  });
-  const ways = [entries, stops].find((list) => list.length) ?? [lastResort()];
-  const main = minBy(ways, (way) => {
-    const isOutside = way.door && farEnd(way).isOutdoors;
-    return (
-      Math.abs((way.door ?? way.node).storey.level) * 10 +
-      (isOutside ? 2 : 0) +
-      (way.door?.stepped ? 1 : 0)
+const levelPenalty = ({ storey }) => Math.abs(storey.level) * 10;
+
+/** Where routes to a room end: at its doors, or else beside it, each as `{ node, facing, room }`. */
+function arrivalsOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached }) {
+  const entries = floors.flatMap((room) => entriesOf.get(room) ?? []);
+  if (entries.length) {
+    const main = minBy(
+      entries,
+      (end) =>
+        levelPenalty(end.space) +
+        (farEnd(end).isOutdoors ? 2 : 0) +
+        (end.door.stepped ? 1 : 0) +
+        (reached.has(current(end.node)) ? 0 : 1000),
     );
-  });
-  const { feature, polygon } = floors.find(
-    ({ storey }) => storey === (main.door ?? main.node).storey,
-  );
-  const doors = [main, ...ways.filter((way) => way !== main)].map((way) =>
-    markDoor(way, feature.building),
-  );
-  const lodgers = floors.flatMap((room) => room.lodgers ?? []);
+    return {
+      ways: unique([main, ...entries]).map(({ node, direction, space }) => ({
+        node,
+        facing: direction,
+        room: space,
+      })),
+    };
+  }
+  const front = floors.flatMap((room) => frontsOf.get(room) ?? [])[0];
+  if (front) return { ways: [front], lack: 'streetFront' };
+  const stops = stopsOf.get(floors) ?? [];
+  const stop = stops.find(({ node }) => reached.has(current(node))) ?? stops[0];
+  if (stop) return { ways: [stop], lack: 'doorless' };
+  const [room] = floors;
+  const node = graph.addNode(room.feature.at, { storey: room.storey });
+  return { ways: [{ node, room }], lack: stopsOf.has(floors) ? 'sealedRoom' : undefined };
+}
+
+function draftOf(graph, floors, access, spotsOf) {
+  const { ways, lack } = arrivalsOf(graph, floors, access);
+  const { feature, polygon } = ways[0].room;
+  const doors = unique(ways.map((way) => markDoor(graph, way, feature.building)));
+  const pointsInside = floors
+    .flatMap((room) => spotsOf.get(room) ?? [])
+    .map((spot) => spot.feature);
   return {
     tags: Object.assign(
       {},
-      lodgers.length === 1 && lodgers[0].tags,
+      pointsInside.length === 1 && pointsInside[0].tags,
       ...floors.map((room) => room.feature.tags),
       feature.tags,
     ),
-    lodgers,
+    sourceId: feature.sourceId,
+    pointsInside,
     at: feature.at,
     polygon,
     // A door in a wall that two buildings share belongs to one of them, and takes its room along.
     building: doors[0].building,
     storey: doors[0].storey,
-    doors: unique(doors).filter(({ building }) => building === doors[0].building),
-    doorless: !entries.length && Boolean(stops.length),
+    doors: doors.filter(({ building }) => building === doors[0].building),
+    lack,
     spaces: floors,
+    isHall: isPassageRoom(feature.tags),
   };
 }
 
-/** Every room is a place, except a corridor that has no name. */
-export const roomDrafts = (graph, blocks) =>
-  blocks
-    .flatMap(({ roomStacks }) => roomStacks)
-    .filter(([{ feature }]) => !isPassageRoom(feature) || isNamed(feature.tags))
-    .map((floors) => draftOf(graph, floors));
+/** @returns {Draft[]} every room, except a corridor that has no name */
+export function roomDrafts(graph, indoors, { entriesOf, entrances, reached }) {
+  const stopsOf = new Map(indoors.doorless.map(({ floors, stops }) => [floors, stops]));
+  const frontsOf = groupBy(entrances, ({ room }) => room);
+  const spotsOf = groupBy(indoors.spots, ({ room }) => room);
+  return indoors.roomStacks
+    .filter(([{ feature }]) => !isPassageRoom(feature.tags) || isPlace(feature))
+    .map((floors) => draftOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached }, spotsOf));
+}

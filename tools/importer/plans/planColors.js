@@ -1,17 +1,17 @@
-// Soft enough that the maroon route, the amber destination and the labels stand out on them.
+// Soft enough that the route, the amber destination and the labels stand out on them.
 export const planColors = {
   slab: '#e2dedf',
   hall: '#ffffff',
   hallEdge: '#cbbfbd',
   wall: '#7d666a',
-  outerWall: '#6b2a37',
+  outerWall: '#5a4d50',
   rail: '#b5a5a7',
   obstacle: '#e2dedf',
   shaft: '#efecee',
   tread: '#9d8d91',
   lift: '#d9dcea',
   liftMark: '#59607f',
-  entrance: '#912338',
+  entrance: '#3f3638',
   room: '#f5efe8',
   byCategory: { lectureHall: '#f5dbdf', lab: '#dbe9ea', office: '#f9edd3' },
   byType: {

@@ -1,8 +1,10 @@
 import { getOrAdd, groupBy, unique } from '../../collections.js';
+import { squareAround } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
-import { widthOf } from '../indoor/flights.js';
+import { widthOf } from '../obstacles/areas.js';
 import { pointsOf } from '../read/features.js';
-import { accessOf, isSet } from '../tags/access.js';
+import { isSteps, passageOf } from '../tags/passage.js';
+import { isSet } from '../tags/values.js';
 
 /** Identifies a place by where it is, since its id may change before its plan is drawn. */
 export const placeKey = ({ level, centroid }) => `${level}@${centroid}`;
@@ -28,50 +30,46 @@ function buildingsOf(feature, { block }) {
   return unique(pointsOf(feature).map(block.buildingAt));
 }
 
-function sketchStorey(storey, sketchOf, keyOfRoom) {
+function sketchStorey({ storey, hallFeatures, spaces, spaceAt }, sketchOf, keyOfRoom) {
   const add = (list, feature, item) =>
     buildingsOf(feature, storey).forEach((building) => sketchOf(building)[list].push(item));
-  for (const hall of storey.hallFeatures.filter(({ tags }) => accessOf(tags) !== 'closed'))
+  for (const hall of hallFeatures.filter(({ tags }) => passageOf(tags).access !== 'closed'))
     add('halls', hall, hall.polygon);
   for (const way of storey.withRole('way')) add('lines', way, way.line);
-  for (const space of storey.spaces) {
+  for (const space of spaces) {
     const { kind, feature, polygon, shaft, isWalled } = space;
     if (kind === 'room') add('rooms', feature, { polygon, placeKey: keyOfRoom.get(space) });
     if (kind === 'shaft') add('shafts', feature, { polygon, role: shaft.role, isWalled });
   }
   for (const lift of storey
     .withRole('lift')
-    .filter(({ polygon, at }) => !polygon && storey.spaceAt(at)?.kind !== 'shaft')) {
-    const [x, y] = lift.at;
-    const square = [
-      [x - 0.8, y - 0.8],
-      [x + 0.8, y - 0.8],
-      [x + 0.8, y + 0.8],
-      [x - 0.8, y + 0.8],
-    ];
-    if (storey.block.isInside(lift.at))
-      sketchOf(storey.block.buildingAt(lift.at)).shafts.push({ polygon: [square], role: 'lift' });
+    .filter(({ polygon, at }) => !polygon && spaceAt(at)?.kind !== 'shaft')) {
+    if (storey.isInside(lift.at))
+      sketchOf(storey.block.buildingAt(lift.at)).shafts.push({
+        polygon: squareAround(lift.at, 0.8),
+        role: 'lift',
+      });
   }
   for (const flight of storey.block.flights.filter(({ levels }) => levels.includes(storey.level))) {
     add('flights', flight, {
       line: flight.line,
       widthM: widthOf(flight),
-      hasSteps: flight.tags.highway === 'steps',
+      hasSteps: isSteps(flight.tags),
     });
   }
 }
 
-function addDetails(storey, sketches) {
+function addDetails(storey, ownDoorways, sketches) {
   const sketchOf = new Map(sketches.map((sketch) => [sketch.buildingId, sketch]));
   const add = (list, { building }, item) => sketchOf.get(building.id)?.[list].push(item);
   for (const slab of storey.withRole('slab')) add('slabs', slab, slab.polygon);
-  for (const obstacle of storey.withRole('obstacle')) add('obstacles', obstacle, obstacle.polygon);
+  for (const obstacle of storey.withRole('furniture')) add('obstacles', obstacle, obstacle.polygon);
   for (const wall of storey.withRole('wall')) {
     const lines = wall.line ? [wall.line] : wall.polygon.map((ring) => [...ring, ring[0]]);
     for (const line of lines)
       add('walls', wall, { line, isRail: wall.tags.barrier === 'handrail' });
   }
-  const doorways = createIndex(storey.doorways, ({ at }) => [at]);
+  const doorways = createIndex(ownDoorways, ({ at }) => [at]);
   for (const sketch of sketches) {
     const extent = [
       ...sketch.outline[0],
@@ -90,7 +88,8 @@ function addDetails(storey, sketches) {
 }
 
 /** The shapes on each floor of each building, in metres, as plain data. */
-export function sketchFloors(storeys, drafts, geometry) {
+export function sketchFloors({ interiors, doorways }, drafts, geometry) {
+  const doorwaysOf = groupBy(doorways, ({ storey }) => storey);
   const keyOfRoom = new Map(
     drafts.flatMap(({ spaces = [], storey, at }) =>
       spaces.map((space) => [
@@ -99,13 +98,14 @@ export function sketchFloors(storeys, drafts, geometry) {
       ]),
     ),
   );
-  return [...groupBy(storeys, ({ block }) => block).values()].flatMap((stack) =>
-    [...groupBy(stack, ({ floor }) => floor)].flatMap(([floor, layers]) => {
+  return [...groupBy(interiors, ({ storey }) => storey.block).values()].flatMap((stack) =>
+    [...groupBy(stack, ({ storey }) => storey.floor)].flatMap(([floor, layers]) => {
       const sketches = new Map();
       const sketchOf = (building) =>
         getOrAdd(sketches, building, () => emptySketch(building, floor));
-      for (const storey of layers) sketchStorey(storey, sketchOf, keyOfRoom);
-      for (const storey of layers) addDetails(storey, [...sketches.values()]);
+      for (const interior of layers) sketchStorey(interior, sketchOf, keyOfRoom);
+      for (const { storey } of layers)
+        addDetails(storey, doorwaysOf.get(storey) ?? [], [...sketches.values()]);
       return [...sketches.values()];
     }),
   );

@@ -1,7 +1,8 @@
+import { signedArea } from '../../../src/utils/rings.js';
 import { uniq } from 'es-toolkit';
 import { ascending } from '../../collections.js';
 import { InputError } from '../../InputError.js';
-import { areaOf, middleOf, signedArea } from '../geometry/polygons.js';
+import { areaOf, middleOf } from '../geometry/polygons.js';
 import { between, comparePoints } from '../geometry/vectors.js';
 import { parseLevels } from '../tags/levels.js';
 import { isAreaWhenClosed, roleOf } from '../tags/roles.js';

@@ -1,16 +1,11 @@
 import { ascending, unique } from '../../collections.js';
 import { InputError } from '../../InputError.js';
+import { toPlainSigns } from './values.js';
 
 export const MAX_LEVELS = 200;
 
 const NUMBER = '[-+]?\\d{1,15}(?:\\.\\d+)?';
 const LEVEL_OR_RANGE = new RegExp(`^(${NUMBER})(?: ?- ?(${NUMBER}))?$`);
-
-const toPlainSigns = (text) =>
-  text
-    .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/٫/g, '.');
 
 function expand(part) {
   const match = LEVEL_OR_RANGE.exec(part);
@@ -43,3 +38,7 @@ export function parseLevels(text) {
 
 /** The floor that a level belongs to: a half level counts as the floor below it. */
 export const floorOf = Math.floor;
+
+/** Whether a feature stands on a level. One with no level stands on the ground. */
+export const standsOn = ({ levels }, level) =>
+  levels.length ? levels.includes(level) : level === 0;

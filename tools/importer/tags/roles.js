@@ -1,25 +1,37 @@
-import { isRamp, isSet, isSolidBarrier } from './access.js';
+import { barrierKindOf, isLooseGround, isSteps, stopsSomeone } from './passage.js';
 import { typeOf } from './placeKinds.js';
+import { isPlainRoom, kindNamed, shaftKindTagged } from './spaceKinds.js';
+import { isSet } from './values.js';
+import { edgeKindOf, isRamp, isRoad } from './wayTraits.js';
 
-const WALKED = ['footway', 'path', 'pedestrian', 'corridor', 'steps', 'cycleway', 'bridleway'];
-const ROADS =
-  /^(service|track|road|living_street|residential|unclassified|(tertiary|secondary|primary|trunk)(_link)?)$/;
+const WALKED =
+  /^(footway|path|pedestrian|corridor|steps|escalator|cycleway|bridleway|platform|construction)$/;
 const GREEN = {
   landuse: ['grass', 'forest', 'meadow', 'flowerbed', 'recreation_ground', 'village_green'],
   leisure: ['garden', 'park', 'pitch'],
   natural: ['wood', 'scrub', 'grassland'],
 };
+const HALLS = ['corridor', 'area'];
+// With one of these, `wheelchair` and `access` tell of that thing and not of the ground under it.
+const THING_KEYS =
+  /^(amenity|shop|office|craft|tourism|leisure|landuse|natural|healthcare|historic|man_made|emergency|power|railway|public_transport|club|sport|building.*|addr:.*|disused:(?!highway).*)$/;
+// Values that are known to make no difference to a walker.
+const IGNORED = {
+  highway:
+    /^(crossing|traffic_\w+|street_lamp|stop|give_way|turning_\w+|mini_roundabout|speed_\w+|milestone|motorway\w*|bus_stop|busway|proposed|no)$/,
+  indoor: /^(yes|no|column)$/,
+  barrier: /^no$/,
+};
 
-export const isRoad = (tags) => ROADS.test(tags.highway);
+const isWalked = (tags) => WALKED.test(tags.highway);
 
 export const isSite = (tags) =>
   ['university', 'college', 'school'].includes(tags.amenity) || tags.landuse === 'education';
 
 /** What an area outdoors is drawn as, if anything. */
 export function groundKindOf(tags) {
-  if (WALKED.includes(tags.highway) || tags['area:highway'] || tags.place === 'square') {
-    return 'square';
-  }
+  const isPaving = isWalked(tags) || isRoad(tags) || tags['area:highway'];
+  if (isPaving || tags.place === 'square') return 'square';
   if (tags.natural === 'water' || tags.amenity === 'fountain' || tags.leisure === 'swimming_pool') {
     return 'water';
   }
@@ -31,55 +43,85 @@ export function groundKindOf(tags) {
 /** Whether a line that ends where it starts is an area, and not a loop. */
 export function isAreaWhenClosed(tags) {
   if (tags.area) return tags.area !== 'no';
-  if (isSet(tags.building) || ['room', 'area', 'corridor'].includes(tags.indoor)) return true;
-  if (tags.highway) return tags.highway === 'elevator';
-  return tags.indoor !== 'wall' && (!isSolidBarrier(tags) || Boolean(groundKindOf(tags)));
+  if (isSet(tags.building) || ['room', ...HALLS].includes(tags.indoor)) return true;
+  // Spiral stairs may be a loop, but then they rise.
+  if (tags.highway === 'steps') return !tags.incline && !tags.conveying;
+  if (tags.highway) return edgeKindOf(tags) === 'elevator';
+  return tags.indoor !== 'wall' && (!tags.barrier || Boolean(groundKindOf(tags)));
 }
-
-const isLift = (tags) => tags.highway === 'elevator' || ['elevator', 'lift'].includes(tags.room);
-
-const isStairwell = (tags) =>
-  isSet(tags.stairs) || ['stairs', 'staircase', 'stairwell'].includes(tags.room);
 
 const isRoom = (tags) => tags.indoor === 'room' || isSet(tags.room);
 
+/** Whether a shape says only that someone cannot pass there. */
+const isBareRestriction = (tags) =>
+  !Object.keys(tags).some((key) => THING_KEYS.test(key)) && stopsSomeone(tags);
+
+function shaftRoleOf(tags) {
+  const isIndoorSteps = isSteps(tags) && isSet(tags.indoor);
+  const named = isPlainRoom(tags) && kindNamed(tags) !== 'corridor' ? kindNamed(tags) : undefined;
+  return shaftKindTagged(tags) ?? (isIndoorSteps ? 'stairwell' : named);
+}
+
 function roleOfArea(tags) {
-  if (isLift(tags)) return 'lift';
-  if (isStairwell(tags) || (tags.highway === 'steps' && isSet(tags.indoor))) return 'stairwell';
-  if (['corridor', 'area'].includes(tags.indoor) || tags.highway === 'corridor') {
-    if (tags.amenity === 'bench') return 'obstacle';
+  // A table of rooms may name each one's building in a column called `building`.
+  const isBuilding =
+    isSet(tags.building) && !tags.highway && !(tags.level && (tags.room || tags.stairs));
+  const shaft = shaftRoleOf(tags);
+  if (shaft && (!isBuilding || isSet(tags.indoor))) return shaft;
+  if (HALLS.includes(tags.indoor) || tags.highway === 'corridor') {
+    if (tags.amenity === 'bench') return 'furniture';
     return isRamp(tags) ? 'slope' : 'hall';
   }
-  if (tags.indoor === 'room') return 'room';
-  if (tags.indoor === 'level') return 'slab';
-  if (tags.indoor === 'column') return 'obstacle';
-  if (tags.indoor === 'wall') return 'wall';
-  if (isSet(tags.building)) return 'building';
+  const role = { room: 'room', level: 'slab', column: 'furniture', wall: 'wall' }[tags.indoor];
+  if (typeof role === 'string') return role;
+  if (isBuilding) return 'building';
   if (isRoom(tags)) return 'room';
-  if (isSet(tags.indoor) && WALKED.includes(tags.highway)) return 'hall';
+  if (isSet(tags.indoor) && isWalked(tags)) return isRamp(tags) ? 'slope' : 'hall';
   if (groundKindOf(tags) || typeOf(tags)) return 'ground';
-  return isSolidBarrier(tags) ? 'barrier' : undefined;
+  if (isLooseGround(tags) || tags.landuse === 'construction') return 'restriction';
+  if (isSet(tags.barrier)) return 'barrier';
+  return isBareRestriction(tags) ? 'restriction' : undefined;
 }
 
 function roleOfLine(tags) {
-  if (WALKED.includes(tags.highway) || isRoad(tags)) return 'way';
+  if (isWalked(tags) || isRoad(tags) || edgeKindOf(tags) === 'elevator') return 'way';
   if (tags.indoor === 'corridor') return 'way';
-  if (tags.indoor === 'wall' || (isSolidBarrier(tags) && tags.level)) return 'wall';
-  if (isSolidBarrier(tags)) return 'barrier';
-  return ['room', 'area'].includes(tags.indoor) || isSet(tags.building) ? 'unclosed' : undefined;
+  if (tags.indoor === 'wall') return 'wall';
+  if (['room', 'area'].includes(tags.indoor) || isSet(tags.building)) return 'unclosed';
+  const isStep = !tags.highway && (tags.kerb || tags.step_count) && isBareRestriction(tags);
+  return isSet(tags.barrier) || isStep ? 'barrier' : undefined;
 }
 
 function roleOfPoint(tags) {
-  if (isLift(tags) && !tags.door) return 'lift';
+  const shaft = shaftKindTagged(tags);
+  if (shaft === 'lift' && !tags.door) return 'lift';
   // door=no is an opening with no leaf.
-  if (!tags.barrier && (tags.door || tags.indoor === 'door')) return 'door';
-  if (isSet(tags.entrance) && tags.barrier !== 'gate') return 'door';
-  if (isStairwell(tags)) return 'stairwell';
-  if (tags.barrier || tags.kerb) return 'gate';
+  const isDoor = tags.barrier ? tags.barrier === 'door' : tags.door || tags.indoor === 'door';
+  if (isDoor || isSet(tags.entrance)) return 'door';
+  if (shaft) return 'stairwell';
+  if (isSet(tags.barrier) || tags.kerb || isSteps(tags)) return 'gate';
   if (isRoom(tags) || typeOf(tags) || tags.office) return 'spot';
+  if (isBareRestriction(tags)) return 'gate';
   return isSet(tags.qr) ? 'sign' : undefined;
 }
 
+const ROLE_BY_SHAPE = { Point: roleOfPoint, LineString: roleOfLine, Polygon: roleOfArea };
+
+/** The `key=value` of each tag that might matter to a walker, on a shape that nothing else explains. */
+const unexplainedTagsOf = (tags) =>
+  Object.keys(IGNORED)
+    .filter((key) => tags[key] && !IGNORED[key].test(tags[key]))
+    .map((key) => `${key}=${tags[key]}`);
+
 /** What a tagged shape is to the importer, or undefined where it is of no use. */
 export const roleOf = (tags, geometryType) =>
-  ({ Point: roleOfPoint, LineString: roleOfLine, Polygon: roleOfArea })[geometryType](tags);
+  ROLE_BY_SHAPE[geometryType](tags) ?? (unexplainedTagsOf(tags).length ? 'unread' : undefined);
+
+const isReadAlone = (key, value) =>
+  key === 'barrier'
+    ? barrierKindOf({ barrier: value })
+    : Object.values(ROLE_BY_SHAPE).some((roleOfShape) => roleOfShape({ [key]: value }));
+
+/** A feature's `indoor`, `barrier` and `highway` tags that the importer does not read, as `key=value`. */
+export const unreadTagsOf = ({ role, tags }) =>
+  unexplainedTagsOf(tags).filter((tag) => role === 'unread' || !isReadAlone(...tag.split('=')));

@@ -1,5 +1,7 @@
-import { isSet } from '../tags/access.js';
-import { groundKindOf, isRoad } from '../tags/roles.js';
+import { isSteps } from '../tags/passage.js';
+import { groundKindOf } from '../tags/roles.js';
+import { isSet } from '../tags/values.js';
+import { isRoad } from '../tags/wayTraits.js';
 
 // Later kinds are drawn over earlier ones.
 const KINDS = [
@@ -14,17 +16,18 @@ const KINDS = [
   'otherBuilding',
 ];
 
-const kindOfWay = (tags) => (isRoad(tags) ? 'road' : tags.highway === 'steps' ? 'steps' : 'path');
+const kindOfWay = (tags) => (isRoad(tags) ? 'road' : isSteps(tags) ? 'steps' : 'path');
 
 /** What the map draws under the campus's own buildings, as GeoJSON. */
-export function groundOf(features, { neighbours, outdoorWays }, geometry) {
-  const areas = features
-    .filter(({ role, tags }) => role === 'ground' && groundKindOf(tags))
+export function groundOf({ buildings, outdoors }, geometry) {
+  const areas = outdoors.areas
+    .filter(({ tags }) => groundKindOf(tags))
     .map((area) => ({ ...area, kind: groundKindOf(area.tags) }));
-  const ways = outdoorWays
+  const ways = outdoors.ways
+    .filter(({ tags }) => tags.highway !== 'construction')
     .filter(({ tags }) => !isSet(tags.tunnel) || tags.tunnel === 'building_passage')
     .map((way) => ({ ...way, kind: kindOfWay(way.tags) }));
-  const others = neighbours.map((building) => ({ ...building, kind: 'otherBuilding' }));
+  const others = buildings.neighbours.map((building) => ({ ...building, kind: 'otherBuilding' }));
   return {
     type: 'FeatureCollection',
     features: [...areas, ...ways, ...others]

@@ -19,59 +19,59 @@ const NARROWEST_OPENING_M = 0.45;
 const WALL_STEP_M = 0.25;
 
 /** The space that lies beyond a wall at `at`, and the first point inside it. */
-export function spaceBeyond(storey, at, direction, { acrossGaps = false } = {}) {
+export function spaceBeyond(interior, at, direction, { acrossGaps = false } = {}) {
   for (const depth of acrossGaps ? [...WALL_DEPTHS_M, ...GAP_DEPTHS_M] : WALL_DEPTHS_M) {
     const inside = moved(at, direction, depth);
-    const space = storey.spaceAt(inside);
+    const space = interior.spaceAt(inside);
     if (!space) continue;
     if (depth <= WALL_DEPTHS_M.at(-1)) return { space, inside };
-    const isOpen = storey.walls.isClear(moved(at, direction, WALL_DEPTHS_M[0]), inside);
+    const isOpen = interior.walls.isClear(moved(at, direction, WALL_DEPTHS_M[0]), inside);
     return space.kind === 'hall' && isOpen ? { space, inside } : undefined;
   }
   return undefined;
 }
 
 /** The hall or stairwell that holds a point, or lies within `reachM` with no wall between. */
-export function spaceNear(storey, at, reachM) {
-  const holder = storey.spaceAt(at);
+export function spaceNear(interior, at, reachM) {
+  const holder = interior.spaceAt(at);
   const isWalked = (space) => space && space.kind !== 'room';
   if (isWalked(holder) && nearestOnOutline(holder.polygon, at).distance > 0.05) {
     return { space: holder, inside: at };
   }
-  const found = storey.edges.near(at, reachM).flatMap(({ segment, point }) => {
+  const found = interior.borders.near(at, reachM).flatMap(({ segment, point }) => {
     const inside = moved(point, leftOf(directionTo(...segment)), WALL_DEPTHS_M[0]);
-    const space = storey.spaceAt(inside);
+    const space = interior.spaceAt(inside);
     const start = moved(at, directionTo(at, inside), 0.06);
-    return isWalked(space) && storey.walls.isClear(start, inside) ? [{ space, inside }] : [];
+    return isWalked(space) && interior.walls.isClear(start, inside) ? [{ space, inside }] : [];
   });
   return minBy(found, ({ inside }) => distance(at, inside));
 }
 
 /** How a terminal that stands in no space would reach the drawn lines. */
-export const planLineSpur = (storey, terminal, reachM = LINE_REACH_M) =>
-  planSpur(terminal, storey.lines.tracks, storey.walls, reachM);
+export const planLineSpur = (interior, terminal, reachM = LINE_REACH_M) =>
+  planSpur(terminal, interior.lines.tracks, interior.walls, reachM);
 
-export const addLineSpur = (graph, storey, terminal, spur) =>
-  addSpur(graph, terminal, spur, storey.lines.tracks, storey.walls);
+export const addLineSpur = (graph, interior, terminal, spur) =>
+  addSpur(graph, terminal, spur, interior.lines.tracks, interior.walls);
 
-/** Joins a node to the space or the line around it. False where there is none. */
-export function joinPoint(graph, node, reachM, direction) {
-  const { storey, at } = node;
-  const ahead = direction && spaceBeyond(storey, at, direction);
+/**
+ * Joins a node to the line beside it, or makes it a terminal of the space around it.
+ * @returns {object[] | undefined} the terminals that are still to be wired; undefined where nothing is near
+ */
+export function joinPoint(graph, interior, node, reachM, direction) {
+  const { at } = node;
+  const ahead = direction && spaceBeyond(interior, at, direction);
   const isAhead =
     ahead &&
     ahead.space.kind !== 'room' &&
-    storey.walls.isClear(moved(at, direction, 0.06), ahead.inside);
-  const found = isAhead ? { ...ahead, direction } : spaceNear(storey, at, reachM);
-  if (found) {
-    found.space.terminals.push({ node, ...found });
-    return true;
-  }
+    interior.walls.isClear(moved(at, direction, 0.06), ahead.inside);
+  const found = isAhead ? { ...ahead, direction } : spaceNear(interior, at, reachM);
+  if (found) return [{ node, ...found }];
   const terminal = { node, inside: at };
-  const spur = planLineSpur(storey, terminal);
-  if (spur?.spot.distance < 0.05) graph.merge(node, storey.lines.tracks.nodeAt(spur.spot, 0.05));
-  else if (spur) addLineSpur(graph, storey, terminal, spur);
-  return Boolean(spur);
+  const spur = planLineSpur(interior, terminal);
+  if (spur?.spot.distance < 0.05) graph.merge(node, interior.lines.tracks.nodeAt(spur.spot, 0.05));
+  else if (spur) addLineSpur(graph, interior, terminal, spur);
+  return spur && [];
 }
 
 /**
@@ -79,15 +79,15 @@ export function joinPoint(graph, node, reachM, direction) {
  * The neighbour is undefined where nothing is drawn there. Drawn walls are left out.
  * @returns {{ neighbour?: object, at: number[], outward: number[], lengthM: number }[]}
  */
-export function sharedWalls(storey, space) {
+export function sharedWalls(interior, space) {
   const stretches = [];
   for (const [a, b] of segmentsOfRings(space.polygon)) {
     const outward = reversed(leftOf(directionTo(a, b)));
     const count = Math.ceil(distance(a, b) / WALL_STEP_M);
     const neighbours = Array.from({ length: count }, (_, i) => {
       const at = between(a, b, (i + 0.5) / count);
-      const isWalledOff = !space.isWalled && storey.wallLines.near(at, 0.15).length;
-      return isWalledOff ? space : spaceBeyond(storey, at, outward)?.space;
+      const isWalledOff = !space.isWalled && interior.wallLines.near(at, 0.15).length;
+      return isWalledOff ? space : spaceBeyond(interior, at, outward)?.space;
     });
     let start = 0;
     neighbours.forEach((neighbour, i) => {

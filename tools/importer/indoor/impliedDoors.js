@@ -1,0 +1,77 @@
+// Doors that are not drawn, where a line that is drawn shows the way through.
+import { createIndex } from '../geometry/spatialIndex.js';
+import { directionTo, moved, reversed } from '../geometry/vectors.js';
+import { addDoor } from './doors.js';
+import { findDoorway, leadsSomewhere, sideOf } from './doorways.js';
+
+const SAME_DOOR_M = 0.75;
+const SAME_ENTRANCE_M = 2;
+const AT_WALL_M = 0.5;
+
+/** Goes through `points`, and leaves out those near a doorway that is known or was just found. */
+function findNewDoorways(points, known, withinM, doorwayAt) {
+  const index = createIndex(known, ({ at }) => [at]);
+  const near = createIndex(points, ({ at }) => [at]);
+  const done = new Set();
+  return points.flatMap((point) => {
+    if (done.has(point) || index.around([point.at], withinM).length) return [];
+    const doorway = doorwayAt(point);
+    if (!doorway) return [];
+    for (const other of near.around([point.at], withinM)) done.add(other);
+    return [doorway];
+  });
+}
+
+/**
+ * A line through a wall is the door of a room that has none. Where the rooms have doors of their
+ * own, the line may be a slip, so it is a last resort.
+ */
+export function addDoorsOnLines(graph, interior, mapped) {
+  const entered = new Set(mapped.doors.flatMap(({ ends }) => ends.map(({ space }) => space)));
+  const points = interior.cuts.map((at) => ({ at }));
+  const doorways = findNewDoorways(points, mapped.doorways, SAME_DOOR_M, ({ at }) => {
+    const doorway = findDoorway(interior, { at, tags: {} });
+    const isWay = doorway?.sides.every(leadsSomewhere);
+    return isWay && !doorway.sides.every((side) => side.isOutdoors) ? doorway : undefined;
+  });
+  const isCertain = ({ sides }) => {
+    const walled = sides
+      .map(({ space }) => space)
+      .filter((space) => space && space.kind !== 'hall');
+    return !walled.length || !walled.every((space) => entered.has(space));
+  };
+  const doors = doorways.map((doorway) =>
+    addDoor(
+      graph,
+      interior,
+      doorway,
+      isCertain(doorway) ? {} : { isLastResort: true, guess: 'lineThroughWall' },
+    ),
+  );
+  return { doors, doorways: doorways.filter(isCertain) };
+}
+
+/** The doorway where a path from outdoors meets a corridor, at the outer wall or under the roof. */
+function doorwayAtPathEnd(interior, { at, next }) {
+  const outward = directionTo(at, next);
+  if (interior.storey.facades.near(at, AT_WALL_M).length) {
+    const doorway = findDoorway(interior, { at, tags: { entrance: 'yes' } });
+    const isWayIn =
+      doorway?.sides.some((side) => side.isOutdoors) &&
+      doorway.sides.some(({ space, spur }) => spur || space?.kind === 'hall');
+    return isWayIn ? doorway : undefined;
+  }
+  if (interior.spaceAt(moved(at, outward, AT_WALL_M))) return undefined;
+  const inner = sideOf(interior, at, reversed(outward));
+  const touches = inner.space?.kind === 'hall' || inner.spur?.spot.distance < AT_WALL_M;
+  const outer = { direction: outward, inside: at, isOutdoors: true };
+  return touches ? { at, sides: [inner, outer] } : undefined;
+}
+
+/** A path that ends at a corridor with no door may be a way in, and is taken where there is no other. */
+export const addDoorsAtPathEnds = (graph, interior, doorways) =>
+  findNewDoorways(interior.paths.ends, doorways, SAME_ENTRANCE_M, (end) =>
+    doorwayAtPathEnd(interior, end),
+  ).map((doorway) =>
+    addDoor(graph, interior, doorway, { isLastResort: true, guess: 'pathAtWall' }),
+  );

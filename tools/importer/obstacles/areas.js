@@ -1,0 +1,130 @@
+// Obstacles from ground that stops someone: areas, and the ground that steps and other ways cover.
+import { contains, segmentsOf, thicken } from '../geometry/polygons.js';
+import { createWalls } from '../geometry/spatialIndex.js';
+import {
+  directionTo,
+  distance,
+  endsOfLine,
+  leftOf,
+  moved,
+  reversed,
+  segmentsOfLine,
+  skewOf,
+} from '../geometry/vectors.js';
+import { endsOf } from '../graph/Graph.js';
+import {
+  crossingOf,
+  isLooseGround,
+  isOutOfUse,
+  isSteps,
+  OPEN_TO_ALL,
+  passageOf,
+  stopsMore,
+} from '../tags/passage.js';
+import { groundKindOf } from '../tags/roles.js';
+import { metresOf } from '../tags/values.js';
+import { edgeKindOf, inclineOf, isRoad } from '../tags/wayTraits.js';
+import { levelWith, patchesOfArea, patchOfSegment, sparesRamps } from './obstacle.js';
+
+const USUAL_WIDTH_M = 1.5;
+const WIDEST_WAY_M = 100;
+export const WIDEST_CORRIDOR_M = 6;
+const OVERLAP_WIDTH_M = 0.5;
+const OVERLAP_SKEW = Math.sin(Math.PI / 12);
+const LANDING_M = 0.3;
+
+export const widthOf = ({ tags }) => Math.min(metresOf(tags.width) || USUAL_WIDTH_M, WIDEST_WAY_M);
+
+/** The segment from side to side of a corridor or narrow square that passes through `at`. */
+export function spanAcross(surface, at, across) {
+  const walls = createWalls(segmentsOf([surface]));
+  const ends = [across, reversed(across)].map((side) =>
+    moved(at, side, walls.freeRun(at, side, WIDEST_CORRIDOR_M) + 0.1),
+  );
+  return distance(...ends) <= WIDEST_CORRIDOR_M + 0.25 ? ends : undefined;
+}
+
+/** The ground that a way covers. With no width given, it fills a corridor that it lies in. */
+export function footprintOf(way, surfaces) {
+  const { line, tags, at } = way;
+  const surface = !tags.width && surfaces.find(({ polygon }) => contains(polygon, at));
+  const left = leftOf(directionTo(...endsOfLine(line)));
+  const span = surface && spanAcross(surface, at, left);
+  if (!span) return thicken([line], widthOf(way));
+  const offCentreM = (distance(at, span[0]) - distance(at, span[1])) / 2;
+  return thicken([line.map((point) => moved(point, left, offCentreM))], distance(...span));
+}
+
+function upwardOf({ line, tags }) {
+  const incline = inclineOf(tags);
+  const direction = incline && directionTo(...endsOfLine(line));
+  return incline === 'down' ? reversed(direction) : direction;
+}
+
+/** On a lawn or a car park, `access` and `surface` say nothing of the paths that cross it. */
+function passageOverArea({ role, tags }) {
+  if (role === 'building') return crossingOf({ building: 'mosque' });
+  if (role !== 'ground' || groundKindOf(tags) === 'square') return crossingOf(tags);
+  const isShut = isOutOfUse(tags) || (groundKindOf(tags) === 'green' && tags.access === 'no');
+  return isShut && groundKindOf(tags) !== 'site' ? passageOf(tags) : OPEN_TO_ALL;
+}
+
+/** @param {{ indoors: boolean, outdoors: boolean }} where which edges the area can hold */
+export function obstaclesOfArea(feature, where) {
+  const passage = passageOverArea(feature);
+  if (!stopsMore(passage, OPEN_TO_ALL)) return [];
+  const isLevel = levelWith(feature, where);
+  // A hall that is not public is a space of its own, so only the lines drawn over it need telling.
+  const isOwnSpace = feature.building && passage.access !== 'public';
+  const holds = (edge) =>
+    isLevel(edge) &&
+    !sparesRamps(passage, edge) &&
+    !(isOwnSpace && !edge.traits.isDrawn && passage.stepFree) &&
+    !(isLooseGround(feature.tags) && edge.traits.hasOwnSurface);
+  const fields = { feature, passage, holds, isSteps: isSteps(feature.tags) };
+  return patchesOfArea([feature.polygon]).map((polygon) => ({ ...fields, polygon }));
+}
+
+/** A path that is drawn along a stricter one takes on its passage. */
+const overlapsOf = (way, fields, isLevel) =>
+  segmentsOfLine(way.line).flatMap((segment) =>
+    patchesOfArea(patchOfSegment(segment, OVERLAP_WIDTH_M)).map((polygon) => ({
+      ...fields,
+      polygon,
+      holds: (edge) =>
+        edge.traits.isDrawn && isLevel(edge) && skewOf(segment, endsOf(edge)) < OVERLAP_SKEW,
+    })),
+  );
+
+/** A path that is drawn across the middle of a flight has steps in its way. */
+function middlesOf({ line }, fields, isCrossing) {
+  const inFrom = (end, next) =>
+    moved(end, directionTo(end, next), Math.min(LANDING_M, distance(end, next) / 2));
+  const middle = [inFrom(line[0], line[1]), ...line.slice(1, -1), inFrom(line.at(-1), line.at(-2))];
+  const holds = (edge) => edge.traits.isDrawn && isCrossing(edge);
+  return patchOfSegment(middle).map((polygon) => ({ ...fields, polygon, holds }));
+}
+
+/** @param {object[]} surfaces the halls or squares that the way may lie in */
+export function obstaclesOfWay(way, surfaces, where) {
+  const { tags } = way;
+  const passage = passageOf(tags);
+  if (!stopsMore(passage, OPEN_TO_ALL) || isRoad(tags) || edgeKindOf(tags) === 'elevator')
+    return [];
+  const isOnLevel = levelWith(way, where);
+  const isLevel = (edge) => isOnLevel(edge) && !sparesRamps(passage, edge);
+  const fields = { feature: way, passage, isSteps: isSteps(tags), upward: upwardOf(way) };
+  const hasWidth = metresOf(tags.width) > USUAL_WIDTH_M;
+  // A rough path of unknown width across a square leaves the rest of the square as it is.
+  const coversGround = fields.isSteps || hasWidth || where.indoors;
+  const meetsAtEnd = (edge) =>
+    endsOf(edge).some((at) => endsOfLine(way.line).some((end) => distance(at, end) < LANDING_M));
+  const isCrossing = (edge) => isLevel(edge) && !meetsAtEnd(edge);
+  const holds = (edge) => (edge.traits.isDrawn ? hasWidth && isCrossing(edge) : isLevel(edge));
+  const footprints = coversGround ? patchesOfArea(footprintOf(way, surfaces)) : [];
+  return [
+    ...overlapsOf(way, fields, isLevel),
+    ...(fields.isSteps ? middlesOf(way, fields, isCrossing) : []),
+    ...footprints.map((polygon) => ({ ...fields, polygon, holds })),
+  ];
+}

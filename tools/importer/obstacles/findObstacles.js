@@ -1,0 +1,62 @@
+import { createBuildingFinder } from '../layout/buildings.js';
+import { standsOn } from '../tags/levels.js';
+import { barrierKindOf, isPrayerHall } from '../tags/passage.js';
+import { groundKindOf } from '../tags/roles.js';
+import { isSet } from '../tags/values.js';
+import { obstaclesOfArea, obstaclesOfWay } from './areas.js';
+import { obstaclesOfBarriers } from './barriers.js';
+import { createGateReader, obstaclesOfPoints } from './checkpoints.js';
+import { indexObstacles } from './obstacle.js';
+
+const INDOORS = { indoors: true };
+const OUTDOORS = { outdoors: true };
+
+function indoorObstacles(indoors) {
+  const halls = indoors.filter(({ role }) => role === 'hall');
+  const hallsAround = (way) => halls.filter((hall) => standsOn(hall, way.levels[0] ?? 0));
+  return [
+    ...halls.flatMap((hall) => obstaclesOfArea(hall, INDOORS)),
+    ...indoors
+      .filter(({ role, ownLevels }) => role === 'way' && ownLevels.length < 2)
+      .flatMap((way) => obstaclesOfWay(way, hallsAround(way), INDOORS)),
+  ];
+}
+
+/**
+ * Everything that stops someone on open floor, on a square or on a drawn path. Doors and shafts
+ * are not among them: they are ways of their own, with their own passage.
+ */
+export function findObstacles(features, { buildings, indoors, outdoors }) {
+  const withRole = (...roles) => features.filter(({ role }) => roles.includes(role));
+  const mappedAt = createBuildingFinder([...new Set(indoors.map(({ building }) => building))]);
+  const whereOf = ({ role, at, levels }) => ({
+    outdoors: true,
+    indoors: role !== 'ground' && (levels.length > 0 || Boolean(mappedAt(at))),
+  });
+  const squares = outdoors.areas.filter(({ tags }) => groundKindOf(tags) === 'square');
+  const points = withRole('gate', 'door');
+  const lines = withRole('barrier');
+  const readGate = createGateReader(buildings);
+  const barriers = obstaclesOfBarriers(
+    [...lines, ...outdoors.areas.filter(({ tags }) => isSet(tags.barrier))],
+    [...points, ...lines.filter(({ tags }) => barrierKindOf(tags) === 'open')],
+    whereOf,
+    readGate,
+  );
+  const mosques = withRole('building').filter(({ tags }) => isPrayerHall(tags));
+  return indexObstacles([
+    ...indoorObstacles(indoors),
+    ...withRole('restriction').flatMap((area) => obstaclesOfArea(area, whereOf(area))),
+    ...outdoors.areas.flatMap((area) => obstaclesOfArea(area, OUTDOORS)),
+    ...mosques.flatMap((mosque) => obstaclesOfArea(mosque, { ...INDOORS, ...OUTDOORS })),
+    ...outdoors.ways.flatMap((way) => obstaclesOfWay(way, squares, OUTDOORS)),
+    ...barriers.obstacles,
+    ...obstaclesOfPoints(points, {
+      ways: outdoors.ways,
+      squares,
+      buildings,
+      gatesInLines: barriers.gatesInLines,
+      readGate,
+    }),
+  ]);
+}

@@ -1,0 +1,26 @@
+import { groupBy, longest } from '../../collections.js';
+import { toPlainSigns } from '../tags/values.js';
+
+/** A feature's `level:ref` names one floor, or each of its levels in turn. */
+function namedLevelsOf({ tags, ownLevels, role }) {
+  const refs = tags['level:ref']?.split(/[;؛]/).map((ref) => toPlainSigns(ref.trim())) ?? [];
+  if (refs.length !== ownLevels.length) return [];
+  return ownLevels.map((level, i) => ({ level, ref: refs[i], isOfFloor: role === 'slab' }));
+}
+
+/**
+ * What a building's own signs call its floors, by level, where that is not the level itself. The
+ * floor's outline has the say, and otherwise most of the things on it.
+ */
+export function floorRefsOf(features, floors) {
+  const named = groupBy(features.flatMap(namedLevelsOf), ({ level }) => level);
+  const entries = floors.flatMap((level) => {
+    const votes = named.get(level) ?? [];
+    const { ref } =
+      votes.find(({ isOfFloor }) => isOfFloor) ??
+      longest([...groupBy(votes, (vote) => vote.ref).values()])?.[0] ??
+      {};
+    return ref && ref !== String(level) ? [[level, ref]] : [];
+  });
+  return entries.length ? Object.fromEntries(entries) : undefined;
+}

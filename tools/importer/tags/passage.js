@@ -1,0 +1,143 @@
+// The one place that decides who may pass a thing, whether it is a point, a line, an area or a shaft.
+import { typeOf } from './placeKinds.js';
+import { isSet, metresOf, numberOf, percentOf } from './values.js';
+
+/**
+ * @typedef {object} Passage
+ * @property {'public' | 'private' | 'closed'} access a private way is used only where it is the only one
+ * @property {boolean} stepFree
+ */
+
+export const NARROWEST_STEP_FREE_M = 0.7;
+const HIGHEST_KERB_M = 0.03;
+const STEEPEST_PERCENT = 12.5;
+
+const words = (text) => text.split(/\s+/);
+
+/** What each `barrier` value is to a walker. Any other is taken as solid. */
+const BARRIERS = {
+  open: words(`gate door entrance opening lift_gate swing_gate sliding_gate sliding_beam wicket_gate
+    hampshire_gate bump_gate bollard block planter cycle_barrier motorcycle_barrier height_restrictor
+    toll_booth border_control checkpoint sally_port bus_trap sump_buster spikes no`),
+  stepped: words(`turnstile full-height_turnstile stile horse_stile kissing_gate step steps
+    cattle_grid chain rope log debris`),
+  kerb: ['kerb', 'curb'],
+  solid: words(`wall fence hedge retaining_wall city_wall handrail railing guard_rail cable_barrier
+    jersey_barrier ditch`),
+};
+const LOOSE_SURFACES = words(`sand gravel pebblestone shells woodchips grass mud dirt earth ground
+  soil unpaved rock stepping_stones snow ice`);
+const ROUGH = ['very_bad', 'horrible', 'very_horrible', 'impassable'];
+const LOW_KERBS = ['lowered', 'flush', 'no', 'none'];
+const WIDTH_KEYS = ['width', 'est_width', 'door:width', 'maxwidth', 'maxwidth:physical', 'opening'];
+const ACCESS_BY_STRICTNESS = ['public', 'private', 'closed'];
+const PRIVATE_ACCESS = ['private', 'delivery', 'staff', 'employees'];
+const OUT_OF_USE = ['disused', 'abandoned', 'construction'];
+const PASSED_THINGS = ['highway', 'entrance', 'door', 'stairs', 'indoor'];
+// On these, `barrier` tells of the fence around them or beside them.
+const FENCED_THINGS = ['highway', 'indoor', 'entrance', 'amenity', 'landuse', 'leisure', 'place'];
+
+/** @type {Passage} */
+export const OPEN_TO_ALL = { access: 'public', stepFree: true };
+
+/** `open`, `stepped`, `kerb` or `solid`; undefined for a value that is not known. */
+export const barrierKindOf = ({ barrier }) =>
+  Object.keys(BARRIERS).find((kind) => BARRIERS[kind].includes(barrier));
+
+export const isSolidBarrier = (tags) =>
+  Boolean(tags.barrier) && (barrierKindOf(tags) ?? 'solid') === 'solid';
+
+export const isKerb = (tags) => barrierKindOf(tags) === 'kerb';
+
+export const isSteps = (tags) =>
+  [tags.highway, tags['area:highway']].some((value) => value === 'steps' || value === 'escalator');
+
+export const isEmergencyExit = (tags) =>
+  [tags.entrance, tags.exit, tags.door, tags.access].includes('emergency');
+
+export const isPrayerHall = (tags) => typeOf(tags) === 'prayer' || tags.building === 'mosque';
+
+export const isLooseGround = (tags) => ['sand', 'beach', 'mud', 'scree'].includes(tags.natural);
+
+/** The narrowest width that the tags give, in metres; Infinity where they give none. */
+export const statedWidthOf = (tags) =>
+  Math.min(...WIDTH_KEYS.map((key) => metresOf(tags[key]) || Infinity));
+
+function hasHighKerb(tags) {
+  const heightM = metresOf(tags['kerb:height'] ?? (isKerb(tags) ? tags.height : undefined));
+  if (!Number.isNaN(heightM)) return heightM > HIGHEST_KERB_M + 1e-9;
+  return Boolean(tags.kerb || isKerb(tags)) && !LOW_KERBS.includes(tags.kerb);
+}
+
+const isSteep = ({ incline }) =>
+  Math.abs(percentOf(incline)) > STEEPEST_PERCENT || /steep/.test(incline);
+
+function isStepFree(tags) {
+  if (isSteps(tags) || ['no', 'limited'].includes(tags.wheelchair)) return false;
+  if (['yes', 'designated', 'only'].includes(tags.wheelchair)) return true;
+  return !(
+    tags.door === 'revolving' ||
+    barrierKindOf(tags) === 'stepped' ||
+    (tags.barrier && !barrierKindOf(tags)) ||
+    numberOf(tags.step_count) > 0 ||
+    hasHighKerb(tags) ||
+    isSteep(tags) ||
+    // A kerb's width is its own thickness.
+    (statedWidthOf(tags) < NARROWEST_STEP_FREE_M - 1e-9 && !isKerb(tags)) ||
+    LOOSE_SURFACES.includes(tags.surface) ||
+    isLooseGround(tags) ||
+    ROUGH.includes(tags.smoothness)
+  );
+}
+
+/** Disused, being built or always shut, which no `foot=yes` overrides. */
+export function isOutOfUse(tags) {
+  const isInState = (state) =>
+    (isSet(tags[state]) && tags[state] !== 'minor') ||
+    [tags.highway, tags.landuse, tags.building].includes(state) ||
+    PASSED_THINGS.some((key) => tags[`${state}:${key}`] && !tags[key]);
+  return (
+    OUT_OF_USE.some(isInState) ||
+    tags.locked === 'yes' ||
+    /^(24\/7 )?(closed|off)\b[^;]*$/.test(tags.opening_hours) ||
+    /^(closed|broken|out_of_(order|service))$/.test(tags.operational_status)
+  );
+}
+
+function accessOf(tags) {
+  const access = tags.foot ?? tags.access;
+  const isWall = barrierKindOf(tags) === 'solid' && !FENCED_THINGS.some((key) => tags[key]);
+  const isFastRoad = /^trunk/.test(tags.highway) && !isSet(tags.sidewalk);
+  if (isOutOfUse(tags) || ['no', 'use_sidepath'].includes(access)) return 'closed';
+  if ((isWall || isFastRoad) && !tags.foot) return 'closed';
+  const isBackDoor = ['service', 'garage'].includes(tags.entrance) && !access;
+  return PRIVATE_ACCESS.includes(access) || isBackDoor || isEmergencyExit(tags)
+    ? 'private'
+    : 'public';
+}
+
+/** @returns {Passage} who may pass a thing with these tags */
+export const passageOf = (tags) => ({ access: accessOf(tags), stepFree: isStepFree(tags) });
+
+const strictnessOf = ({ access }) => ACCESS_BY_STRICTNESS.indexOf(access);
+
+/** @returns {Passage} who may pass all of several things */
+export const strictestOf = (passages) => ({
+  access: ACCESS_BY_STRICTNESS[Math.max(0, ...passages.map(strictnessOf))],
+  stepFree: passages.every(({ stepFree }) => stepFree),
+});
+
+/** Who may walk across a room, hall or building on the way to somewhere else. */
+export const crossingOf = (tags) =>
+  strictestOf([
+    passageOf(tags),
+    isPrayerHall(tags) ? { access: 'private', stepFree: true } : OPEN_TO_ALL,
+  ]);
+
+/** Whether one passage stops someone whom another lets through. */
+export const stopsMore = (passage, other) =>
+  strictnessOf(passage) > strictnessOf(other) || (other.stepFree && !passage.stepFree);
+
+export const stopsSomeone = (tags) => stopsMore(passageOf(tags), OPEN_TO_ALL);
+
+export const isStricter = (tags, otherTags) => stopsMore(passageOf(tags), passageOf(otherTags));
