@@ -57,8 +57,8 @@ describe('the demo campus', () => {
 
   test('imports with no warning but for the rooms that only stairs reach', () => {
     const { report } = JSON.parse(readFileSync(`${DEMO_BUILD_DIR}/import.json`, 'utf8'));
-    expect(report.at(-1)).toBe('0 errors, 2 warnings.');
-    expect(checkCampus(campus).map(({ id }) => id)).toEqual(
+    expect(report.at(-1)).toBe('0 errors, 1 warning.');
+    expect(checkCampus(campus).findings.flatMap(({ barsWheelchairs }) => barsWheelchairs)).toEqual(
       STAIRS_ONLY.map((code) => placeWith(code).id),
     );
   });

@@ -13,7 +13,7 @@ describe.each([1, 2, 3])("the benchmark's campus from seed %i", (seed) => {
   });
 
   test('passes the data check, but for having no signs', () => {
-    const messages = new Set(checkCampus(campus).map(({ message }) => message));
+    const messages = new Set(checkCampus(campus).findings.map(({ message }) => message));
     expect([...messages]).toEqual(['The floor has no QR anchor']);
   });
 });

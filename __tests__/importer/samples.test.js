@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import { createRouter } from '../../src/services/index.js';
 import { haversineM, localPlane } from '../../src/utils/geo.js';
 import { importMaps } from '../../tools/importer/index.js';
-import { readOsm } from '../../tools/importer/read/osm.js';
+import { objectsInXml } from '../../tools/importer/read/osm/objects.js';
+import { osmShapes } from '../../tools/importer/read/osm/shapes.js';
 import { parseLevels } from '../../tools/importer/tags/levels.js';
 import { mapPositions } from '../support/drawnMap.js';
 import { describeWithSamples, importSample, sampleFile } from '../support/sampleCampus.js';
@@ -10,13 +11,12 @@ import { wallCrossings } from '../support/wallCrossings.js';
 
 /** The rooms, wall lines and doors as the file draws them, with nothing snapped or merged. */
 function sourceOf(name, plane) {
-  const shapes = readOsm(fs.readFileSync(sampleFile(name), 'utf8')).shapes.map(
-    ({ tags, type, coordinates }) => ({
-      type,
-      tags: Object.fromEntries(tags),
-      coordinates: mapPositions(coordinates, (position) => plane.toMetres(...position)),
-    }),
-  );
+  const objects = objectsInXml(fs.readFileSync(sampleFile(name), 'utf8'));
+  const shapes = osmShapes(objects, []).shapes.map(({ tags, type, coordinates }) => ({
+    type,
+    tags: Object.fromEntries(tags),
+    coordinates: mapPositions(coordinates, (position) => plane.toMetres(...position)),
+  }));
   const having = (isWanted) =>
     shapes.filter(isWanted).map((shape) => {
       const levels = [shape.tags.level, shape.tags.repeat_on].filter(Boolean).join(';');

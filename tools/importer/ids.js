@@ -24,10 +24,10 @@ export const slugOfPosition = (plane, at) =>
   );
 
 /**
- * Copies of `items`, each with an `id`: its first part, and further parts only where ids clash.
+ * A Map from each item to its id: its first part, and further parts only where ids clash.
  * @param {(item: object) => string[]} partsOf
  */
-export function withIds(items, partsOf) {
+export function idsOf(items, partsOf) {
   const ids = new Map();
   const settle = (group, count) => {
     const idOf = (item) => partsOf(item).slice(0, count).join('.');
@@ -37,6 +37,12 @@ export function withIds(items, partsOf) {
     }
   };
   settle(items, 1);
+  return ids;
+}
+
+/** Copies of `items`, each with its `id` from `idsOf`. */
+export function withIds(items, partsOf) {
+  const ids = idsOf(items, partsOf);
   return items.map((item) => ({ ...item, id: ids.get(item) }));
 }
 

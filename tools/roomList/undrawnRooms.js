@@ -1,7 +1,7 @@
 // A listed room that nobody has drawn is still a place, reached where its building is.
 import { groupBy } from '../collections.js';
 import { warning } from '../findings.js';
-import { assignIds, slugOf, slugOfName } from '../importer/ids.js';
+import { idsOf, slugOf, slugOfName } from '../importer/ids.js';
 import { withLabels } from '../importer/labels.js';
 import { asWritten } from '../placeFinder.js';
 import { rowSubject } from './row.js';
@@ -90,10 +90,11 @@ export function undrawnRooms(listings, mappedPlaces) {
   );
 
   const mappedIds = new Set(mappedPlaces.map(({ id }) => id));
-  assignIds([...rowsByPlace.keys()], (place) => {
+  const ids = idsOf([...rowsByPlace.keys()], (place) => {
     const id = `${place.buildingId}/${slugOf(place.code) || slugOfName(rowsByPlace.get(place)[0])}`;
     return [mappedIds.has(id) ? `${id}.listed` : id, String(place.level ?? 0)];
   });
+  for (const [place, id] of ids) place.id = id;
   const findings = [
     ...listings.filter((listing) => !isPlaced(listing)).map(unmatched),
     ...placed.map(doubtAbout).filter(Boolean),

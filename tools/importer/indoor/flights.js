@@ -133,13 +133,9 @@ export function addFlights(graph, { flights, storeys }, interiorOf, notes) {
         continue;
       }
       const direction = distance(inner.at, node.at) ? directionTo(inner.at, node.at) : undefined;
-      const terminals = joinPoint(
-        graph,
-        interiorOf.get(node.storey),
-        node,
-        LANDING_REACH_M,
+      const terminals = joinPoint(graph, interiorOf.get(node.storey), node, LANDING_REACH_M, {
         direction,
-      );
+      });
       landings.set(key, { node, flight, terminals });
     }
   }

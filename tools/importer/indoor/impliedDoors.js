@@ -1,6 +1,7 @@
 // Doors that are not drawn, where a line that is drawn shows the way through.
 import { createIndex } from '../geometry/spatialIndex.js';
 import { directionTo, moved, reversed } from '../geometry/vectors.js';
+import { isPassageRoom } from '../tags/spaceKinds.js';
 import { addDoor } from './doors.js';
 import { findDoorway, leadsSomewhere, sideOf } from './doorways.js';
 
@@ -75,3 +76,12 @@ export const addDoorsAtPathEnds = (graph, interior, doorways) =>
   ).map((doorway) =>
     addDoor(graph, interior, doorway, { isLastResort: true, guess: 'pathAtWall' }),
   );
+
+/** Stairs, a lift or a place that stands inside a room is joined to it as if by a door. */
+export function addInnerDoor(graph, interior, { node, space, inside }) {
+  const sides = [{ inside }, { inside, space }];
+  const isLastResort = !isPassageRoom(space.feature.tags);
+  const door = addDoor(graph, interior, { at: node.at, sides }, { isLastResort });
+  graph.merge(node, door.ends[0].node);
+  return door;
+}

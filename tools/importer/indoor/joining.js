@@ -56,9 +56,16 @@ export const addLineSpur = (graph, interior, terminal, spur) =>
 
 /**
  * Joins a node to the line beside it, or makes it a terminal of the space around it.
+ * @param {(room: object) => boolean} [options.mayEnter] whether it may join a room that it stands in
  * @returns {object[] | undefined} the terminals that are still to be wired; undefined where nothing is near
  */
-export function joinPoint(graph, interior, node, reachM, direction) {
+export function joinPoint(
+  graph,
+  interior,
+  node,
+  reachM,
+  { direction, mayEnter = () => true } = {},
+) {
   const { at } = node;
   const ahead = direction && spaceBeyond(interior, at, direction);
   const isAhead =
@@ -71,7 +78,9 @@ export function joinPoint(graph, interior, node, reachM, direction) {
   const spur = planLineSpur(interior, terminal);
   if (spur?.spot.distance < 0.05) graph.merge(node, interior.lines.tracks.nodeAt(spur.spot, 0.05));
   else if (spur) addLineSpur(graph, interior, terminal, spur);
-  return spur && [];
+  if (spur) return [];
+  const room = interior.spaceAt(at);
+  return room?.kind === 'room' && mayEnter(room) ? [{ node, space: room, inside: at }] : undefined;
 }
 
 /**

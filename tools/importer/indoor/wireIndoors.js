@@ -4,7 +4,7 @@ import { addGapCrossings } from './corridorGaps.js';
 import { findDoorlessRooms } from './doorlessRooms.js';
 import { addMappedDoors } from './doors.js';
 import { addFlights } from './flights.js';
-import { addDoorsAtPathEnds, addDoorsOnLines } from './impliedDoors.js';
+import { addDoorsAtPathEnds, addDoorsOnLines, addInnerDoor } from './impliedDoors.js';
 import { findInterior } from './interior.js';
 import { addLines, sortLines } from './lines.js';
 import { createNearbyPathFinder } from './nearbyPaths.js';
@@ -79,13 +79,15 @@ function wireBlock(graph, block, { obstacles, pathsAround, notes, onProgress }) 
   const pointShafts = onEach(addPointStops, ['stops', 'terminals']);
   const roomStacks = roomsByPlace(interiors);
   const doorless = findDoorlessRooms(graph, roomStacks, interiorOf, endsBySpace(doors));
+  const standing = [...points.terminals, ...landings, ...pointShafts.terminals];
+  const innerDoors = standing
+    .filter(({ space }) => space.kind === 'room')
+    .map((terminal) => addInnerDoor(graph, interiorOf.get(terminal.space.storey), terminal));
   const terminalsOf = groupBy(
     [
       ...lineEnds,
       ...doors.flatMap(({ ends }) => ends),
-      ...points.terminals,
-      ...landings,
-      ...pointShafts.terminals,
+      ...standing,
       ...doorless.flatMap(({ stops }) => stops),
     ],
     ({ space }) => space,
@@ -109,7 +111,15 @@ function wireBlock(graph, block, { obstacles, pathsAround, notes, onProgress }) 
       notes,
     );
   }
-  return { interiors, doors, doorways, roomStacks, doorless, gaps, ...points };
+  return {
+    interiors,
+    doors: [...doors, ...innerDoors],
+    doorways,
+    roomStacks,
+    doorless,
+    gaps,
+    ...points,
+  };
 }
 
 /**

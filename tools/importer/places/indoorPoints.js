@@ -1,13 +1,15 @@
 import { current } from '../graph/Graph.js';
 import { joinPoint, spaceNear } from '../indoor/joining.js';
 import { isNamed, typeOf } from '../tags/placeKinds.js';
-import { kindNamed } from '../tags/spaceKinds.js';
+import { isPassageRoom, kindNamed } from '../tags/spaceKinds.js';
 import { isSet } from '../tags/values.js';
 
 const SIGN_ON_WALL_M = 0.5;
 const POINT_REACH_M = 6;
 
 const isRoomPoint = ({ role, tags }) => role === 'spot' && tags.indoor === 'room';
+
+const isCorridor = (room) => isPassageRoom(room.feature.tags);
 
 /** "Corridor 2" names no place that anyone goes to. */
 export const isPlace = ({ tags }) => Boolean(typeOf(tags)) || (isNamed(tags) && !kindNamed(tags));
@@ -22,13 +24,13 @@ export function joinIndoorPoints(graph, interior, notes) {
   const terminals = [];
   const join = (feature, reachM) => {
     const node = graph.addNode(feature.at, { storey });
-    const own = joinPoint(graph, interior, node, reachM);
+    const own = joinPoint(graph, interior, node, reachM, { mayEnter: isCorridor });
     terminals.push(...(own ?? []));
     return own && node;
   };
   const roomOf = ({ at, polygon }) => {
     const space = !polygon && interior.spaceAt(at);
-    return space?.kind === 'room' ? space : undefined;
+    return space?.kind === 'room' && !isCorridor(space) ? space : undefined;
   };
   const isIndoors = ({ at, isLevelGuessed }) =>
     storey.isInside(at) || (!isLevelGuessed && Boolean(spaceNear(interior, at, 0.2)));

@@ -20,7 +20,7 @@ import { isPlace } from './indoorPoints.js';
 
 function markDoor(graph, { node, facing }, building) {
   const own = current(node);
-  const kind = own.kind === 'entrance' ? {} : { kind: 'door', facing };
+  const kind = ['path', 'door'].includes(own.kind) ? { kind: 'door', facing } : {};
   return graph.pin(own, { ...kind, building: own.building ?? building });
 }
 
@@ -29,6 +29,12 @@ const levelPenalty = ({ storey }) => Math.abs(storey.level) * 10;
 /** Where routes to a room end: at its doors, or else beside it, each as `{ node, facing, room }`. */
 function arrivalsOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached }) {
   const entries = floors.flatMap((room) => entriesOf.get(room) ?? []);
+  const [front] = floors.flatMap((room) => frontsOf.get(room) ?? []);
+  if (front) return { ways: [front], lack: 'streetFront' };
+  const stops = stopsOf.get(floors) ?? [];
+  const stop =
+    stops.find(({ node }) => reached.has(current(node))) ?? (!entries.length && stops[0]);
+  if (stop) return { ways: [stop], lack: 'doorless' };
   if (entries.length) {
     const main = minBy(
       entries,
@@ -46,11 +52,6 @@ function arrivalsOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached }) {
       })),
     };
   }
-  const front = floors.flatMap((room) => frontsOf.get(room) ?? [])[0];
-  if (front) return { ways: [front], lack: 'streetFront' };
-  const stops = stopsOf.get(floors) ?? [];
-  const stop = stops.find(({ node }) => reached.has(current(node))) ?? stops[0];
-  if (stop) return { ways: [stop], lack: 'doorless' };
   const [room] = floors;
   const node = graph.addNode(room.feature.at, { storey: room.storey });
   return { ways: [{ node, room }], lack: stopsOf.has(floors) ? 'sealedRoom' : undefined };
