@@ -1,4 +1,4 @@
-import { Resvg } from '@resvg/resvg-js';
+import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { hashOf } from '../tools/hash.js';
@@ -49,7 +49,12 @@ export function drawAppIcons(projectRoot, color, iconFile) {
     const file = path.join(projectRoot, name);
     if (!existsSync(file)) {
       mkdirSync(path.dirname(file), { recursive: true });
-      writeFileSync(file, new Resvg(svg, { font: { loadSystemFonts: false } }).render().asPng());
+      // Expo reads its config synchronously, so another process does the drawing.
+      const script = path.join(projectRoot, 'scripts/svg-to-png.js');
+      writeFileSync(
+        file,
+        execFileSync(process.execPath, [script], { input: svg, maxBuffer: Infinity }),
+      );
     }
     return name;
   }
