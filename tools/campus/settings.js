@@ -4,6 +4,7 @@ import { readValidJson } from '../validJson.js';
 import { lngLat } from '../check/campusShape.js';
 import { assertReadable } from '../files.js';
 import { layerRuleShape } from '../importer/read/layers/rules.js';
+import { tidyText } from '../text.js';
 import { appSettingsFields } from './appSettings.js';
 
 const text = z.string().trim().min(1);
@@ -11,6 +12,7 @@ const optionalText = z
   .string()
   .trim()
   .regex(/^[^\uFFFD]*$/, 'save the file as UTF-8')
+  .transform(tidyText)
   .nullish();
 
 const ownPlan = z.strictObject({

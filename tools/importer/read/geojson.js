@@ -32,10 +32,13 @@ function tagsOf(properties) {
 function toPositions(coordinates, nesting, label) {
   if (!Array.isArray(coordinates)) throw new InputError(`${label} has malformed coordinates.`);
   if (nesting) return coordinates.map((part) => toPositions(part, nesting - 1, label));
-  return [0, 1].map((axis) => {
+  const position = [0, 1].map((axis) => {
     const value = coordinates[axis];
     return typeof value === 'string' && value.trim() ? Number(value) : value;
   });
+  if (position.every(Number.isFinite)) return position;
+  const shown = JSON.stringify(coordinates).slice(0, 60);
+  throw new InputError(`${label} has a position that is not a pair of numbers: ${shown}.`);
 }
 
 function singleGeometries(geometry, label) {

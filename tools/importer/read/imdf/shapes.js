@@ -12,6 +12,7 @@ import {
   SOLID,
   unitTags,
 } from './categories.js';
+import { flightOf } from './flights.js';
 
 const listed = (value) => [value ?? []].flat();
 
@@ -41,6 +42,7 @@ function referencesIn(features) {
   }
   return {
     byId,
+    levelOf,
     // A terrace is outdoors too, but is reached from inside.
     isOutdoors: (feature) => levelOf(feature).outdoor === true && levelOf(feature).ordinal === 0,
     levelTags(feature) {
@@ -59,11 +61,13 @@ export function imdfShapes(geoJsonFeatures) {
   const features = geoJsonFeatures.map(({ id, feature_type: type, properties, geometries }) => ({
     ...properties,
     category: `${properties?.category}`,
+    ordinal: Number.parseFloat(properties?.ordinal),
     id,
     type,
     geometries,
   }));
-  const { byId, isOutdoors, levelTags } = referencesIn(features);
+  const references = referencesIn(features);
+  const { byId, isOutdoors, levelTags } = references;
   const obstacle = (feature) =>
     shapesOf(feature, isOutdoors(feature) ? {} : { ...SOLID, ...levelTags(feature) });
   const spot = (located, described) =>
@@ -100,5 +104,19 @@ export function imdfShapes(geoJsonFeatures) {
     occupant: (occupant) =>
       listed(byId.get(occupant.anchor_id)).flatMap((anchor) => spot(anchor, occupant)),
   };
-  return features.flatMap((feature) => converters[feature.type]?.(feature) ?? []);
+  const flights = features
+    .filter(({ type }) => type === 'relationship')
+    .flatMap((relationship) => flightOf(relationship, references));
+  const inFlights = new Set(flights.flatMap(({ units, openings }) => [...units, ...openings]));
+  return [
+    ...features
+      .filter((feature) => !inFlights.has(feature) && Object.hasOwn(converters, feature.type))
+      .flatMap((feature) => converters[feature.type](feature)),
+    ...flights.flatMap(({ tags, coordinates, units, openings }) =>
+      shapesOf(
+        { id: units[0].id, geometries: [{ type: 'LineString', coordinates }] },
+        Object.assign({}, ...[...units, ...openings].map(accessTags), tags),
+      ),
+    ),
+  ];
 }
