@@ -84,10 +84,11 @@ export const EDITS = {
   deleteSign: (site, { signs }, n) => takeOut(signs, n),
   addSign(site, { signs }, n, m) {
     const spot = { floor: n % LEVELS, x: (m % 20) + 0.5 };
-    signs.push(newSign(site, spot));
+    const isClear = signs.every(({ floor, x }) => floor !== spot.floor || Math.abs(x - spot.x) > 2);
+    if (isClear) signs.push(newSign(site, spot));
   },
   nudgeSign: (site, { signs }, n) => (pick(signs, n).x += 0.4),
-  moveSignFar: (site, { signs }, n) => (pick(signs, n).x = 40 + site.nextKey() * 0.1),
+  moveSignFar: (site, { signs }, n) => (pick(signs, n).x = site.nextKey() * 7 - 700),
   renameSign: (site, { signs }, n) => (pick(signs, n).name = nameFor(site, 'مدخل')),
 };
 

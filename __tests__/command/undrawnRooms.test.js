@@ -1,5 +1,6 @@
 import { readFloor } from '../../tools/roomList/floorWords.js';
 import { sketchCampus } from '../support/sketchCampus.js';
+import { blockMap, workspace } from './helpers.js';
 import { joined } from './listedCampus.js';
 
 test.each([
@@ -73,4 +74,32 @@ test.each([
 ])('%j is placed and reported', async (rows, undrawn, pattern) => {
   const result = await listed(rows);
   expect([result.undrawn, result.lines]).toEqual([undrawn, [expect.stringMatching(pattern)]]);
+});
+
+test('rooms keep their ids, and printed signs their codes, when their building is drawn', () => {
+  const outdoorsOnly = (each) => (each.properties.level ? null : each);
+  const space = workspace({
+    'mine/map.geojson': blockMap({ edit: outdoorsOnly }),
+    'mine/rooms.csv':
+      'code,building,floor,name\nB 101,B,1,معمل الدوائر\nB-102,B,1,\nB-301,B,3,المرصد',
+  });
+  function imported() {
+    expect(space.run('import', 'mine', '--out', 'built', '--quiet')).toMatchObject({
+      status: 0,
+      stderr: '',
+    });
+    const { places, qrAnchors } = space.readJson('built/campus.json');
+    const rooms = ['b/b-101', 'b/b-102', 'b/b-301'].map((id) => places.find((p) => p.id === id));
+    return { rooms, qrAnchors };
+  }
+  const before = imported();
+  expect(before.rooms.map(({ undrawn }) => undrawn)).toEqual([true, true, true]);
+  expect(before.qrAnchors).toMatchObject([{ labelEn: 'Outside Electrical Building' }]);
+  space.run('signs', '--campus', 'built');
+
+  space.write('mine/map.geojson', blockMap());
+  const after = imported();
+  expect(after.rooms.map(({ undrawn }) => undrawn)).toEqual([undefined, undefined, true]);
+  expect(after.rooms[0].nameAr).toBe('معمل الدوائر');
+  expect(after.qrAnchors.map(({ code }) => code)).toContain(before.qrAnchors[0].code);
 });

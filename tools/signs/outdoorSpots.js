@@ -30,7 +30,8 @@ const outside = (building, nodeId) => ({
 });
 
 /**
- * Anchors at the named gates, and outside each building that has no plan.
+ * Anchors at the named gates, and outside each building that has listed rooms and no plan. A campus
+ * with no rooms at all has one outside every building.
  * @returns {{ usable: object[], spare: object[] }} `spare` are outside every other entrance, where
  *   a sign that was issued may stay once its building is drawn
  */
@@ -39,6 +40,8 @@ export function outdoorAnchors(campus) {
   const doorstepsOf = doorstepFinder(campus);
   const ofType = (type) => campus.places.filter((place) => place.type === type);
   const buildings = ofType('building');
+  const rooms = campus.places.filter(({ type, buildingId }) => buildingId && type !== 'building');
+  const withRooms = new Set(rooms.map(({ buildingId }) => buildingId));
 
   // Where the entrance is only a guess, the sign stands on the path, which is known.
   const standingNodeId = ({ doorNodeId }) =>
@@ -50,6 +53,7 @@ export function outdoorAnchors(campus) {
         .map(atGate),
       ...buildings
         .filter(({ buildingId }) => buildingById.get(buildingId).floors.length === 0)
+        .filter(({ buildingId }) => withRooms.size === 0 || withRooms.has(buildingId))
         .map((building) => outside(building, standingNodeId(building))),
     ],
     spare: buildings.flatMap((building) =>
