@@ -20,7 +20,7 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
   const graph = buildGraph(campus);
   const skeleton = buildSkeleton(graph);
   const areas = findOpenAreas(graph, skeleton);
-  const { cheapestPath, costsToAll } = createPathFinder(graph, skeleton);
+  const { cheapestPath, costsToAll } = createPathFinder(graph, skeleton, areas.areaOf);
   const placeById = new Map();
   for (const place of campus.places) placeById.set(place.id, place);
 
@@ -51,18 +51,25 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
 
     const walk = traceWalk(surroundings, start, path.links);
     const steps = buildSteps(walk, surroundings, { place, stepFree, headingDeg, language });
+    const nodeIds = new Array(walk.length);
+    let crossesUnmappedGround = false;
+    for (let index = 0; index < walk.length; index++) {
+      const { node, edge } = walk[index];
+      nodeIds[index] = node.id;
+      if (edge?.unmapped) crossesUnmappedGround = true;
+    }
     return {
       id: randomId(),
       startNodeId,
       destPlaceId,
       stepFree: Boolean(stepFree),
-      nodeIds: walk.map((point) => point.node.id),
+      nodeIds,
       totalM: walk[walk.length - 1].atM,
       cost: path.cost,
       etaMin: minutesFor(path.cost),
       floorChanges: steps.filter((step) => step.vertical && !step.ramp).length,
       hasStairs: steps.some((step) => step.kind === 'takeStairs'),
-      crossesUnmappedGround: walk.some((point) => point.edge?.unmapped),
+      crossesUnmappedGround,
       summary: summarise(steps, place, surroundings),
       steps,
     };

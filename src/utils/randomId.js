@@ -1,7 +1,11 @@
 import { v4 as uuid } from 'uuid';
 
 // Hermes has no secure random source, and these ids only have to differ from each other.
-const randomBytes = () => new Uint8Array(16).map(() => Math.random() * 256);
+function randomBytes() {
+  const bytes = new Uint8Array(16);
+  for (let i = 0; i < bytes.length; i++) bytes[i] = Math.random() * 256;
+  return bytes;
+}
 
 /** A version 4 UUID. */
 export const randomId = () => uuid({ rng: randomBytes });

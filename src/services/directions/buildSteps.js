@@ -41,7 +41,8 @@ const PASSES = [
 export function buildSteps(walk, surroundings, { place, stepFree, headingDeg, language }) {
   const ownRooms = [place, surroundings.placeAt(walk[0].vertex)];
   const trip = { walk, place, stepFree, headingDeg, ownRooms, surroundings };
-  const moves = PASSES.reduce((soFar, pass) => pass(soFar, trip), []);
+  let moves = [];
+  for (let i = 0; i < PASSES.length; i++) moves = PASSES[i](moves, trip);
   return moves.map(({ step }) => {
     step.text = textOf(step, language);
     return step;

@@ -3,24 +3,29 @@ import { NONE } from './skeleton.js';
 const BAND_M = 3;
 const LAST_BAND = 4000;
 
+/** How closely a search looks at a node that may lead to a goal. Others take the longest hops. */
+export const BY_ARCS = 1;
+export const BY_LINKS = 2;
+
 /**
- * A* from node `start` to the nearest of `goals`, over a graph and its skeleton. It jumps from
- * junction to junction, and goes link by link only near the start and through `opened` nodes.
+ * A* from node `start` to the nearest of `goals`, over a graph, its skeleton and its shortcuts.
+ * It hops as far as it can, and goes link by link only near the start and through `opened` nodes.
  *
  * Without a JIT a heap takes half of the time, so nodes wait in bands of estimated total cost. One
  * that is reached more cheaply goes in again, and the search ends only when no band can beat the
  * best goal, so the result is exact.
  *
  * @param {object} found `best` (the least cost to each node, all Infinity at first) and `cameBy`
- *   (the link taken to it; arcs are numbered after the links) are filled in
+ *   (the hop taken to it) are filled in
  * @returns {number} the goal reached, or NONE
  */
-export function aStar(graph, skeleton, found, { start, goals, access, closedEdges }) {
-  const { x, y, firstLink, linkTo, linkBack, linkEdge, linkCost, linkAccess } = graph;
-  const { wayOut, firstArc, arcTo, arcCost, arcAccess } = skeleton;
+export function aStar(graph, skeleton, hops, found, aim) {
+  const { start, goals, access, closedEdges, regionOf, region } = aim;
+  const { x, y, firstLink, linkBack, linkEdge } = graph;
+  const { wayOut, firstArc } = skeleton;
+  const { arcsStart, firstShortcut, hopTo, hopCost, hopAccess } = hops;
   const { best, cameBy, opened, waiting } = found;
   const { sqrt } = Math;
-  const linkCount = linkTo.length;
 
   // The estimate is the straight line to a circle around the goals, scaled to stay a lower bound.
   const scale = goals.length ? graph.leastCostPerMetre : 0;
@@ -30,7 +35,10 @@ export function aStar(graph, skeleton, found, { start, goals, access, closedEdge
   for (let i = 1; i < goals.length; i++) {
     radius = Math.max(radius, Math.hypot(x[goals[i]] - goalX, y[goals[i]] - goalY));
   }
+  // From outside the goals' building, the way up and along its corridors is still to come.
+  const detour = aim.detour < Infinity ? aim.detour : 0;
   const leastTotal = scale * (Math.hypot(x[start] - goalX, y[start] - goalY) - radius);
+  const firstBand = leastTotal + scale * radius;
 
   const bands = [[start]];
   best[start] = 0;
@@ -45,32 +53,39 @@ export function aStar(graph, skeleton, found, { start, goals, access, closedEdge
       if (!waiting[node]) continue;
       waiting[node] = 0;
       const costSoFar = best[node];
-      if (opened[node] && costSoFar < goalCost && goals.includes(node)) {
+      const detail = closedEdges ? BY_LINKS : opened[node];
+      if (detail === BY_LINKS && costSoFar < goalCost && goals.includes(node)) {
         goal = node;
         goalCost = costSoFar;
       }
 
-      // A hop is an arc where the search may jump, and a link where it may not.
-      const jumps = firstArc[node] < firstArc[node + 1] && !opened[node] && !closedEdges;
-      const firstHop = jumps ? firstArc : firstLink;
-      const hopTo = jumps ? arcTo : linkTo;
-      const hopCost = jumps ? arcCost : linkCost;
-      const hopAccess = jumps ? arcAccess : linkAccess;
-      for (let hop = firstHop[node], end = firstHop[node + 1]; hop < end; hop++) {
+      let hop = firstShortcut[node];
+      let end = firstShortcut[node + 1];
+      if (detail || hop === end) {
+        hop = arcsStart + firstArc[node];
+        end = arcsStart + firstArc[node + 1];
+      }
+      if (detail === BY_LINKS || hop === end) {
+        hop = firstLink[node];
+        end = firstLink[node + 1];
+      }
+      for (; hop < end; hop++) {
         const to = hopTo[hop];
         const cost = costSoFar + hopCost[hop];
         if (cost >= best[to] || !(hopAccess[hop] & access)) continue;
-        if (!jumps) {
-          const intoDeadEnd = wayOut[to] === linkBack[hop] && !opened[to];
+        if (hop < arcsStart) {
+          const intoDeadEnd = wayOut[to] === linkBack[hop] && opened[to] !== BY_LINKS;
           if (intoDeadEnd || closedEdges?.has(linkEdge[hop])) continue;
         }
         best[to] = cost;
-        cameBy[to] = jumps ? linkCount + hop : hop;
+        cameBy[to] = hop;
         waiting[to] = 1;
 
         const dx = x[to] - goalX;
         const dy = y[to] - goalY;
-        const excess = (cost + scale * (sqrt(dx * dx + dy * dy) - radius) - leastTotal) / BAND_M;
+        let total = cost + scale * sqrt(dx * dx + dy * dy);
+        if (hop >= arcsStart && regionOf[to] !== region) total += detour;
+        const excess = (total - firstBand) / BAND_M;
         const into = excess < band ? band : excess < LAST_BAND ? excess | 0 : LAST_BAND;
         const later = bands[into];
         if (later) later[later.length] = to;

@@ -1,11 +1,15 @@
-import { aStar } from './aStar.js';
+import { aStar, BY_ARCS, BY_LINKS } from './aStar.js';
 import { ANYONE, STEP_FREE } from './graph.js';
+import { listHops } from './hops.js';
+import { findShortcuts } from './shortcuts.js';
 import { NONE } from './skeleton.js';
 
 /** Cheapest paths and costs over one graph. Every search starts afresh, in the same arrays. */
-export function createPathFinder(graph, skeleton) {
+export function createPathFinder(graph, skeleton, areaOf) {
   const { nodes, firstLink, linkTo, linkBack, linkCost, linkAccess } = graph;
-  const { wayOut, deadEnds, firstArc, arcLink, onward } = skeleton;
+  const { wayOut, deadEnds, firstArc, arcFrom, arcLink, onward } = skeleton;
+  const { shortcutsFrom, gatesAround, regionOf, detourTo } = findShortcuts(graph, skeleton, areaOf);
+  const hops = listHops(graph, skeleton, shortcutsFrom);
 
   const best = new Float64Array(nodes.length);
   const cameBy = new Int32Array(nodes.length);
@@ -13,48 +17,51 @@ export function createPathFinder(graph, skeleton) {
   const waiting = new Uint8Array(nodes.length);
   const found = { best, cameBy, opened, waiting };
 
-  const originOf = (link) => linkTo[linkBack[link]];
+  function openJunction(junction, aim) {
+    aim.region ??= regionOf[junction];
+    aim.detour = aim.region === regionOf[junction] ? Math.min(aim.detour, detourTo[junction]) : 0;
+    for (const gate of gatesAround(junction)) opened[gate] ||= BY_ARCS;
+    opened[junction] = BY_LINKS;
+  }
 
-  /** Opens the dead end that holds `goal`, and the junctions at the ends of its corridor. */
-  function openWayTo(goal) {
+  /** Opens the dead end that holds `goal`, the junctions at the ends of its corridor, and their regions. */
+  function openWayTo(goal, aim) {
     let node = goal;
-    for (; wayOut[node] !== NONE; node = linkTo[wayOut[node]]) opened[node] = 1;
-    opened[node] = 1;
-    if (firstArc[node] < firstArc[node + 1]) return;
+    for (; wayOut[node] !== NONE; node = linkTo[wayOut[node]]) opened[node] = BY_LINKS;
+    opened[node] = BY_LINKS;
+    if (firstArc[node] < firstArc[node + 1]) return openJunction(node, aim);
     for (let first = firstLink[node]; first < firstLink[node + 1]; first++) {
       if (wayOut[linkTo[first]] !== NONE) continue;
       let link = first;
       while (onward[link] !== NONE) link = onward[link];
-      opened[linkTo[link]] = 1;
+      openJunction(linkTo[link], aim);
     }
   }
 
   function search(start, goals, access, closedEdges) {
     best.fill(Infinity);
-    opened.fill(0);
-    goals.forEach(openWayTo);
-    return aStar(graph, skeleton, found, { start, goals, access, closedEdges });
+    // With no goal, the cost to every junction is wanted.
+    opened.fill(goals.length ? 0 : BY_ARCS);
+    const aim = {
+      start,
+      goals,
+      access,
+      closedEdges,
+      regionOf,
+      region: undefined,
+      detour: Infinity,
+    };
+    for (const goal of goals) openWayTo(goal, aim);
+    return aStar(graph, skeleton, hops, found, aim);
   }
 
   /** The links from the start to `goal`. */
   function linksTo(goal) {
-    const hops = [];
-    for (let node = goal; cameBy[node] !== NONE;) {
-      const via = cameBy[node];
-      hops.push(via);
-      node = originOf(via < linkTo.length ? via : arcLink[via - linkTo.length]);
-    }
+    const taken = [];
+    for (let node = goal; cameBy[node] !== NONE; node = hops.originOf(cameBy[node]))
+      taken.push(cameBy[node]);
     const links = [];
-    while (hops.length) {
-      const via = hops.pop();
-      if (via < linkTo.length) {
-        links.push(via);
-        continue;
-      }
-      for (let link = arcLink[via - linkTo.length]; link !== NONE; link = onward[link]) {
-        links.push(link);
-      }
-    }
+    while (taken.length) hops.addLinksOf(taken.pop(), links);
     return links;
   }
 
@@ -75,7 +82,7 @@ export function createPathFinder(graph, skeleton) {
     const costs = best.slice();
     for (let arc = 0; arc < arcLink.length; arc++) {
       let link = arcLink[arc];
-      let cost = costs[originOf(link)];
+      let cost = costs[arcFrom[arc]];
       for (; link !== NONE && linkAccess[link] & access; link = onward[link]) {
         cost += linkCost[link];
         if (cost >= costs[linkTo[link]]) break;

@@ -41,6 +41,7 @@ export function buildSkeleton(graph) {
   }
   const arcCount = firstArc[nodes.length];
   const arcLink = new Int32Array(arcCount);
+  const arcFrom = new Int32Array(arcCount);
   const arcTo = new Int32Array(arcCount);
   const arcCost = new Float64Array(arcCount);
   const arcAccess = new Uint8Array(arcCount);
@@ -60,6 +61,7 @@ export function buildSkeleton(graph) {
       link = onward[link] = next;
     }
     arcLink[arc] = first;
+    arcFrom[arc] = linkTo[linkBack[first]];
     arcTo[arc] = linkTo[link];
     arcCost[arc] = cost;
     arcAccess[arc] = access;
@@ -71,5 +73,5 @@ export function buildSkeleton(graph) {
       if (wayOut[linkTo[link]] === NONE) collapseCorridor(arc++, link);
     }
   }
-  return { wayOut, deadEnds, firstArc, arcLink, arcTo, arcCost, arcAccess, onward };
+  return { wayOut, deadEnds, firstArc, arcLink, arcFrom, arcTo, arcCost, arcAccess, onward };
 }

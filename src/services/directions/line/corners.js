@@ -1,6 +1,6 @@
-import simplify from 'simplify-js';
 import { turnDeg } from '../../../utils/geo.js';
 import { bearing, frameAt, metresBetween } from '../walk.js';
+import { straighten } from './straighten.js';
 
 const WOBBLE_M = 1;
 // The tangent of half a degree.
@@ -68,7 +68,7 @@ function withoutStraights(points) {
  * the walker starts out facing `facingDeg`, the first bend is at the first point.
  */
 export function findBends(points, facingDeg) {
-  const line = simplify(withoutStraights(points), WOBBLE_M, true);
+  const line = straighten(withoutStraights(points), WOBBLE_M);
   const bends = [];
   let inDeg = facingDeg;
   for (let i = 1; i < line.length; i++) {

@@ -1,8 +1,10 @@
 // In the open a route weaves from node to node, where a walker goes straight.
-import simplify from 'simplify-js';
+import { straighten } from './straighten.js';
 
 const WANDER_M = 7;
 const LONGEST_SIDESTEP_M = 12;
+// One sidestep is no hardship to be told of.
+const FEWEST_CORNERS = 3;
 
 /** The points of a leg, but for those where it only weaves across a square. */
 export function acrossSquares(walk, start, aim) {
@@ -15,7 +17,7 @@ export function acrossSquares(walk, start, aim) {
     let last = index;
     if (area >= 0) while (last < aim.index && walk[last + 1].area === area) last++;
     if (last === index) points.push(walk[index]);
-    else points.push(...simplify(walk.slice(index, last + 1), WANDER_M, true));
+    else points.push(...straighten(walk.slice(index, last + 1), WANDER_M));
     index = last;
   }
   return points;
@@ -42,13 +44,16 @@ function isAtAnIsland({ point, end }, walk, { branchesOff, rejoins }) {
 }
 
 /** The corners of an indoor leg that only step aside for something that one can walk round. */
-export const cornersAtPillars = (corners, { walk, surroundings }) =>
-  corners.filter(
+export function cornersAtPillars(corners, { walk, surroundings }) {
+  if (corners.length < FEWEST_CORNERS) return [];
+  const sidesteps = corners.filter(
     (corner, i) =>
       corner.point.index > 0 &&
-      (isSidestep(corners[i - 1], corner) || isSidestep(corner, corners[i + 1])) &&
-      isAtAnIsland(corner, walk, surroundings),
+      (isSidestep(corners[i - 1], corner) || isSidestep(corner, corners[i + 1])),
   );
+  if (sidesteps.length < FEWEST_CORNERS) return [];
+  return sidesteps.filter((corner) => isAtAnIsland(corner, walk, surroundings));
+}
 
 /**
  * The points of an indoor leg, straightened around its corners at `pillars` as far as the other
@@ -57,7 +62,7 @@ export const cornersAtPillars = (corners, { walk, surroundings }) =>
 export function pastPillars(corners, pillars, { start, aim }, { walk, surroundings }) {
   const before = corners[corners.indexOf(pillars[0]) - 1]?.end ?? start;
   const after = corners[corners.indexOf(pillars[pillars.length - 1]) + 1]?.point ?? aim;
-  const line = simplify(walk.slice(before.index, after.index + 1), WANDER_M, true);
+  const line = straighten(walk.slice(before.index, after.index + 1), WANDER_M);
   if (line.some((point, i) => i > 0 && surroundings.isRoomBetween(line[i - 1], point)))
     return undefined;
   return [

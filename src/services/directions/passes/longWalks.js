@@ -11,13 +11,16 @@ const LOOKS = [
   [0.5, 30],
   [0.75, 55],
   [0.25, 55],
-  [0.9, 55],
 ];
 
-const namesOf = ({ goal, towards, landmark, beside, past, building }) =>
-  [goal?.label, towards?.label, landmark?.label, beside?.label, past?.label, building].map(
-    (each) => each?.nameAr,
-  );
+const namesOf = ({ goal, towards, landmark, beside, past, building }) => [
+  goal?.label?.nameAr,
+  towards?.label?.nameAr,
+  landmark?.label?.nameAr,
+  beside?.label?.nameAr,
+  past?.label.nameAr,
+  building?.nameAr,
+];
 
 /** Something beside the walk that the step does not name already. */
 function sightPassed(from, lengthM, named, { walk, surroundings }) {

@@ -27,7 +27,7 @@ function readLine(points, leg, passage, trip) {
 /** The `corners` of a leg that are decisions, and how it meets the passage at its `end`. */
 function readLeg(leg, passage, trip) {
   const read = readLine(acrossSquares(trip.walk, leg.start, leg.aim), leg, passage, trip);
-  if (leg.within.buildingId == null || read.corners.length < 2) return read;
+  if (leg.within.buildingId == null) return read;
   const pillars = cornersAtPillars(read.corners, trip);
   const straighter = pillars.length > 1 && pastPillars(read.corners, pillars, leg, trip);
   if (!straighter) return read;

@@ -1,11 +1,11 @@
 // What stands outdoors, and so what can be seen from where.
-import simplify from 'simplify-js';
 import { boxAround } from '../../../utils/geo.js';
+import { straighten } from '../line/straighten.js';
 
 export const FARTHEST_SIGHT_M = 110;
 const CELL_M = 40;
 const CELLS_A_COLUMN = 0x8000;
-const WALL_DETAIL_M = 0.5;
+const WALL_DETAIL_M = 1;
 // A look starts this far out, so that one can look away from a wall while touching it.
 const OFF_THE_WALL_M = 0.7;
 
@@ -18,27 +18,25 @@ const OFF_THE_WALL_M = 0.7;
  * @property {object} [outline]
  */
 
-/** The nearest crossing of a ring ahead of a look. Infinity from within: a roof hides nothing. */
+/**
+ * How far ahead a look meets a ring, given as x and y in turn. Infinity from within, since a roof
+ * overhead hides nothing.
+ */
 function metresToRing(ring, fromX, fromY, east, north) {
   const offset = fromX * north - fromY * east;
   let nearestM = Infinity;
   let isWithin = false;
-  let before = ring[0].x * north - ring[0].y * east - offset;
-  for (let i = 1; i < ring.length; i++) {
-    const to = ring[i];
-    const aside = to.x * north - to.y * east - offset;
-    if (aside > 0 !== before > 0) {
-      const from = ring[i - 1];
-      const share = before / (before - aside);
-      const aheadM =
-        (from.x + (to.x - from.x) * share - fromX) * east +
-        (from.y + (to.y - from.y) * share - fromY) * north;
-      if (aheadM > OFF_THE_WALL_M) {
-        isWithin = !isWithin;
-        if (aheadM < nearestM) nearestM = aheadM;
-      }
-    }
-    before = aside;
+  let wasRight = ring[0] * north - ring[1] * east > offset;
+  for (let i = 2; i < ring.length; i += 2) {
+    if (ring[i] * north - ring[i + 1] * east > offset === wasRight) continue;
+    wasRight = !wasRight;
+    const wallX = ring[i] - ring[i - 2];
+    const wallY = ring[i + 1] - ring[i - 1];
+    const aheadM =
+      ((ring[i] - fromX) * wallY - (ring[i + 1] - fromY) * wallX) / (east * wallY - north * wallX);
+    if (aheadM <= OFF_THE_WALL_M) continue;
+    isWithin = !isWithin;
+    if (aheadM < nearestM) nearestM = aheadM;
   }
   return isWithin ? Infinity : nearestM;
 }
@@ -109,7 +107,9 @@ export function createSkyline(campus, toPoint) {
   }
 
   const ringOf = (sight) =>
-    (sight.ring ??= simplify(sight.outline.coordinates[0].map(toPoint), WALL_DETAIL_M, true));
+    (sight.ring ??= straighten(sight.outline.coordinates[0].map(toPoint), WALL_DETAIL_M).flatMap(
+      ({ x, y }) => [x, y],
+    ));
 
   /** The first building within `withinM` of a look along a unit vector, as `{ sight, metres }`. */
   function firstWall(from, east, north, withinM) {
@@ -117,13 +117,16 @@ export function createSkyline(campus, toPoint) {
     const near = around(from).buildings;
     let metres = withinM;
     let found;
-    for (let i = 0; i < near.length && near[i].awayM < metres; i++) {
-      const { sight } = near[i];
+    for (let i = 0; i < near.length; i++) {
+      const { sight, awayM } = near[i];
+      if (awayM >= metres) break;
       const { radiusM } = sight;
       const dx = sight.x - x;
       const dy = sight.y - y;
       const asideM = dx * north - dy * east;
-      if (asideM >= radiusM || -asideM >= radiusM || dx * east + dy * north < -radiusM) continue;
+      if (asideM >= radiusM || -asideM >= radiusM) continue;
+      const aheadM = dx * east + dy * north;
+      if (aheadM < -radiusM || aheadM > metres + radiusM) continue;
       const wallM = metresToRing(ringOf(sight), x, y, east, north);
       if (wallM >= metres) continue;
       metres = wallM;
