@@ -3,6 +3,7 @@ import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'rea
 import { KeyboardAvoidingView } from 'react-native';
 import ScreenHeader from '../components/common/ScreenHeader.js';
 import CategoryChips from '../components/places/CategoryChips.js';
+import NearestShortcuts from '../components/places/NearestShortcuts.js';
 import SearchField from '../components/places/SearchField.js';
 import SearchResults from '../components/places/SearchResults.js';
 import ShortcutRow from '../components/places/ShortcutRow.js';
@@ -14,7 +15,7 @@ import { useLocationProblem } from '../hooks/useLocationProblem.js';
 import { isolate } from '../i18n/bidi.js';
 import { labelOf } from '../i18n/names.js';
 import { findAnchor } from '../services/guidance/signs.js';
-import { prepareSearch, searchPlaces, useCampus } from '../store/campusStore.js';
+import { findPlaces, prepareSearch, useCampus } from '../store/campusStore.js';
 import {
   chooseStartPlace,
   previewRoute,
@@ -23,6 +24,8 @@ import {
 } from '../store/journeyStore.js';
 import { selectPlace } from '../store/mapViewStore.js';
 import { styles as layout } from '../styles/layout.styles.js';
+
+const NOTHING_FOUND = { results: [] };
 
 const routeTo = (place) => previewRoute(place.id);
 const startFrom = (place) => chooseStartPlace(place.id);
@@ -50,8 +53,8 @@ export function SearchScreen({ navigation, route }) {
   }, [campus, isPainted]);
 
   const isBlank = query.trim() === '' && !category;
-  const places = useMemo(
-    () => (campus && !isBlank ? searchPlaces(query, category) : []),
+  const found = useMemo(
+    () => (campus && !isBlank ? findPlaces(query, category) : NOTHING_FOUND),
     [campus, isBlank, query, category],
   );
   const sign = forStart && campus ? findAnchor(campus, query) : null;
@@ -72,7 +75,7 @@ export function SearchScreen({ navigation, route }) {
   const submit = () => {
     if (query !== typed) return;
     if (sign) finishWith(scanCode, sign.code);
-    else if (places.length === 1) pickResult(places[0]);
+    else if (found.results.length === 1) pickResult(found.results[0].place);
   };
 
   return (
@@ -104,6 +107,7 @@ export function SearchScreen({ navigation, route }) {
             />
           </>
         )}
+        {!forStart && isBlank && <NearestShortcuts onPick={setTyped} />}
         {sign && (
           <ShortcutRow
             testID="start-sign"
@@ -119,8 +123,13 @@ export function SearchScreen({ navigation, route }) {
             onPick={(place) => finishWith(PURPOSES[purpose].suggestion, place)}
           />
         ) : (
-          (!sign || places.length > 0) && (
-            <SearchResults places={places} query={query} onPick={pickResult} />
+          (!sign || found.results.length > 0) && (
+            <SearchResults
+              found={found}
+              query={query}
+              onPick={pickResult}
+              onShowAll={() => setCategory(undefined)}
+            />
           )
         )}
       </WhenCampusLoaded>

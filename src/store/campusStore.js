@@ -1,9 +1,11 @@
 import { create } from 'zustand';
 
-import { loadCampus, overview } from '../data/campus.js';
+import { loadCampus } from '../data/campus.js';
 import { createNearness } from '../services/guidance/nearness.js';
+import { currentOrigin } from '../services/guidance/whereabouts.js';
 import { createWorld } from '../services/guidance/world.js';
 import { createSearch } from '../services/index.js';
+import { createNamesakes } from '../services/search/namesakes.js';
 import { guidanceState } from './guidanceState.js';
 import { useSettings } from './settingsStore.js';
 
@@ -14,12 +16,14 @@ export const useCampus = create(() => ({
   nodeById: new Map(),
 }));
 
-export const buildingById = new Map(overview.buildings.map((building) => [building.id, building]));
+/** Empty until the campus has loaded. */
+export const buildingById = new Map();
 
 let loading = null;
 let world = null;
 let searchIndex = null;
-let costsFromWalker = null;
+let nearnessFor = null;
+let namesakes = null;
 
 /** What guidance looks up in the campus, or null until that has loaded. */
 export const loadedWorld = () => world;
@@ -34,7 +38,8 @@ async function load() {
     return;
   }
   const { campus, placeById, nodeById } = world;
-  costsFromWalker = createNearness(world);
+  campus.buildings.forEach((building) => buildingById.set(building.id, building));
+  nearnessFor = createNearness(world);
   useCampus.setState({ status: 'ready', campus, placeById, nodeById });
 }
 
@@ -43,18 +48,43 @@ export const ensureCampus = () => (loading ??= load());
 
 const currentIndex = () => (searchIndex ??= createSearch(world.campus));
 
-const currentCosts = () =>
-  costsFromWalker(guidanceState.getState(), useSettings.getState().stepFreeDefault, Date.now());
+/** How near each place is, or undefined while the walker's position is unknown. */
+const currentNearness = () =>
+  nearnessFor?.(guidanceState.getState(), useSettings.getState().stepFreeDefault, Date.now());
+
+export const knowsPosition = () => currentOrigin(guidanceState.getState(), Date.now()) !== null;
+
+/** Whether the loaded campus has a place of a type, by its field or by its name. */
+export const campusHas = (type) =>
+  world.campus.places.some((place) => place.type === type) ||
+  currentIndex().find(type).results[0]?.match.tier === 'name';
+
+/** The place that tells this one from others of its name on its floor, if it needs one. */
+export const neighbourOf = (place) =>
+  world && (namesakes ??= createNamesakes(world.campus.places))(place);
 
 /** Does the work of a first search ahead of the first keystroke. */
 export function prepareSearch() {
   if (!world) return;
   currentIndex();
-  currentCosts();
+  currentNearness();
 }
 
-/** The places that match, the nearer first among equals. None until the campus has loaded. */
-export function searchPlaces(query, category) {
-  if (!world) return [];
-  return currentIndex().search(query, category, { costTo: currentCosts() });
+/**
+ * What a query finds in the loaded campus, the nearer first among equals: the `results` and `hasMore`
+ * of the search, whether the category `hidesMatches`, and `metresTo(place)` where that is known.
+ */
+export function findPlaces(query, category) {
+  const { find } = currentIndex();
+  const nearness = currentNearness();
+  const isHidden = ({ place }) => place.category !== category;
+  return {
+    ...find(query, category, nearness),
+    hidesMatches: Boolean(category) && find(query).results.some(isHidden),
+    metresTo: nearness?.metresTo,
+  };
 }
+
+/** The places alone. None until the campus has loaded. */
+export const searchPlaces = (query, category) =>
+  world ? findPlaces(query, category).results.map(({ place }) => place) : [];

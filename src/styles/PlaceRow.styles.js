@@ -21,5 +21,15 @@ export const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   match: { backgroundColor: colors.highlight },
+  note: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingStart: space.lg,
+    paddingEnd: space.xs,
+    backgroundColor: colors.primaryWash,
+  },
+  footnote: { padding: space.lg },
   section: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
 });

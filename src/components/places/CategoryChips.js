@@ -1,14 +1,14 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
-import { CATEGORIES } from '../../i18n/names.js';
+import { CATEGORIES, PLACE_CATEGORIES } from '../../services/campus/placeKinds.js';
 import { styles } from '../../styles/CategoryChips.styles.js';
 import AppText from '../common/AppText.js';
 import Touchable from '../common/Touchable.js';
 
 /** The chips wrap rather than scroll, so all four are always in sight. */
 export default function CategoryChips({ value, onChange }) {
-  const { t } = useLocale();
+  const { language, t } = useLocale();
   return (
     <View role="group" aria-label={t('search.filters')} style={styles.chips}>
       {CATEGORIES.map((category) => {
@@ -23,7 +23,7 @@ export default function CategoryChips({ value, onChange }) {
             onPress={() => onChange(chosen ? undefined : category)}
           >
             <AppText variant="label" color={chosen ? 'onPrimary' : 'textSoft'} centred>
-              {t(`categories.${category}`)}
+              {PLACE_CATEGORIES[category].chip[language]}
             </AppText>
           </Touchable>
         );

@@ -1,14 +1,13 @@
 import PropTypes from 'prop-types';
 import { Text } from 'react-native';
-import { matchRanges } from '../../services/search/highlight.js';
 import { styles } from '../../styles/PlaceRow.styles.js';
 import AppText from '../common/AppText.js';
 
 /** Marks what a query matched. Only the ground changes: another font would break the joining. */
-export default function MatchedText({ text, query, ...props }) {
+export default function MatchedText({ text, ranges = [], ...props }) {
   const parts = [];
   let written = 0;
-  for (const [start, end] of query ? matchRanges(text, query) : []) {
+  for (const [start, end] of ranges) {
     parts.push(
       text.slice(written, start),
       <Text key={start} testID="match" style={styles.match}>
@@ -25,4 +24,7 @@ export default function MatchedText({ text, query, ...props }) {
   );
 }
 
-MatchedText.propTypes = { text: PropTypes.string.isRequired, query: PropTypes.string };
+MatchedText.propTypes = {
+  text: PropTypes.string.isRequired,
+  ranges: PropTypes.arrayOf(PropTypes.arrayOf(PropTypes.number)),
+};

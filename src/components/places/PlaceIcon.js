@@ -3,6 +3,7 @@ import { ICONS } from '../../theme/icons.js';
 import Badge from '../common/Badge.js';
 import Icon from '../common/Icon.js';
 import { placeShape } from '../shapes.js';
+import WheelchairIcon from './WheelchairIcon.js';
 
 function iconOf({ category, type, audience }) {
   if (type === 'toilets' && audience) return audience;
@@ -12,7 +13,11 @@ function iconOf({ category, type, audience }) {
 export default function PlaceIcon({ place, size = 40 }) {
   return (
     <Badge size={size}>
-      <Icon name={iconOf(place)} size={size / 2} />
+      {place.type === 'toilets' && place.wheelchair ? (
+        <WheelchairIcon size={size * 0.55} />
+      ) : (
+        <Icon name={iconOf(place)} size={size / 2} />
+      )}
     </Badge>
   );
 }

@@ -1,44 +1,95 @@
 import PropTypes from 'prop-types';
 import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { styles } from '../../styles/PlaceRow.styles.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
 import Message from '../common/Message.js';
+import SectionTitle from '../common/SectionTitle.js';
 import { placeShape } from '../shapes.js';
 import PlaceList from './PlaceList.js';
 import PlaceRow from './PlaceRow.js';
 
-export default function SearchResults({ places, query, onPick }) {
+const LATIN_WORD = /[a-z]{2}/i;
+
+export default function SearchResults({ found, query, onPick, onShowAll }) {
+  const { results, hasMore, hidesMatches, metresTo } = found;
   const { t } = useLocale();
   const list = useRef(null);
+  const total = results.length;
+  // Guesses are listed only when there is nothing else, so the first speaks for all.
+  const areGuesses = results[0]?.match.tier === 'guess';
+  const noMatch = t(hidesMatches ? 'search.noMatchInCategory' : 'search.noMatch');
+  const count = t(hasMore ? 'search.cutShort' : 'search.found', { total });
   useAnnouncement(
-    places.length ? t('search.found', { total: places.length }) : t('search.noMatch'),
+    total === 0 ? noMatch : areGuesses ? t('search.closest') + t('separator') + count : count,
   );
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [places]);
+  }, [results]);
 
-  if (places.length === 0) {
+  const showAll = { testID: 'show-all', title: t('search.showAll'), onPress: onShowAll };
+  if (total === 0) {
+    const hint = t(hidesMatches ? 'search.hidden' : 'search.noMatchHint');
     return (
-      <Message
-        testID="no-match"
-        icon="search"
-        title={t('search.noMatch')}
-        body={t('search.noMatchHint')}
-      />
+      <Message testID="no-match" icon="search" title={noMatch} body={hint}>
+        {hidesMatches && <Button {...showAll} />}
+      </Message>
     );
   }
   return (
-    <PlaceList
-      ref={list}
-      testID="search-results"
-      data={places}
-      renderItem={({ item }) => <PlaceRow place={item} query={query} onPress={onPick} />}
-    />
+    <>
+      {hidesMatches && (
+        <View style={styles.note} testID="hidden-matches">
+          <AppText variant="small" color="primaryDark">
+            {t('search.hidden')}
+          </AppText>
+          <Button look="plain" {...showAll} />
+        </View>
+      )}
+      {areGuesses && <SectionTitle title={t('search.closest')} style={styles.section} />}
+      <PlaceList
+        ref={list}
+        testID="search-results"
+        data={results}
+        renderItem={({ item: { place, match } }) => (
+          <PlaceRow
+            place={place}
+            match={match}
+            metres={metresTo?.(place)}
+            showsBothNames={LATIN_WORD.test(query)}
+            onPress={onPick}
+          />
+        )}
+        ListFooterComponent={
+          hasMore && (
+            <AppText
+              testID="cut-short"
+              variant="small"
+              color="textMuted"
+              centred
+              style={styles.footnote}
+            >
+              {count}
+            </AppText>
+          )
+        }
+      />
+    </>
   );
 }
 
 SearchResults.propTypes = {
-  places: PropTypes.arrayOf(placeShape).isRequired,
+  found: PropTypes.shape({
+    results: PropTypes.arrayOf(PropTypes.shape({ place: placeShape, match: PropTypes.object }))
+      .isRequired,
+    hasMore: PropTypes.bool,
+    hidesMatches: PropTypes.bool,
+    metresTo: PropTypes.func,
+  }).isRequired,
   query: PropTypes.string.isRequired,
   onPick: PropTypes.func.isRequired,
+  onShowAll: PropTypes.func.isRequired,
 };

@@ -1,15 +1,9 @@
 export const ar = {
-  categories: {
-    lectureHall: 'قاعات',
-    lab: 'معامل',
-    office: 'مكاتب',
-    facility: 'مرافق',
-  },
   search: {
     field: 'البحث عن مكان',
     placeholder: 'الاسم أو رقم الغرفة',
     startPlaceholder: 'أنا بالقرب من…',
-    clear: 'امسح نص البحث',
+    clear: 'احذف نص البحث',
     filters: 'الفئات',
     found: 'عدد النتائج: {{total}}',
     hintTitle: 'إلى أين؟',
@@ -17,6 +11,15 @@ export const ar = {
     startHint: 'اكتب اسم غرفة تراها، أو الرمز المطبوع على لافتة QR.',
     noMatch: 'لا توجد أماكن مطابقة',
     noMatchHint: 'جرّب رقم الغرفة، أو ابحث بالإنجليزية.',
+    closest: 'أقرب النتائج إلى ما كتبت',
+    hidden: 'توجد نتائج في فئات أخرى.',
+    showAll: 'اعرض الكل',
+    noMatchInCategory: 'لا توجد نتائج في هذه الفئة',
+    cutShort: 'هذه أول {{total}} نتيجة. اكتب المزيد لتضييق البحث.',
+    near: 'قرب {{name}}',
+    nearest: 'الأقرب إليك',
+    needs: 'بحث سريع',
+    need: { toilets: 'دورة مياه', prayer: 'مصلى', food: 'طعام' },
     sign: 'اللافتة {{code}}',
     gates: 'البوابات',
     dataFailed: 'تعذّر فتح بيانات الكلية.',
@@ -24,12 +27,6 @@ export const ar = {
 };
 
 export const en = {
-  categories: {
-    lectureHall: 'Lecture hall',
-    lab: 'Lab',
-    office: 'Office',
-    facility: 'Facility',
-  },
   search: {
     field: 'Search places',
     placeholder: 'Name or room code',
@@ -42,6 +39,15 @@ export const en = {
     startHint: 'Type a room that you can see, or the code printed on a QR sign.',
     noMatch: 'No places match',
     noMatchHint: 'Try the room code, or search in Arabic.',
+    closest: 'Closest matches',
+    hidden: 'Other categories have matches.',
+    showAll: 'Show all',
+    noMatchInCategory: 'No match in this category',
+    cutShort: 'These are the first {{total}}. Type more to narrow them down.',
+    near: 'near {{name}}',
+    nearest: 'Nearest to you',
+    needs: 'Quick search',
+    need: { toilets: 'Toilets', prayer: 'Prayer room', food: 'Food' },
     sign: 'QR sign {{code}}',
     gates: 'Gates',
     dataFailed: 'The campus data could not be opened.',

@@ -1,12 +1,16 @@
 // Sets of small whole numbers, one bit each. An empty set is always null, which keeps the many
-// empty cases free, and no function but `put` and `drop` changes a set that it is given.
+// empty cases free, and no function but `putAll` and `drop` changes a set that it is given.
 
 export const blankSet = (size) => new Int32Array((size + 31) >> 5);
 
 export const has = (set, item) => set !== null && (set[item >> 5] & (1 << item)) !== 0;
 
-export function put(set, item) {
-  set[item >> 5] |= 1 << item;
+export function putAll(set, items) {
+  for (let i = 0, count = items.length; i < count; i++) {
+    const item = items[i];
+    set[item >> 5] |= 1 << item;
+  }
+  return set;
 }
 
 export function drop(set, item) {
@@ -14,12 +18,7 @@ export function drop(set, item) {
 }
 
 /** The set of `items`, all of which are below `size`. */
-export function setOf(items, size) {
-  if (items.length === 0) return null;
-  const set = blankSet(size);
-  items.forEach((item) => put(set, item));
-  return set;
-}
+export const setOf = (items, size) => (items.length > 0 ? putAll(blankSet(size), items) : null);
 
 export function union(a, b) {
   if (a === null || a === b) return b;
@@ -44,6 +43,20 @@ export function intersection(a, b) {
   return both;
 }
 
+/** The members of `a` that are not in `b`. */
+export function difference(a, b) {
+  if (a === null || b === null) return a;
+  const blocks = a.length;
+  let rest = null;
+  for (let block = 0; block < blocks; block++) {
+    const bits = a[block] & ~b[block];
+    if (bits === 0) continue;
+    rest ??= new Int32Array(blocks);
+    rest[block] = bits;
+  }
+  return rest;
+}
+
 /** The union of the sets that `setFor` gives for each item. */
 export function unionOf(items, setFor) {
   let result = null;
@@ -60,20 +73,19 @@ export function intersectionOf(items, setFor) {
   return result;
 }
 
-/** Visits the members in rising order, until `visit` returns true. */
-export function forEachMember(set, visit) {
-  const blocks = set === null ? 0 : set.length;
-  for (let block = 0; block < blocks; block++) {
+/** The members in rising order, at most `limit` of them. */
+export function membersOf(set, limit = Infinity) {
+  const members = [];
+  const { clz32 } = Math;
+  let count = 0;
+  for (let block = 0, blocks = set === null ? 0 : set.length; block < blocks; block++) {
     for (let bits = set[block]; bits !== 0; bits &= bits - 1) {
-      if (visit(block * 32 + 31 - Math.clz32(bits & -bits)) === true) return;
+      if (count === limit) return members;
+      members[count++] = block * 32 + 31 - clz32(bits & -bits);
     }
   }
-}
-
-export function membersOf(set) {
-  const members = [];
-  forEachMember(set, (item) => {
-    members.push(item);
-  });
   return members;
 }
+
+/** The members of `set` that pass `test`. */
+export const subsetOf = (set, test) => set && setOf(membersOf(set).filter(test), set.length * 32);

@@ -1,116 +1,116 @@
-import { mayBeCutShort } from './clues.js';
-import { codeKey, codeKeysOf } from './codes.js';
-import { otherLayoutReadings } from './keyboard.js';
-import { phrasesOf } from './lexicon.js';
-import { cutToLimit, isArabic, isDigits, normalise, SILENT, wordsOf } from './normalise.js';
-import { typoMatcher } from './typos.js';
-import { beginningsOf, filedFormsOf, formsOf, stemOf } from './wordForms.js';
+import { tokensOf } from './catalogue/WordIndex.js';
+import { phrasesIn } from './glossary/phrases.js';
+import { isArabic, plainLetters, SILENT } from './normalise.js';
+import { remember } from './remember.js';
 
-const ARABIC = '[\\u0621-\\u065F\\u066E-\\u06D3\\u06D5\\uFB50-\\uFDFF\\uFE70-\\uFEFC]';
-const WRITTEN_WORD = new RegExp(
-  [
-    `${ARABIC}(?:[${SILENT}]*${ARABIC})*`,
-    '[0-9\\u0660-\\u0669\\u06F0-\\u06F9]+',
-    '[A-Za-z\\u00C0-\\u04FF]+',
-  ].join('|'),
-  'g',
-);
-// Fewer letters than this turn up by chance inside words, and on the other keyboard layout.
-const MIN_TELLING_LETTERS = 3;
+const TEXTS_REMEMBERED = 4000;
+const ARABIC_LETTER = /[\u0621-\u064A\u066E-\u06D3]/;
+const LATIN_LETTER = /[a-z]/;
+const SEPARATOR = /^[ \-./']?$/;
+const DIRECTION_MARK = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/;
+const HAS_SILENT_MARKS = new RegExp(`[${SILENT}]`);
+const NONE = [];
 
-/** The words of a text, each with its place in the text and the meanings of its phrase. */
-function readText(text) {
-  const words = [...text.matchAll(WRITTEN_WORD)].flatMap(({ 0: written, index: start }) =>
-    wordsOf(normalise(written)).map((word) => ({
-      word,
-      forms: filedFormsOf(word, stemOf(word)),
-      start,
-      end: start + written.length,
-    })),
-  );
-  const meanings = phrasesOf(words.map(({ word }) => word)).flatMap((phrase) =>
-    phrase.words.map(() => phrase.meanings),
-  );
-  // The 2 of E2.101 is no "second".
-  const isInCode = ({ word, start, end }) =>
-    isDigits(word) && /[A-Za-z.\-/]/.test(text.charAt(start - 1) + text.charAt(end));
-  return words.map((word, i) => ({ ...word, meanings: isInCode(word) ? [] : meanings[i] }));
-}
-
-/** The range of `part` in a word. Arabic letters join, so an Arabic word is marked whole. */
-function rangeIn({ word, start, end }, part) {
-  const at = word.indexOf(part);
-  const isPart = at >= 0 && stemOf(word) !== stemOf(part);
-  return isPart && !isArabic(word) && word.length === end - start
-    ? [start + at, start + at + part.length]
-    : [start, end];
-}
-
-/** The words of a query, each with what the search would make of it. */
-function readQuery(query) {
-  const words = wordsOf(normalise(query));
-  const phrases = phrasesOf(words);
-  // The A of E2.101A ends a code, and begins no word.
-  const endsCode = words.length > 1 && isDigits(words[words.length - 2]);
-  return phrases.flatMap((phrase, position) => {
-    const isLast = position === phrases.length - 1;
-    return phrase.words.map((word) => ({
-      word,
-      meanings: phrase.meanings,
-      mayBegin: mayBeCutShort({ ...phrase, isLast }) && !(isLast && endsCode && word.length === 1),
-      mayBeInside: word.length >= (words.length === 1 ? 2 : MIN_TELLING_LETTERS),
-    }));
-  });
-}
-
-/** The ranges of the words that answer a typed word most closely. */
-function rangesFor({ word: typed, meanings, mayBegin, mayBeInside }, words) {
-  const forms = formsOf(typed, stemOf(typed));
-  const beginnings = mayBegin ? beginningsOf(typed) : [];
-  const { spellingOf } = typoMatcher(typed, { isLast: true, isAlone: false });
-  const mayBeMistyped = !isDigits(typed) && meanings.length === 0;
-  const tests = [
-    (word) => word.forms.some((form) => forms.includes(form)),
-    (word) => word.meanings.some(({ term }) => term && meanings.some((one) => one.term === term)),
-    (word) => word.forms.some((form) => beginnings.some((start) => form.startsWith(start))),
-    ({ word }) => mayBegin && mayBeInside && word.includes(typed),
-    (word) => mayBeMistyped && word.forms.some((form) => spellingOf(form)),
-    ({ word }) => mayBeMistyped && word.length >= MIN_TELLING_LETTERS && typed.includes(word),
-  ];
-  const test = tests.find((passes) => words.some(passes));
-  return test ? words.filter(test).map((word) => rangeIn(word, typed)) : [];
-}
-
-const isTelling = ({ word, meanings }) =>
-  word.length >= MIN_TELLING_LETTERS || meanings.some(({ role }) => role === 'kind');
-
-/** Sorts ranges, and joins those with nothing but a space or a separator between them. */
-function merged(ranges, text) {
-  const result = [];
-  for (const [start, end] of ranges.sort((a, b) => a[0] - b[0])) {
-    const last = result[result.length - 1];
-    if (last && /^[ \-./']?$/.test(text.slice(last[1], start))) last[1] = Math.max(last[1], end);
-    else result.push([start, end]);
+/** A text's normalised letters, and where each is written; `places` is null if they line up. */
+const plainFormOf = remember(TEXTS_REMEMBERED, (text) => {
+  const plain = plainLetters(text);
+  if (plain.length === text.length && !HAS_SILENT_MARKS.test(text))
+    return { plain, places: null, words: null };
+  const form = { plain: '', places: [], words: null };
+  let place = null;
+  for (let at = 0; at < text.length; at++) {
+    const letters = plainLetters(text[at]);
+    // A mark goes with the letter before it if that is of its script, and else with the next.
+    const isOnLast =
+      letters === '' && isArabic(text[at]) === ARABIC_LETTER.test(form.plain.slice(-1));
+    const goesOn = place !== null && (isOnLast || form.places[form.places.length - 1] !== place);
+    if (DIRECTION_MARK.test(text[at])) place = null;
+    else if (goesOn) place.end = at + 1;
+    else place = { start: at, end: at + 1 };
+    for (let i = 0; i < letters.length; i++) form.places.push(place);
+    form.plain += letters;
   }
-  return result;
+  return form;
+});
+
+/** The words of a normalised text, each with its position and the keys that find it. */
+function wordsOfText(plain) {
+  let end = 0;
+  return phrasesIn(plain)
+    .flatMap((phrase) => tokensOf(phrase))
+    .map(({ word: { text }, forms, keys }) => {
+      const start = plain.indexOf(text, end);
+      end = start + text.length;
+      return { text, forms, keys, start };
+    });
 }
+
+/** Where a text holds the typed stretch, at the start of a word if it can. */
+function stretchIn(plain, { stretch, tier }) {
+  const first = plain.indexOf(stretch);
+  let start = first;
+  while (start > 0 && LATIN_LETTER.test(plain[start - 1]))
+    start = plain.indexOf(stretch, start + 1);
+  if (start < 0 && tier === 'substring') start = first;
+  if (start < 0) return NONE;
+  // Arabic letters join, so an Arabic word is marked whole.
+  let end = start + stretch.length;
+  const joinsAt = (at) =>
+    plain[at] > 'z' &&
+    plain[at - 1] > 'z' &&
+    ARABIC_LETTER.test(plain[at]) &&
+    ARABIC_LETTER.test(plain[at - 1]);
+  while (joinsAt(start)) start--;
+  while (joinsAt(end)) end++;
+  return [[start, end]];
+}
+
+/** The keys and beginnings of a match's senses, gathered once for all of its rows. */
+const soughtIn = remember(20, ({ senses }) => ({
+  keys: new Set(senses.flatMap(({ keys }) => keys)),
+  beginnings: senses.flatMap(({ beginnings }) => beginnings),
+}));
+
+/** Where a text has the words that answered the query, with neighbours joined. */
+function wordsIn(form, match) {
+  const { keys, beginnings } = soughtIn(match);
+  const ranges = [];
+  for (const { text, forms, keys: own, start } of (form.words ??= wordsOfText(form.plain))) {
+    let length = own.some(keys.has, keys) ? text.length : 0;
+    for (let i = 0; length === 0 && i < beginnings.length; i++) {
+      if (!forms.some((one) => one.startsWith(beginnings[i]))) continue;
+      length = isArabic(text) ? text.length : Math.min(text.length, beginnings[i].length);
+    }
+    if (length === 0) continue;
+    const last = ranges[ranges.length - 1];
+    if (last && SEPARATOR.test(form.plain.slice(last[1], start))) last[1] = start + length;
+    else ranges.push([start, start + length]);
+  }
+  return ranges;
+}
+
+const asWritten = (ranges, { places }) =>
+  places === null
+    ? ranges
+    : ranges.map(([start, end]) => [places[start].start, places[end - 1].end]);
 
 /**
- * The parts of a name or code that a query matches, for highlighting.
+ * The parts of a result's name that its match accounts for.
  * @returns {[number, number][]} Rising `[start, end]` ranges that never split an Arabic word.
  */
-export function matchRanges(text, query) {
-  const words = readText(text);
-  const asTyped = cutToLimit(query);
-  const typed = readQuery(asTyped);
-  const typedWords = typed.map(({ word }) => word);
-  if (typedWords.some(isDigits) && codeKeysOf(typedWords).includes(codeKey(text))) {
-    return [[words[0].start, words[words.length - 1].end]];
-  }
-  const retyped = otherLayoutReadings(asTyped).map((keys) => readQuery(keys).filter(isTelling));
-  for (const reading of [typed, ...retyped]) {
-    const ranges = reading.flatMap((word) => rangesFor(word, words));
-    if (ranges.length > 0) return merged(ranges, text);
-  }
-  return [];
+export function nameRanges(name, match) {
+  const form = plainFormOf(name);
+  const ranges = match.stretch === undefined ? NONE : stretchIn(form.plain, match);
+  return asWritten(
+    ranges.length > 0 || match.senses.length === 0 ? ranges : wordsIn(form, match),
+    form,
+  );
+}
+
+/** Likewise for its code. */
+export function codeRanges(code, match) {
+  if (match.namesCode) return [[0, code.length]];
+  if (match.tier !== 'substring') return NONE;
+  const form = plainFormOf(code);
+  return asWritten(stretchIn(form.plain, match), form);
 }

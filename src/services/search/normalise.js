@@ -39,7 +39,8 @@ const plainFormOf = (variant) => PLAIN_FORM.get(variant);
 const withoutMarks = (text) =>
   text.normalize('NFKD').replace(HAMZA_ON_SEAT, 'ء').replace(SILENT_MARKS, '').replace(/\s/g, ' ');
 
-function plainLetters(text) {
+/** The letters of `normalise`, with the spaces as they were. */
+export function plainLetters(text) {
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
   if (!UNUSUAL.test(text)) return text.toLowerCase().replace(USUAL_VARIANTS, plainFormOf);
   return withoutMarks(text).toLowerCase().replace(VARIANTS, plainFormOf);
@@ -51,14 +52,22 @@ export function normalise(text) {
   return (plain.includes('  ') ? plain.replace(/ +/g, ' ') : plain).trim();
 }
 
-const WORD =
+const BETWEEN_TEXTS = '\u0001';
+
+/** Normalises many texts. Joined into one, they take a fraction of the time. */
+export function normaliseAll(texts) {
+  const plain = normalise(texts.join(BETWEEN_TEXTS)).split(BETWEEN_TEXTS);
+  return plain.length === texts.length ? plain.map((text) => text.trim()) : texts.map(normalise);
+}
+
+export const WORD =
   /[a-z]+|[\u0621-\u064A\u066E-\u06D3]+|[0-9]+|[\u00C0-\u02AF\u0370-\u05FF\u0900-\u1FFF\u3040-\uD7FF]+/g;
 
 /** The words of normalised text. A change of script ends a word, so مدرج3 is two. */
 export const wordsOf = (plain) => plain.match(WORD) ?? [];
 
-// Digits sort before Latin letters, and those before Arabic ones.
-export const isDigits = (word) => word < 'a';
+// Digits sort before Latin letters, and those before Arabic ones. 7amam only begins with one.
+export const isDigits = (word) => word < 'a' && !/[a-z]/.test(word);
 export const isArabic = (word) => word >= '\u0621' && word < '\u0700';
 
 const MAX_QUERY_LENGTH = 200;

@@ -1,11 +1,29 @@
 import { latinLetterFor, withoutLeadingZeros } from './codes.js';
-import { isArabic, isDigits, normalise, wordsOf } from './normalise.js';
-import { NAME_PREFIXES } from './vocabulary.js';
+import { NAME_PREFIXES } from './glossary/grammar.js';
+import { isArabic, isDigits, normalise, WORD, wordsOf } from './normalise.js';
 
 const ARTICLE = /^(?:[وب]?ال(?=..)|و?لل(?=...))/;
 const PARTICLES = 'وبل';
-const NAME_PREFIX = new RegExp(`^(${wordsOf(normalise(NAME_PREFIXES)).join('|')})(.{3,})`);
-const HAS_VARIANTS = new RegExp(`^[${PARTICLES}]|ء.|${NAME_PREFIX.source}`);
+const HAS_VARIANTS = new RegExp(`^[${PARTICLES}]|ء.`);
+// Without its ending, mathematics would be sport.
+const KEPT_WHOLE = 'رياضيات';
+
+const JOINED_NAME = new RegExp(
+  `(^| )(${wordsOf(normalise(NAME_PREFIXES)).join('|')}|abd(?=[aeou]l))(?=[^ ]{3})`,
+  'g',
+);
+const ORDINAL_ENDING = /(\d)(?:st|nd|rd|th|ere?|eme)\b/g;
+// Arabic in Latin letters spells some sounds with digits: ma3mal, 7amam. At the end of a word, as
+// in hall7, a digit is more often a number.
+const ARABIZI = '(?:[a-z]+|[235-9](?=[a-z]{2}))[a-z]*(?:[235-9]{1,2}[a-z]+)*';
+const SPOKEN_WORD = new RegExp(`\\b[23]d\\b|${ARABIZI}|${WORD.source}`, 'g');
+const NEEDS_CARE = new RegExp(`\\d|${JOINED_NAME.source}`);
+
+/** The words of normalised text as they are said: ma3mal is one, عبدالله two, and 2nd is 2. */
+export function spokenWordsOf(text) {
+  if (!NEEDS_CARE.test(text)) return wordsOf(text);
+  return text.replace(JOINED_NAME, '$1$2 ').replace(ORDINAL_ENDING, '$1').match(SPOKEN_WORD) ?? [];
+}
 
 /** A word without ال, وال, بال or لل. */
 export const withoutArticle = (word) => (isArabic(word) ? word.replace(ARTICLE, '') : word);
@@ -16,7 +34,7 @@ export const withoutParticle = (word) =>
 
 // A final ه stays, or مكتبه would be مكتب.
 function withoutArabicEnding(word) {
-  if (word.length < 5) return word;
+  if (word.length < 5 || word === KEPT_WHOLE) return word;
   const ending = word.slice(-2);
   if (ending === 'يه' || ending === 'اء') return word.slice(0, -1);
   if (ending !== 'ات') return word;
@@ -51,14 +69,11 @@ export function formsOf(word, stem) {
   return forms;
 }
 
-/** عبدالرحمن as two words; any other word as it is. */
-export const namePartsOf = (word) => (isArabic(word) && NAME_PREFIX.exec(word)?.slice(1)) || [word];
-
 /** The spellings under which a word of a name is filed: more than are looked up. */
 export function filedFormsOf(word, stem) {
   const forms = formsOf(word, stem);
   if (!isArabic(word) || !HAS_VARIANTS.test(word)) return forms;
-  const variants = [withoutParticle(word)].concat(namePartsOf(word));
+  const variants = [withoutParticle(word)];
   // A seat is often typed without its hamza: الموايع, مسوول.
   if (/ء./.test(word)) variants.push(word.replace('ء', 'ي'), word.replace('ء', 'و'));
   variants

@@ -11,6 +11,9 @@ const SHIFTED = { Y: 'h', N: 'h', T: 'b' };
 // لا is the key b, or g and then h. It is taken for gh in ight, igher, igh, ough and augh.
 const GH_OR_B = /(هلا(?=ف|ثق| |$)|[خش]علا)|لا/g;
 
+// Several Arabic letters lie on punctuation keys, which no English word holds.
+const NO_ENGLISH = /[`;[\]]|[,./][a-z,]|'[a-rt-z]/;
+
 const retype = (text, layout) => text.replace(/\S/g, (key) => layout.get(key) ?? key);
 
 const inLatin = (text) =>
@@ -26,5 +29,8 @@ const inArabic = (text) =>
 /** What the same keys would have typed on the other layout: lulg is معمل, and مشلا is lab. */
 export function otherLayoutReadings(text) {
   const readings = /[ء-غف-ي]/.test(text) ? inLatin(text) : inArabic(text);
-  return readings.filter((reading, i) => reading !== text && readings.indexOf(reading) === i);
+  return readings.filter(
+    (reading, i) =>
+      reading !== text && readings.indexOf(reading) === i && !NO_ENGLISH.test(reading),
+  );
 }

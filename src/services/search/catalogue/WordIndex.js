@@ -1,0 +1,142 @@
+import { blankSet, putAll, setOf, unionOf } from '../bitSet.js';
+import { phrasesIn } from '../glossary/phrases.js';
+import { isDigits, wordsOf } from '../normalise.js';
+import { remember } from '../remember.js';
+import { beginningsOf, filedFormsOf, stemOf, withoutArticle } from '../wordForms.js';
+import { addTo, lowerBound, startingWith } from './TermTable.js';
+
+/**
+ * @typedef Token A word of a name. Names that have the word in the same phrase share one.
+ * @property {Word} word
+ * @property {string[]} forms The spellings that find it.
+ * @property {string[]} keys Those, and the keys of what it means there.
+ * @property {number} weight How much it matters that a query leaves it out.
+ * @property {boolean} isKindWord Whether it is a category's own word: معمل, "office".
+ *
+ * @typedef Name
+ * @property {Token[]} tokens
+ * @property {number} size How many of its phrases say what the place is.
+ */
+
+export const TELLING = 2;
+const SLIGHT = 1;
+const SHORT_BEGINNING = 2;
+
+function weightOf({ kind, grammar }, isFirstWord) {
+  if (kind?.category) return 0;
+  if (grammar === 'descriptive' || grammar === 'building') return SLIGHT;
+  // A title, as in دكتور أحمد, says nothing; the عن بعد of الاستشعار عن بعد is in a longer phrase.
+  return grammar === undefined || (grammar === 'chat' && !isFirstWord) ? TELLING : 0;
+}
+
+/** The tokens of one phrase of a name. */
+export const tokensOf = ({ words, meaning, keys }, isFirstWord) =>
+  words.map((word) => {
+    const forms = filedFormsOf(word.text, word.stem);
+    const own = word.alone.meaning;
+    // The طلبة of شؤون الطلبة still means طلاب, though the حمام of حمام السباحة is no toilet.
+    const isInPhrase = words.length > 1;
+    const weight = weightOf(meaning, isFirstWord);
+    return {
+      word,
+      forms,
+      keys: forms.concat(keys, isInPhrase ? own.topics : []),
+      weight: isInPhrase && own.grammar !== undefined ? 0 : weight,
+      isKindWord: meaning.kind?.category !== undefined,
+      items: [],
+    };
+  });
+
+/** Finds places, or buildings, by the words of their names and by what those words mean. */
+export class WordIndex {
+  /** @param {string[][]} texts Each item's normalised code, then its names. */
+  constructor(texts) {
+    this.size = texts.length;
+    this.listsByKey = new Map();
+    this.tokensByPhrase = new Map();
+    this.words = new Set();
+    const nameFor = remember(Infinity, (text) => this.readName(text));
+    const codeListFor = remember(Infinity, (word) => this.fileCodeWord(word));
+
+    /** @type {Name[][]} Each item's Arabic name, English name and aliases. */
+    this.names = texts.map((own, item) => {
+      wordsOf(own[0]).forEach((word) => codeListFor(word).push(item));
+      const names = [];
+      for (let i = 1; i < own.length; i++) {
+        const { tokens } = (names[i - 1] = nameFor(own[i]));
+        for (let at = 0; at < tokens.length; at++) tokens[at].items.push(item);
+      }
+      return names;
+    });
+    this.tokensByPhrase = null;
+    const keys = Array.from(this.listsByKey.keys()).sort();
+    this.forms = keys.slice(lowerBound(keys, '0'));
+
+    /** The items filed under a key. */
+    this.withKey = remember(keys.length + 1, (key) => this.collect([key]));
+    this.withShortBeginning = remember(Infinity, (start) => this.scanBeginning(start));
+    /** The items that have a name of at most this size. */
+    this.withNameUpTo = remember(Infinity, (size) => {
+      const isShort = ({ tokens, size: own }) => own <= size && tokens.length > 0;
+      const items = Array.from(this.names.keys()).filter((item) => this.names[item].some(isShort));
+      return setOf(items, this.size);
+    });
+  }
+
+  fileCodeWord(word) {
+    const items = [];
+    filedFormsOf(word, stemOf(word)).forEach((form) => addTo(this.listsByKey, form, items));
+    return items;
+  }
+
+  readName(text) {
+    const tokens = [];
+    let size = 0;
+    for (const phrase of phrasesIn(text)) {
+      const { words, meaning } = phrase;
+      const isPlain = words[0].alone === phrase && meaning.grammar !== 'chat';
+      const id = isPlain ? phrase : `${tokens.length === 0} ${words.map((word) => word.text)}`;
+      let own = this.tokensByPhrase.get(id);
+      if (own === undefined) {
+        this.tokensByPhrase.set(id, (own = tokensOf(phrase, tokens.length === 0)));
+        words.forEach((word) => this.words.add(word));
+        own.forEach(({ keys, items }) => keys.forEach((key) => addTo(this.listsByKey, key, items)));
+      }
+      tokens.push(...own);
+      if (own.some(({ weight }) => weight === TELLING)) size++;
+    }
+    return { tokens, size };
+  }
+
+  collect(keys) {
+    if (keys.length === 0 || !this.listsByKey.has(keys[0])) return null;
+    const set = blankSet(this.size);
+    for (let i = 0; i < keys.length; i++) {
+      const lists = this.listsByKey.get(keys[i]);
+      for (let at = 0; at < lists.length; at++) putAll(set, lists[at]);
+    }
+    return set;
+  }
+
+  scanBeginning(start) {
+    return this.collect(startingWith(this.forms, start));
+  }
+
+  withAnyKey(keys) {
+    return unionOf(keys, (key) => (this.listsByKey.has(key) ? this.withKey(key) : null));
+  }
+
+  /** The items with a word that begins with the typed one. */
+  withBeginning(typed) {
+    return unionOf(beginningsOf(typed), (start) =>
+      start.length <= SHORT_BEGINNING ? this.withShortBeginning(start) : this.scanBeginning(start),
+    );
+  }
+
+  /** Every word of the names, without its article. */
+  spellings() {
+    return Array.from(this.words, ({ text }) => withoutArticle(text)).filter(
+      (text) => !isDigits(text),
+    );
+  }
+}

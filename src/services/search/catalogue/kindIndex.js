@@ -1,0 +1,63 @@
+import { typeKindOf } from '../../campus/placeKinds.js';
+import { difference, intersection, subsetOf, union, unionOf } from '../bitSet.js';
+import { KINDS } from '../glossary/kinds.js';
+import { entriesIn } from '../glossary/lexicon.js';
+import { phrasesIn } from '../glossary/phrases.js';
+import { isArabic } from '../normalise.js';
+import { once, remember } from '../remember.js';
+import { withoutArticle } from '../wordForms.js';
+import { addTo, startingWith } from './TermTable.js';
+
+const aliases = once(() => {
+  const kindsByAlias = new Map();
+  KINDS.forEach((kind) => entriesIn(kind.words).forEach((word) => addTo(kindsByAlias, word, kind)));
+  return { kindsByAlias, sorted: Array.from(kindsByAlias.keys()).sort() };
+});
+
+/** The kinds that have an alias which starts with `beginning`. */
+export function kindsBeginning(beginning) {
+  const { kindsByAlias, sorted } = aliases();
+  return startingWith(sorted, beginning).flatMap((alias) => kindsByAlias.get(alias));
+}
+
+/** How a name of this kind may open: the first word of each entry, with the article and without. */
+function openingsOf({ words, rarerWords }) {
+  const firstWords = [...entriesIn(words), ...entriesIn(rarerWords)].map((entry) =>
+    withoutArticle(entry.split(' ')[0]),
+  );
+  return [...new Set(firstWords)].flatMap((word) => (isArabic(word) ? [word, `ال${word}`] : word));
+}
+
+/** Arabic names a thing first and describes it after. English does not. */
+function namesKind(name, kind) {
+  const phrases = phrasesIn(name);
+  return phrases[0]?.meaning.kind === kind && (isArabic(name) || phrases.length === 1);
+}
+
+const mayHave = ({ field }, { type }) =>
+  field === 'wheelchair' ? type === 'toilets' : typeKindOf({ type }).hasAudience;
+
+/** Makes `ofKind(kind)` and `ofQuality(quality)`, which need none of a campus's optional fields. */
+export function createKindIndex({ places, texts, names, words, inCategory, ofType }) {
+  const ofKind = remember(Infinity, (kind) => {
+    const byField = kind.category ? inCategory(kind.category) : ofType(kind.type);
+    const opened = unionOf(openingsOf(kind), (opening) => names.startingWith(opening));
+    // A lab called حمام الترسيب is no toilet.
+    const eligible = kind.type ? intersection(opened, inCategory('facility')) : opened;
+    const byName = subsetOf(difference(eligible, byField), (item) =>
+      texts[item].some((name, i) => i > 0 && namesKind(name, kind) && isOwnOrWhole(name, i)),
+    );
+    return union(byField, byName);
+  });
+
+  // An alias that only opens with a kind's word, such as مكتبة الكلية, need not be of that kind.
+  const isOwnOrWhole = (name, position) => position === 1 || phrasesIn(name).length === 1;
+
+  const ofQuality = remember(Infinity, (quality) => {
+    const eligible = unionOf(KINDS, (kind) => (mayHave(quality, kind) ? ofKind(kind) : null));
+    const byField = subsetOf(eligible, (item) => places[item][quality.field] === quality.value);
+    return union(byField, intersection(eligible, words().withAnyKey([`#${quality.value}`])));
+  });
+
+  return { ofKind, ofQuality };
+}

@@ -1,0 +1,48 @@
+import { setOf } from '../bitSet.js';
+import { once } from '../remember.js';
+import { lowerBound } from './TermTable.js';
+
+const LETTER = /[a-z\u00C0-\u05FF\u0621-\u06D3]/;
+const DIGIT = /\d/;
+const AFTER_ARTICLE = /(?:^|[^ء-ي])(?:[وب]?ال|و?لل|و)$/;
+const LONGEST_ARTICLE = 4;
+
+/** Whether two neighbouring characters are in one word. */
+const joins = (one, other) =>
+  one !== ' ' && one !== '\n' && (DIGIT.test(other) ? DIGIT : LETTER).test(one);
+
+// One long string lets the engine's own indexOf do the scanning.
+function join(texts) {
+  const lines = texts.map((own) => own.join('\n'));
+  const ends = new Int32Array(lines.length);
+  let length = 1;
+  lines.forEach((line, item) => (ends[item] = length += line.length + 1));
+  return { text: `\n${lines.join('\n')}\n`, ends };
+}
+
+/**
+ * Makes `placesHolding(part, among)`: the members of `among` whose code or names hold `part`, as three
+ * sets: as whole words, from the beginning of a word, and anywhere.
+ */
+export function createTextScan(texts) {
+  const joined = once(() => join(texts));
+
+  return (part, among) => {
+    const { text, ends } = joined();
+    const [first, last] = [part[0], part[part.length - 1]];
+    const found = [[], [], []];
+    let item = 0;
+    for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1)) {
+      if (at >= ends[item]) item = lowerBound(ends, at + 1);
+      if ((among[item >> 5] & (1 << item)) === 0) {
+        at = ends[item] - 1;
+        continue;
+      }
+      const beginsWord =
+        !joins(text[at - 1], first) ||
+        (first > 'z' && AFTER_ARTICLE.test(text.slice(Math.max(0, at - LONGEST_ARTICLE), at)));
+      found[!beginsWord ? 2 : joins(text[at + part.length], last) ? 1 : 0].push(item);
+    }
+    return found.map((items) => setOf(items, texts.length));
+  };
+}

@@ -1,0 +1,63 @@
+import { difference, intersection, union } from '../bitSet.js';
+
+/**
+ * @typedef Group Places that answer a query by the same clues.
+ * @property places
+ * @property {Clue[]} clues
+ * @property {number} answered A bit for each word that the clues cover.
+ * @property {number} cost
+ */
+
+const LAST = 1000;
+
+export const saysSomething = ({ sense }) => sense.role !== 'unanswered';
+
+// What a clue costs for each of its words; at equal cost the longer one is tried first.
+function priorityOf({ reading, sense }) {
+  const length = reading.end - reading.start;
+  return (
+    (reading.cost + sense.cost - 0.01 * length) / length + (sense.role === 'unanswered' ? LAST : 0)
+  );
+}
+
+/** The members of `among` that have a clue for each required word. */
+export function placesAnsweringAll(among, { required }, clues) {
+  let places = among;
+  for (let bits = required; bits !== 0 && places !== null; bits &= bits - 1) {
+    const word = bits & -bits;
+    let answering = null;
+    for (let i = 0; i < clues.length; i++) {
+      if ((clues[i].reading.mask & word) !== 0) answering = union(answering, clues[i].sense.places);
+    }
+    places = intersection(places, answering);
+  }
+  return places;
+}
+
+/**
+ * Sorts places into groups by the best clue that each has for each word. The work is done on whole
+ * sets, so a thousand labs cost little more than one.
+ * @returns {Group[]}
+ */
+export function groupByClues(places, { required }, clues) {
+  if (places === null) return [];
+  const groups = [{ places, clues: [], answered: 0, cost: 0 }];
+  for (const clue of clues.slice().sort((a, b) => priorityOf(a) - priorityOf(b))) {
+    const { reading, sense } = clue;
+    for (let i = 0, count = groups.length; i < count; i++) {
+      const group = groups[i];
+      if ((reading.mask & required & ~group.answered) === 0) continue;
+      const inside = intersection(group.places, sense.places);
+      if (inside === null) continue;
+      const outside = difference(group.places, inside);
+      groups[i] = {
+        places: inside,
+        clues: group.clues.concat(clue),
+        answered: group.answered | reading.mask,
+        cost: group.cost + reading.cost + sense.cost,
+      };
+      if (outside !== null) groups.push({ ...group, places: outside });
+    }
+  }
+  return groups.filter((group) => group.clues.some(saysSomething));
+}

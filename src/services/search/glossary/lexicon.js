@@ -1,0 +1,161 @@
+import { isArabic, isDigits, normalise } from '../normalise.js';
+import { remember, once } from '../remember.js';
+import { formsOf, spokenWordsOf, stemOf, withoutArticle } from '../wordForms.js';
+import { CAMPUS_LIFE } from './campusLife.js';
+import { ENGINEERING } from './engineering.js';
+import { GRAMMAR } from './grammar.js';
+import { KINDS, LEVELS, QUALITIES } from './kinds.js';
+import { NEEDS } from './needs.js';
+import { NUMBER_WORDS } from './numbers.js';
+import { OTHER_FIELDS } from './otherFields.js';
+
+/**
+ * @typedef Meaning All that the glossary says of a word or phrase.
+ * @property {object} [kind] Its entry in KINDS.
+ * @property {object} [quality] Its entry in QUALITIES.
+ * @property {number} [number]
+ * @property {number} [level]
+ * @property {string} [grammar] Its list in GRAMMAR.
+ * @property {boolean} isNeed
+ * @property {string[]} topics The key of each topic that it is in.
+ * @property {string[]} servedBy Words for the places that serve where nothing is called so.
+ * @property {boolean} beginsPhrase
+ */
+
+const NONE = [];
+const COMMA = / ?[,،] ?/;
+const LINE_END = ';';
+const ONE_WORD = /^(?:[a-z]+|[ء-ي]+)$/;
+
+export const blankMeaning = () => ({
+  kind: undefined,
+  quality: undefined,
+  number: undefined,
+  level: undefined,
+  grammar: undefined,
+  isNeed: false,
+  topics: NONE,
+  servedBy: NONE,
+  beginsPhrase: false,
+});
+
+export const NO_MEANING = blankMeaning();
+
+/** The normalised entries of a list. */
+export const entriesIn = (list = '') =>
+  normalise(list.replace(/\n */g, ' ')).split(COMMA).filter(Boolean);
+
+/** The lines of a glossary text, each as its entries and the words after its `>`. */
+const linesIn = (text) =>
+  normalise(text.trim().replace(/\n +/g, ' ').replace(/\n/g, LINE_END))
+    .split(LINE_END)
+    .map((line) => line.split(' > ').map((list) => list.split(COMMA)));
+
+function compile() {
+  const byStems = new Map();
+  const bySpelling = new Map();
+  const glue = new Set(entriesIn(GRAMMAR.glue));
+
+  function meaningAt(key) {
+    let meaning = byStems.get(key);
+    if (meaning === undefined) byStems.set(key, (meaning = blankMeaning()));
+    return meaning;
+  }
+
+  function meaningFor(entry) {
+    const isOneWord = ONE_WORD.test(entry);
+    const words = isOneWord ? [entry] : spokenWordsOf(entry);
+    let key = stemOf(words[0]);
+    for (let i = 1; i < words.length; i++) {
+      if (glue.has(words[i]) && i < words.length - 1) continue;
+      meaningAt(key).beginsPhrase = true;
+      key += ` ${stemOf(withoutAnd(words[i]))}`;
+    }
+    const meaning = meaningAt(key);
+    bySpelling.set(
+      isOneWord ? withoutArticle(entry) : words.map(withoutArticle).join(' '),
+      meaning,
+    );
+    return meaning;
+  }
+
+  const define = (list, field, value) =>
+    entriesIn(list).forEach((entry) => (meaningFor(entry)[field] ??= value));
+
+  KINDS.forEach((kind) => define(`${kind.words},${kind.rarerWords ?? ''}`, 'kind', kind));
+  QUALITIES.forEach((quality) => define(quality.words, 'quality', quality));
+  LEVELS.forEach(({ level, words }) => define(words, 'level', level));
+  Object.entries(NUMBER_WORDS).forEach(([number, words]) => define(words, 'number', +number));
+  Object.entries(GRAMMAR).forEach(([part, words]) => define(words, 'grammar', part));
+  linesIn(CAMPUS_LIFE + ENGINEERING.trimStart() + OTHER_FIELDS.trimStart()).forEach(
+    ([entries, servedBy], line) => {
+      // Most words are in one topic, and share this list.
+      const topic = [`#${line}`];
+      for (const meaning of new Set(entries.map(meaningFor))) {
+        meaning.topics = meaning.topics === NONE ? topic : meaning.topics.concat(topic);
+        if (servedBy) meaning.servedBy = meaning.servedBy.concat(servedBy);
+      }
+    },
+  );
+  linesIn(NEEDS).forEach(([entries, servedBy]) => {
+    for (const meaning of new Set(entries.map(meaningFor))) {
+      meaning.isNeed = true;
+      meaning.servedBy = meaning.servedBy.concat(servedBy);
+    }
+  });
+  return { byStems, bySpelling };
+}
+
+// قبول وتسجيل is القبول والتسجيل. A word that only begins with و loses it on both sides alike.
+export const withoutAnd = (word) =>
+  isArabic(word) && word[0] === 'و' && word.length > 3 ? word.slice(1) : word;
+
+/**
+ * The glossary, compiled on first use: `byStems` maps a phrase's stems to its Meaning, and
+ * `bySpelling` does so for each entry as written, without articles.
+ */
+export const lexicon = once(compile);
+
+export const numberMeaning = (number) => ({ ...NO_MEANING, number });
+
+/** Whether the glossary says anything of a word by itself. */
+export const isDefined = (meaning) =>
+  meaning.topics !== NONE ||
+  meaning.isNeed ||
+  (meaning.kind ?? meaning.quality ?? meaning.number ?? meaning.level ?? meaning.grammar) !==
+    undefined;
+
+/** What a name that says the same as `meaning` is filed under. No typed word begins like these. */
+export function keysOf({ kind, quality, number, topics }) {
+  const keys = topics.slice();
+  if (kind) keys.push(`#${kind.category ?? kind.type}`);
+  if (quality) keys.push(`#${quality.value}`);
+  if (number !== undefined) keys.push(`#=${number}`);
+  return keys;
+}
+
+/**
+ * @typedef Phrase A word, or a run of words that the glossary knows as one.
+ * @property {Word[]} words
+ * @property {Meaning} meaning
+ * @property {string[]} keys The keys of its meaning.
+ *
+ * @typedef Word
+ * @property {string} text Normalised.
+ * @property {string} stem
+ * @property {string[]} forms The spellings under which it is looked up.
+ * @property {Phrase} alone
+ */
+
+export const phraseOf = (words, meaning) => ({ words, meaning, keys: keysOf(meaning) });
+
+const WORDS_REMEMBERED = 30_000;
+
+/** @type {(text: string) => Word} Names and queries share most words, so each is analysed once. */
+export const wordFor = remember(WORDS_REMEMBERED, (text) => {
+  const stem = stemOf(text);
+  const word = { text, stem, forms: formsOf(text, stem), alone: null };
+  const meaning = isDigits(text) ? numberMeaning(Number(text)) : lexicon().byStems.get(stem);
+  word.alone = phraseOf([word], meaning ?? NO_MEANING);
+  return word;
+});

@@ -1,0 +1,125 @@
+/**
+ * Other faculties, and what else a campus or its town may have. Knowing a word also keeps it from
+ * being taken for a slip: on a campus with no cinema, سينما finds nothing.
+ */
+export const OTHER_FIELDS = `
+أحياء، بيولوجيا، حيوي، biology, biological, bio, biologie
+أحياء دقيقة، ميكروبيولوجي، ميكروبيولوجيا، جراثيم، microbiology, microbiologie
+كيمياء حيوية، biochemistry, biochem, biochimie
+تقنية حيوية، تكنولوجيا حيوية، biotechnology, biotech
+عضوي، organic, organique
+وراثة، جينات، genetics, genetique
+نبات، نباتات، botany, botanique
+حيوان، حيوانات، zoology, animal, zoologie
+حشرات، entomology
+بحار، بحري، marine, naval
+فلك، فضاء، astronomy, astronomie
+مرصد، observatory, planetarium
+طب، medicine, medecine
+تشريح، anatomy, dissection, anatomie
+مشرحة، morgue, mortuary
+فسيولوجيا، وظائف الأعضاء، physiology, physiologie
+أنسجة، histology, histologie
+أمراض، باثولوجي، pathology, pathologie
+طفيليات، parasitology
+سموم، toxicology
+مناعة، immunology
+دم، blood, haematology, hematology
+جراحة، surgery, surgical, chirurgie
+باطنة، باطنية، internal medicine
+أطفال، طفل، children, child, kids, paediatrics, pediatrics
+عيون، رمد، نظارات، ophthalmology, eye, optician
+أشعة، radiology, x ray, xray, radiologie
+أسنان، طب الأسنان، طبيب أسنان، دكتور أسنان، عيادة أسنان، dental, dentist, dentistry, teeth, dentiste
+صيدلة، صيدلانيات، pharmaceutics, pharmaceutical
+أدوية، عقاقير، pharmacology, pharmacognosy, drug > صيدلية
+تمريض، nursing
+علاج طبيعي، physiotherapy, physical therapy
+تغذية، أغذية، nutrition, food science
+بيطري، بيطرة، veterinary, vet, veterinaire
+مستشفى، مستشفيات، مشفى، سبيطار، hospital, hopital
+زراعة، زراعي، agriculture, agricultural, agronomie
+مزرعة، farm, ferme
+صوبة، مشتل، بيت زجاجي، greenhouse
+تجارة، commerce, trade
+أعمال، business
+اقتصاد، economics, economy, economie
+تسويق، marketing
+سياسة، سياسي، politics, political
+محكمة، moot court, courtroom, tribunal
+آداب، أدب، literature, humanities, lettres
+فنون، فن، art, fine arts, beaux arts
+نحت، sculpture
+خزف، فخار، سيراميك، ceramics, pottery
+خياطة، تطريز، خياط، ترزي، sewing, tailor, embroidery, couture
+فلسفة، philosophy, philosophie
+علم النفس، psychology, psychologie
+اجتماعي، social, sociology
+آثار، archaeology, archeologie
+سياحة، tourism, tourisme
+إعلام، صحافة، media, journalism, press
+إذاعة، تلفزيون، broadcasting, tv, television
+تصوير فوتوغرافي، استوديو تصوير، photography, photo studio
+ترجمة، translation, traduction
+فرنسي، french, francais
+ألماني، german, allemand
+شريعة، فقه، sharia
+قرآن، تحفيظ، quran
+كنيسة، church, chapel, eglise
+متحف، museum, musee
+سينما، cinema, movie
+سكن، سكن جامعي، مدينة جامعية، حي جامعي، إقامة جامعية، مبيت، مساكن، dorm, dormitory, residence, hostel,
+  accommodation, student housing, cite universitaire, internat
+فندق، أوتيل، دار الضيافة، hotel, guest house, guesthouse
+حضانة، روضة، nursery, daycare, day care, childcare, kindergarten, creche
+مدرسة، مدارس، school, ecole
+معهد، معاهد، institute, institut
+مغسلة، غسيل، مصبغة، مكوجي، دراي كلين، laundry, laundromat, launderette, dry cleaning, laverie, pressing
+حلاق، حلاقة، كوافير، صالون، barber, barbershop, hairdresser, haircut, salon, coiffeur
+بنك، مصرف، bank, banque > صراف
+سوبرماركت، سوبر ماركت، بقالة، ماركت، دكان، حانوت، supermarket, grocery, market, minimarket, epicerie
+محل، متجر، shop, store, boutique
+مول، سوق، mall, shopping
+مخبز، فرن، حلواني، bakery, boulangerie
+جزار، جزارة، ملحمة، butcher
+بيتزا، pizza, pizzeria
+بار، خمارة، bar, pub, nightclub, casino
+مطبخ، kitchen, kitchenette, pantry, cuisine
+ملابس، هدوم، أحذية، clothes, clothing, shoes
+ورد، زهور، flowers, florist
+مصعد، مصاعد، أسانسير، اصنصير، ليفت، lift, elevator, ascenseur
+سلم، سلالم، درج، stairs, staircase, stairway, escalator, escalier
+سطح، roof, rooftop
+دش، أدشاش، استحمام، shower, douche
+ساونا، جاكوزي، مساج، sauna, spa, jacuzzi, massage
+تدخين، مدخنين، smoking, fumeur
+بولينج، بولينغ، bowling
+بلياردو، billiards, snooker, pool table
+تنس، ملعب تنس، tennis, tennis court
+كرة السلة، سلة، باسكت، basketball, basket
+كرة طائرة، طائرة، فولي، volleyball, volley
+كرة اليد، handball
+اسكواش، سكواش، squash
+بادل، padel
+جولف، golf
+تزلج، skating, ice rink
+ملاكمة، كاراتيه، جودو، boxing, karate, judo
+خيل، فروسية، إسطبل، horse, stable
+مضمار، تراك، track
+ألعاب، بلايستيشن، ملاهي، games, gaming, arcade, playstation
+شطرنج، chess
+دراجات، دراجة، عجل، bike, bicycle, cycle, velo
+مترو، قطار، ترام، metro, subway, train, tram, gare
+تاكسي، تكسي، أوبر، ميكروباص، taxi, uber, cab
+بنزين، بنزينة، وقود، محطة بنزين، محطة وقود، petrol, fuel, gas station, petrol station
+غسيل سيارات، مغسلة سيارات، car wash
+شرطة، بوليس، مخفر، police
+مطافئ، إطفاء، دفاع مدني، fire station, pompiers
+سفارة، قنصلية، جوازات، embassy, consulate, passport
+سجن، prison, jail
+مقبرة، مقابر، cemetery
+شاطئ، بحر، beach, plage
+حديقة حيوان، zoo, aquarium
+مصنع، factory, usine
+مفاعل، reactor
+`;

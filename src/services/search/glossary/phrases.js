@@ -1,0 +1,64 @@
+import { isArabic, isDigits } from '../normalise.js';
+import { spokenWordsOf, stemOf } from '../wordForms.js';
+import { isDefined, lexicon, numberMeaning, phraseOf, withoutAnd, wordFor } from './lexicon.js';
+import { LETTER_NUMERALS } from './numbers.js';
+
+export const isGlue = (word) => word.alone.meaning.grammar === 'glue';
+
+/** The key of a phrase that goes on with `word`. */
+export const extendedKey = (key, { text, stem }) =>
+  `${key} ${text[0] === 'و' ? stemOf(withoutAnd(text)) : stem}`;
+
+/** ثلاثة عشر and الحادي والعشرون put the units first; twenty-one puts them last. */
+function compoundNumber(first, second) {
+  if (second?.alone.meaning.number === undefined) return null;
+  if (isDigits(first.text) || isDigits(second.text)) return null;
+  const inOrder = isArabic(second.text) ? [first, second] : [second, first];
+  const [units, tens] = inOrder.map((word) => word.alone.meaning.number);
+  return units < 10 && tens % 10 === 0
+    ? phraseOf([first, second], numberMeaning(units + tens))
+    : null;
+}
+
+/** The longest phrase that starts at a word, so that حمام السباحة is a pool and no toilet. */
+function phraseAt(words, start) {
+  const first = words[start];
+  let phrase = first.alone;
+  if (phrase.meaning.number !== undefined) {
+    const compound = compoundNumber(first, words[start + 1]);
+    if (compound) return compound;
+  }
+  const { byStems } = lexicon();
+  let key = first.stem;
+  let meaning = phrase.meaning.number === undefined ? phrase.meaning : byStems.get(key);
+  for (let next = start + 1; meaning?.beginsPhrase && next < words.length; next++) {
+    const longerKey = extendedKey(key, words[next]);
+    const longer = byStems.get(longerKey);
+    if (longer === undefined && isGlue(words[next])) continue;
+    key = longerKey;
+    meaning = longer;
+    if (meaning && isDefined(meaning)) phrase = phraseOf(words.slice(start, next + 1), meaning);
+  }
+  return phrase;
+}
+
+/** Cuts words into phrases. @returns {Phrase[]} */
+export function phrasesOf(words) {
+  const phrases = [];
+  for (let start = 0; start < words.length;) {
+    const phrase = phraseAt(words, start);
+    phrases.push(phrase);
+    start += phrase.words.length;
+  }
+  const last = phrases[phrases.length - 1];
+  const numeral = phrases.length > 1 && last.words[0].text;
+  if (numeral.length === 1 && numeral in LETTER_NUMERALS && last.words.length === 1) {
+    const isName = phrases[phrases.length - 2].meaning.grammar !== 'chat';
+    if (isName)
+      phrases.splice(-1, 1, phraseOf(last.words, numberMeaning(LETTER_NUMERALS[numeral])));
+  }
+  return phrases;
+}
+
+/** The phrases of a normalised text. */
+export const phrasesIn = (text) => phrasesOf(spokenWordsOf(text).map(wordFor));

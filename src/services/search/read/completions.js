@@ -1,0 +1,56 @@
+import { startingWith } from '../catalogue/TermTable.js';
+import { isDefined, lexicon, phraseOf } from '../glossary/lexicon.js';
+import { isDigits } from '../normalise.js';
+import { once } from '../remember.js';
+import { beginningsOf, withoutArticle } from '../wordForms.js';
+import { readingOf } from './readQuery.js';
+
+// What a half-typed last word may become, so that the list does not empty in mid-word.
+
+const COMPLETION_COST = 1;
+const LONGEST_PHRASE = 3;
+// Fewer letters begin too many topics to say anything.
+const MIN_LETTERS_OF_A_TOPIC = 3;
+
+const entries = once(() => Array.from(lexicon().bySpelling.keys()).sort());
+
+const meaningsBeginning = (beginning) =>
+  startingWith(entries(), beginning).map((entry) => lexicon().bySpelling.get(entry));
+
+const bareBeginningOf = (text) => (text === 'ال' ? '' : beginningsOf(text).pop());
+
+const sortsPlaces = ({ kind, quality, number, level, grammar }) =>
+  (kind ?? quality ?? number ?? level) !== undefined ||
+  grammar === 'floor' ||
+  grammar === 'building';
+
+/** @returns {Reading[]} The entries of the glossary that the end of a query begins. */
+export function completedReadings({ words }) {
+  if (words.length === 0 || isDigits(words[words.length - 1].text)) return [];
+  const { text, alone } = words[words.length - 1];
+  const beginning = bareBeginningOf(text);
+  const readings = [];
+  for (let start = Math.max(0, words.length - LONGEST_PHRASE); start < words.length; start++) {
+    const opening = words.slice(start, -1).map((word) => withoutArticle(word.text));
+    const isAlone = opening.length === 0;
+    if (isAlone && (beginning === '' || isDefined(alone.meaning))) continue;
+    for (const meaning of new Set(meaningsBeginning([...opening, beginning].join(' ')))) {
+      const isTelling =
+        !meaning.grammar && (!isAlone || beginning.length >= MIN_LETTERS_OF_A_TOPIC);
+      if (!isTelling && !sortsPlaces(meaning)) continue;
+      const phrase = phraseOf(words.slice(start), meaning);
+      readings.push(readingOf(phrase, start, words.length, COMPLETION_COST));
+    }
+  }
+  return readings;
+}
+
+/** Whether a last word says nothing yet: one letter, or the beginning of "please" or of a number. */
+export function saysNothingYet({ text, alone }) {
+  if (isDefined(alone.meaning)) return false;
+  const beginning = bareBeginningOf(text);
+  return (
+    beginning.length <= 1 ||
+    meaningsBeginning(beginning).some(({ grammar, number }) => (grammar ?? number) !== undefined)
+  );
+}

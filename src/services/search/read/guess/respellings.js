@@ -1,0 +1,152 @@
+import { isDefined, lexicon, NO_MEANING, phraseOf, wordFor } from '../../glossary/lexicon.js';
+import { isArabic, isDigits } from '../../normalise.js';
+import { once, remember } from '../../remember.js';
+import { withoutArticle } from '../../wordForms.js';
+import { withoutAffixes } from './affixes.js';
+import { earKeysOf, familyKeysOf } from './likeness.js';
+import { soundsLike, skeletonsOf } from './sounds.js';
+import { Speller } from './Speller.js';
+import { typosOf } from './typos.js';
+
+/** What each sort of guess adds to a score. A synonym costs 2. */
+export const GUESS_COST = {
+  join: 1,
+  slight: 2,
+  cut: 3,
+  ear: 3,
+  layout: 3,
+  family: 3.5,
+  typo: 4,
+  unfinished: 5,
+  sound: 2,
+};
+
+const COST_OF_A_STRANGE_SOUND = 0.3;
+const CLOSE_SOUND = 2.5;
+const MOST_EXTRA_COST = 3;
+const MOST_RESPELLINGS = 8;
+// So long a word is no slip away from one of its own script by chance.
+const SURELY_A_TYPO_FROM = 7;
+// The earlier words of a query are guessed at again on each keystroke.
+const WORDS_REMEMBERED = 24;
+
+const glossarySpeller = once(() => {
+  const entries = Array.from(lexicon().bySpelling.keys());
+  return new Speller(
+    entries
+      .join(' ')
+      .split(' ')
+      .filter((word) => !isDigits(word)),
+  );
+});
+
+/** Whether the glossary or the campus has a word. */
+export const isKnown = (catalogue, { alone, forms }) =>
+  isDefined(alone.meaning) ||
+  catalogue.words().withAnyKey(forms) !== null ||
+  catalogue.buildingWords().withAnyKey(forms) !== null;
+
+/** The few cheapest, one for each stem. */
+function shortlistOf(typed, guesses) {
+  const stems = new Set([wordFor(typed).stem]);
+  const chosen = [];
+  let limit = Infinity;
+  for (const guess of guesses.sort((a, b) => a.cost - b.cost)) {
+    if (chosen.length === MOST_RESPELLINGS || guess.cost > limit) break;
+    if (stems.has(guess.word.stem)) continue;
+    stems.add(guess.word.stem);
+    chosen.push(guess);
+    limit = Math.min(limit, guess.cost + (guess.isNamed ? MOST_EXTRA_COST : 2 * MOST_EXTRA_COST));
+  }
+  return chosen;
+}
+
+/** With no other word to back it, a short word stands only for a kind of place or a word of a name. */
+function standsAlone(typed, { word, isNamed, cost }) {
+  const { kind, number } = word.alone.meaning;
+  const isFar = withoutArticle(typed).length < 5 && cost >= GUESS_COST.family;
+  // Nobody asks for a place by a number word.
+  return number === undefined && (isNamed || kind !== undefined || !isFar);
+}
+
+// البريد is a thing that was asked for, and no slip for أريد, which a search would pass over.
+const isPassedOver = ({ word: { alone } }) =>
+  alone.meaning.grammar !== undefined &&
+  !['floor', 'building', 'generic', 'descriptive'].includes(alone.meaning.grammar) &&
+  alone.meaning.topics.length === 0;
+
+/** A word of a name as that alone, whatever the glossary makes of it: the Bin of Bin Alsarayat. */
+const asName = (word) => ({ ...word, alone: phraseOf([word], NO_MEANING) });
+
+/**
+ * Makes the functions that give the words which a typed word may stand for, as `{ word, cost }`:
+ * - `respell(text, { isLast, isAlone })` by every means, among the campus's words and the glossary's;
+ * - `respellBySound(text)` by sound alone;
+ * - `respellAsNamed(text)` by a close sound, among the campus's words.
+ */
+export function createRespeller(catalogue) {
+  const campusSpeller = once(
+    () => new Speller([...catalogue.words().spellings(), ...catalogue.buildingWords().spellings()]),
+  );
+  const spellers = () => [campusSpeller(), glossarySpeller()];
+  const guessOf = (text, cost) => ({
+    word: wordFor(text),
+    cost,
+    isNamed: campusSpeller().has(text),
+  });
+
+  function bySound(text, among, { isAlone = false, mostDistance = Infinity } = {}) {
+    const skeletons = skeletonsOf(text);
+    const others = among.flatMap((speller) => speller.ofOtherScript(text, skeletons));
+    return soundsLike(text, others, isAlone).flatMap(({ other, distance }) => {
+      if (distance > mostDistance) return [];
+      const guess = guessOf(other, GUESS_COST.sound + distance * COST_OF_A_STRANGE_SOUND);
+      if (guess.word.alone.meaning.grammar === undefined) return guess;
+      // A word that a name may lack is easily imagined. People write وين in Latin letters, but hardly
+      // "where" in Arabic ones.
+      const isLikely = distance <= CLOSE_SOUND && (isArabic(other) || !isPassedOver(guess));
+      if (isLikely) return { ...guess, cost: guess.cost + GUESS_COST.slight / 2 };
+      return guess.isNamed ? { ...guess, word: asName(guess.word) } : [];
+    });
+  }
+
+  function inOwnScript(text, where) {
+    const bare = withoutArticle(text);
+    const alike = spellers().flatMap((speller) => [
+      ...speller.withKeyOf(bare, earKeysOf).map((one) => guessOf(one, GUESS_COST.ear)),
+      ...speller.withKeyOf(bare, familyKeysOf).map((one) => guessOf(one, GUESS_COST.family)),
+      ...typosOf(text, where, speller).flatMap(({ spelling, edits, isWhole }) => {
+        const guess = guessOf(spelling, edits * GUESS_COST.typo + (isWhole ? 0 : 1));
+        // The glossary is large, and some word in it is near to any other.
+        const isPlain = isWhole && (spelling[0] === bare[0] || bare.length >= SURELY_A_TYPO_FROM);
+        return isPlain || guess.isNamed || guess.word.alone.meaning.kind ? guess : [];
+      }),
+    ]);
+    return withoutAffixes(text, where)
+      .filter((shorter) => isKnown(catalogue, wordFor(shorter)))
+      .map((shorter) => guessOf(shorter, GUESS_COST.slight))
+      .concat(alike.filter((guess) => !isPassedOver(guess)));
+  }
+
+  const respell = remember(WORDS_REMEMBERED, (asked) => {
+    const text = asked.slice(2);
+    const where = { isLast: asked[0] === '1', isAlone: asked[1] === '1' };
+    const guesses = inOwnScript(text, where);
+    const isSettled =
+      withoutArticle(text).length >= SURELY_A_TYPO_FROM - 2 &&
+      guesses.some(({ cost, isNamed }) => isNamed && cost <= GUESS_COST.typo + 1) &&
+      text.length >= SURELY_A_TYPO_FROM;
+    const all = isSettled ? guesses : guesses.concat(bySound(text, spellers(), where));
+    return shortlistOf(text, where.isAlone ? all.filter((guess) => standsAlone(text, guess)) : all);
+  });
+
+  return {
+    respell: (text, { isLast, isAlone }) => respell(`${+isLast}${+isAlone}${text}`),
+    respellBySound: remember(WORDS_REMEMBERED, (text) =>
+      shortlistOf(text, bySound(text, spellers())),
+    ),
+    respellAsNamed: remember(WORDS_REMEMBERED, (text) =>
+      shortlistOf(text, bySound(text, [campusSpeller()], { mostDistance: CLOSE_SOUND + 1 })),
+    ),
+  };
+}
