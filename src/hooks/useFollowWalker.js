@@ -10,8 +10,13 @@ export function useFollowWalker() {
     followWalker();
     const stopFollowing = useJourney.subscribe((now, before) => {
       if (now.navState === 'idle' || now.navState === 'previewing') return;
-      const isNewStep = now.route !== before.route || now.stepIndex !== before.stepIndex;
-      const hasMoved = now.liveDistanceM !== before.liveDistanceM;
+      const isNewStep =
+        now.route !== before.route ||
+        now.stepIndex !== before.stepIndex ||
+        now.setback !== before.setback;
+      const hasMoved = now.setback
+        ? now.position !== before.position
+        : now.liveDistanceM !== before.liveDistanceM;
       if (isNewStep || (hasMoved && !useMapView.getState().movedByUser)) followWalker();
     });
     return () => {

@@ -58,10 +58,11 @@ export function showStep(index) {
   lookAway();
 }
 
-/** The step on the card, with the walker too while GPS is leading to it. */
+/** The step on the card, with the walker too while GPS is leading to it, or alone if they cannot go on. */
 export function followWalker() {
-  const { stepIndex, shownFloor, position, liveDistanceM } = useJourney.getState();
-  frameStep(shownFloor, stepIndex, liveDistanceM !== null && { position, liveDistanceM });
+  const { stepIndex, shownFloor, position, liveDistanceM, setback } = useJourney.getState();
+  if (setback && position.source !== 'none') show(shownFloor, [[position.lng, position.lat]]);
+  else frameStep(shownFloor, stepIndex, liveDistanceM !== null && { position, liveDistanceM });
 }
 
 /** Where the walker is, unless that is off the map. */

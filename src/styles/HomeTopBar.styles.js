@@ -16,6 +16,7 @@ export const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.surface,
   },
+  floorName: { paddingVertical: space.xs },
   floor: {
     ...floating,
     alignSelf: 'flex-start',

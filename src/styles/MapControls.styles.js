@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../theme/colors.js';
-import { radius, space, TOUCH_SIZE } from '../theme/metrics.js';
+import { radius, space } from '../theme/metrics.js';
 
 export const PADDING = space.md;
 
@@ -21,7 +21,6 @@ export const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   stack: {
-    minWidth: TOUCH_SIZE,
     maxHeight: '100%',
     alignItems: 'center',
     gap: space.md,

@@ -40,7 +40,9 @@ export default function HomeTopBar({ onLayout }) {
       </View>
       {floor && (
         <View style={styles.floor} testID="open-floor">
-          <AppText variant="label">{floorText(floor, { language, t })}</AppText>
+          <AppText variant="label" style={styles.floorName}>
+            {floorText(floor, { language, t })}
+          </AppText>
           <IconButton
             testID="whole-campus"
             icon="close"

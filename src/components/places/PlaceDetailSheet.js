@@ -21,9 +21,10 @@ import Sheet, { HANDLE_HEIGHT } from '../common/Sheet.js';
 import Tag from '../common/Tag.js';
 import { placeShape } from '../shapes.js';
 import PlaceIcon from './PlaceIcon.js';
+import ShareButton from './ShareButton.js';
 
 // A longer name is set smaller, or on a small phone it would take half of the sheet.
-const LONGEST_TITLE = 28;
+const LONGEST_TITLE = 24;
 
 /** A place's names and facts, which scroll past `maxHeight`, and its buttons, which stay in sight. */
 export function PlaceDetailSheet({ place, maxHeight, onHeight }) {
@@ -61,6 +62,7 @@ export function PlaceDetailSheet({ place, maxHeight, onHeight }) {
                 {name}
               </AppText>
             </View>
+            <ShareButton place={place} />
             <IconButton
               testID="favourite-toggle"
               look="onPrimary"

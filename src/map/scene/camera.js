@@ -70,9 +70,9 @@ export function fitCamera({ points, maxZoom = DEFAULT_MAX_ZOOM, bearing = 0 }, c
     Math.min(1, width / (right - left), height / (bottom - top));
   const spaces = clearBoxes(covered, size).map(withinMargins);
   const roomy = spaces.filter(({ height }) => height >= SMALLEST_FIT);
-  const [space] = (roomy.length > 0 ? roomy : spaces.slice(0, 1)).sort(
-    (a, b) => shrink(b) - shrink(a) || b.width * b.height - a.width * a.height,
-  );
+  // A slightly closer view is not worth crowding the points into a strip.
+  const merit = (space) => shrink(space) * (space.width * space.height) ** 0.25;
+  const [space] = roomy.length > 0 ? roomy.sort((a, b) => merit(b) - merit(a)) : spaces;
 
   const [width, height] = [space.width, space.height].map((side) => Math.max(SMALLEST_FIT, side));
   const zoom = closest + Math.log2(shrink({ width, height }));

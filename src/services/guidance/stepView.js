@@ -6,7 +6,7 @@ const LOOK_M = 20;
 // Nodes nearer than this give no direction that can be trusted.
 const TOO_NEAR_M = 1;
 // How much of the line shows on the other side of a step, so that its bend can be seen.
-const BEFORE_M = 4;
+const BEFORE_M = 8;
 const AFTER_M = 12;
 
 const lngLatOf = ({ lng, lat }) => [lng, lat];
@@ -70,7 +70,7 @@ export function stepView({ steps, nodeIds }, nodeById, index, coming) {
   const farDeg = coming.liveDistanceM > LOOK_M ? directionOf(toWalk) : undefined;
   return {
     points: [
-      ...[coming.position, ...toWalk.slice(1), node].map(lngLatOf),
+      ...[coming.position, ...toWalk.slice(1, -1), node].map(lngLatOf),
       ...spotFrom(node, outDeg, AFTER_M),
     ],
     wayDeg: farDeg ?? step.facingDeg ?? inDeg ?? outDeg,
