@@ -58,7 +58,7 @@ describe('a record that will not parse', () => {
     'null',
     '[]',
     '{"version":1,"data":"A-203"}',
-    SAMPLE[KEY].replace('"version":1', '"version":2'),
+    '{"version":2,"data":{"lists":[]}}',
   ])('is copied aside, and saving goes on: %s', async (text) => {
     storage.seed({ [KEY]: text });
     const app = await launchLoaded();
@@ -78,6 +78,16 @@ describe('a record that will not parse', () => {
     const app = await launchLoaded();
     expect(app.favourites()).toEqual(['gate']);
     expect(app.useSettings.getState()).toMatchObject({ language: 'en', stepFreeDefault: true });
+    expect(storage.dump()[DAMAGED_KEY]).toBe(text);
+  });
+
+  test('of another version keeps the entries that this one can read', async () => {
+    const text = SAMPLE[KEY].replace('"version":1', '"version":2');
+    storage.seed({ [KEY]: text });
+    const app = await launchLoaded();
+    app.toggleFavourite('A-001');
+    const placeIds = JSON.parse(text).data.map(({ placeId }) => placeId);
+    expect(await favouritesAfterRestart()).toEqual([...placeIds, 'A-001']);
     expect(storage.dump()[DAMAGED_KEY]).toBe(text);
   });
 

@@ -60,14 +60,17 @@ export const SETTINGS = {
 
 export const encode = (value) => JSON.stringify({ version: VERSION, data: value });
 
-/** Reads a stored record. `isWhole` is false where some of the text could not be used. */
+/**
+ * Reads a stored record. `isWhole` is false where some of the text could not be used, or may mean
+ * more than this version knows, as after going back from a later release.
+ */
 export function decode(format, text) {
-  const unreadable = { value: format.empty, isWhole: false };
   let record;
   try {
     record = JSON.parse(text);
   } catch {
-    return unreadable;
+    return { value: format.empty, isWhole: false };
   }
-  return record?.version === VERSION ? format.salvage(record.data) : unreadable;
+  const { value, isWhole } = format.salvage(record?.data);
+  return { value, isWhole: isWhole && record?.version === VERSION };
 }
