@@ -1,14 +1,21 @@
 import PropTypes from 'prop-types';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { lowerShield, noteTouch, SHIELD_RADIUS, useTaps } from '../../store/tapStore.js';
+import {
+  DOUBLE_TAP_MS,
+  DOUBLE_TAP_RADIUS,
+  lowerShield,
+  noteTouch,
+  useTaps,
+} from '../../store/tapStore.js';
 import { styles as layout } from '../../styles/layout.styles.js';
 import DirectionRoot from './DirectionRoot.js';
 
-const DOUBLE_TAP_MS = 350;
+function watchTouch({ nativeEvent }) {
+  noteTouch(nativeEvent);
+  return false;
+}
 
-// A phone aims a touch before a busy app has drawn the shield, so that touch is claimed here.
-const claimsTouch = ({ nativeEvent }) => noteTouch(nativeEvent);
 // A browser would take the focus from a text field that the first tap has just opened.
 const keepFocus = (event) => event.preventDefault();
 
@@ -22,8 +29,8 @@ function Shield() {
   }, [shield]);
 
   if (!shield) return null;
-  const size = 2 * SHIELD_RADIUS;
-  const place = { start: shield.x - SHIELD_RADIUS, top: shield.y - SHIELD_RADIUS };
+  const size = 2 * DOUBLE_TAP_RADIUS;
+  const place = { start: shield.x - DOUBLE_TAP_RADIUS, top: shield.y - DOUBLE_TAP_RADIUS };
   return (
     <DirectionRoot forced="ltr" aria-hidden style={[layout.overlay, layout.clipped]}>
       <View
@@ -39,7 +46,7 @@ function Shield() {
 /** Fills a window, and covers the spot of each tap for as long as a double tap may take. */
 export default function TapGuard({ children }) {
   return (
-    <View style={layout.fill} testID="tap-guard" onStartShouldSetResponderCapture={claimsTouch}>
+    <View style={layout.fill} onStartShouldSetResponderCapture={watchTouch}>
       {children}
       <Shield />
     </View>

@@ -1,0 +1,34 @@
+let taps;
+let pressed;
+beforeEach(() => {
+  jest.resetModules();
+  taps = require('../../src/store/tapStore.js');
+  pressed = jest.fn();
+});
+
+const touch = (timestamp, pageX = 100) => ({ nativeEvent: { pageX, pageY: 200, timestamp } });
+const key = (timeStamp) => ({ nativeEvent: { pageX: 0, pageY: 0, detail: 0, timeStamp } });
+const screenReader = () => ({ nativeEvent: { target: 7 } });
+
+test.each([
+  ['a double tap', [touch(0), touch(150, 110)], 1],
+  ['quick taps on two buttons', [touch(0), touch(100, 144)], 2],
+  ['brisk taps on one button', [touch(0), touch(400), touch(800)], 3],
+  ['a run of taps too quick to read by', [0, 200, 400, 600, 800].map((at) => touch(at)), 3],
+  ['quick keys', [key(0), key(30), key(60)], 3],
+  ['a screen reader', [screenReader(), screenReader()], 2],
+])('%s, though no shield is drawn in time, acts as often as was meant', (name, events, times) => {
+  for (const event of events) taps.shielded(pressed)(event);
+  expect(pressed).toHaveBeenCalledTimes(times);
+});
+
+test('a switch or the map is shielded where the finger came down, and a key nowhere', () => {
+  taps.noteTouch({ pageX: 30, pageY: 40 });
+  taps.shielded(pressed)('b/b-201');
+  expect(pressed).toHaveBeenCalledWith('b/b-201');
+  expect(taps.useTaps.getState().shield).toEqual({ x: 30, y: 40 });
+
+  taps.lowerShield();
+  taps.shielded(pressed)(key(0));
+  expect(taps.useTaps.getState().shield).toBeNull();
+});
