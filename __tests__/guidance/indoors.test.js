@@ -146,7 +146,7 @@ describe('a blocked way', () => {
     const { route } = walker.view();
     const stuck = { route, setback: { reason: 'noOtherStepFreeWay', closedIndex: 0 } };
     walker.send('blocked');
-    expect(walker.view()).toMatchObject(stuck);
+    expect(walker.view()).toMatchObject({ ...stuck, shownFloor: { level: 0 } });
     walker.scan('GATE');
     walker.standAt(0, -40, 60);
     walker.send('next');

@@ -133,6 +133,19 @@ test('between two buildings GPS guides only the part outdoors', () => {
   expect(walker.navStates).toEqual(['previewing', 'navigating']);
 });
 
+test('a route that opens with "enter the building" is still watched by GPS', () => {
+  const { campus, node, join } = sketchCampus();
+  Object.assign(campus, smallCampus());
+  node('doorstep', 0, -1);
+  join(['doorstep', 'entrance']);
+  setOff(campus, [3, -12], 'A-203');
+  walker.gps(0, -10);
+  expect(walker.view()).toMatchObject({ stepIndex: 0, liveDistanceM: expect.closeTo(10, -1) });
+  expect(walker.card().kind).toBe('enterBuilding');
+  walker.standAt(-60, -40, 20);
+  expect(walker.view().start.nodeId).toBe('avenue');
+});
+
 describe('on the card that says to leave the building', () => {
   let exit;
   beforeEach(() => {

@@ -3,12 +3,17 @@ import { walkerIn } from '../../bench/walks/walker.js';
 import { planTrip } from '../../src/services/guidance/planner.js';
 import { createWorld } from '../../src/services/guidance/world.js';
 import { loadDemoCampus } from '../support/demoCampus.js';
+import { spotOffRoute } from '../support/offRoute.js';
 
 const campus = loadDemoCampus();
 const world = createWorld(campus);
 const outdoorSigns = campus.qrAnchors
   .map(({ nodeId }) => world.nodeById.get(nodeId))
   .filter(({ buildingId }) => buildingId == null);
+const somePaths = {
+  ...campus,
+  nodes: campus.nodes.filter((node, i) => !node.buildingId && i % 5 === 0),
+};
 
 const JOURNEYS = 60;
 const MOVES_EACH = 25;
@@ -79,6 +84,24 @@ function wanderer(random, seen) {
     walker.wait(60);
   }
 
+  /** Wanders off under GPS, pressing nothing, from outdoors or from the door out of a building. */
+  function stray() {
+    const { route, approach, position, start, setback } = walker.view();
+    const isLeaving = walker.card().exit;
+    if (setback || start.placeId || (position.buildingId && !isLeaving)) return;
+    const nodes = route.nodeIds.map((id) => world.nodeById.get(id));
+    const line = nodes.map(({ lng, lat }) => [lng, lat]);
+    const fix = { ...spotOffRoute(somePaths, [approach ?? line[0], ...line]), accuracyM: 5 };
+    if (isLeaving && world.snapper().distanceToBuilding(fix, position.buildingId) < 20) return;
+    const isNoticed = () => walker.view().route !== route || walker.view().setback;
+    for (let second = 0; second < 40 && !isNoticed(); second += 1) {
+      walker.fixAt([fix.lng, fix.lat]);
+      walker.wait(1);
+    }
+    expectFreshRoute(isLeaving ? 'walking out' : 'straying', { fix });
+    walker.wait(60);
+  }
+
   function findBlocked() {
     const { route, stepIndex, setback } = walker.view();
     const step = route.steps.slice(stepIndex).find(({ blockable }) => blockable);
@@ -105,7 +128,7 @@ function wanderer(random, seen) {
   }
 
   const moves = [walkOn, scanOnTheWay, scanElsewhere, pickPlace, turnUpOutdoors, reopen, reopen];
-  moves.push(findBlocked, findBlocked, findBlocked, setOff);
+  moves.push(findBlocked, findBlocked, findBlocked, walkOn, stray, stray, setOff);
   return () => (isRunning() ? random.pick(moves)() : [walker.send('end'), setOff()]);
 }
 
@@ -119,5 +142,12 @@ test('after any wrong turn, scan, block or change of mind, the card is that of a
 
   const recoveries = ['scan on the way', 'wrong turn', 'GPS', 'block', 'second block'];
   const outcomes = recoveries.flatMap((recovery) => [`${recovery}: route`, `${recovery}: none`]);
-  expect([...seen]).toEqual(expect.arrayContaining([...outcomes, 'reopening: route']));
+  expect([...seen]).toEqual(
+    expect.arrayContaining([
+      ...outcomes,
+      'reopening: route',
+      'straying: route',
+      'walking out: route',
+    ]),
+  );
 });

@@ -2,6 +2,7 @@ import { floorOf } from '../../utils/floors.js';
 import { lacksStart } from './planner.js';
 import { canSwap } from './preview.js';
 import { isHeldUp } from './progress.js';
+import { isRunning } from './whereabouts.js';
 
 const sourceOf = (spot) => (spot.how === 'scanned' ? 'qr' : 'manual');
 
@@ -57,9 +58,10 @@ function setbackOf(state) {
 /** What the screens show of a guidance state. */
 export function journeyView(world, state) {
   const { navState, destPlaceId, stepFree, route, approach, problem, stepIndex } = state;
+  const position = positionOf(world, state);
   return {
     navState,
-    position: positionOf(world, state),
+    position,
     start: startOf(state),
     destPlaceId,
     stepFree,
@@ -74,6 +76,7 @@ export function journeyView(world, state) {
     stepIndex,
     liveDistanceM: state.liveDistanceM,
     ...remainingOf(state),
-    shownFloor: route && floorOf(route.steps[stepIndex]),
+    shownFloor:
+      route && floorOf(isRunning(state) && state.setback ? position : route.steps[stepIndex]),
   };
 }

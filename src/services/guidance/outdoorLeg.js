@@ -27,7 +27,8 @@ function measureLeg(world, route, first, last) {
 
 function outdoorLegs(world, route) {
   const legs = [];
-  let first = null;
+  // A route that starts just outside a door may open with the step that enters it.
+  let first = world.nodeById.get(route.startNodeId).buildingId == null ? 0 : null;
   route.steps.forEach((step, index) => {
     const endsLeg = step.buildingId != null || index === route.steps.length - 1;
     if (first === null && step.buildingId == null) first = index;

@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 
 import { localPlane } from '../../utils/geo.js';
+import { connectedGroups } from '../../utils/groups.js';
 import { isStepFree } from '../routing/costs.js';
 import { distanceToShape, enclosure, shapesNear, shapesOf, wallBetween } from './walls.js';
 
@@ -16,18 +17,11 @@ function piecesOf(nodes, edges) {
     neighbours.get(fromId)?.push(toId);
     neighbours.get(toId)?.push(fromId);
   }
+  const joined = [...neighbours.keys()].filter((id) => neighbours.get(id).length > 0);
+  const outdoorNeighbours = (id) => neighbours.get(id).filter((next) => neighbours.has(next));
   const pieceOf = new Map();
-  nodes.forEach(({ id }, piece) => {
-    if (pieceOf.has(id) || neighbours.get(id).length === 0) return;
-    const open = [id];
-    pieceOf.set(id, piece);
-    while (open.length > 0) {
-      for (const next of neighbours.get(open.pop())) {
-        if (pieceOf.has(next) || !neighbours.has(next)) continue;
-        pieceOf.set(next, piece);
-        open.push(next);
-      }
-    }
+  connectedGroups(joined, outdoorNeighbours).forEach((ids, piece) => {
+    for (const id of ids) pieceOf.set(id, piece);
   });
   return pieceOf;
 }

@@ -105,7 +105,7 @@ export function trackFix(world, state, now) {
     spot: null,
     awaitsWalker: false,
     stepIndex,
-    liveDistanceM: stepIndex === 0 ? null : where.toStepM(stepIndex),
+    liveDistanceM: stepIndex === 0 && leg.last > 0 ? null : where.toStepM(stepIndex),
     reachedEntrance: stepIndex === leg.last && (isAtEnd || state.reachedEntrance),
   };
   const onRoute = { ...tracked, navState: 'navigating', astray: null };
