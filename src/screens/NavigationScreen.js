@@ -28,13 +28,15 @@ const QUIETLY = { suppressDeactivateWarnings: true };
 export function NavigationScreen() {
   const { language, t } = useLocale();
   const navigation = useNavigation();
-  const { navState, route, stepIndex, remainingM, remainingMin } = useJourney();
+  const { navState, route, stepIndex, remainingM, remainingMin, setback } = useJourney();
   const destination = usePlaceText(useCampus((state) => state.placeById.get(route.destPlaceId)));
   const movedByUser = useMapView((view) => view.movedByUser);
   const [askingToEnd, setAskingToEnd] = useState(false);
   const askToEnd = useCallback(() => setAskingToEnd(true), []);
   const hasArrived = navState === 'arrived';
   const isLastStep = stepIndex === route.steps.length - 1;
+  // With no way there, the old route's time and distance mean nothing.
+  const showsDestination = isLastStep || setback?.holdsUp;
   useKeepAwake(undefined, QUIETLY);
   useFollowWalker();
   useBackButton(hasArrived ? endJourney : askToEnd);
@@ -59,14 +61,16 @@ export function NavigationScreen() {
           )
         }
         headline={
-          <View style={layout.fill}>
-            <AppText variant={isLastStep ? 'label' : 'strong'}>
-              {isLastStep ? destination.where || destination.name : remaining.join(t('separator'))}
+          <>
+            <AppText variant={showsDestination ? 'label' : 'strong'}>
+              {showsDestination
+                ? destination.where || destination.name
+                : remaining.join(t('separator'))}
             </AppText>
             <AppText testID="progress" variant="caption" color="textMuted">
               {t('navigation.progress', { step: stepIndex + 1, steps: route.steps.length })}
             </AppText>
-          </View>
+          </>
         }
         summary={
           <>

@@ -22,8 +22,8 @@ import { styles } from '../styles/OnboardingScreen.styles.js';
 import { styles as layout } from '../styles/layout.styles.js';
 
 const PANELS = ['search', 'qr', 'stepFree'];
-// With less room than this beside the words, the picture would push them out of sight.
-const HERO_HEIGHT = 190;
+// The height that the name and the picture each need above the words, lest they push those away.
+const ROOM_FOR = { name: 70, picture: 190 };
 
 function finishWithLocation() {
   completeOnboarding();
@@ -42,6 +42,7 @@ export function OnboardingScreen() {
 
   const [pageHeight, measurePage] = useHeight(Infinity);
   const [cardHeight, measureCard] = useHeight();
+  const room = pageHeight - cardHeight;
   const scroller = useRef(null);
   useEffect(() => {
     scroller.current.scrollTo({ y: 0, animated: false });
@@ -56,10 +57,12 @@ export function OnboardingScreen() {
         contentContainerStyle={styles.content}
       >
         <View style={styles.hero}>
-          <AppText variant="strong" color="onPrimary" centred>
-            {appNameOf(overview, language)}
-          </AppText>
-          {pageHeight - cardHeight >= HERO_HEIGHT && (
+          {room >= ROOM_FOR.name && (
+            <AppText variant="strong" color="onPrimary" centred>
+              {appNameOf(overview, language)}
+            </AppText>
+          )}
+          {room >= ROOM_FOR.picture && (
             <View style={styles.halo}>
               <Badge size={96}>
                 <Icon name={panel} size={48} />

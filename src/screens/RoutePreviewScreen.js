@@ -35,9 +35,9 @@ export function RoutePreviewScreen() {
   const { route, problem, setback, stepFree, stairsWarning, destPlaceId } = useJourney(
     useShallow(previewFields),
   );
-  const headline = route ? formatMinutes(route.etaMin, language) : t(`preview.${problem}.title`);
-  const gist = route && wordSummary(route, language);
-  useAnnouncement([gist, headline].filter(Boolean).join(t('separator')));
+  const headline = route ? wordSummary(route, language) : t(`preview.${problem}.title`);
+  const minutes = route && formatMinutes(route.etaMin, language);
+  useAnnouncement([headline, minutes].filter(Boolean).join(t('separator')));
   useBackButton(endJourney);
   useEffect(showWholeRoute, [route, destPlaceId]);
   // Back returns to the place that the preview was opened from, while that is its destination.
@@ -51,16 +51,14 @@ export function RoutePreviewScreen() {
       header={<RouteEnds />}
       steps={route?.steps}
       headline={
-        <>
-          {gist && (
-            <AppText testID="route-gist" variant="label" style={layout.wholeLine} {...LIVE_REGION}>
-              {gist}
-            </AppText>
-          )}
-          <AppText testID="route-headline" variant="title" role="heading" {...LIVE_REGION}>
-            {headline}
-          </AppText>
-        </>
+        <AppText
+          testID="route-headline"
+          variant={route ? 'label' : 'title'}
+          role="heading"
+          {...LIVE_REGION}
+        >
+          {headline}
+        </AppText>
       }
       summary={
         <>
@@ -70,6 +68,9 @@ export function RoutePreviewScreen() {
           {route && <MapLimits route={route} />}
           {route ? (
             <View style={layout.wrappingRow}>
+              <AppText testID="route-minutes" variant="title">
+                {minutes}
+              </AppText>
               <Tag testID="route-distance" text={formatDistance(route.totalM, language)} />
               <Tag
                 testID="route-floor-changes"

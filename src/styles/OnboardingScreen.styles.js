@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   hero: {
     flexGrow: 1,
+    minHeight: TOUCH_SIZE + 2 * space.sm,
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,

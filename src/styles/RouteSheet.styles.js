@@ -17,13 +17,14 @@ export const styles = StyleSheet.create({
   summary: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
   headline: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // Where large text takes two lines, the button that opens the rest goes on the first.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: space.sm,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.xs,
     backgroundColor: colors.surface,
   },
+  headlineText: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

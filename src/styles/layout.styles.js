@@ -12,7 +12,6 @@ export const styles = StyleSheet.create({
   // Buttons share a line, and stack when large text needs the room.
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
-  wholeLine: { width: '100%' },
   stack: { gap: space.md },
   padded: { padding: space.lg, gap: space.md },
 });

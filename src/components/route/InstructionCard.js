@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIVE_REGION, useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { formatDistanceAhead } from '../../i18n/quantities.js';
-import { textOf, wordStep } from '../../services/directions/wording.js';
+import { textOf, wordComingStep, wordStep } from '../../services/directions/wording.js';
 import { reportBlocked, useJourney } from '../../store/journeyStore.js';
 import { styles } from '../../styles/InstructionCard.styles.js';
 import { styles as layout } from '../../styles/layout.styles.js';
@@ -14,7 +14,7 @@ import Icon from '../common/Icon.js';
 import HeaderScroll from './HeaderScroll.js';
 import StepGlyph from './StepGlyph.js';
 
-function wordCard({ navState, route, stepIndex, setback }, { language, t }) {
+function wordCard({ navState, route, stepIndex, liveDistanceM, setback }, { language, t }) {
   const step = route.steps[stepIndex];
   if (setback) {
     const advice = t(`setback.${setback.reason}.body`);
@@ -25,6 +25,7 @@ function wordCard({ navState, route, stepIndex, setback }, { language, t }) {
     };
   }
   if (navState === 'offRoute') return { title: t('navigation.offRoute') };
+  if (liveDistanceM !== null) return wordComingStep(step, language);
   if (navState !== 'arrived') return wordStep(step, language);
   return step.undrawn
     ? { title: t('navigation.atBuilding'), detail: textOf(step, language) }

@@ -83,7 +83,7 @@ export default function RouteSheet({
         >
           <View>
             <View style={styles.headline} onLayout={measureHeadline}>
-              {headline}
+              <View style={styles.headlineText}>{headline}</View>
               {steps && (
                 <Button
                   testID="toggle-steps"
