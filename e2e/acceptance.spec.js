@@ -5,8 +5,12 @@ import {
   STAIRS_ONLY_ROOM,
 } from '../__tests__/support/demoFacts.js';
 import { spotOffRoute } from '../__tests__/support/offRoute.js';
+import { createSearch } from '../src/services/index.js';
 import { qrImage } from './support/fakeCamera.js';
 import { expect, test } from './support/fixtures.js';
+
+// No check measures time: this only ends one that hangs.
+test.describe.configure({ timeout: 600_000 });
 
 const labelOf = (app, code) => app.campus.qrAnchors.find((anchor) => anchor.code === code).labelEn;
 const metresOf = async (app) => parseInt(await app.el('route-distance').textContent(), 10);
@@ -36,21 +40,23 @@ test('1. a fresh install with no network finds labs and draws the map', async ({
 test('2. أ and ا give the same results, right to left', async ({ app }) => {
   await app.open({ language: 'ar' });
   await app.tap('search-bar');
-  const rowsFor = async (query) => {
+  // A list draws its rows a few at a time, so each spelling is held to the rows that search gives.
+  const found = createSearch(app.campus)
+    .search('معمل الاتصالات')
+    .map(({ id }) => `place-${id}`);
+  for (const query of ['معمل الأتصالات', 'معمل الاتصالات']) {
     await app.type('');
     await expect(app.el('search-results')).toBeHidden();
     await app.type(query);
     await expect(app.el('place-name').first()).toHaveText('معمل الاتصالات');
-    return app.rowsOf('search-results');
-  };
-  expect(await rowsFor('معمل الأتصالات')).toEqual(await rowsFor('معمل الاتصالات'));
+    await expect.poll(() => app.rowsOf('search-results')).toEqual(found);
+  }
   await expect(app.el('search-screen')).toHaveCSS('direction', 'rtl');
 });
 
 test('3. a scanned sign is named in a toast and starts the route', async ({ app }) => {
   await app.open();
-  await app.scanSign('BGIN');
-  await expect(app.el('toast')).toContainText(labelOf(app, 'BGIN'));
+  expect(await app.scanSign('BGIN')).toBe(`You are at: ${labelOf(app, 'BGIN')}`);
   await app.previewRouteTo(SECOND_FLOOR_LAB);
   await expect(app.el('start-field')).toContainText(`QR sign${labelOf(app, 'BGIN')}`);
 });
@@ -161,7 +167,9 @@ test('10. 20 seconds at 40 m off the line pass through offRoute to a new route',
     await app.moveTo({ lng: astray.lng + second * 1e-8, lat: astray.lat });
     await page.waitForTimeout(1000);
   }
-  expect(await cardTexts.jsonValue()).toContain('You are off the route. Finding a new one…');
+  await expect
+    .poll(() => cardTexts.jsonValue())
+    .toContain('You are off the route. Finding a new one…');
   await expect(app.el('instruction')).not.toContainText('off the route');
   const [lng, lat] = (await app.routeLine())[0];
   expect([lng.toFixed(5), lat.toFixed(5)]).not.toEqual(first[0].map((part) => part.toFixed(5)));
@@ -185,8 +193,8 @@ test('11. with location denied the preview asks for a scan or a place', async ({
 test('12. deleted data is gone after a restart', async ({ app, page }) => {
   const { id } = app.place(SECOND_FLOOR_LAB);
   await app.open({ favourites: [id], recents: [id] });
-  for (const button of ['menu-button', 'delete-all', 'dialog-confirm']) await app.tap(button);
-  await expect(app.el('toast')).toHaveText('All saved data was deleted.');
+  for (const button of ['menu-button', 'delete-all']) await app.tap(button);
+  expect(await app.toastAfter(() => app.tap('dialog-confirm'))).toBe('All saved data was deleted.');
 
   await page.reload();
   await onboard(app, 'skip-location');

@@ -73,12 +73,7 @@ for (const language of ['ar', 'en']) {
 
   test(`no text is clipped at 320 pt and 200% in ${language}`, async ({ app, page }) => {
     await page.setViewportSize({ width: 320, height: 640 });
-    await page.addInitScript(() => {
-      addEventListener(
-        'DOMContentLoaded',
-        () => (document.documentElement.style.fontSize = '200%'),
-      );
-    });
+    await app.doubleTextSize();
     await tour(app, language, async (screen) => {
       await page.screenshot({ path: `build/screenshots/large-${language}-${screen}.png` });
       expect.soft(await page.evaluate(clippedText), screen).toEqual([]);

@@ -8,6 +8,9 @@ import {
 import { spotOffRoute } from '../support/offRoute.js';
 import { campus, launch, launchWith, location, placeWith } from '../support/wholeApp.js';
 
+// The clock is fake, so this only ends a check that hangs. The first one compiles the whole app.
+jest.setTimeout(900_000);
+
 const rowOf = (place) => `place-${place.id}`;
 const anchor = campus.qrAnchors.find(({ code }) => code === 'BGIN');
 

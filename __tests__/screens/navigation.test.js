@@ -1,5 +1,5 @@
 import { COURTYARD, SECOND_FLOOR_LAB } from '../support/demoFacts.js';
-import { launchWith, location } from '../support/wholeApp.js';
+import { launchWith, links, location } from '../support/wholeApp.js';
 
 async function navigate(stored, prepare) {
   location.setPermission('granted');
@@ -107,6 +107,23 @@ test('the language changes in mid-route', async () => {
   await app.tap('language-ar');
   expect(app.screen.getByTestId('instruction')).toHaveTextContent(/^[\u0600-\u06FF]/);
   expect(app.journey().stepIndex).toBe(stepIndex);
+});
+
+test('a sign’s link on the arrival screen shows the new position', async () => {
+  const app = await navigate();
+  while (app.journey().navState !== 'arrived') await app.tap('next-step');
+  await app.perform(() => links.open('campuswayfinding://qr/CBL'));
+  expect(app.screen.getByTestId('home-screen')).toBeOnTheScreen();
+  expect(app.map().floor.level).toBe(-1);
+});
+
+test('the card says why a walker who is off the route has no new one', async () => {
+  const app = await navigate();
+  await app.moveTo({ lng: COURTYARD.lng + 0.1, lat: COURTYARD.lat });
+  await app.wait(60_000);
+  expect(app.screen.getByTestId('instruction-card')).toHaveTextContent(
+    /You are far from the campus.*On the old route/,
+  );
 });
 
 test('GPS runs on the map and stops on a screen that does not need it', async () => {

@@ -64,6 +64,17 @@ test('favourites are reordered and removed without a gesture', async () => {
   expect(again.rows()).toEqual(rowsOf(office, hall));
 });
 
+test('favourites that share a name have buttons that do not', async () => {
+  const toilets = campus.places.filter(
+    ({ type, audience }) => type === 'toilets' && audience === 'men',
+  );
+  const app = await launchWith({ favourites: toilets.slice(0, 10).map(({ id }) => id) });
+  await app.tap('saved-button');
+  await app.tap('edit-favourites');
+  const labels = app.screen.getAllByTestId(/^remove-/).map(({ props }) => props.accessibilityLabel);
+  expect(new Set(labels).size).toBe(10);
+});
+
 test('Settings names the campus, its data version and the units', async () => {
   const app = await launchWith();
   await app.tap('menu-button');

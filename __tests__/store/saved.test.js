@@ -88,6 +88,25 @@ describe('favourites', () => {
     );
   });
 
+  test('are put back as they were, unless the list has filled up since', async () => {
+    const campus = crowdedCampus(101);
+    const app = await launchLoaded({ campus });
+    for (let i = 0; i < 100; i += 1) app.toggleFavourite(`extra${i}`);
+    const { favourites } = app.useSaved.getState();
+    const remove = (placeId) => {
+      app.toggleFavourite(placeId);
+      return app.useToast.getState().toast.undo;
+    };
+    await remove('extra7')();
+    expect(app.useSaved.getState().favourites).toEqual(favourites);
+
+    const undo = remove('extra7');
+    app.toggleFavourite('extra100');
+    await undo();
+    expect(app.toasts.slice(-2)).toEqual(['favouriteRemoved', 'favouritesFull']);
+    expect((await launchLoaded({ campus })).favourites().slice(-1)).toEqual(['extra100']);
+  });
+
   test('stop at 100 with a message, before loading too, and none is dropped', async () => {
     const campus = crowdedCampus(100);
     const hundred = Array.from({ length: 100 }, (_, i) => `extra${i}`);

@@ -1,9 +1,14 @@
 import { readFileSync } from 'node:fs';
+import { setTimeout as delay } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 import { storedRecords } from '../../__tests__/support/storedRecords.js';
+import { withoutIsolates } from '../../src/i18n/bidi.js';
 import { signLink } from '../../src/services/guidance/signs.js';
 import { qrImage, writeCameraVideo } from './fakeCamera.js';
 import { campusFolder } from './webBuilds.js';
+
+const DOUBLE_TAP_GAP_MS = 150;
+const FIX_EVERY_MS = 10_000;
 
 /** The exported app as a user meets it: every flow is written in these words. */
 export class App {
@@ -16,6 +21,46 @@ export class App {
   el = (testID) => this.page.getByTestId(testID).filter({ visible: true });
 
   tap = (testID) => this.el(testID).click();
+
+  async centreOf(testID) {
+    const { x, y, width, height } = await this.el(testID).boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  /** Two taps on one spot. The second is sent without waiting for the app, as a finger's is. */
+  async doubleTap(testID) {
+    await this.el(testID).click({ trial: true });
+    const point = await this.centreOf(testID);
+    const input = await this.page.context().newCDPSession(this.page);
+    const mouse = (type) => [
+      'Input.dispatchMouseEvent',
+      { type, ...point, button: 'left', clickCount: 1 },
+    ];
+    const touch = (type, touchPoints) => ['Input.dispatchTouchEvent', { type, touchPoints }];
+    const events = (await this.page.evaluate(() => navigator.maxTouchPoints > 0))
+      ? [touch('touchStart', [point]), touch('touchEnd', [])]
+      : [mouse('mousePressed'), mouse('mouseReleased')];
+    const firstAt = Date.now();
+    // The times are the hand's, so that a busy machine cannot part the two.
+    const tap = async (afterMs) => {
+      await delay(afterMs);
+      const timestamp = (firstAt + afterMs) / 1000;
+      await Promise.all(events.map(([name, event]) => input.send(name, { ...event, timestamp })));
+    };
+    await Promise.all([tap(0), tap(DOUBLE_TAP_GAP_MS)]);
+    await this.shieldLowered();
+  }
+
+  /** Waits until the spot of the last tap takes taps again. A `tap` waits by itself. */
+  shieldLowered = () => expect(this.page.getByTestId('tap-shield')).toHaveCount(0);
+
+  doubleTextSize = () =>
+    this.page.addInitScript(() => {
+      addEventListener(
+        'DOMContentLoaded',
+        () => (document.documentElement.style.fontSize = '200%'),
+      );
+    });
 
   place = (code) => this.campus.places.find((place) => place.code === code);
 
@@ -30,9 +75,35 @@ export class App {
     await expect(this.el('home-screen')).toBeVisible();
   }
 
-  async moveTo({ lng, lat }) {
-    await this.page.context().grantPermissions(['geolocation']);
-    await this.page.context().setGeolocation({ longitude: lng, latitude: lat, accuracy: 5 });
+  /** Stands at a point. The fix is renewed as a receiver's is, or a slow run would find it stale. */
+  async moveTo({ lng, lat, accuracyM = 5 }) {
+    const context = this.page.context();
+    const sendFix = () =>
+      context.setGeolocation({ longitude: lng, latitude: lat, accuracy: accuracyM });
+    clearInterval(this.receiver);
+    await context.grantPermissions(['geolocation']);
+    await sendFix();
+    const receiver = setInterval(
+      () => sendFix().catch(() => clearInterval(receiver)),
+      FIX_EVERY_MS,
+    );
+    this.receiver = receiver.unref();
+  }
+
+  /** Runs `action` and gives the text of the toast that follows, however briefly it was shown. */
+  async toastAfter(action) {
+    const seen = await this.page.evaluateHandle(() => {
+      const textNow = () => document.querySelector('[data-testid=toast]')?.textContent;
+      const toast = { before: textNow() };
+      new MutationObserver(() => {
+        if (textNow() !== toast.before) toast.text ??= textNow();
+        toast.before = textNow();
+      }).observe(document.body, { childList: true, characterData: true, subtree: true });
+      return toast;
+    });
+    await action();
+    const text = await this.page.waitForFunction((toast) => toast.text, seen);
+    return withoutIsolates(await text.jsonValue());
   }
 
   async pointCameraAt(image) {
@@ -40,13 +111,17 @@ export class App {
     await writeCameraVideo(this.cameraFile, image);
   }
 
+  /** Scans a sign, and gives the toast that names it. */
   async scanSign(code, button = 'qr-button') {
     await this.pointCameraAt(await qrImage(signLink(code)));
-    await this.tap(button);
+    const toast = await this.toastAfter(() => this.tap(button));
     const { labelAr, labelEn } = this.campus.qrAnchors.find((anchor) => anchor.code === code);
-    const toast = this.el('toast');
-    await expect(toast.getByText(labelAr).or(toast.getByText(labelEn))).toBeVisible();
+    expect(
+      [labelAr, labelEn].filter((label) => toast.includes(label)),
+      toast,
+    ).not.toEqual([]);
     await expect(this.el('qr-screen')).toBeHidden();
+    return toast;
   }
 
   type = (query) => this.el('search-input').fill(query);
@@ -85,10 +160,12 @@ export class App {
       .locator('[role=button][data-testid^=step-]')
       .evaluateAll((rows) => rows.map((row) => row.dataset.testid.split('-')[2]));
 
+  /** The index of the step on the card. */
+  shownStep = async () => (await this.el('progress').textContent()).match(/\d+/)[0] - 1;
+
   /** Presses Next until the card shows the step at `index`. */
   async goToStep(index) {
-    const shown = async () => (await this.el('progress').textContent()).match(/\d+/)[0] - 1;
-    while ((await shown()) < index) await this.tap('next-step');
+    while ((await this.shownStep()) < index) await this.tap('next-step');
   }
 
   /** Runs `read` on the real map, once it has stopped moving and has drawn everything. */
@@ -128,6 +205,7 @@ export class App {
 
   async tapMap(lngLat) {
     const { x, y } = await this.onMap((map, point) => ({ ...map.project(point) }), lngLat);
+    await this.shieldLowered();
     await this.page.mouse.click(x, y);
   }
 }
