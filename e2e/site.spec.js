@@ -162,9 +162,9 @@ test("the browser's Back undoes one thing at a time, and then leaves", async ({ 
   await app.tap('start-navigation');
   await backTo('dialog');
   await app.tap('dialog-confirm');
-  await backTo('qr-button');
+  await expect(app.el('home-screen')).toBeVisible();
 
-  // The floor that is shown may take one more.
+  // A place or a floor that is shown takes a press of its own.
   await expect(async () => {
     await app.page.evaluate(() => window.history.back());
     await app.page.waitForURL('about:blank', { timeout: 2000 });
