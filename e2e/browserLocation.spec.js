@@ -39,3 +39,28 @@ test('GPS starts in a browser that never admits to the permission, as Safari', a
   await app.tap('find-me');
   await expectDotToFollow(app, COURTYARD);
 });
+
+for (const language of ['ar', 'en']) {
+  test(`a refusal is explained, with another way to start, in ${language}`, async ({
+    app,
+    page,
+  }) => {
+    const picture = (name) =>
+      page.screenshot({ path: `build/screenshots/${language}-${name}.png` });
+    await app.open({ language });
+    await app.previewRouteTo(SECOND_FLOOR_LAB);
+    await app.settle();
+    await picture('location-unasked');
+    // Headless Chromium refuses whatever it has not been granted.
+    await app.tap('use-location');
+    await expect(app.el('location-denied')).toBeVisible();
+    await expect(app.el('open-settings')).toBeHidden();
+
+    await page.reload();
+    await app.tap('find-me');
+    await expect(app.el('dialog')).toBeVisible();
+    await picture('location-refused');
+    await app.tap('dialog-confirm');
+    await expect(app.el('start-scan')).toBeVisible();
+  });
+}

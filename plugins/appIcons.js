@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { writeTogether } from '../tools/files.js';
 import { hashOf } from '../tools/hash.js';
 
 const FOLDER = './build/app-icons';
@@ -48,13 +49,10 @@ export function drawAppIcons(projectRoot, color, iconFile) {
     const name = `${FOLDER}/${hashOf(svg).slice(0, 32)}.png`;
     const file = path.join(projectRoot, name);
     if (!existsSync(file)) {
-      mkdirSync(path.dirname(file), { recursive: true });
       // Expo reads its config synchronously, so another process does the drawing.
       const script = path.join(projectRoot, 'scripts/svg-to-png.js');
-      writeFileSync(
-        file,
-        execFileSync(process.execPath, [script], { input: svg, maxBuffer: Infinity }),
-      );
+      const png = execFileSync(process.execPath, [script], { input: svg, maxBuffer: Infinity });
+      writeTogether([[file, png]]);
     }
     return name;
   }
