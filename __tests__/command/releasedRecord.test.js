@@ -30,9 +30,8 @@ test.each([
 });
 
 test('its signs count as printed', () => {
-  const { status, stderr } = upgrade((each) =>
-    each.properties.highway === 'elevator' ? null : each,
-  );
+  const upstairs = (each) => each.properties.level === '1';
+  const { status, stderr } = upgrade((each) => (upstairs(each) ? null : each));
   expect(status).toBe(1);
   expect(stderr).toMatch(/This QR code was printed, and the map no longer has it/);
 });

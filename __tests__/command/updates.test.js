@@ -55,8 +55,38 @@ describe('QR codes', () => {
       [-42, 200],
     ]);
     const gate = point(-42, 200, { barrier: 'gate', name: 'البوابة' });
-    expect(update({ extra: [road, gate] }).stdout).toMatch(/stops short of the rest.*Cuts off 1 place/);
+    expect(update({ extra: [road, gate] }).stdout).toMatch(
+      /stops short of the rest.*Cuts off 1 place/,
+    );
     expect(codes()).toEqual(expect.arrayContaining(proposed));
+  });
+
+  test('that were proposed stay while their stairs are closed for works', () => {
+    const { space, update, anchors } = campusWith();
+    const labels = () =>
+      anchors()
+        .map(({ code, labelEn }) => [code, labelEn])
+        .sort();
+    const hasStairs = () =>
+      space.readJson('built/campus.json').edges.some(({ kind }) => kind === 'stairs');
+    const before = labels();
+    const close = (each) =>
+      each.properties.stairs
+        ? { ...each, properties: { ...each.properties, construction: 'yes' } }
+        : each;
+    expect([update({ edit: close }).status, hasStairs(), labels()]).toEqual([0, false, before]);
+    expect([update().status, hasStairs(), labels()]).toEqual([0, true, before]);
+  });
+
+  test('that were proposed do not stay behind when their stairs are drawn elsewhere', () => {
+    const { update } = campusWith();
+    const moveStairs = (each) => {
+      const { stairs, door, level } = each.properties;
+      if (!stairs && !(door === 'hinged' && level === '0;1')) return each;
+      const elevenMetresWest = (lng) => Number(lng) - 11 / 96_300;
+      return JSON.parse(JSON.stringify(each).replace(/31\.\d+/g, elevenMetresWest));
+    };
+    expect(update({ edit: moveStairs }).stderr).toMatch(/الدرج.*was printed/);
   });
 
   test('are issued once for qr=yes, and stay when the anchor is nudged', () => {

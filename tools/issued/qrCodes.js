@@ -3,7 +3,8 @@ import { haversineM } from '../../src/utils/geo.js';
 import { mapById } from '../collections.js';
 import { hashOf } from '../hash.js';
 import { followBuildings, pairSigns, SAME_SPOT_M } from './pairSigns.js';
-import { isPrinted, spotOf } from './record.js';
+import { isPrinted, isUp, spotOf } from './record.js';
+import { signsLeftBehind } from './signsLeftBehind.js';
 
 /**
  * A code that is short enough to type on any keyboard. It comes from the spot and not from a
@@ -46,13 +47,16 @@ export function issueQrCodes(campus, proposals, issued, moveOf) {
   const nodeById = mapById(campus.nodes);
   const entryFor = (anchor) => {
     const node = nodeById.get(anchor.nodeId);
-    const { code, labelAr: name, proposed } = anchor;
-    return { anchor, code, name, proposed, ...spotOf(node, [node.lng, node.lat]) };
+    const { code, labelAr: name, labelEn, proposed } = anchor;
+    const nameEn = proposed && labelEn;
+    return { anchor, code, name, nameEn, proposed, ...spotOf(node, [node.lng, node.lat]) };
   };
   const drawn = campus.qrAnchors.map(entryFor);
   const [usable, spare] = [proposals.usable, proposals.spare].map((group) => group.map(entryFor));
   const olds = followBuildings(issued, [...drawn, ...usable], moveOf);
-  const { oldOf, unpaired } = pairSigns(olds, drawn, [usable, spare]);
+  const { oldOf, unpaired, accept } = pairSigns(olds, drawn, [usable, spare]);
+  const leftBehind = signsLeftBehind(campus, unpaired(olds), unpaired(usable));
+  accept(leftBehind);
 
   // A node that was drawn to keep a proposed sign is no choice to place all the signs by hand.
   const hasOwnAnchors = drawn.some((sign) => !oldOf.get(sign)?.proposed);
@@ -60,6 +64,7 @@ export function issueQrCodes(campus, proposals, issued, moveOf) {
   const proposed = [
     ...(hasOwnAnchors ? usable.filter(isIssued) : usable),
     ...spare.filter(isIssued),
+    ...leftBehind.map(({ entry }) => entry),
   ];
   const usedKeys = new Set(
     [...issued, ...drawn, ...campus.places].map(({ code }) => code && codeKey(code)),
@@ -76,7 +81,6 @@ export function issueQrCodes(campus, proposals, issued, moveOf) {
   });
 
   const gone = unpaired(olds);
-  const isUp = (old) => isPrinted(old) && !old.removed;
   const up = olds.filter(isUp);
   const coded = drawn
     .map((sign) => ({ sign, old: oldOf.get(sign) }))

@@ -7,6 +7,7 @@ import { readValidJson } from '../validJson.js';
 
 const spot = {
   name: z.string().optional(),
+  nameEn: z.string().optional(),
   building: z.string().optional(),
   level: z.int().optional(),
   at: lngLat,
@@ -23,7 +24,6 @@ const sign = z.object({
 const place = z.object({
   id: z.string(),
   code: z.string().optional(),
-  nameEn: z.string().optional(),
   formerly: z.array(z.string()).optional(),
   undrawn: z.boolean().optional(),
   ...spot,
@@ -40,6 +40,9 @@ const FIELD_ORDER =
 
 /** A sign counts as printed unless its entry says otherwise, which is the safe way to be wrong. */
 export const isPrinted = ({ unprinted }) => !unprinted;
+
+/** Whether a sign may be on a wall. */
+export const isUp = (sign) => isPrinted(sign) && !sign.removed;
 
 export const NOTHING_ISSUED = { qrAnchors: [], places: [] };
 

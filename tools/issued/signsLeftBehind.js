@@ -1,0 +1,34 @@
+import { reachability } from '../check/reachability.js';
+import { floorDescriber } from '../describe.js';
+import { spotIndex } from './pairing.js';
+import { SAME_SPOT_M } from './pairSigns.js';
+import { isUp, spotOf } from './record.js';
+
+const kindOnFloor = ({ proposed, building, level }) => [proposed, building, level].join();
+
+/**
+ * A printed sign still tells where its reader stands when its stairs or lift are closed for works,
+ * so it stays on the path there. Not so where new ones have appeared on its floor: they may be the
+ * same ones, drawn in their true place, with the sign beside them.
+ * @param {object[]} olds issued signs that nothing continues
+ * @param {object[]} fresh proposals that continue nothing
+ * @returns {{ old: object, entry: object }[]}
+ */
+export function signsLeftBehind(campus, olds, fresh) {
+  const appeared = new Set(fresh.map(kindOnFloor));
+  const left = olds.filter((old) => old.proposed && isUp(old) && !appeared.has(kindOnFloor(old)));
+  if (left.length === 0) return [];
+
+  const { wayOut } = reachability(campus);
+  const paths = campus.nodes.filter(({ id, kind }) => kind === 'path' && wayOut.has(id));
+  const near = spotIndex(paths.map((node) => ({ node, ...spotOf(node, [node.lng, node.lat]) })));
+  const floorText = floorDescriber(campus);
+  return left.flatMap((old) => {
+    const nearest = near(old, SAME_SPOT_M).find(({ found }) => found.building === old.building);
+    if (!nearest) return [];
+    const { node } = nearest.found;
+    const labelEn = old.nameEn ?? floorText(node);
+    const anchor = { nodeId: node.id, labelAr: old.name, labelEn, proposed: old.proposed };
+    return [{ old, entry: { ...old, anchor } }];
+  });
+}
