@@ -1,5 +1,5 @@
 import { normalise } from '../../src/services/search/normalise.js';
-import { NUMBER_WORDS, ORDINAL_ENDINGS } from '../../src/services/search/numberWords.js';
+import { NUMBER_WORDS, ORDINAL_ENDINGS } from '../../src/services/search/glossary/numbers.js';
 
 const wordsIn = (text) =>
   (normalise(text).match(/\p{L}+|\d+/gu) ?? []).map((word) => word.replace(/^ال/, ''));
