@@ -1,11 +1,11 @@
 import { normalise } from '../../src/services/search/normalise.js';
-import { NUMBER_WORDS, ORDINAL_ENDINGS } from '../../src/services/search/glossary/numbers.js';
+import { NUMBER_WORDS } from '../../src/services/search/glossary/numbers.js';
 
 const wordsIn = (text) =>
   (normalise(text).match(/\p{L}+|\d+/gu) ?? []).map((word) => word.replace(/^ال/, ''));
 
 const FLOOR_WORDS = wordsIn('floor level storey story دور طابق مستوى');
-const FILLERS = [...FLOOR_WORDS, ...ORDINAL_ENDINGS, ...wordsIn('f fl l lvl the no رقم علوي')];
+const FILLERS = [...FLOOR_WORDS, ...wordsIn('f fl l lvl the no st nd rd th رقم علوي')];
 const GROUND = wordsIn('ground g gf gr أرضي أرض صفر zero');
 const BASEMENT = wordsIn(
   'basement b lg lower cellar underground تحت بدروم بدرون قبو سرداب سفلي تسوية',
