@@ -18,10 +18,12 @@ test('a campus folder becomes all that the app loads, and a record beside the ma
   expect(stdout).toMatch(/^6 of 6 rooms reachable, 6 step-free\.\n/);
   expect(stdout).toMatch(/b-001 .* no Arabic name.*\n.* b\/b-002, b\/b-003, b\/b-102, b\/b-103/);
 
-  const { places, nodes, edges, qrAnchors, ...overview } = space.readJson('built/campus.json');
+  const { buildings, floors, ground, places, nodes, edges, qrAnchors, ...overview } =
+    space.readJson('built/campus.json');
   expect(space.readJson('built/overview.json')).toEqual(overview);
   expect(overview).toMatchObject({ nameAr: 'كلية العلوم', demo: true });
-  for (const { planImage } of overview.floors) {
+  expect(Object.values(overview).filter(Array.isArray)).toEqual([]);
+  for (const { planImage } of floors) {
     expect(space.read(`built/${planImage}`)).toMatch(/^.PNG/);
     expect(space.read('built/plans.js')).toContain(`"${planImage}": require("./${planImage}")`);
   }

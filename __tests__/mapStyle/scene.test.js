@@ -23,24 +23,24 @@ const polygon = (...rings) => ({ type: 'Polygon', coordinates: rings });
 const floor = (level) => ({ buildingId: 'A', level });
 
 describe('a plan', () => {
-  const overview = (rotation) => ({
+  const campus = (rotation) => ({
     floors: [{ ...floor(1), planImage: 'plans/a.png', bounds: ring(-20, -10, 20, 10), rotation }],
   });
 
   it('lies on its bounds', () => {
-    const { image, corners } = planOf(overview(0), floor(1));
+    const { image, corners } = planOf(campus(0), floor(1));
     expect(image).toBe('plans/a.png');
     expect(corners.flatMap(inMetres)).toEqual([-20, 10, 20, 10, 20, -10, -20, -10]);
   });
 
   it('turns clockwise about its centre, and keeps its shape', () => {
-    const { corners } = planOf(overview(90), floor(1));
+    const { corners } = planOf(campus(90), floor(1));
     expect(corners.flatMap(inMetres)).toEqual([10, 20, 10, -20, -10, -20, -10, 20]);
   });
 
   it('is absent outdoors and on a floor with none', () => {
-    expect(planOf(overview(0), null)).toBeNull();
-    expect(planOf(overview(0), floor(2))).toBeNull();
+    expect(planOf(campus(0), null)).toBeNull();
+    expect(planOf(campus(0), floor(2))).toBeNull();
   });
 });
 

@@ -1,3 +1,4 @@
+/** The campus's name, version, credits and settings: all that the first screen waits for. */
 export { default as overview } from '#campus/overview.json';
 
 /** The whole campus. It is large, so it is loaded after the first screen has been drawn. */

@@ -11,7 +11,8 @@ export const REPORT_FILE = 'report.html';
 export const BUILT_JSON_FILES = [CAMPUS_FILE, MANIFEST_FILE, OVERVIEW_FILE];
 
 const LISTS = ['buildings', 'floors', 'places', 'nodes', 'edges', 'qrAnchors'];
-const LOADED_LATER = ['places', 'nodes', 'edges', 'qrAnchors'];
+// The app's first screen waits for the overview, so that holds nothing that grows with the campus.
+const LOADED_LATER = [...LISTS, 'ground'];
 
 /** The path of campus.json, given its folder or the file itself. */
 export function campusFileIn(folder = APP_CAMPUS_DIR) {
