@@ -1,4 +1,5 @@
 // In the open a route weaves from node to node, where a walker goes straight.
+import { isInSight } from '../surroundings/sights.js';
 import { straighten } from './straighten.js';
 
 const WANDER_M = 7;
@@ -6,8 +7,17 @@ const LONGEST_SIDESTEP_M = 12;
 // One sidestep is no hardship to be told of.
 const FEWEST_CORNERS = 3;
 
+function straightAcross(points, surroundings) {
+  const line = straighten(points, WANDER_M);
+  if (line.length === points.length) return line;
+  const cutsABuilding = line.some(
+    (point, i) => i > 0 && !isInSight(line[i - 1], point, surroundings),
+  );
+  return cutsABuilding ? points : line;
+}
+
 /** The points of a leg, but for those where it only weaves across a square. */
-export function acrossSquares(walk, start, aim) {
+export function acrossSquares({ start, aim }, { walk, surroundings }) {
   if (start.node.buildingId != null && aim.node.buildingId != null) {
     return walk.slice(start.index, aim.index + 1);
   }
@@ -17,7 +27,7 @@ export function acrossSquares(walk, start, aim) {
     let last = index;
     if (area >= 0) while (last < aim.index && walk[last + 1].area === area) last++;
     if (last === index) points.push(walk[index]);
-    else points.push(...straighten(walk.slice(index, last + 1), WANDER_M));
+    else points.push(...straightAcross(walk.slice(index, last + 1), surroundings));
     index = last;
   }
   return points;

@@ -81,10 +81,9 @@ function indoorBearings(move, to, trip) {
     step.beside = { ...beside, atStart: true };
     return;
   }
-  step.towards = readable ?? roomAhead(from, to, Infinity, trip) ?? goal;
-  if (step.towards) return;
-  step.towards = roomAhead(to, leg.aim, NEARLY_THERE_M, trip) ?? leg.goal;
-  step.compassDeg = wholeDeg(deg);
+  const towards = readable ?? roomAhead(from, to, Infinity, trip) ?? goal;
+  if (towards) step.towards = towards;
+  else step.compassDeg = wholeDeg(deg);
 }
 
 /** Tells a walker whose facing is unknown which way to set off. */

@@ -6,6 +6,7 @@ import { frameAt } from '../walk.js';
 const SAME_WALL_M = 1.2;
 const ON_THE_LINE_M = 0.3;
 const STRAIGHT_WALK_M = 2.5;
+const RECESS_M = 2;
 const SAME_DOORWAY_M = 0.6;
 const BESIDE_THE_CORNER_M = 1;
 const MOST_DOORS_WORTH_COUNTING = 6;
@@ -49,6 +50,8 @@ function countDoors(walk, from, door, side, alongDeg, surroundings) {
     const outM = -sign * frame.right(other);
     if (outM < -SAME_WALL_M || outM > (inTheWay ? ON_THE_LINE_M : most)) continue;
     const aheadM = frame.ahead(other);
+    // Of several doors in a recess, none comes first.
+    if (outM > ON_THE_LINE_M && outM < least && Math.abs(aheadM) < RECESS_M) return undefined;
     if (aheadM < startM || aheadM > -SAME_DOORWAY_M) continue;
     // Doors drawn on the corridor's own line show their side only by their rooms.
     const opensDeg =

@@ -6,6 +6,7 @@ const LOOK_BACK_M = 5;
 const LOOK_AHEAD_M = 8;
 const FIRST_PACES_M = 3;
 const CLEAR_OF_A_STEP_M = 4;
+const LAST_TURN_M = 6;
 // A branch this near to straight on can be taken for the way.
 const TEMPTING_DEG = 35;
 const ALIKE_DEG = 25;
@@ -33,21 +34,22 @@ function forkAt(point, { walk, stepFree, surroundings }) {
   for (const { deg, first } of ways) {
     const theirs = turnDeg(inDeg, deg);
     if (Math.abs(theirs) >= temptingDeg || Math.abs(ours - theirs) < TOLD_APART_DEG) continue;
-    if (surroundings.rejoins(walk, point, first)) continue;
+    if (surroundings.leadsBack(walk, point, first)) continue;
     const hand = ours > theirs ? 'right' : 'left';
     keep = keep && keep !== hand ? 'middle' : hand;
   }
   return keep && keepStep(keep, ours, inDeg);
 }
 
-/** Adds to `moves` the forks on the straight walk from its last move to point `to`, clear of both. */
-function addForksUntil(to, moves, trip) {
+/** Adds to `moves` the forks on the straight walk from its last move to the next, clear of both. */
+function addForksUntil({ straightTo: to, step: { side } }, moves, trip) {
+  // A last turn towards a door or stairs is told as their side.
+  const clearToM = to.atM - (side ? LAST_TURN_M : CLEAR_OF_A_STEP_M);
   const { straightFrom: from, leg } = moves[moves.length - 1];
   let clearFromM = from.atM + (from.index ? CLEAR_OF_A_STEP_M : FIRST_PACES_M);
   for (let index = from.index + 1; index < to.index; index++) {
     const point = trip.walk[index];
-    if (!point.branches || point.atM < clearFromM || point.atM > to.atM - CLEAR_OF_A_STEP_M)
-      continue;
+    if (!point.branches || point.atM < clearFromM || point.atM > clearToM) continue;
     const step = forkAt(point, trip);
     if (!step) continue;
     moves.push(createMove(point, step, leg));
@@ -71,7 +73,7 @@ export function addForks(moves, trip) {
     ) {
       move.step = forkAt(point, trip) ?? step;
     }
-    if (moves[i - 1].step.across?.type !== 'hall') addForksUntil(move.straightTo, withForks, trip);
+    if (moves[i - 1].step.across?.type !== 'hall') addForksUntil(move, withForks, trip);
     withForks.push(move);
   }
   return withForks;

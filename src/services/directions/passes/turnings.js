@@ -8,13 +8,18 @@ const TURNS_OFF_DEG = 40;
 const LOOK_BACK_M = 6;
 // Ways this near to the last step belong to its own junction.
 const SAME_JUNCTION_M = 2;
+const RIVAL_M = 12;
 const BESIDE_M = 35;
 const SIDES = Object.entries({ left: -90, right: 90 });
 
-/** The points between two moves where a way that the walker could take leaves on one `hand`. */
+/**
+ * The points between two moves where a way that the walker could take leaves on one `hand`, and the
+ * last point of any `square` that they skirt, which has no turnings that two people would agree on.
+ */
 function turningsPassed(before, { straightTo }, hand, { walk, stepFree, surroundings }) {
   const from = before.squareExit ?? before.straightFrom;
   const passed = [];
+  let square;
   for (let index = from.index + 1; index < straightTo.index; index++) {
     const point = walk[index];
     if (!point.branches || point.atM - from.atM <= SAME_JUNCTION_M) continue;
@@ -22,9 +27,11 @@ function turningsPassed(before, { straightTo }, hand, { walk, stepFree, surround
     if (!ways.length) continue;
     const backM = Math.min(LOOK_BACK_M, point.atM - from.atM);
     const inDeg = bearing(spotFrom(walk, point, -backM), point);
-    if (ways.some(({ deg }) => turnDeg(inDeg, deg) * hand > TURNS_OFF_DEG)) passed.push(point);
+    if (!ways.some(({ deg }) => turnDeg(inDeg, deg) * hand > TURNS_OFF_DEG)) continue;
+    passed.push(point);
+    if (point.area >= 0) square = point;
   }
-  return passed;
+  return { passed, square };
 }
 
 /**
@@ -47,9 +54,9 @@ function lastBuildingPassed({ corner }, earliest, { walk, surroundings }) {
   return undefined;
 }
 
-/** Where there are too many turnings to count, counts them from the last building before the turn. */
-function countFromABuilding(move, passed, moves, trip) {
-  const last = lastBuildingPassed(move, passed[passed.length - MOST_TURNINGS_WORTH_COUNTING], trip);
+/** Counts the turnings from the last building that ends after point `earliest`. */
+function countFromABuilding(move, passed, earliest, moves, trip) {
+  const last = lastBuildingPassed(move, earliest, trip);
   if (!last) return;
   const since = passed.filter(({ index }) => index > last.point.index);
   if (since.length) {
@@ -63,15 +70,21 @@ function countTurning(move, moves, trip) {
   const before = moves[moves.length - 1];
   // A hall has no turnings.
   if (before.step.across?.type === 'hall') return;
-  const passed = turningsPassed(before, move, Math.sign(corner.angle), trip);
+  const { passed, square } = turningsPassed(before, move, Math.sign(corner.angle), trip);
   // A door marks a turn well enough, until there is another turning to take for it.
-  if (!passed.length && (move.goal.door || step.landmark.type === 'entrance')) return;
+  const isAtADoor = move.goal.door || step.landmark.type === 'entrance';
+  const nearest = passed[passed.length - 1];
+  if (move.goal.door && !(corner.point.atM - nearest?.atM < RIVAL_M)) return;
   // After "turn right, then left", the junction of that second turn could be taken for the first.
-  if (!passed.length && before.corner?.second) return;
-  if (passed.length < MOST_TURNINGS_WORTH_COUNTING) {
+  if (!passed.length && (isAtADoor || before.corner?.second)) return;
+  const farthest = passed[passed.length - MOST_TURNINGS_WORTH_COUNTING];
+  if (!farthest && !square) {
     step.ordinal = passed.length + 1;
     if (before.squareExit) step.afterSquare = true;
-  } else if (leg.within.buildingId == null) countFromABuilding(move, passed, moves, trip);
+  } else if (leg.within.buildingId == null && !(square && isAtADoor)) {
+    const earliest = square && !(farthest?.index > square.index) ? square : farthest;
+    countFromABuilding(move, passed, earliest, moves, trip);
+  }
 }
 
 /** Says which turning on its side a turn at a junction is: "Take the second right". */

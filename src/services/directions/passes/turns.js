@@ -4,9 +4,11 @@ import { decisionsAmong, pairCloseCorners } from '../line/decisions.js';
 import { departFromPassage, departFromStart } from '../line/departure.js';
 import { acrossSquares, cornersAtPillars, pastPillars } from '../line/openSpaces.js';
 import { createMove } from '../move.js';
+import { isInSight } from '../surroundings/sights.js';
 import { wholeDeg } from '../walk.js';
 
 const FIRST_PACES_M = 3;
+const A_FEW_PACES_M = 12;
 
 function turnMove(corner, leg) {
   const move = createMove(corner.apex, turnFields(corner), leg);
@@ -26,7 +28,7 @@ function readLine(points, leg, passage, trip) {
 
 /** The `corners` of a leg that are decisions, and how it meets the passage at its `end`. */
 function readLeg(leg, passage, trip) {
-  const read = readLine(acrossSquares(trip.walk, leg.start, leg.aim), leg, passage, trip);
+  const read = readLine(acrossSquares(leg, trip), leg, passage, trip);
   if (leg.within.buildingId == null) return read;
   const pillars = cornersAtPillars(read.corners, trip);
   const straighter = pillars.length > 1 && pastPillars(read.corners, pillars, leg, trip);
@@ -34,6 +36,12 @@ function readLeg(leg, passage, trip) {
   leg.pillars = pillars.map(({ apex }) => apex);
   return readLine(straighter, leg, passage, trip);
 }
+
+/** Whether an outdoor leg is so short and plain that its goal is all there is to say. */
+const isAFewPacesInSight = ({ start, aim, within }, { surroundings }) =>
+  within.buildingId == null &&
+  aim.atM - start.atM <= A_FEW_PACES_M &&
+  isInSight(start, aim, surroundings);
 
 /**
  * The turns of the leg from move `from` to passage `to`, whose side it finds on the way.
@@ -56,6 +64,10 @@ function walkLeg(from, to, departure, trip) {
 
   from.leg = leg;
   from.isUnoriented = departure.facingDeg === undefined && aim !== start;
+  if (from.isUnoriented && corners.length && isAFewPacesInSight(leg, trip)) {
+    corners.length = 0;
+    delete to.step.side;
+  }
   // Someone who could be facing any way is better told where to aim after the first few paces.
   const skipsTurn = from.isUnoriented && corners[0]?.point.atM - start.atM < FIRST_PACES_M;
   from.straightFrom = skipsTurn ? corners.shift().end : start;

@@ -7,7 +7,7 @@ const MOST_HOPS = 20;
 /** What leads off a walk: every branch of the graph, and those of them that a walker sees as ways. */
 export function createBranches(graph, areas, pointAt) {
   const { nodes, edges, firstLink, linkTo, linkEdge } = graph;
-  const waysAt = createWays(graph, areas);
+  const { waysAt, straightOn } = createWays(graph, areas);
 
   const hasBranches = new Uint8Array(nodes.length);
   for (let vertex = 0; vertex < nodes.length; vertex++) {
@@ -73,7 +73,29 @@ export function createBranches(graph, areas, pointAt) {
     return false;
   }
 
+  /** Whether someone who takes a branch by mistake, and keeps straight on, is soon back on a walk. */
+  function leadsBack(walk, point, branch) {
+    if (point.node.buildingId != null) return rejoins(walk, point, branch);
+    const onRoute = walk.slice(point.index + 1, point.index + MOST_HOPS);
+    let from = point.vertex;
+    for (let at = branch, hops = 0; at !== undefined && hops < MOST_HOPS; hops++) {
+      if (onRoute.some(({ vertex }) => vertex === at)) return true;
+      if (metresBetween(point, pointAt(at)) > FOYER_M) break;
+      [from, at] = [at, straightOn(from, at)];
+    }
+    return false;
+  }
+
   const linkCount = (vertex) => firstLink[vertex + 1] - firstLink[vertex];
 
-  return { hasBranches, linkCount, neighbours, branchesOff, branchesAt, waysOff, rejoins };
+  return {
+    hasBranches,
+    linkCount,
+    neighbours,
+    branchesOff,
+    branchesAt,
+    waysOff,
+    rejoins,
+    leadsBack,
+  };
 }

@@ -28,16 +28,29 @@ export function createDoors({ places, buildings }, graph, toPoint) {
     return place?.centroid ? bearingIfApart(door, toPoint(place.centroid)) : undefined;
   }
 
+  const rings = new Map();
+  /** The outline of the room behind a door, in metres. */
+  function ringAt(vertex) {
+    if (!rings.has(vertex)) {
+      const outline = placeAt(vertex)?.outline?.coordinates[0] ?? [];
+      rings.set(
+        vertex,
+        outline.map(([lng, lat]) => graph.toMetres(lng, lat)),
+      );
+    }
+    return rings.get(vertex);
+  }
+
   /** Whether the straight line between two points of a floor goes through the wall of a room. */
   function isRoomBetween(from, to) {
     const share = OFF_THE_WALL_M / metresBetween(from, to);
     const along = (part) => [from.x + (to.x - from.x) * part, from.y + (to.y - from.y) * part];
     const [start, end] = [along(share), along(1 - share)];
-    return doorsOnFloor(from.node).some((vertex) => {
-      const outline = placeAt(vertex)?.outline?.coordinates[0] ?? [];
-      const ring = outline.map(([lng, lat]) => graph.toMetres(lng, lat));
-      return ring.some((corner, i) => i > 0 && segmentsCross(start, end, ring[i - 1], corner));
-    });
+    return doorsOnFloor(from.node).some((vertex) =>
+      ringAt(vertex).some(
+        (corner, i, ring) => i > 0 && segmentsCross(start, end, ring[i - 1], corner),
+      ),
+    );
   }
 
   const doorsOfRoom = (room) => doorsOf(room).map((id) => nodes[graph.indexOf(id)]);

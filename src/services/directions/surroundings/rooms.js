@@ -31,6 +31,23 @@ function eachRoomAt(point, own, surroundings, visit) {
   }
 }
 
+/** The same for a point in a hall, where a door is seen from wherever it faces. */
+function eachRoomAround(point, own, surroundings, visit) {
+  for (const vertex of surroundings.doorsOnFloor(point.node)) {
+    const door = surroundings.pointAt(vertex);
+    if (metresBetween(point, door) > DOOR_IN_VIEW_M || door.node.facingDeg == null) continue;
+    const place = surroundings.placeAt(vertex);
+    const isInFront = frameAt(door, door.node.facingDeg).ahead(point) <= 0;
+    if (
+      isInFront &&
+      canBeFound(place) &&
+      !own.includes(place) &&
+      !surroundings.isRoomBetween(point, door)
+    )
+      visit(door, place);
+  }
+}
+
 /** Whether the walk goes `into` or is `leaving` a room at a point, where it passes through a door. */
 export function passingAt(walk, { index, node }) {
   const next = walk[index + 1];
@@ -92,6 +109,8 @@ export function roomAtTurn(corner, since, until, leg, { walk, ownRooms, surround
     if (backM > SAME_JUNCTION_M && surroundings.branchesAt(walk, walk[index])) break;
     eachRoomAt(walk[index], ownRooms, surroundings, consider);
   }
+  if (!best && corner.point.area >= 0)
+    eachRoomAround(corner.point, ownRooms, surroundings, consider);
   if (!best) return undefined;
   const passed = frameAt(corner.point, corner.inDeg).ahead(best.door) < -PASSED_M;
   return { relation: passed ? 'after' : 'at', ...placeGoal(best.place) };

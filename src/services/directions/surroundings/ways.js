@@ -8,10 +8,7 @@ const NO_WAY = -1;
 // The cosine of 60°.
 const RUNS_ON = 0.5;
 
-/**
- * Returns `waysAt(vertex, cameFrom, goesTo, stepFree)`: the other ways there, each as the vertex that
- * it leads to `first` and its compass `deg`. Doors, lifts and the lines across a square are no ways.
- */
+/** Tells the ways of a graph from its other edges: doors, lifts and the lines across a square. */
 export function createWays(graph, { areaOf, inMesh }) {
   const { nodes, edges, x, y, firstLink, linkTo, linkEdge } = graph;
 
@@ -67,7 +64,8 @@ export function createWays(graph, { areaOf, inMesh }) {
     return deg === undefined ? NO_WAY : Math.round(deg) || 360;
   }
 
-  return (vertex, cameFrom, goesTo, stepFree) => {
+  /** The other ways at a vertex, each as the vertex that it leads to `first` and its compass `deg`. */
+  function waysAt(vertex, cameFrom, goesTo, stepFree) {
     const ways = [];
     for (let link = firstLink[vertex], end = firstLink[vertex + 1]; link < end; link++) {
       const first = linkTo[link];
@@ -77,5 +75,7 @@ export function createWays(graph, { areaOf, inMesh }) {
         ways.push({ first, deg });
     }
     return ways;
-  };
+  }
+
+  return { waysAt, straightOn };
 }
