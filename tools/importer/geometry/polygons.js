@@ -4,7 +4,7 @@ import polylabel from 'polylabel';
 import { nearestOnSegment, ringsContain } from '../../../src/utils/geo.js';
 import { signedArea } from '../../../src/utils/rings.js';
 import { minBy } from '../../collections.js';
-import { segmentsOfLine, segmentsOfRings } from './vectors.js';
+import { directionTo, leftOf, moved, segmentsOfLine, segmentsOfRings } from './vectors.js';
 
 const UNITS_PER_M = 1000;
 const MITER_LIMIT = 2;
@@ -37,11 +37,10 @@ export const subtract = (polygons, cutters) =>
 export const intersect = (polygons, others) =>
   clip(ClipType.Intersection, toPaths(polygons), toPaths(others));
 
-function offset(paths, metres, join, end) {
-  const delta = metres * UNITS_PER_M;
-  const grown = Clipper.inflatePaths(paths, delta, join, end, MITER_LIMIT, ARC_TOLERANCE_UNITS);
-  return clip(ClipType.Union, grown, null);
-}
+const inflate = (paths, metres, join = JoinType.Miter, end = EndType.Polygon) =>
+  Clipper.inflatePaths(paths, metres * UNITS_PER_M, join, end, MITER_LIMIT, ARC_TOLERANCE_UNITS);
+
+const offset = (...how) => clip(ClipType.Union, inflate(...how), null);
 
 /** Moves the edges of polygons outwards, or inwards for a negative distance. */
 export const grow = (polygons, metres, { rounded = false } = {}) =>
@@ -79,13 +78,25 @@ export function middleOf(polygon) {
 }
 
 /** Drops the parts of polygons that are narrower than `widthM`, and the scraps that this leaves. */
-export const partsWiderThan = (polygons, widthM) =>
-  intersect(grow(grow(polygons, -widthM / 2), widthM / 2), polygons).filter(
+export function partsWiderThan(polygons, widthM) {
+  const paths = toPaths(polygons);
+  const opened = inflate(inflate(paths, -widthM / 2), widthM / 2);
+  return clip(ClipType.Intersection, opened, paths).filter(
     (part) => areaOf(part) > SMALLEST_PART_M2,
   );
+}
 
 /** Fills the gaps between polygons that are narrower than `widthM`. */
-export const withGapsClosed = (polygons, widthM) => grow(grow(polygons, widthM / 2), -widthM / 2);
+export const withGapsClosed = (polygons, widthM) =>
+  offset(inflate(toPaths(polygons), widthM / 2), -widthM / 2);
+
+/** The ground covered by a segment of a given width, with its ends drawn in by `insetM`. */
+export function stripAlong([a, b], widthM, insetM = 0) {
+  const along = directionTo(a, b);
+  const [from, to] = [moved(a, along, insetM), moved(b, along, -insetM)];
+  const beside = (point, side) => moved(point, leftOf(along), (side * widthM) / 2);
+  return [[beside(from, -1), beside(to, -1), beside(to, 1), beside(from, 1)]];
+}
 
 export const squareAround = ([x, y], halfM) => [
   [

@@ -1,25 +1,32 @@
 import Flatbush from 'flatbush';
 import { boxAround, nearestOnSegment } from '../../../src/utils/geo.js';
 import { ascending } from '../../collections.js';
-import { between, distance, meetingFraction, moved, segmentsOfLine } from './vectors.js';
+import {
+  between,
+  directionTo,
+  distance,
+  meetingFraction,
+  moved,
+  segmentsOfLine,
+} from './vectors.js';
 
 const SHORTEST_PART_M = 0.05;
 
-/** Finds items by the box around `pointsOf(item)`. Results keep the order of `items`. */
+/** Finds items by the box around `pointsOf(item)`. */
 export function createIndex(items, pointsOf) {
-  if (!items.length) return { around: () => [] };
+  if (!items.length) return { around: () => [], inAnyOrder: () => [] };
   const tree = new Flatbush(items.length);
   for (const item of items) tree.add(...boxAround(pointsOf(item)));
   tree.finish();
+  function search(points, marginM = 0) {
+    const box = boxAround(points);
+    return tree.search(box[0] - marginM, box[1] - marginM, box[2] + marginM, box[3] + marginM);
+  }
+  const itemAt = (i) => items[i];
   return {
-    /** The items whose box comes within `marginM` of the box around `points`. */
-    around(points, marginM = 0) {
-      const [west, south, east, north] = boxAround(points);
-      return tree
-        .search(west - marginM, south - marginM, east + marginM, north + marginM)
-        .sort(ascending)
-        .map((i) => items[i]);
-    },
+    /** The items whose box comes within `marginM` of the box around `points`, in their own order. */
+    around: (points, marginM) => search(points, marginM).sort(ascending).map(itemAt),
+    inAnyOrder: (points, marginM) => search(points, marginM).map(itemAt),
   };
 }
 
@@ -32,7 +39,7 @@ export function createWalls(segments) {
   /** How far along a–b (0 to 1) each wall is met, nearest first. */
   const meetings = (a, b) =>
     index
-      .around([a, b])
+      .inAnyOrder([a, b])
       .map(([c, d]) => meetingFraction(a, b, c, d))
       .filter((fraction) => fraction !== null)
       .sort(ascending);
@@ -41,20 +48,27 @@ export function createWalls(segments) {
     meetings,
 
     /** Whether a–b crosses no wall and stays `marginM` away from all of them. */
-    isClear: (a, b, marginM = 0) =>
-      index
-        .around([a, b], marginM)
-        .every(
-          ([c, d]) =>
-            meetingFraction(a, b, c, d) === null &&
-            (!marginM ||
-              Math.min(gapTo(a, c, d), gapTo(b, c, d), gapTo(c, a, b), gapTo(d, a, b)) >= marginM),
-        ),
+    isClear(a, b, marginM = 0) {
+      const [x, y] = directionTo(a, b);
+      const offsetOf = (point) => x * (point[1] - a[1]) - y * (point[0] - a[0]);
+      const asideM = marginM + 1e-6;
+      return index.inAnyOrder([a, b], marginM).every((wall) => {
+        const [c, d] = wall;
+        // Most walls in a long line's box lie well to one side of it.
+        const first = offsetOf(c);
+        if (Math.abs(first) > asideM && offsetOf(d) * Math.sign(first) > asideM) return true;
+        if (meetingFraction(a, b, c, d) !== null) return false;
+        return (
+          !marginM ||
+          Math.min(gapTo(a, c, d), gapTo(b, c, d), gapTo(c, a, b), gapTo(d, a, b)) >= marginM
+        );
+      });
+    },
 
     /** The distance to the nearest wall, up to `limitM`. */
     clearance: (point, limitM) =>
       index
-        .around([point], limitM)
+        .inAnyOrder([point], limitM)
         .reduce((least, [a, b]) => Math.min(least, gapTo(point, a, b)), limitM),
 
     /** How far one can go from `point` in `direction`, up to `limitM`. */
@@ -71,7 +85,7 @@ export function createWalls(segments) {
     /** Whether the walls, which must form rings, surround a point. */
     surround([x, y]) {
       const crossed = index
-        .around([
+        .inAnyOrder([
           [x, y],
           [Infinity, y],
         ])

@@ -7,6 +7,7 @@ import {
   thicken,
   withGapsClosed,
 } from '../geometry/polygons.js';
+import { createIndex } from '../geometry/spatialIndex.js';
 import { widthOf } from '../obstacles/areas.js';
 import { crossingOf } from '../tags/passage.js';
 import { oneWayOf } from '../tags/wayTraits.js';
@@ -20,17 +21,18 @@ const walkableParts = (polygons) => partsWiderThan(polygons, NARROWEST_PASSAGE_M
 
 /** Nobody walks through a flight that rises from the floor, unless it leaves no way past. */
 function withoutFlights(storey, parts) {
-  const doorsOn = (floor) =>
-    storey
-      .withRole('door')
-      .filter(({ at }) => floor.some((part) => distanceToPolygon(part, at) <= ON_WALL_M)).length;
+  const doors = createIndex(storey.withRole('door'), ({ at }) => [at]);
+  const countOn = (floor, near) =>
+    near.filter(({ at }) => floor.some((part) => distanceToPolygon(part, at) <= ON_WALL_M)).length;
   let remaining = parts;
   for (const flight of storey.block.flights) {
     const [start, end] = flight.levels;
     if (Math.min(start, end) !== storey.level || (start === end && !oneWayOf(flight.tags)))
       continue;
     const cut = walkableParts(subtract(remaining, thicken([flight.line], widthOf(flight))));
-    const leavesWay = cut.length <= remaining.length && doorsOn(cut) === doorsOn(remaining);
+    const near = doors.around(flight.line, widthOf(flight) + 1);
+    const leavesWay =
+      cut.length <= remaining.length && countOn(cut, near) === countOn(remaining, near);
     if (start === end || leavesWay) remaining = cut;
   }
   return remaining;

@@ -1,5 +1,5 @@
 // Obstacles from ground that stops someone: areas, and the ground that steps and other ways cover.
-import { contains, segmentsOf, thicken } from '../geometry/polygons.js';
+import { contains, segmentsOf, stripAlong, thicken } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {
   directionTo,
@@ -24,7 +24,7 @@ import {
 import { groundKindOf } from '../tags/roles.js';
 import { metresOf } from '../tags/values.js';
 import { edgeKindOf, inclineOf, isRoad } from '../tags/wayTraits.js';
-import { levelWith, patchesOfArea, patchOfSegment, sparesRamps } from './obstacle.js';
+import { GRAZE_M, levelWith, patchesOfArea, patchOfSegment, sparesRamps } from './obstacle.js';
 
 const USUAL_WIDTH_M = 1.5;
 const WIDEST_WAY_M = 100;
@@ -87,14 +87,12 @@ export function obstaclesOfArea(feature, where) {
 
 /** A path that is drawn along a stricter one takes on its passage. */
 const overlapsOf = (way, fields, isLevel) =>
-  segmentsOfLine(way.line).flatMap((segment) =>
-    patchesOfArea(patchOfSegment(segment, OVERLAP_WIDTH_M)).map((polygon) => ({
-      ...fields,
-      polygon,
-      holds: (edge) =>
-        edge.traits.isDrawn && isLevel(edge) && skewOf(segment, endsOf(edge)) < OVERLAP_SKEW,
-    })),
-  );
+  segmentsOfLine(way.line).map((segment) => ({
+    ...fields,
+    polygon: stripAlong(segment, OVERLAP_WIDTH_M, GRAZE_M),
+    holds: (edge) =>
+      edge.traits.isDrawn && isLevel(edge) && skewOf(segment, endsOf(edge)) < OVERLAP_SKEW,
+  }));
 
 /** A path that is drawn across the middle of a flight has steps in its way. */
 function middlesOf({ line }, fields, isCrossing) {
@@ -102,7 +100,11 @@ function middlesOf({ line }, fields, isCrossing) {
     moved(end, directionTo(end, next), Math.min(LANDING_M, distance(end, next) / 2));
   const middle = [inFrom(line[0], line[1]), ...line.slice(1, -1), inFrom(line.at(-1), line.at(-2))];
   const holds = (edge) => edge.traits.isDrawn && isCrossing(edge);
-  return patchOfSegment(middle).map((polygon) => ({ ...fields, polygon, holds }));
+  return segmentsOfLine(middle).map((segment) => ({
+    ...fields,
+    polygon: patchOfSegment(segment),
+    holds,
+  }));
 }
 
 /** @param {object[]} surfaces the halls or squares that the way may lie in */

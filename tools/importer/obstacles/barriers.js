@@ -96,9 +96,7 @@ export function obstaclesOfBarriers(barriers, gates, whereOf, gateFieldsOf) {
         const startM = fromM === 0 ? -overrunAt(a) : fromM;
         const endM = toM === distance(a, b) ? toM + overrunAt(b) : toM;
         const stretch = [startM, endM].map((metres) => moved(a, directionTo(a, b), metres));
-        return endM > startM
-          ? patchOfSegment(stretch).map((polygon) => ({ ...fields, polygon }))
-          : [];
+        return endM > startM ? { ...fields, polygon: patchOfSegment(stretch) } : [];
       });
     });
   });

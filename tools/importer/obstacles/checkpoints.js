@@ -33,7 +33,7 @@ function patchesInSquare({ at }, squares) {
   if (!square) return [];
   const side = directionTo(at, nearestOnOutline(square.polygon, at).point);
   const span = [side, leftOf(side)].map((across) => spanAcross(square, at, across)).find(Boolean);
-  return span ? patchOfSegment(span) : [];
+  return span ? [patchOfSegment(span)] : [];
 }
 
 /** @param {Set<object>} gatesInLines those that stand in a fence, and have their obstacle there */

@@ -1,4 +1,4 @@
-import { grow, thicken } from '../geometry/polygons.js';
+import { grow, stripAlong } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { between, distance, segmentsOfLine, segmentsOfRings } from '../geometry/vectors.js';
 import { standsOn } from '../tags/levels.js';
@@ -24,7 +24,7 @@ const LINE_THICKNESS_M = 0.1;
 
 export const patchesOfArea = (polygons) => grow(polygons, -GRAZE_M);
 
-export const patchOfSegment = (segment, widthM = LINE_THICKNESS_M) => thicken([segment], widthM);
+export const patchOfSegment = (segment) => stripAlong(segment, LINE_THICKNESS_M);
 
 /** The storey that an edge stays on; undefined outdoors, and null where it changes level. */
 export function storeyOfEdge({ from, to }) {

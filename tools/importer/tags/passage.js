@@ -33,16 +33,19 @@ const WIDTH_KEYS = ['width', 'est_width', 'door:width', 'maxwidth', 'maxwidth:ph
 const ACCESS_BY_STRICTNESS = ['public', 'private', 'closed'];
 const PRIVATE_ACCESS = ['private', 'delivery', 'staff', 'employees'];
 const OUT_OF_USE = ['disused', 'abandoned', 'construction'];
-const PASSED_THINGS = ['highway', 'entrance', 'door', 'stairs', 'indoor'];
+const FORMER_THING = /^(disused|abandoned|construction):(highway|entrance|door|stairs|indoor)$/;
 // On these, `barrier` tells of the fence around them or beside them.
 const FENCED_THINGS = ['highway', 'indoor', 'entrance', 'amenity', 'landuse', 'leisure', 'place'];
 
 /** @type {Passage} */
 export const OPEN_TO_ALL = { access: 'public', stepFree: true };
 
+const KIND_OF_BARRIER = new Map(
+  Object.entries(BARRIERS).flatMap(([kind, values]) => values.map((value) => [value, kind])),
+);
+
 /** `open`, `stepped`, `kerb` or `solid`; undefined for a value that is not known. */
-export const barrierKindOf = ({ barrier }) =>
-  Object.keys(BARRIERS).find((kind) => BARRIERS[kind].includes(barrier));
+export const barrierKindOf = ({ barrier }) => KIND_OF_BARRIER.get(barrier);
 
 export const isSolidBarrier = (tags) =>
   Boolean(tags.barrier) && (barrierKindOf(tags) ?? 'solid') === 'solid';
@@ -92,12 +95,14 @@ function isStepFree(tags) {
 
 /** Disused, being built or always shut, which no `foot=yes` overrides. */
 export function isOutOfUse(tags) {
-  const isInState = (state) =>
-    (isSet(tags[state]) && tags[state] !== 'minor') ||
-    [tags.highway, tags.landuse, tags.building].includes(state) ||
-    PASSED_THINGS.some((key) => tags[`${state}:${key}`] && !tags[key]);
+  const isGone = (key) => {
+    const thing = FORMER_THING.exec(key)?.[2];
+    return thing && !tags[thing];
+  };
   return (
-    OUT_OF_USE.some(isInState) ||
+    OUT_OF_USE.some((state) => isSet(tags[state]) && tags[state] !== 'minor') ||
+    [tags.highway, tags.landuse, tags.building].some((value) => OUT_OF_USE.includes(value)) ||
+    Object.keys(tags).some(isGone) ||
     tags.locked === 'yes' ||
     /^(24\/7 )?(closed|off)\b[^;]*$/.test(tags.opening_hours) ||
     /^(closed|broken|out_of_(order|service))$/.test(tags.operational_status)
