@@ -1,5 +1,6 @@
 import FlatQueue from 'flatqueue';
-import { connectedGroups, groupBy } from '../../collections.js';
+import { connectedGroups } from '../../../src/utils/groups.js';
+import { groupBy } from '../../collections.js';
 import { current, neighboursOf, otherEnd } from '../graph/Graph.js';
 import { farEnd } from '../indoor/doors.js';
 import { crossingOf, isPrayerHall } from '../tags/passage.js';

@@ -1,4 +1,5 @@
-import { groupBy, minBy } from '../../collections.js';
+import { minBy } from 'es-toolkit';
+import { groupBy } from '../../collections.js';
 import { distance } from '../geometry/vectors.js';
 import { current } from '../graph/Graph.js';
 import { farEnd } from '../indoor/doors.js';

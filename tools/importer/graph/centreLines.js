@@ -1,5 +1,6 @@
+import { minBy } from 'es-toolkit';
 import { nearestOnSegment } from '../../../src/utils/geo.js';
-import { ascending, getOrAdd, minBy } from '../../collections.js';
+import { ascending, getOrAdd } from '../../collections.js';
 import { between, directionTo, distance, dot, leftOf, minus, moved } from '../geometry/vectors.js';
 import { medialAxis } from './medialAxis.js';
 
@@ -208,7 +209,7 @@ export function centreLines(polygon, walls) {
 
   const lines = [...legs].map((leg) => leg.ends);
   // A square or round space has a middle but no length.
-  const middle = minBy(axis, (point) => -point.radius);
+  const middle = minBy([...axis], (point) => -point.radius);
   return lines.length || !middle
     ? lines
     : [[{ at: middle.at }, { at: moved(middle.at, [1, 0], 0.01) }]];

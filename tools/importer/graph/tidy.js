@@ -1,5 +1,6 @@
+import { maxBy } from 'es-toolkit';
+import { connectedGroups } from '../../../src/utils/groups.js';
 import { nearestOnSegment } from '../../../src/utils/geo.js';
-import { connectedGroups, longest } from '../../collections.js';
 import { between, directionTo, distance, moved } from '../geometry/vectors.js';
 import { removeDetours } from './detours.js';
 import { edgeBetween, endsOf, lengthOf, neighboursOf, otherEnd } from './Graph.js';
@@ -65,7 +66,7 @@ export function tidy(graph) {
   } while (graph.nodes.size < nodeCount);
 
   const groups = connectedGroups(graph.nodes, neighboursOf);
-  const largest = longest(groups);
+  const largest = maxBy(groups, ({ length }) => length);
   for (const group of groups) {
     if (group !== largest && !group.some(({ pinned }) => pinned))
       group.forEach((node) => graph.remove(node));

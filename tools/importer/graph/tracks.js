@@ -1,5 +1,6 @@
+import { minBy } from 'es-toolkit';
 import { nearestOnSegment } from '../../../src/utils/geo.js';
-import { getOrAdd, minBy } from '../../collections.js';
+import { getOrAdd } from '../../collections.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { between, distance, meetingFraction, moved } from '../geometry/vectors.js';
 import { current, edgeBetween, endsOf, lengthOf } from './Graph.js';

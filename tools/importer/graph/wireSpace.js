@@ -1,4 +1,5 @@
-import { getOrAdd, groupBy, unique } from '../../collections.js';
+import { uniq } from 'es-toolkit';
+import { getOrAdd, groupBy } from '../../collections.js';
 import { areaOf, contains, grow, middleOf, straighten } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import { between, segmentsOfRings } from '../geometry/vectors.js';
@@ -78,7 +79,7 @@ function crossFoyers(hall, foyers) {
 
   const turns = turningPoints(polygon);
   const mouthsOf = (foyer) =>
-    unique(linesIn.get(foyer).flatMap(({ from, to }) => [from, to]))
+    uniq(linesIn.get(foyer).flatMap(({ from, to }) => [from, to]))
       .filter(isInCorridor)
       .map((mouth) => lastBendBefore(mouth, bends, foyerEdges));
   const stranded = [];
@@ -89,7 +90,7 @@ function crossFoyers(hall, foyers) {
     const ownTurns = turns.filter((point) => contains(foyer.floor, point));
     const { edges, isWhole } = addSightLines(
       graph,
-      unique([...mouths, ...approaches]),
+      uniq([...mouths, ...approaches]),
       ownTurns,
       walls,
       traits,

@@ -1,5 +1,7 @@
+import { minBy, uniq } from 'es-toolkit';
+import { connectedGroups } from '../../../src/utils/groups.js';
 import { boxAround } from '../../../src/utils/geo.js';
-import { ascending, connectedGroups, groupBy, minBy, unique } from '../../collections.js';
+import { ascending, groupBy } from '../../collections.js';
 import { contains, nearestOnOutline, segmentsOf, union } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { pointKey } from '../geometry/vectors.js';
@@ -64,7 +66,7 @@ function pointsWithLevels(points, areas, levels, groundLevel) {
     if (isLevelled(point)) return point;
     const shared =
       point.role === 'door' && !point.tags.entrance && cornersAt.get(pointKey(point.at));
-    if (shared) return { ...point, levels: unique(shared.flatMap((corner) => corner.levels)) };
+    if (shared) return { ...point, levels: uniq(shared.flatMap((corner) => corner.levels)) };
     return {
       ...point,
       levels: point.role === 'lift' ? levels : [groundLevel],
@@ -88,14 +90,14 @@ function storeyLevels(features, points) {
     }
   }
   const ofRooms = walked.flatMap(({ levels }) => levels.filter((level) => !ledTo.has(level)));
-  return unique([...ledTo, ...ofRooms.map(floorOf)]).sort(ascending);
+  return uniq([...ledTo, ...ofRooms.map(floorOf)]).sort(ascending);
 }
 
 /** The levels of the storeys that a feature stands on. A stairwell also stops at the half levels that it passes. */
 function levelsUnder(feature, levels) {
   const isLanding = (level) => feature.role === 'stairwell' && level % 1 && passes(feature, level);
   const own = [...feature.levels, ...levels.filter(isLanding)];
-  return unique(own.map((level) => (levels.includes(level) ? level : floorOf(level))));
+  return uniq(own.map((level) => (levels.includes(level) ? level : floorOf(level))));
 }
 
 /** A storey's outer walls: its buildings' outlines, widened by their annexes on that level. */

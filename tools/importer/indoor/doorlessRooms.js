@@ -1,4 +1,6 @@
-import { connectedGroups, groupBy, minBy } from '../../collections.js';
+import { minBy } from 'es-toolkit';
+import { connectedGroups } from '../../../src/utils/groups.js';
+import { groupBy } from '../../collections.js';
 import { between, directionTo, distance, leftOf, moved, reversed } from '../geometry/vectors.js';
 import { farEnd } from './doors.js';
 import { sideOf } from './doorways.js';

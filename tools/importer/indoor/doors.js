@@ -1,4 +1,4 @@
-import { minBy } from '../../collections.js';
+import { minBy } from 'es-toolkit';
 import { segmentsOf } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import { isEmergencyExit, passageOf } from '../tags/passage.js';

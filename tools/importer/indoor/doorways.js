@@ -1,4 +1,4 @@
-import { minBy } from '../../collections.js';
+import { minBy } from 'es-toolkit';
 import {
   between,
   directionTo,

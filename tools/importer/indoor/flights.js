@@ -1,5 +1,6 @@
 // A flight is a line of steps, a ramp or an inclined lift: `{ line, tags, levels: [start, end] }`.
-import { connectedGroups, groupBy } from '../../collections.js';
+import { connectedGroups } from '../../../src/utils/groups.js';
+import { groupBy } from '../../collections.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {
   directionTo,

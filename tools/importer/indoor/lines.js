@@ -1,4 +1,5 @@
-import { connectedGroups, groupBy } from '../../collections.js';
+import { connectedGroups } from '../../../src/utils/groups.js';
+import { groupBy } from '../../collections.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import {
   between,

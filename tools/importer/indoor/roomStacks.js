@@ -1,4 +1,5 @@
-import { connectedGroups, groupBy } from '../../collections.js';
+import { connectedGroups } from '../../../src/utils/groups.js';
+import { groupBy } from '../../collections.js';
 import { contains } from '../geometry/polygons.js';
 import { describePlace, typeOf } from '../tags/placeKinds.js';
 

@@ -1,4 +1,4 @@
-import { connectedGroups } from '../../collections.js';
+import { connectedGroups } from '../../../src/utils/groups.js';
 import { contains, distanceToPolygon, nearestOnOutline } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { distance } from '../geometry/vectors.js';

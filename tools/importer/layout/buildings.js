@@ -1,4 +1,4 @@
-import { minBy } from '../../collections.js';
+import { minBy } from 'es-toolkit';
 import { contains, distanceToPolygon } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { slugOf, slugOfName, slugOfPosition, withIds } from '../ids.js';

@@ -1,3 +1,4 @@
+import { partsWiderThan } from '../geometry/polygons.js';
 import { createBuildingFinder } from '../layout/buildings.js';
 import { standsOn } from '../tags/levels.js';
 import { barrierKindOf, isPrayerHall } from '../tags/passage.js';
@@ -8,14 +9,26 @@ import { obstaclesOfBarriers } from './barriers.js';
 import { createGateReader, obstaclesOfPoints } from './checkpoints.js';
 import { indexObstacles } from './obstacle.js';
 
+const STEP_DEPTH_M = 0.7;
 const INDOORS = { indoors: true };
 const OUTDOORS = { outdoors: true };
 
 function indoorObstacles(indoors) {
-  const halls = indoors.filter(({ role }) => role === 'hall');
+  const halls = indoors.filter(
+    ({ role, ownLevels }) => role === 'hall' || (role === 'slope' && ownLevels.length < 2),
+  );
   const hallsAround = (way) => halls.filter((hall) => standsOn(hall, way.levels[0] ?? 0));
   return [
     ...halls.flatMap((hall) => obstaclesOfArea(hall, INDOORS)),
+    // A single step is too shallow to be walked through as a stairwell is.
+    ...indoors
+      .filter(
+        ({ role, polygon }) =>
+          role === 'stairwell' && !partsWiderThan([polygon], STEP_DEPTH_M).length,
+      )
+      .flatMap((step) =>
+        obstaclesOfArea({ ...step, tags: { ...step.tags, highway: 'steps' } }, INDOORS),
+      ),
     ...indoors
       .filter(({ role, ownLevels }) => role === 'way' && ownLevels.length < 2)
       .flatMap((way) => obstaclesOfWay(way, hallsAround(way), INDOORS)),

@@ -1,4 +1,5 @@
-import { groupBy, minBy } from '../../collections.js';
+import { minBy } from 'es-toolkit';
+import { groupBy } from '../../collections.js';
 import { segmentsOf } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import { directionTo, leftOf, moved, reversed } from '../geometry/vectors.js';

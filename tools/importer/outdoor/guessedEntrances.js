@@ -1,5 +1,5 @@
 // Where a route ends for a building with no entrance, or a street-front room with no door.
-import { minBy } from '../../collections.js';
+import { minBy } from 'es-toolkit';
 import { between, distance, segmentsOfRings } from '../geometry/vectors.js';
 import { createBuildingFinder, isKnownByName } from '../layout/buildings.js';
 import { PATH_REACH_M } from './doorsteps.js';

@@ -1,4 +1,5 @@
-import { groupBy, unique } from '../../collections.js';
+import { uniq } from 'es-toolkit';
+import { groupBy } from '../../collections.js';
 import { distanceToPolygon } from '../geometry/polygons.js';
 import { distance } from '../geometry/vectors.js';
 import { current, edgesOf, otherEnd } from '../graph/Graph.js';
@@ -15,7 +16,7 @@ function nodesAt({ at, polygon }, pathNodes, tracks) {
     : [];
   const spot = !inside.length && tracks.nearest(at, OFF_PATH_M);
   const near = pathNodes.filter((node) => !polygon && spot && distance(node.at, at) <= OFF_PATH_M);
-  return unique(
+  return uniq(
     [...inside, ...near, ...(spot ? [tracks.nodeAt(spot, OFF_PATH_M)] : [])].map(current),
   );
 }

@@ -1,5 +1,5 @@
+import { minBy, uniq } from 'es-toolkit';
 import { boxAround, compassDeg } from '../../../src/utils/geo.js';
-import { minBy, unique } from '../../collections.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { distance, minus, segmentsOfRings } from '../geometry/vectors.js';
 import { edgeBetween } from '../graph/Graph.js';
@@ -49,7 +49,7 @@ export function wireOpenArea(graph, polygon, ends, traits) {
   const { edges } = addSightLines(graph, ends, turningPoints(polygon), walls, traits);
   // A line may fall on a drawn path, which others are still to join.
   const own = edges.filter((edge) => !edge.traits.isDrawn);
-  const onLines = unique([
+  const onLines = uniq([
     ...ends,
     ...own.flatMap((edge) => [edge.from, edge.to, ...subdivide(graph, edge)]),
   ]);

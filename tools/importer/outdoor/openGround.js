@@ -1,6 +1,14 @@
 // Ways over ground that the map leaves blank, for the entrances that no path joins to the rest.
-import { groupBy, minBy, unique } from '../../collections.js';
-import { contains, grow, squareAround, subtract } from '../geometry/polygons.js';
+import { minBy, uniq } from 'es-toolkit';
+import { groupBy } from '../../collections.js';
+import {
+  contains,
+  grow,
+  squareAround,
+  subtract,
+  union,
+  withGapsClosed,
+} from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import { segmentsOfRings } from '../geometry/vectors.js';
 import { addSightLines, turningPoints } from '../graph/sightLines.js';
@@ -11,8 +19,12 @@ const WIDEST_GAP_M = 300;
 const APRON_M = 15;
 
 /** The ground around and between some shapes, where they lie near enough to each other. */
-const groundAround = (polygons) =>
-  grow(grow(polygons, WIDEST_GAP_M / 2), APRON_M - WIDEST_GAP_M / 2).map(([outer]) => [outer]);
+function groundAround(polygons) {
+  const aprons = grow(polygons, APRON_M);
+  return union([...aprons, ...withGapsClosed(aprons, WIDEST_GAP_M - 2 * APRON_M)]).map(
+    ([outer]) => [outer],
+  );
+}
 
 /**
  * The spot at which each cut-off building comes nearest to paths that it is not joined to: those
@@ -45,7 +57,7 @@ function findPathSpots(doorsteps, paths, partOf) {
  */
 export function crossOpenGround(graph, doorsteps, { paths, partOf, blockersOn, notes }) {
   const links = findPathSpots(doorsteps, paths, partOf);
-  const starts = unique([
+  const starts = uniq([
     ...doorsteps.filter(({ isOnPath }) => !isOnPath),
     ...links.map(({ doorstep }) => doorstep),
   ]);
@@ -61,13 +73,13 @@ export function crossOpenGround(graph, doorsteps, { paths, partOf, blockersOn, n
   if (!areApart(ends)) return [];
 
   const ground = groundAround([
-    ...unique(starts.map(({ building }) => building)).map(({ polygon }) => [polygon[0]]),
+    ...uniq(starts.map(({ building }) => building)).map(({ polygon }) => [polygon[0]]),
     ...ends.map(({ node }) => squareAround(node.at, 1)),
   ]);
   return subtract(ground, blockersOn(ground, ['water'])).flatMap((polygon) => {
     const own = ends.filter(({ node }) => contains(polygon, node.at));
     if (!areApart(own)) return [];
-    const nodes = unique(own.map(({ node }) => node));
+    const nodes = uniq(own.map(({ node }) => node));
     notes.add('openGround', { role: 'outdoors', tags: {}, at: nodes[0].at });
     // Among drawn paths, a mesh of guesses would only offer short cuts that may not exist.
     const isAmongPaths = own.filter(({ isOnPath }) => !isOnPath).length < 2;

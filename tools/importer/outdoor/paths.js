@@ -1,4 +1,6 @@
-import { connectedGroups, groupBy, longest, minBy } from '../../collections.js';
+import { maxBy, minBy } from 'es-toolkit';
+import { connectedGroups } from '../../../src/utils/groups.js';
+import { groupBy } from '../../collections.js';
 import { grow, polygonsOf } from '../geometry/polygons.js';
 import { createIndex, createWalls, cutAt } from '../geometry/spatialIndex.js';
 import {
@@ -103,7 +105,7 @@ export function createPathFinder(graph, walls) {
   const isJoinable = ({ traits, to }) =>
     !to.storey && traits.access !== 'closed' && traits.kind !== 'elevator';
   const tracks = createTracks(graph, edgesOf(nodes).filter(isJoinable));
-  const main = new Set(longest(connectedGroups(nodes, neighboursOf)));
+  const main = new Set(maxBy(connectedGroups(nodes, neighboursOf), ({ length }) => length));
   const isOpen = ({ traits }) =>
     traits.access === 'public' && !traits.isOffGround && traits.kind !== 'stairs';
   return {

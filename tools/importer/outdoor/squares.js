@@ -1,4 +1,5 @@
-import { groupBy, unique } from '../../collections.js';
+import { uniq } from 'es-toolkit';
+import { groupBy } from '../../collections.js';
 import {
   areaOf,
   contains,
@@ -42,7 +43,7 @@ export function createBlockerFinder({ buildings, outdoors }, obstacles) {
       standing.around(polygon[0]).filter(standsOn(polygon)),
     );
     const shut = polygons.flatMap((polygon) => obstacles.on(polygon)).filter(isImpassable);
-    return [...grow(polygonsOf(unique(things)), -0.05), ...polygonsOf(unique(shut))];
+    return [...grow(polygonsOf(uniq(things)), -0.05), ...polygonsOf(uniq(shut))];
   };
 }
 
@@ -90,10 +91,10 @@ export function crossSquare(graph, square, { tracks, looseNodes, walls, obstacle
       ? !height
       : [...node.edges].some((edge) => isLevel(edge) || edge.traits.kind !== 'walk');
   const traits = { isOnSquare: true, height };
-  const stopping = unique(looseNodes.around(polygon[0], DRAWING_SLIP_M).map(current))
+  const stopping = uniq(looseNodes.around(polygon[0], DRAWING_SLIP_M).map(current))
     .filter(mayMeet)
     .flatMap((node) => steppedOnto(graph, square, node, walls, traits));
-  const terminals = unique([...entering.map(current), ...stopping])
+  const terminals = uniq([...entering.map(current), ...stopping])
     .filter(({ at }) => contains(polygon, at))
     .map((node) => ({ node, inside: node.at }));
   return wireAround(

@@ -1,4 +1,5 @@
-import { groupBy, unique } from '../../collections.js';
+import { uniq } from 'es-toolkit';
+import { groupBy } from '../../collections.js';
 import { findParts } from '../doors/parts.js';
 import { contains } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
@@ -172,5 +173,5 @@ export function wireOutdoors(graph, { features, layout, indoors, obstacles, note
     onPaths.filter(({ entrance }) => isFront(entrance)),
     { doors, paths, blockersOn, notes },
   );
-  return { entrances: unique([...drawn, ...entrances]), backDoors, gaps: ground.gaps, walls };
+  return { entrances: uniq([...drawn, ...entrances]), backDoors, gaps: ground.gaps, walls };
 }

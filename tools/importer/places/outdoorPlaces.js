@@ -1,4 +1,5 @@
-import { groupBy, minBy } from '../../collections.js';
+import { minBy } from 'es-toolkit';
+import { groupBy } from '../../collections.js';
 import { neighboursOf } from '../graph/Graph.js';
 import { createBuildingFinder } from '../layout/buildings.js';
 import { passageOf } from '../tags/passage.js';

@@ -1,4 +1,5 @@
-import { groupBy, minBy, unique } from '../../collections.js';
+import { minBy, uniq } from 'es-toolkit';
+import { groupBy } from '../../collections.js';
 import { current } from '../graph/Graph.js';
 import { farEnd } from '../indoor/doors.js';
 import { isPassageRoom } from '../tags/spaceKinds.js';
@@ -45,7 +46,7 @@ function arrivalsOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached }) {
         (reached.has(current(end.node)) ? 0 : 1000),
     );
     return {
-      ways: unique([main, ...entries]).map(({ node, direction, space }) => ({
+      ways: uniq([main, ...entries]).map(({ node, direction, space }) => ({
         node,
         facing: direction,
         room: space,
@@ -60,7 +61,7 @@ function arrivalsOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached }) {
 function draftOf(graph, floors, access, spotsOf) {
   const { ways, lack } = arrivalsOf(graph, floors, access);
   const { feature, polygon } = ways[0].room;
-  const doors = unique(ways.map((way) => markDoor(graph, way, feature.building)));
+  const doors = uniq(ways.map((way) => markDoor(graph, way, feature.building)));
   const pointsInside = floors
     .flatMap((room) => spotsOf.get(room) ?? [])
     .map((spot) => spot.feature);

@@ -1,5 +1,5 @@
+import { minBy } from 'es-toolkit';
 import { boxAround, localPlane } from '../../../src/utils/geo.js';
-import { minBy } from '../../collections.js';
 import { directionTo, dot, leftOf, moved, segmentsOfRings } from '../geometry/vectors.js';
 
 const LONGEST_SIDE_PX = 2048;

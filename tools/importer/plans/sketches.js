@@ -1,4 +1,5 @@
-import { getOrAdd, groupBy, unique } from '../../collections.js';
+import { uniq } from 'es-toolkit';
+import { getOrAdd, groupBy } from '../../collections.js';
 import { squareAround } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { widthOf } from '../obstacles/areas.js';
@@ -27,7 +28,7 @@ const emptySketch = (building, level) => ({
 /** A bridge is on the plans of the buildings at both its ends. */
 function buildingsOf(feature, { block }) {
   if (!isSet(feature.tags.bridge)) return [feature.building];
-  return unique(pointsOf(feature).map(block.buildingAt));
+  return uniq(pointsOf(feature).map(block.buildingAt));
 }
 
 function sketchStorey({ storey, hallFeatures, spaces, spaceAt }, sketchOf, keyOfRoom) {

@@ -1,4 +1,5 @@
-import { ascending, groupBy, unique } from '../../collections.js';
+import { uniq } from 'es-toolkit';
+import { ascending, groupBy } from '../../collections.js';
 import { byId } from '../ids.js';
 import { generatedNames } from '../labels.js';
 import { buildingCodeOf } from '../layout/buildings.js';
@@ -18,7 +19,7 @@ export function buildingNames(tags) {
 }
 
 function buildingRecord(building, { sketches, entrances, features }, geometry) {
-  const floors = unique(sketches.map(({ level }) => level)).sort(ascending);
+  const floors = uniq(sketches.map(({ level }) => level)).sort(ascending);
   const { nameAr, nameEn, generatedLabel } = buildingNames(building.tags);
   const aliases = aliasesOf(building.tags);
   return withoutBlanks({

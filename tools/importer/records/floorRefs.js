@@ -1,4 +1,5 @@
-import { groupBy, longest } from '../../collections.js';
+import { maxBy } from 'es-toolkit';
+import { groupBy } from '../../collections.js';
 import { toPlainSigns } from '../tags/values.js';
 
 /** A feature's `level:ref` names one floor, or each of its levels in turn. */
@@ -18,7 +19,7 @@ export function floorRefsOf(features, floors) {
     const votes = named.get(level) ?? [];
     const { ref } =
       votes.find(({ isOfFloor }) => isOfFloor) ??
-      longest([...groupBy(votes, (vote) => vote.ref).values()])?.[0] ??
+      maxBy([...groupBy(votes, (vote) => vote.ref).values()], ({ length }) => length)?.[0] ??
       {};
     return ref && ref !== String(level) ? [[level, ref]] : [];
   });

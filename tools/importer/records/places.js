@@ -1,4 +1,4 @@
-import { unique } from '../../collections.js';
+import { uniq } from 'es-toolkit';
 import { byId, slugOf, slugOfName, slugOfPosition, withIds } from '../ids.js';
 import { withLabels } from '../labels.js';
 import { buildingCodeOf } from '../layout/buildings.js';
@@ -28,7 +28,7 @@ function wordsOf({ tags, type, entranceOf, pointsInside = [] }) {
     };
   }
   const innerNames = pointsInside.flatMap((point) => Object.values(namesOf(point.tags)));
-  const aliases = unique([...described.aliases, ...innerNames]).filter(
+  const aliases = uniq([...described.aliases, ...innerNames]).filter(
     (alias) => alias && alias !== described.nameAr && alias !== described.nameEn,
   );
   return { ...described, aliases, type: type ?? described.type };

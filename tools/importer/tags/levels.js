@@ -1,4 +1,5 @@
-import { ascending, unique } from '../../collections.js';
+import { uniq } from 'es-toolkit';
+import { ascending } from '../../collections.js';
 import { InputError } from '../../InputError.js';
 import { toPlainSigns } from './values.js';
 
@@ -27,7 +28,7 @@ export function parseLevels(text) {
     );
   }
   const parts = plain.split(/[;,؛،]/).map((part) => part.trim());
-  const levels = unique((parts.some(Boolean) ? parts.filter(Boolean) : parts).flatMap(expand)).sort(
+  const levels = uniq((parts.some(Boolean) ? parts.filter(Boolean) : parts).flatMap(expand)).sort(
     ascending,
   );
   if (levels.length > MAX_LEVELS) {
