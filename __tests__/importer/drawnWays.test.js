@@ -207,6 +207,12 @@ describe('lines and outlines', () => {
 });
 
 describe('ways in', () => {
+  test('an entrance leads across a lobby that is not drawn, and is reported', async () => {
+    const map = await importShapes([...approach(), corridor([5, 5, 40, 8]), ...floor(0).slice(1)]);
+    expect(map.route('001').totalM).toBeCloseTo(56.5, 0);
+    expect(causesOf(map)).toEqual(['undrawnLobby']);
+  });
+
   test.each([
     ['a path that ends at a corridor', [path], 'pathAtWall'],
     [

@@ -60,6 +60,8 @@ function addMappedDoor(graph, interior, feature, doorway, notes) {
   const inner = doorway.sides.filter(({ isOutdoors }) => !isOutdoors);
   if (access === 'closed' || inner.length === 0) return [];
   if (inner.length === 1 && isUnusedExit(feature, storey, inner[0])) return [];
+  if (doorway.sides.some((side) => side.isBeyondLobby))
+    notes.add('undrawnLobby', feature, { level: storey.level });
   if (doorway.sides.every(leadsSomewhere)) return [addDoor(graph, interior, doorway, { feature })];
   if (doorway.isEntrance && access === 'public')
     notes.add('blindEntrance', feature, { level: storey.level });

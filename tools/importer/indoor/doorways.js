@@ -15,6 +15,17 @@ const OFF_WALL_M = 0.75;
 const JAMB_M = 0.3;
 const LINE_AT_DOOR_M = 0.6;
 const PATH_AT_DOOR_M = 4;
+const DEEPEST_LOBBY_M = 8;
+
+/** The corridor straight ahead of an entrance, beyond a lobby that is not drawn. */
+function hallAcrossLobby(interior, at, direction) {
+  const start = moved(at, direction, JAMB_M);
+  const runM = interior.borders.freeRun(start, direction, DEEPEST_LOBBY_M);
+  const inside = moved(start, direction, runM + 0.12);
+  const space = interior.spaceAt(inside);
+  const isOpen = space?.kind === 'hall' && interior.walls.isClear(start, inside);
+  return isOpen ? { space, inside, isBeyondLobby: true } : undefined;
+}
 
 /**
  * What lies on one side of a wall: a `space`, drawn lines (a `spur`), the outdoors, or nothing.
@@ -52,7 +63,8 @@ export function sideOf(interior, at, direction, isEntrance = false) {
   const isRecessed = isEntrance && !interior.storey.facades.near(at, OFF_WALL_M).length;
   const further = onLines();
   if (further && (!isRecessed || isAhead(further.spur.spot.point))) return further;
-  return isRecessed || facesPath(PATH_AT_DOOR_M) ? outdoors : bare;
+  if (isRecessed || facesPath(PATH_AT_DOOR_M)) return outdoors;
+  return { ...bare, ...(isEntrance && hallAcrossLobby(interior, at, direction)) };
 }
 
 export const leadsSomewhere = ({ space, spur, isOutdoors }) => Boolean(space || spur || isOutdoors);

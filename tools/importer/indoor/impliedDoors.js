@@ -73,9 +73,7 @@ function doorwayAtPathEnd(interior, { at, next }) {
 export const addDoorsAtPathEnds = (graph, interior, doorways) =>
   findNewDoorways(interior.paths.ends, doorways, SAME_ENTRANCE_M, (end) =>
     doorwayAtPathEnd(interior, end),
-  ).map((doorway) =>
-    addDoor(graph, interior, doorway, { isLastResort: true, guess: 'pathAtWall' }),
-  );
+  ).map((doorway) => addDoor(graph, interior, doorway, { guess: 'pathAtWall' }));
 
 /** Stairs, a lift or a place that stands inside a room is joined to it as if by a door. */
 export function addInnerDoor(graph, interior, { node, space, inside }) {

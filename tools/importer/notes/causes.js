@@ -22,6 +22,10 @@ export const CAUSES = {
     'This entrance opens onto no corridor or room',
     'Draw the corridor up to it, or correct its level.',
   ),
+  undrawnLobby: guess(
+    'No floor is drawn behind this entrance, so routes go straight on to the corridor',
+    'Draw the corridor up to it.',
+  ),
   pathlessEntrance: lack('No path leads to this entrance', DRAW_PATH),
   farFromPath: guess(
     'No path leads to this entrance, so routes cross open ground to it, which is not step-free',

@@ -1,5 +1,4 @@
-// A doorstep is the outdoor node that an entrance is joined to.
-import { distance } from '../geometry/vectors.js';
+import { distance, moved } from '../geometry/vectors.js';
 import { inFrontOf } from './entrances.js';
 import { DOORSTEP_M } from './paths.js';
 
@@ -7,26 +6,51 @@ export const PATH_REACH_M = 40;
 const UPPER_PATH_REACH_M = 10;
 // A road is drawn down its middle, so a door on its pavement stands this far from it.
 const FORECOURT_M = 10;
+const RECESS_DEPTHS_M = [DOORSTEP_M, 2, 3, 5, 8];
 
 export const UNMAPPED = { stepFree: false, unmapped: true };
 
+/**
+ * @typedef {object} Doorstep the outdoor node that an entrance is joined to
+ * @property {object} entrance
+ * @property {object} node
+ * @property {boolean} isOnPath
+ * @property {boolean} [isFar] whether open ground lies between it and its path
+ */
+
+/** Links an entrance to its doorstep, one way where it is only a way in or out. */
+function linked(graph, doorstep) {
+  const { node, feature } = doorstep.entrance;
+  if (feature.tags.entrance === 'entrance') graph.link(doorstep.node, node, { oneWay: true });
+  else graph.link(node, doorstep.node, { oneWay: feature.tags.entrance === 'exit' });
+  return doorstep;
+}
+
 /** Joins the ground in front of an entrance to the nearest path in sight; undefined where there is none. */
-export function addDoorstepToPath(graph, entrance, paths, notes) {
+function stepToPath(graph, entrance, paths) {
   const ahead = inFrontOf(entrance);
   const spot = paths.spotNear(ahead, entrance.isAtGround ? PATH_REACH_M : UPPER_PATH_REACH_M);
   if (!spot) return undefined;
   const path = paths.nodeAt(spot);
-  if (distance(path.at, ahead) < DOORSTEP_M) return path;
-  const isGuess = spot.distance > FORECOURT_M;
-  if (isGuess && !entrance.isGuessed)
-    notes?.add('farFromPath', entrance.feature, { level: entrance.level });
-  const doorstep = graph.addNode(ahead);
-  graph.link(doorstep, path, isGuess ? UNMAPPED : {});
-  return doorstep;
+  if (distance(path.at, ahead) < DOORSTEP_M) return { node: path };
+  const isFar = spot.distance > FORECOURT_M;
+  const node = graph.addNode(ahead);
+  graph.link(node, path, isFar ? UNMAPPED : {});
+  return { node, isFar };
 }
 
-/** Links an entrance to its doorstep, one way where it is only a way in or out. */
-export function linkDoorstep(graph, { node, feature }, doorstep) {
-  if (feature.tags.entrance === 'entrance') graph.link(doorstep, node, { oneWay: true });
-  else graph.link(node, doorstep, { oneWay: feature.tags.entrance === 'exit' });
+/** @returns {Doorstep[]} for the entrances that a path or square meets (`drawn`), or that have one in sight */
+export const joinToPaths = (graph, entrances, drawn, paths) =>
+  entrances.flatMap((entrance) => {
+    const step = drawn.has(entrance)
+      ? { node: drawn.get(entrance) }
+      : stepToPath(graph, entrance, paths);
+    return step ? linked(graph, { entrance, ...step, isOnPath: true }) : [];
+  });
+
+/** @returns {Doorstep} in the open in front of an entrance, which may stand back from its outline */
+export function addLoneDoorstep(graph, entrance, buildingAt) {
+  const spots = RECESS_DEPTHS_M.map((metres) => moved(entrance.at, entrance.outward, metres));
+  const node = graph.addNode(spots.find((at) => !buildingAt(at)) ?? spots[0]);
+  return linked(graph, { entrance, node, isOnPath: false });
 }

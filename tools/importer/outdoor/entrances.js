@@ -20,7 +20,8 @@ import { DOORSTEP_M } from './paths.js';
  * @property {number} level
  * @property {boolean} isAtGround
  * @property {object} [door] where a floor is drawn behind it
- * @property {boolean} [isGuessed] the map has no door there
+ * @property {boolean} [isUndrawn] only a path shows that there is a door
+ * @property {boolean} [isGuessed] nothing shows that there is
  * @property {object} [room] the doorless room that a guessed one serves
  */
 
@@ -46,6 +47,7 @@ const fromDoors = (doors) =>
         level: storey.level,
         isAtGround: storey.level === storey.block.groundLevel && Math.abs(storey.level) <= 1,
         door,
+        isUndrawn: door.guess === 'pathAtWall',
       }));
   });
 
@@ -83,7 +85,9 @@ function onOutlines(graph, features, buildings) {
 export function findEntrances(graph, features, buildings, doors) {
   const mapped = fromDoors(doors);
   const entered = new Set(
-    mapped.filter(({ door }) => !door.isLastResort).map(({ building }) => building),
+    mapped
+      .filter(({ door, isUndrawn }) => !door.isLastResort && !isUndrawn)
+      .map(({ building }) => building),
   );
   const used = new Set(mapped.map(({ feature }) => feature.at));
   const rest = features.filter(({ role, at }) => role === 'door' && !used.has(at));

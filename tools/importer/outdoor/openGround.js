@@ -17,13 +17,15 @@ import { wireOpenArea } from './openArea.js';
 
 const WIDEST_GAP_M = 300;
 const APRON_M = 15;
+// Room to go round by a gate.
+const APRON_AMONG_PATHS_M = 60;
 
 /** The ground around and between some shapes, where they lie near enough to each other. */
-function groundAround(polygons) {
-  const aprons = grow(polygons, APRON_M);
-  return union([...aprons, ...withGapsClosed(aprons, WIDEST_GAP_M - 2 * APRON_M)]).map(
-    ([outer]) => [outer],
-  );
+function groundAround(polygons, apronM) {
+  const aprons = grow(polygons, apronM);
+  return union([...aprons, ...withGapsClosed(aprons, WIDEST_GAP_M - 2 * apronM)]).map(([outer]) => [
+    outer,
+  ]);
 }
 
 /**
@@ -36,7 +38,7 @@ function findPathSpots(doorsteps, paths, partOf) {
     serving.has(part) ? -own.length : 0,
   );
   const cutOff = doorsteps.filter(({ part, isOnPath }) => !isOnPath || part !== largest[0]);
-  return [...groupBy(cutOff, ({ building }) => building).values()].flatMap((own) => {
+  return [...groupBy(cutOff, ({ entrance }) => entrance.building).values()].flatMap((own) => {
     const options = own.flatMap((doorstep) => {
       const isWanted = ({ edge }) =>
         paths.isOpen(edge) &&
@@ -51,7 +53,7 @@ function findPathSpots(doorsteps, paths, partOf) {
 
 /**
  * Joins doorsteps that nothing else joins by straight lines over open ground, round what stands on it.
- * @param {{ node: object, building: object, part: object, isOnPath: boolean }[]} doorsteps
+ * @param {object[]} doorsteps each with the `part` of the graph that it belongs to
  * @param {(node: object) => object} context.partOf tells which nodes are joined already
  * @returns {object[]} the nodes that were joined
  */
@@ -72,17 +74,20 @@ export function crossOpenGround(graph, doorsteps, { paths, partOf, blockersOn, n
   const areApart = (some) => new Set(some.map(({ part }) => part)).size > 1;
   if (!areApart(ends)) return [];
 
-  const ground = groundAround([
-    ...uniq(starts.map(({ building }) => building)).map(({ polygon }) => [polygon[0]]),
-    ...ends.map(({ node }) => squareAround(node.at, 1)),
-  ]);
+  // Among drawn paths, a mesh of guesses would only offer short cuts that may not exist.
+  const isAmongPaths = doorsteps.filter(({ isOnPath }) => isOnPath).length >= doorsteps.length / 2;
+  const ground = groundAround(
+    [
+      ...uniq(starts.map(({ entrance }) => entrance.building)).map(({ polygon }) => [polygon[0]]),
+      ...ends.map(({ node }) => squareAround(node.at, 1)),
+    ],
+    isAmongPaths ? APRON_AMONG_PATHS_M : APRON_M,
+  );
   return subtract(ground, blockersOn(ground, ['water'])).flatMap((polygon) => {
     const own = ends.filter(({ node }) => contains(polygon, node.at));
     if (!areApart(own)) return [];
     const nodes = uniq(own.map(({ node }) => node));
     notes.add('openGround', { role: 'outdoors', tags: {}, at: nodes[0].at });
-    // Among drawn paths, a mesh of guesses would only offer short cuts that may not exist.
-    const isAmongPaths = own.filter(({ isOnPath }) => !isOnPath).length < 2;
     if (isAmongPaths)
       addSightLines(
         graph,

@@ -13,7 +13,7 @@ import {
   segmentsOfRings,
 } from '../geometry/vectors.js';
 import { addDrawnLines } from '../graph/drawnLines.js';
-import { edgesOf, neighboursOf } from '../graph/Graph.js';
+import { edgesOf, otherEnd } from '../graph/Graph.js';
 import { createTracks } from '../graph/tracks.js';
 import { isImpassable, openEdgeOn } from '../obstacles/obstacle.js';
 import { isSet } from '../tags/values.js';
@@ -105,7 +105,11 @@ export function createPathFinder(graph, walls) {
   const isJoinable = ({ traits, to }) =>
     !to.storey && traits.access !== 'closed' && traits.kind !== 'elevator';
   const tracks = createTracks(graph, edgesOf(nodes).filter(isJoinable));
-  const main = new Set(maxBy(connectedGroups(nodes, neighboursOf), ({ length }) => length));
+  const openNeighboursOf = (node) =>
+    [...node.edges]
+      .filter(({ traits }) => traits.access !== 'closed')
+      .map((edge) => otherEnd(edge, node));
+  const main = new Set(maxBy(connectedGroups(nodes, openNeighboursOf), ({ length }) => length));
   const isOpen = ({ traits }) =>
     traits.access === 'public' && !traits.isOffGround && traits.kind !== 'stairs';
   return {

@@ -1,0 +1,36 @@
+import { partition } from 'es-toolkit';
+import { isSet } from '../tags/values.js';
+import { isMarkedWayIn } from './entrances.js';
+
+/**
+ * Sorts the doors to the outdoors. One that the map does not show to be an entrance, by a tag or by
+ * a path to it, is a way in only where its floors have no other.
+ * @param {Map<object, object>} doorsteps by entrance, for those that a path or square meets
+ * @param {(node: object) => object} partOf tells which nodes are joined indoors
+ * @returns {{ front: object[], back: object[] }} `back` doors may be fire doors, and are a last resort
+ */
+export function sortOuterDoors(entrances, doorsteps, partOf, notes) {
+  const isTagged = ({ feature }) => isSet(feature.tags.entrance);
+  const isShown = (each) => isTagged(each) || (doorsteps.has(each) && !each.isUndrawn);
+  const [shown, doubtful] = partition(entrances, isShown);
+  const isWayIn = (each) => (isTagged(each) ? isMarkedWayIn(each) : !each.door.isLastResort);
+  const entered = new Set(shown.filter(isWayIn).map(({ node }) => partOf(node)));
+  const [needed, back] = partition(
+    doubtful.filter((each) => each.isAtGround || doorsteps.has(each)),
+    ({ node }) => !entered.has(partOf(node)),
+  );
+  for (const { feature, level, isUndrawn } of needed) {
+    notes.add(isUndrawn ? 'pathAtWall' : 'unmarkedEntrance', feature, { level });
+  }
+  return { front: [...shown, ...needed], back };
+}
+
+/** The buildings that `front` doors lead into, and the doorless rooms that none of them leads to. */
+export function findNeeds(front, doorless, partOf) {
+  const waysIn = front.filter(({ feature }) => feature.tags.entrance !== 'exit');
+  const entered = new Set(waysIn.map(({ node }) => partOf(node)));
+  return {
+    entered: waysIn.map(({ building }) => building),
+    doorless: doorless.filter(({ stops }) => !stops.some(({ node }) => entered.has(partOf(node)))),
+  };
+}
