@@ -61,6 +61,16 @@ test('the headline leads, and then the cause that frees most rooms, in one line'
   expect(lines.filter((line) => /entrance/.test(line))).toHaveLength(1);
 });
 
+test('an entrance that leads to no corridor is no entrance to the rooms', () => {
+  const campus = campusOf([A], (sketch) => {
+    sketch.campus.edges = sketch.campus.edges.filter(({ fromId }) => fromId !== 'A-in');
+    sketch.place('A', 'A-in', 0, 0, { type: 'building' });
+  });
+  expect(causesOf(campus)).toEqual([
+    expect.stringMatching(/^A: .*needs an entrance.*A001,A002,A101,A102$/),
+  ]);
+});
+
 test('upper floors that are joined to each other lack one flight, not one each', () => {
   const campus = campusOf([{ ...A, floors: [0, 1, 2], stairs: [1, 2] }]);
   expect(causesOf(campus)).toEqual([expect.stringMatching(/No stairs.*: A101,A102,A201,A202$/)]);

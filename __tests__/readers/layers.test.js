@@ -75,9 +75,9 @@ describe('a column that looks like the floor', () => {
 
   test('in words is asked for its numbers', () => {
     const rules = [{ columns: { Floor: 'level' } }];
-    const more = offeredIn(failureOf(floors('Floor', 'Ground', 1), rules));
-    const tags = tagsOf(floors('Floor', 'Ground', 1), [...rules, ...more]);
-    expect(tags.map(({ level }) => level)).toEqual(['0', '1']);
+    const more = offeredIn(failureOf(floors('Floor', 'Ground', 'الثاني', 1), rules));
+    const tags = tagsOf(floors('Floor', 'Ground', 'الثاني', 1), [...rules, ...more]);
+    expect(tags.map(({ level }) => level)).toEqual(['0', '2', '1']);
   });
 
   test('is let be where it is dismissed, all ground floor, or about something else', () => {
@@ -135,6 +135,26 @@ describe('a layer that gives nothing', () => {
       { files: 'الأبواب.geojson', tags: { door: 'yes' } },
     ]);
   });
+});
+
+test.each([
+  [{ wheelchair: 'no' }, { wheelchair: 'yes', name: 'x' }, { wheelchair: 'no', name: 'x' }],
+  [{ access: 'no' }, { foot: 'yes' }, { access: 'no' }],
+  [
+    { access: 'private', wheelchair: 'yes' },
+    { access: 'yes', wheelchair: 'no' },
+    { access: 'private', wheelchair: 'no' },
+  ],
+])('of two copies of a door, with %j and %j, the stricter holds', (one, other, joined) => {
+  const door = (tags) => toGeoJson([point(0, 0, { door: 'yes', ...tags })]);
+  for (const [a, b] of [
+    [one, other],
+    [other, one],
+  ]) {
+    expect(tagsOf({ 'a.geojson': door(a), 'b.geojson': door(b) })).toEqual([
+      { door: 'yes', ...joined },
+    ]);
+  }
 });
 
 test('repeating, reordering or splitting features changes nothing', () => {

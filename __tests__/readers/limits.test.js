@@ -40,6 +40,8 @@ test.each([
   ['tag.geojson', () => feature(`{"door":${nested('[', '1', ']')}}`, POINT), /deeper than/],
   ['deep.osm', () => `<osm>${nested('<a>', '', '</a>')}</osm>`, /deeper than/],
   ['wide.geojson', () => `[${'[],'.repeat(2e6)}[]]`, /limit of 2,000,000 objects and points/],
+  ['list.geojson', () => `[${'0,'.repeat(8e6 + 1)}0]`, /limit of 8,000,000 values/],
+  ['text.geojson', () => feature(`{"name":"${'a'.repeat(1e6)}"}`, POINT), /1,000,000 characters/],
   ['multiplied.osm', multiplied, /limit of 2,000,000 objects and points/],
   [
     'round.geojson',

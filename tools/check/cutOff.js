@@ -32,13 +32,16 @@ function toldOnce(places, causeOf, field) {
   }));
 }
 
-/** The buildings and floors on which one of `nodeIds` lies. */
+/** The buildings and floors in which one of `nodeIds` lies. */
 function touchedBy(nodeIds, { nodes }) {
   const touched = nodes.filter(({ id }) => nodeIds.has(id));
-  const buildings = new Set(touched.map(({ buildingId }) => buildingId));
+  const entered = new Set(
+    touched.filter(({ kind }) => kind !== 'entrance').map(({ buildingId }) => buildingId),
+  );
   const floors = new Set(touched.map(floorKey));
   return {
-    building: ({ buildingId }) => buildings.has(buildingId),
+    // An entrance that leads no further ends routes to the building, and none to its rooms.
+    inside: ({ buildingId }) => entered.has(buildingId),
     floor: (node) => floors.has(floorKey(node)),
   };
 }
@@ -74,14 +77,14 @@ function noRoutes(campus, { wayIn, wayOut }, describe, notes) {
     const door = describe.nodeById.get(place.doorNodeId);
     const building = describe.buildingById.get(place.buildingId);
     const { first, isLone, gap, leadsOut } = partOf.get(door.id);
-    const isShut = building && !reached.building(door);
+    const isShut = building && !reached.inside(door);
     if (isShut && building.entranceNodeIds.length === 0) return noEntrance(building, describe);
     if (noteFor.has(place.id)) return noteFor.get(place.id);
     if (isShut && !leadsOut) {
       return warning(
         describe.building(building),
-        'No way leads from a path through an entrance to these rooms',
-        'Draw a path to the entrance, and the corridor up to it.',
+        'The building needs an entrance that leads to its rooms',
+        'Put a node with entrance=yes and a level where a corridor meets its outline.',
       );
     }
     if (building && !isShut && !reached.floor(first) && !leadsOut) {
@@ -117,7 +120,7 @@ function noStepFreeRoutes(campus, { wayIn, wayOut, stepFree }, describe) {
     const building = describe.buildingById.get(place.buildingId);
     const about = (subject, way) => warning(subject, `No step-free way ${way}`, STEP_FREE_ADVICE);
     if (hasDoorIn(place, stepFree.wayIn)) return about(describe.place(place), 'leads out of it');
-    if (building && !reached.building(door))
+    if (building && !reached.inside(door))
       return about(describe.building(building), 'leads into the building');
     if (building && !reached.floor(door)) return about(describe.floor(door), 'leads to this floor');
     return about(describe.place(place), 'leads to it');

@@ -1,4 +1,5 @@
 import { compareText, groupBy } from '../../collections.js';
+import { isStricter } from '../tags/passage.js';
 
 const IDENTIFYING_TAGS = ['level', 'repeat_on', 'ref', 'qr', 'highway', 'amenity'];
 
@@ -8,14 +9,20 @@ const identityOf = ({ coordinates, role, tags }) =>
 
 const contentOf = ({ tags, id }) => JSON.stringify([tags, id]);
 
-/** The first copy in the order of their tags, with any tags that only the others have. */
+/** The strictest copy, with each tag of the others that adds to it or stops more people. */
 function fullestOf(copies) {
   if (copies.length === 1) return copies[0];
   const ordered = copies.toSorted((a, b) => compareText(contentOf(a), contentOf(b)));
-  const tags = Object.fromEntries(
-    ordered.toReversed().flatMap((copy) => Object.entries(copy.tags)),
+  const strictest = ordered.reduce((most, copy) =>
+    isStricter(copy.tags, most.tags) ? copy : most,
   );
-  return { ...ordered[0], tags };
+  let { tags } = strictest;
+  for (const [key, value] of ordered.flatMap((copy) => Object.entries(copy.tags))) {
+    if (tags[key] === value) continue;
+    const changed = { ...tags, [key]: value };
+    if (!isStricter(tags, changed) && (!tags[key] || isStricter(changed, tags))) tags = changed;
+  }
+  return { ...strictest, tags };
 }
 
 /** Each shape once, in an order that depends on their content alone. */

@@ -1,15 +1,10 @@
 import { signedArea } from '../../../src/utils/rings.js';
-import { uniq } from 'es-toolkit';
+import { attempt, uniq } from 'es-toolkit';
 import { ascending } from '../../collections.js';
-import { InputError } from '../../InputError.js';
 import { areaOf, middleOf } from '../geometry/polygons.js';
 import { between, comparePoints } from '../geometry/vectors.js';
 import { parseLevels } from '../tags/levels.js';
 import { isAreaWhenClosed, roleOf } from '../tags/roles.js';
-import { ruleText } from './layers/rules.js';
-
-// An extract holds the neighbours' shops too, and an odd level on one must not stop the import.
-const SURROUNDINGS = ['building', 'barrier', 'ground', 'gate', 'spot', 'unread'];
 
 // OpenStreetMap's own precision, about a centimetre.
 export const roundPosition = (position) =>
@@ -46,18 +41,8 @@ export function toGeometry({ type, coordinates }, tags) {
   return isArea ? toPolygon([line], tags) : [{ tags, type, coordinates: line }];
 }
 
-function readLevels({ tags, role }, key, position) {
-  try {
-    return tags[key] ? parseLevels(tags[key]) : [];
-  } catch (error) {
-    if (SURROUNDINGS.includes(role)) return [];
-    const name = tags.ref ?? tags.name ?? 'the object';
-    const rule = ruleText({ values: { [key]: { [tags[key]]: { [key]: 0 } } } });
-    throw new InputError(
-      `${name} at ${position.join(', ')} has ${key}=${tags[key]}: ${error.message} Correct it, or give its number in settings.json: ${rule}`,
-    );
-  }
-}
+// `assertLevelsRead` has refused the odd levels that matter.
+const levelsIn = (text) => (text && attempt(() => parseLevels(text))[1]) || [];
 
 /**
  * A shape in metres: `{ role, tags, sourceId?, at, line?, polygon?, areaM2?, ownLevels, repeats, levels }`.
@@ -76,9 +61,8 @@ export function toFeature({ id, tags, type, coordinates }, plane) {
     feature.areaM2 = areaOf(feature.polygon);
     feature.at = middleOf(feature.polygon);
   }
-  const position = roundPosition(plane.toLngLat(...feature.at));
-  feature.ownLevels = readLevels(feature, 'level', position);
-  feature.repeats = readLevels(feature, 'repeat_on', position);
+  feature.ownLevels = levelsIn(tags.level);
+  feature.repeats = levelsIn(tags.repeat_on);
   feature.levels = uniq([...feature.ownLevels, ...feature.repeats]).sort(ascending);
   return feature;
 }

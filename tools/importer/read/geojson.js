@@ -63,10 +63,11 @@ export function featuresIn(document) {
   if (!Array.isArray(features)) {
     throw new InputError('it is JSON but not GeoJSON: it has no list of "features".');
   }
-  return features.map((feature, i) => ({
-    ...feature,
-    geometries: singleGeometries(feature?.geometry, `feature ${i + 1}`),
-  }));
+  return features.flatMap((feature, i) =>
+    isObject(feature)
+      ? { ...feature, geometries: singleGeometries(feature.geometry, `feature ${i + 1}`) }
+      : [],
+  );
 }
 
 const idOf = ({ id, properties }) =>

@@ -8,10 +8,11 @@ import { cleanTags } from './cleanTags.js';
 import { centreOf, checkCoordinates, checkSpread, isNear, positionsOf } from './coordinates.js';
 import { withoutCopies } from './copies.js';
 import { toFeature, toGeometry } from './features.js';
-import { assertFloorsRead, floorInNameWarnings, unreadLayerWarning } from './layers/advice.js';
+import { unreadLayerWarning } from './layers/advice.js';
+import { assertFloorColumnsRead, assertLevelsRead, floorInNameWarnings } from './layers/floors.js';
 import { applyRules, idleRuleWarnings } from './layers/rules.js';
 import { DOWNLOAD_ADVICE, incompleteWarnings, untaggedWarnings } from './leftOut.js';
-import { assertDrawable } from './limits.js';
+import { assertDrawable, assertFewShapes } from './limits.js';
 import { blaming, readLayers } from './mapFiles.js';
 
 const isUnderstood = ({ role }) => role && role !== 'unread';
@@ -63,9 +64,12 @@ export function readMaps(files, { layers: rules = [] } = {}) {
     .filter((layer) => !isRead(layer) && (layer.shapes.length || !layer.lendsPoints))
     .map(unreadLayerWarning);
   if (!read.length) throw inputErrorOf([...ruleWarnings, ...layers.map(unreadLayerWarning)]);
-  assertFloorsRead(read);
+  assertFloorColumnsRead(read);
 
-  const shapes = withoutCopies(read.flatMap((layer) => layer.shapes.filter(({ role }) => role)));
+  const inUse = layers.flatMap((layer) => layer.shapes.filter(({ role }) => role));
+  assertFewShapes(inUse);
+  const shapes = withoutCopies(inUse);
+  assertLevelsRead(shapes);
   const centre = centreOf(shapes.filter(isUnderstood).flatMap(positionsOf));
   const plane = localPlane(...centre.map((degrees) => Number(degrees.toFixed(2))));
   const features = shapes

@@ -47,6 +47,8 @@ const ROOM_VALUES = {
 export function placeTags(category) {
   const [kind, ...qualities] = category.split('.');
   const flags = qualities.filter((word) => /^(male|female|unisex|wheelchair)$/.test(word));
+  // These say nothing, and would hide what an occupant says of its room.
+  if (['room', 'unspecified'].includes(category)) return {};
   if (kind !== 'restroom') return { room: ROOM_VALUES[category] ?? category };
   return { room: 'toilets', ...Object.fromEntries(flags.map((flag) => [flag, 'yes'])) };
 }

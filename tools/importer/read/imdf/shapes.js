@@ -48,7 +48,9 @@ function referencesIn(features) {
     levelTags(feature) {
       const { ordinal, short_name: shortName } = levelOf(feature);
       const signed = new Map(labelsIn(shortName));
-      return { level: ordinal, 'level:ref': signed.get('en') ?? [...signed.values()][0] };
+      const ref = signed.get('en') ?? [...signed.values()][0];
+      // The app says "Floor" itself, in the walker's language.
+      return { level: ordinal, 'level:ref': ref?.replace(/^(level|floor|l|f) ?(?=\d+$)/i, '') };
     },
   };
 }
@@ -60,7 +62,7 @@ function referencesIn(features) {
 export function imdfShapes(geoJsonFeatures) {
   const features = geoJsonFeatures.map(({ id, feature_type: type, properties, geometries }) => ({
     ...properties,
-    category: `${properties?.category}`,
+    category: `${properties?.category ?? 'unspecified'}`,
     ordinal: Number.parseFloat(properties?.ordinal),
     id,
     type,
@@ -72,6 +74,7 @@ export function imdfShapes(geoJsonFeatures) {
     shapesOf(feature, isOutdoors(feature) ? {} : { ...SOLID, ...levelTags(feature) });
   const spot = (located, described) =>
     shapesOf(located, {
+      room: 'yes',
       ...placeTags(described.category),
       ...nameTags(described),
       ...accessTags(described),
