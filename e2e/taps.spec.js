@@ -5,6 +5,12 @@ const CODES = [SECOND_FLOOR_LAB, 'H-003', 'A-001', 'B-204'];
 const idsOf = (app) => CODES.map((code) => app.place(code).id);
 const rows = (ids) => ids.map((id) => `place-${id}`);
 
+const readingOrder = (app, list) =>
+  app
+    .el(list)
+    .locator('[role=button][data-testid^=place-]')
+    .evaluateAll((all) => all.map((row) => row.dataset.testid));
+
 async function openSaved(app, language, ids = idsOf(app)) {
   await app.open({ language, favourites: ids });
   await app.tap('saved-button');
@@ -76,11 +82,27 @@ test('a moved favourite is announced, and read where it is shown', async ({ app,
   await page.keyboard.press('Enter');
 
   await expect(page.locator('[aria-live]').getByText(/moved to 3 of 4/)).toBeVisible();
-  const inReadingOrder = await app
-    .el('favourites')
-    .locator('[role=button][data-testid^=place-]')
-    .evaluateAll((all) => all.map((row) => row.dataset.testid));
-  expect(inReadingOrder).toEqual(rows([second, third, first, fourth]));
+  expect(await readingOrder(app, 'favourites')).toEqual(rows([second, third, first, fourth]));
+  expect(await app.rowsOf('favourites')).toEqual(rows([second, third, first, fourth]));
+});
+
+test('the Tab key goes through a long list in the order that it is shown', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.tap('search-bar');
+  await app.tap('chip-lab');
+  await app.el('search-results').getByRole('button').first().focus();
+  const visited = new Set();
+  for (let i = 0; i < 30; i += 1) {
+    const focused = await page.evaluate(() => document.activeElement.dataset.testid);
+    visited.add(focused);
+    await expect.poll(async () => (await app.rowsOf('search-results')).at(-1)).not.toBe(focused);
+    await page.keyboard.press('Tab');
+  }
+  expect([...visited].filter((id) => id?.startsWith('place-'))).toHaveLength(30);
+  expect(await readingOrder(app, 'search-results')).toEqual(await app.rowsOf('search-results'));
 });
 
 test('a dragged favourite lands where it is dropped, among rows of any height', async ({

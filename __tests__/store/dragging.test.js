@@ -1,6 +1,6 @@
 import { indexAfterDrag } from '../../src/services/saved/dragging.js';
 
-const HEIGHTS = [160, 60, 60, 120, 60, undefined];
+const HEIGHTS = [160, 60, 60, 120, 60];
 
 test.each([
   [0, 0, 0],

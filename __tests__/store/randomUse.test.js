@@ -51,7 +51,7 @@ const anyAction = fc.oneof(
   act(4, 'startFromMyLocation'),
   act(3, 'chooseStartPlace', anyPlace),
   act(3, 'scanCode', fc.oneof(fc.constantFrom('A0', 'campuswayfinding://qr/A2'), fc.string())),
-  act(1, 'searchPlaces', fc.string()),
+  act(1, 'findPlaces', fc.string()),
   act(1, 'setLanguage', fc.constantFrom('ar', 'en')),
   act(1, 'setStepFreeDefault', fc.boolean()),
   ...['swapEnds', 'showNormalRoute', 'confirmOutside', 'endJourney'].map((name) => act(2, name)),

@@ -17,20 +17,9 @@ import SwipeToDelete from './SwipeToDelete.js';
 const HOLD_TO_LIFT_MS = 200;
 
 /** A favourite that is swiped to delete. While `editing`, it has a grip to drag it by, and buttons. */
-export default function FavouriteRow({
-  place,
-  index,
-  total,
-  editing,
-  onPress,
-  onLift,
-  onDrop,
-  onHeight,
-}) {
+export default function FavouriteRow({ place, index, total, editing, onPress, onLift, onDrop }) {
   const { t } = useLocale();
-  const text = usePlaceText(place);
-  // Several places may share a name.
-  const name = [text.name, text.code || text.where].filter(Boolean).join(t('separator'));
+  const name = usePlaceText(place).fullName;
   const draggedBy = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: draggedBy.get() }] }));
 
@@ -48,11 +37,8 @@ export default function FavouriteRow({
     });
 
   return (
-    <Animated.View
-      style={following}
-      onLayout={({ nativeEvent }) => onHeight(place.id, nativeEvent.layout.height)}
-    >
-      <SwipeToDelete onDelete={remove}>
+    <Animated.View style={following}>
+      <SwipeToDelete key={place.id} onDelete={remove}>
         {(isSwiping) => (
           <View style={styles.row}>
             <View style={layout.fill}>
@@ -110,5 +96,4 @@ FavouriteRow.propTypes = {
   onPress: PropTypes.func.isRequired,
   onLift: PropTypes.func.isRequired,
   onDrop: PropTypes.func.isRequired,
-  onHeight: PropTypes.func.isRequired,
 };

@@ -1,6 +1,5 @@
 import PropTypes from 'prop-types';
 import { createContext, useContext, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces.js';
 import { indexAfterDrag } from '../../services/saved/dragging.js';
@@ -11,52 +10,39 @@ import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Message from '../common/Message.js';
 import FavouriteRow from './FavouriteRow.js';
+import ListCell from './ListCell.js';
+import PlaceList from './PlaceList.js';
 
 const LiftedIndex = createContext(null);
 
 /** Keeps the dragged row above its neighbours. */
-function Cell({ index, style, children, onLayout, onFocusCapture }) {
+function Cell({ index, style, ...props }) {
   const lifted = useContext(LiftedIndex) === index;
-  return (
-    <View
-      style={[style, lifted && styles.lifted]}
-      onLayout={onLayout}
-      onFocusCapture={onFocusCapture}
-    >
-      {children}
-    </View>
-  );
+  return <ListCell index={index} style={[style, lifted && styles.lifted]} {...props} />;
 }
 
-Cell.propTypes = {
-  index: PropTypes.number,
-  style: PropTypes.any,
-  children: PropTypes.node,
-  onLayout: PropTypes.func,
-  onFocusCapture: PropTypes.func,
-};
+Cell.propTypes = { index: PropTypes.number, style: PropTypes.any };
 
 export default function FavouritesTab({ onPick }) {
   const { t } = useLocale();
   const places = useSavedPlaces('favourites');
   const [editing, setEditing] = useState(false);
   const [liftedIndex, setLiftedIndex] = useState(null);
-  const heightById = useRef(new Map());
+  const list = useRef(null);
 
   const drop = (index, draggedBy) => {
-    const heights = places.map(({ id }) => heightById.current.get(id));
+    const heights = places.map((_, i) => list.current.getLayout(i).height);
     moveFavourite(places[index].id, indexAfterDrag(heights, index, draggedBy));
   };
 
   if (places.length === 0) return <Message icon="notFavourite" title={t('saved.noFavourites')} />;
   return (
     <LiftedIndex value={liftedIndex}>
-      {/* FlashList would move a row on screen and leave it where it was for a screen reader. */}
-      <FlatList
+      <PlaceList
+        ref={list}
         testID="favourites"
         data={places}
         keyExtractor={(place) => place.id}
-        removeClippedSubviews={false}
         CellRendererComponent={Cell}
         renderItem={({ item, index }) => (
           <FavouriteRow
@@ -67,7 +53,6 @@ export default function FavouritesTab({ onPick }) {
             onPress={onPick}
             onLift={setLiftedIndex}
             onDrop={drop}
-            onHeight={(id, height) => heightById.current.set(id, height)}
           />
         )}
       />

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ListCell from './ListCell.js';
 
 const FROM_THE_TOP = { disabled: true };
 
@@ -9,6 +10,7 @@ export default function PlaceList(props) {
   return (
     <FlashList
       drawDistance={100}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_TOP}
       contentContainerStyle={{ paddingBottom: bottom }}

@@ -1,7 +1,7 @@
 /**
  * Where a row lands when it is dragged by some points: past each row whose middle its leading edge
- * has crossed. A row with no height is not on screen, and cannot have been passed.
- * @param {(number|undefined)[]} heights
+ * has crossed.
+ * @param {number[]} heights
  */
 export function indexAfterDrag(heights, index, draggedBy) {
   const direction = Math.sign(draggedBy);
