@@ -31,6 +31,11 @@ for (const language of ['ar', 'en']) {
     await page.mouse.up();
     await expect(app.el('toggle-steps')).toHaveAttribute('aria-expanded', 'false');
     await expect(app.el('end')).toBeInViewport(WHOLLY);
+
+    await app.el('progress').hover();
+    await page.mouse.wheel(0, 400);
+    await app.settle();
+    await expect(app.el('end')).toBeInViewport(WHOLLY);
   });
 
   test(`a toast leaves the floor switcher clear, in ${language}`, async ({ app, page }) => {

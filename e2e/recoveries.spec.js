@@ -58,6 +58,38 @@ for (const language of ['ar', 'en']) {
     }
   });
 
+  test(`a fix from before going indoors starts no route, in ${language}`, async ({ app, page }) => {
+    await app.moveTo(COURTYARD);
+    await app.open({ language });
+    await app.previewRouteTo(SECOND_FLOOR_LAB);
+    await expect(app.el('start-navigation')).toBeVisible();
+    await app.moveTo({ ...COURTYARD, accuracyM: 500 });
+    await page.clock.setSystemTime(Date.now() + 130_000);
+    await app.tap('destination-field');
+    await app.pick('A-105');
+    await expect(app.el('route-headline')).toHaveText(t('preview.needStart.title'));
+  });
+
+  test(`GPS takes over from "leave the building" unasked, in ${language}`, async ({ app }) => {
+    await app.open({ language });
+    await app.scanSign('BGIN');
+    await app.previewRouteTo('H-003');
+    await app.tap('start-navigation');
+    const sign = app.campus.qrAnchors.find(({ code }) => code === 'BGIN');
+    const { steps } = createRouter(app.campus).route(
+      sign.nodeId,
+      app.place('H-003').id,
+      false,
+      sign,
+    );
+    const { index } = steps.find(({ exit }) => exit);
+    await app.goToStep(index);
+    await expect(async () => {
+      await app.moveTo(COURTYARD);
+      expect(await app.shownStep()).not.toBe(index);
+    }).toPass({ intervals: [1000] });
+  });
+
   test(`a scanned start is kept until GPS has a better one, in ${language}`, async ({ app }) => {
     await app.page.context().grantPermissions([]);
     await app.open({ language });

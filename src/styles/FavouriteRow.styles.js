@@ -18,5 +18,6 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     backgroundColor: colors.primarySoft,
   },
+  hint: { paddingHorizontal: space.lg },
   lifted: { zIndex: 1, opacity: 0.85 },
 });

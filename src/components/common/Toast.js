@@ -30,7 +30,7 @@ export default function Toast() {
   const { language, t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const sheetTop = useMapView((view) => view.covered.bottom + space.sm);
+  const sheetTop = useMapView((view) => view.covered.bottom + view.logoHeight + space.sm);
   const lift = Math.max(bottom + ABOVE_BUTTONS, Math.min(sheetTop, height / 2));
   const hasFloorSwitcher = useMapView((view) => view.floor !== null);
   const toast = useToast((state) => state.toast);

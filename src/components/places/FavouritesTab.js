@@ -44,6 +44,13 @@ export default function FavouritesTab({ onPick }) {
         data={places}
         keyExtractor={(place) => place.id}
         CellRendererComponent={Cell}
+        ListHeaderComponent={
+          editing && (
+            <AppText variant="caption" color="textMuted" style={styles.hint}>
+              {t('saved.dragHint')}
+            </AppText>
+          )
+        }
         renderItem={({ item, index }) => (
           <FavouriteRow
             place={item}
@@ -57,11 +64,6 @@ export default function FavouritesTab({ onPick }) {
         )}
       />
       <ActionBar>
-        {editing && (
-          <AppText variant="caption" color="textMuted" centred>
-            {t('saved.dragHint')}
-          </AppText>
-        )}
         <Button
           testID="edit-favourites"
           look="outline"

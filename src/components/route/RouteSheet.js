@@ -39,10 +39,8 @@ export default function RouteSheet({
 
   const pinsHeadline = headlineHeight < stageHeight * MOST_PINNED;
   const aboveSteps = summaryHeight + (pinsHeadline ? 0 : headlineHeight);
-  const peekHeight = Math.min(
-    HANDLE_HEIGHT + headlineHeight + summaryHeight,
-    Math.round(stageHeight * MOST_PEEKING),
-  );
+  const wholePeek = HANDLE_HEIGHT + headlineHeight + summaryHeight;
+  const peekHeight = Math.min(wholePeek, Math.round(stageHeight * MOST_PEEKING));
   useEffect(() => onPeekHeight(peekHeight), [onPeekHeight, peekHeight]);
 
   // The list scrolls only once the sheet is at rest. Shut, however that was done, it shows its top.
@@ -84,11 +82,11 @@ export default function RouteSheet({
           <View>
             <View style={styles.headline} onLayout={measureHeadline}>
               <View style={styles.headlineText}>{headline}</View>
-              {steps && (
+              {(steps || isOpen || peekHeight < wholePeek) && (
                 <Button
                   testID="toggle-steps"
                   look="plain"
-                  title={t('preview.steps')}
+                  title={t(steps ? 'preview.steps' : 'preview.more')}
                   endIcon={isOpen ? 'down' : 'up'}
                   aria-expanded={isOpen}
                   onPress={isOpen ? close : () => sheet.current.expand()}

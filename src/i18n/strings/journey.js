@@ -16,6 +16,7 @@ export const ar = {
     stepFree: 'مسار بلا درج',
     start: 'ابدأ',
     steps: 'الخطوات',
+    more: 'المزيد',
     stairsWarning: 'في هذا المسار درج أو عوائق أخرى.',
     unmappedWarning: 'قد يكون في هذا المسار درج أو عوائق أخرى.',
     noWayBack: {
@@ -107,6 +108,7 @@ export const en = {
     stepFree: 'Step-free route',
     start: 'Start',
     steps: 'Steps',
+    more: 'More',
     stairsWarning: 'This route is not step-free.',
     unmappedWarning: 'This route may not be step-free.',
     noWayBack: {
