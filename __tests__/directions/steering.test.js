@@ -54,7 +54,7 @@ test('two outdoor turns within 8 m are one step', () => {
   expect(told(campus).slice(1, -1)).toEqual([
     'Take the first right, then left. Walk 45 m to Room end.',
   ]);
-  expect(told(campus, 'ar')[1]).toMatch(/^خذ الطريق الأول على يمينك، ثم يسارًا\./);
+  expect(told(campus, 'ar')[1]).toMatch(/^خذ الطريق الأول على يمينك، ثم انعطف يسارًا\./);
 });
 
 test('a last turn that only faces the door is told as its side', () => {

@@ -50,7 +50,6 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
     if (!path) return null;
 
     const walk = traceWalk(surroundings, start, path.links);
-    const steps = buildSteps(walk, surroundings, { place, stepFree, headingDeg, language });
     const nodeIds = new Array(walk.length);
     let crossesUnmappedGround = false;
     for (let index = 0; index < walk.length; index++) {
@@ -58,6 +57,17 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
       nodeIds[index] = node.id;
       if (edge?.unmapped) crossesUnmappedGround = true;
     }
+    const ownRooms = [place, surroundings.placeAt(start)];
+    const trip = {
+      walk,
+      place,
+      ownRooms,
+      stepFree,
+      crossesUnmappedGround,
+      headingDeg,
+      surroundings,
+    };
+    const steps = buildSteps(trip, language);
     return {
       id: randomId(),
       startNodeId,

@@ -1,2 +1,2 @@
 /** The node ids of a place's doors, the main one first. */
-export const doorsOf = (place) => [place.doorNodeId, ...(place.otherDoorNodeIds ?? [])];
+export const doorsOf = (place) => [place.doorNodeId].concat(place.otherDoorNodeIds ?? []);

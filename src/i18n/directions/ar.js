@@ -60,9 +60,10 @@ const compass = ({ compassDeg }) =>
 
 const crossing = (step) => nameGoal(step.across) + towards(step);
 
-function thenTurn({ kind, nextTurn }) {
+/** `verb` is needed where the last verb was not انعطف. */
+function thenTurn({ kind, nextTurn }, verb = '') {
   if (!nextTurn) return '';
-  return `، ثم ${wayOf(nextTurn)}${nextTurn.kind === kind ? ' مرة أخرى' : ''}${thenTurn(nextTurn)}`;
+  return `، ثم ${verb}${wayOf(nextTurn)}${nextTurn.kind === kind ? ' مرة أخرى' : ''}${thenTurn(nextTurn)}`;
 }
 
 const andTurn = ({ nextTurn }, and) =>
@@ -100,7 +101,7 @@ function turnOff(step) {
 
 export function turn(step) {
   const { from, landmark } = step;
-  const after = thenTurn(step);
+  const after = thenTurn(step, step.ordinal || landmark?.relation === 'into' ? 'انعطف ' : '');
   if (step.around) return 'استدر لتصبح اللافتة خلفك';
   if (landmark?.type === 'rampBend') return `اتبع المنحدر وهو ينعطف ${wayOf(step)}${after}`;
   const verb = from ? `${justLeft(step)} انعطف ${wayOf(step)}` : turnOff(step);

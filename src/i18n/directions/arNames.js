@@ -1,7 +1,6 @@
 // What Arabic directions call things.
-import { isolate } from '../bidi.js';
 import { arabicOrdinal } from '../names.js';
-import { nameWithCode, signedFloorName } from './labels.js';
+import { inSentence, nameWithCode, signedFloorName } from './labels.js';
 
 const SIDES = { left: ' على يسارك', right: ' على يمينك', ahead: ' أمامك مباشرة', behind: ' خلفك' };
 export const THINGS = {
@@ -27,9 +26,10 @@ export const THINGS = {
 };
 const NAMES_A_ROOM =
   /^(?:ال)?(?:غرفة|قاعة|معمل|مختبر|مكتب|مكتبة|مدرج|دورة|دورات|مخزن|مصلى|ورشة|صالة|مرسم|استراحة|عيادة|مركز|وحدة|قسم)(?: |$)/;
+const NAMES_A_STOP = /^(?:موقف|محطة)/;
 const NUMBERED_ROOM = /^(?:غرفة|قاعة) [0-9A-Z]/;
 
-const name = (label) => isolate(label.nameAr, 'ar');
+const name = (label) => inSentence(label.nameAr, 'ar');
 
 export const building = (step) => (step.building ? name(step.building) : 'المبنى');
 
@@ -56,6 +56,8 @@ export function nameGoal(goal) {
   if (goal.doorCount) return countedDoor(goal);
   if (goal.ordinal) return `الطريق ${arabicOrdinal(goal.ordinal)}${side(goal)}`;
   if (!goal.label) return THINGS[goal.type];
+  if (goal.type === 'busStop' && !NAMES_A_STOP.test(goal.label.nameAr))
+    return `محطة حافلات ${name(goal.label)}`;
   if (goal.type === 'entrance') return `مدخل ${name(goal.label)}`;
   return isNamedByDoor(goal) ? `باب ${placeName(goal)}` : placeName(goal);
 }

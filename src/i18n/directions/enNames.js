@@ -1,10 +1,10 @@
 // What English directions call things.
-import { isolate } from '../bidi.js';
 import { nameOf } from '../names.js';
-import { nameWithCode, signedFloorName } from './labels.js';
+import { inSentence, nameWithCode, signedFloorName } from './labels.js';
 
 const SIDES = { left: ' on your left', right: ' on your right', ahead: ' straight ahead' };
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
+const NAMES_A_STOP = /\b(stop|station)\b/i;
 export const THINGS = {
   stairs: 'the stairs',
   steps: 'the steps',
@@ -27,7 +27,7 @@ export const THINGS = {
   hall: 'the hall',
 };
 
-const name = (label) => isolate(nameOf(label, 'en'), 'en');
+const name = (label) => inSentence(nameOf(label, 'en'), 'en');
 
 export const building = (step) => (step.building ? name(step.building) : 'the building');
 
@@ -41,6 +41,8 @@ export function nameGoal(goal) {
   if (goal.doorCount) return countedDoor(goal);
   if (goal.ordinal) return `the ${ordinal(goal.ordinal)} turning${side(goal)}`;
   if (!goal.label) return THINGS[goal.type];
+  if (goal.type === 'busStop' && !NAMES_A_STOP.test(name(goal.label)))
+    return `the ${name(goal.label)} bus stop`;
   return goal.type === 'entrance'
     ? `the entrance of ${name(goal.label)}`
     : nameWithCode(goal.label, 'en');

@@ -37,10 +37,8 @@ const PASSES = [
   dropRepeats,
 ];
 
-/** The worded steps of a walk that ends at the door of `place`. */
-export function buildSteps(walk, surroundings, { place, stepFree, headingDeg, language }) {
-  const ownRooms = [place, surroundings.placeAt(walk[0].vertex)];
-  const trip = { walk, place, stepFree, headingDeg, ownRooms, surroundings };
+/** The worded steps of a trip (see move.js). */
+export function buildSteps(trip, language) {
   let moves = [];
   for (let i = 0; i < PASSES.length; i++) moves = PASSES[i](moves, trip);
   return moves.map(({ step }) => {

@@ -8,3 +8,11 @@ export function placeGoal(place) {
   if (place.buildingId != null && !place.doorless && place.type !== 'building') goal.door = true;
   return goal;
 }
+
+/** A goal as the landmark of a turn. */
+export const landmarkOf = (relation, { type, label, door }) => {
+  const landmark = { relation, type };
+  if (label) landmark.label = label;
+  if (door) landmark.door = door;
+  return landmark;
+};

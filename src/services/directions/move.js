@@ -3,6 +3,7 @@
  * @property {import('./walk.js').Point[]} walk the route's points
  * @property {object} place the destination
  * @property {boolean} stepFree
+ * @property {boolean} crossesUnmappedGround
  * @property {number} [headingDeg] the way that the walker faces a sign at the start
  * @property {object[]} ownRooms the rooms at its two ends, which are no landmarks
  * @property {object} surroundings
@@ -15,7 +16,7 @@
  * @property {import('./walk.js').Point} aim
  * @property {object} within a node of the building that it runs in, or one outdoors
  * @property {object} goal what lies at its end
- * @property {import('./walk.js').Point[]} pillars where it steps aside in a hall, which goes untold
+ * @property {import('./walk.js').Point[]} [pillars] where it steps aside in a hall, which goes untold
  */
 
 /**

@@ -1,6 +1,7 @@
 import { nameFor } from './labels.js';
 
-function meansOf({ kind, escalator }) {
+function meansOf({ kind, escalator, bridge }) {
+  if (bridge) return 'bridge';
   if (kind === 'takeElevator') return 'lift';
   if (kind === 'takeStairs') return escalator ? 'escalator' : 'stairs';
   return 'ramp';
@@ -19,9 +20,9 @@ export function summarise(steps, place, surroundings) {
   if (place.type === 'building' || floor === undefined) return summary;
   summary.level = floor;
   if (floorRef !== undefined) summary.floorRef = floorRef;
-  for (const step of steps) {
-    if (step.exit) delete summary.by;
-    else if (step.vertical && !undrawn) summary.by = meansOf(step);
+  if (undrawn) return summary;
+  for (let i = steps.length - 2; i >= 0 && !steps[i].exit && !summary.by; i--) {
+    if (steps[i].vertical || steps[i].bridge) summary.by = meansOf(steps[i]);
   }
   return summary;
 }

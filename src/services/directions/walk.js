@@ -13,7 +13,7 @@ const TOO_NEAR_M = 0.3;
  * @property {number} y metres north
  * @property {number} atM metres walked to reach it
  * @property {number} area the square or hall that it is in; negative for none
- * @property {boolean} branches whether anything but a door leads off the route there
+ * @property {number} branches 1 if anything but a door leads off the route there
  */
 
 /** The points along a path of graph links. */
@@ -26,7 +26,7 @@ export function traceWalk({ graph, areaOf, hasBranches }, start, links) {
   for (let index = 0; ; index++) {
     const node = nodes[vertex];
     const area = areaOf[vertex];
-    const branches = hasBranches[vertex] === 1;
+    const branches = hasBranches[vertex];
     walk[index] = { index, vertex, node, edge, x: x[vertex], y: y[vertex], atM, area, branches };
     if (index === links.length) return walk;
     vertex = linkTo[links[index]];

@@ -39,7 +39,8 @@ function detailOf(step, say) {
   if (step.undrawn) return say.noMap(step);
   if (!step.walkM) return '';
   if (onlySetsOff(step)) return say.walk(step, Boolean(step.from));
-  if (step.kind.startsWith('turn') && !step.keep) return say.walk(step, !step.towards);
+  if ((step.kind === 'turnLeft' || step.kind === 'turnRight') && !step.keep)
+    return say.walk(step, !step.towards);
   if (!step.blockable || step.nextTurn) return say.walk(step, true);
   if (step.beside?.atStart || (!step.across && (step.towards || step.compassDeg !== undefined)))
     return say.thenHead(step);

@@ -2,7 +2,7 @@ import { ANYONE, STEP_FREE } from './graph.js';
 import { NONE } from './skeleton.js';
 
 // With fewer junctions than this for each way in, shortcuts would save a search nothing.
-const LEAST_JUNCTIONS_A_GATE = 3;
+const LEAST_JUNCTIONS_A_GATE = 1.5;
 
 /** The junctions of each building and each square, and the index of each junction's region. */
 function findRegions({ nodes }, { firstArc }, areaOf) {

@@ -3,8 +3,8 @@ import { bearing, frameAt, metresBetween } from '../walk.js';
 import { straighten } from './straighten.js';
 
 const WOBBLE_M = 1;
-// The tangent of half a degree.
-const DEAD_STRAIGHT = 0.009;
+// The tangent of a degree and a half.
+const DEAD_STRAIGHT = 0.026;
 const ONE_MOVE_M = 3;
 const JOG_M = 3;
 const TWO_PACES_M = 1.5;
@@ -123,28 +123,33 @@ function absorb(corner, next) {
 }
 
 /** Whether a leg opens with a turn that a wall forces, which is too plain to pass off as a jog. */
-function opensWithTurn([first, next], { start, departure }) {
-  const isOutOfADoor = departure.facingDeg !== undefined && start.node.buildingId != null;
-  if (!isOutOfADoor || !next || first.point.atM - start.atM > JOG_M) return false;
-  const isSquare = Math.abs(first.angle) >= FORCED_DEG && Math.abs(next.angle) >= FORCED_DEG;
+function opensWithTurn(first, next, { start, departure }) {
+  if (!next || departure.facingDeg === undefined || start.node.buildingId == null) return false;
+  const isSquare =
+    first.apexDeg >= FORCED_DEG && next.apexDeg >= FORCED_DEG && first.angle * next.angle < 0;
   return (
-    isSquare && first.angle * next.angle < 0 && next.point.atM - first.point.atM >= TWO_PACES_M
+    isSquare &&
+    first.point.atM - start.atM <= JOG_M &&
+    next.point.atM - first.point.atM >= TWO_PACES_M
   );
 }
 
+const isBent = ({ angle }) => angle >= STRAIGHT_DEG || angle <= -STRAIGHT_DEG;
+
 /** Joins the bends of a leg that are one move, and drops those that leave the walker going straight. */
 export function joinBends(bends, leg) {
+  if (bends.length < 2) return bends.filter(isBent);
+  const first = bends[0].point === leg.start && !isBent(bends[0]) ? 1 : 0;
+  const firstLoose = opensWithTurn(bends[first], bends[first + 1], leg) ? 1 : 0;
   const corners = [];
-  const goesStraightOut = bends[0]?.point === leg.start && bends[0].apexDeg < STRAIGHT_DEG;
-  const after = goesStraightOut ? bends.slice(1) : bends;
-  const firstLoose = opensWithTurn(after, leg) ? 1 : 0;
-  for (const bend of firstLoose ? after : bends) {
-    const swerve = swerveStart(corners, bend, firstLoose);
+  for (let i = firstLoose ? first : 0; i < bends.length; i++) {
+    const bend = bends[i];
     const last = corners.length > firstLoose && corners[corners.length - 1];
+    const swerve = last ? swerveStart(corners, bend, firstLoose) : -1;
     if (swerve >= 0) {
-      for (const next of [...corners.splice(swerve + 1), bend]) absorb(corners[swerve], next);
+      for (const next of corners.splice(swerve + 1).concat(bend)) absorb(corners[swerve], next);
     } else if (last && metresBetween(last.apex, bend.point) < ONE_MOVE_M) absorb(last, bend);
     else corners.push(bend);
   }
-  return corners.filter(({ angle }) => Math.abs(angle) >= STRAIGHT_DEG);
+  return corners.filter(isBent);
 }

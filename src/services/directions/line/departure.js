@@ -35,7 +35,9 @@ function wayOutDeg(walk, index, surroundings) {
   if (ourDeg === undefined) return undefined;
   let least = 0;
   let most = 0;
-  for (const way of surroundings.neighbours(point.vertex)) {
+  const ways = surroundings.neighbours(point.vertex);
+  for (let i = 0; i < ways.length; i++) {
+    const way = ways[i];
     const angle = turnDeg(ourDeg, bearingIfApart(point, way) ?? ourDeg + 180);
     least = Math.min(least, angle);
     most = Math.max(most, angle);
@@ -46,7 +48,8 @@ function wayOutDeg(walk, index, surroundings) {
 /** The departure from a route's start. Only a sign or a room's door tells how the walker faces. */
 export function departFromStart(walk, headingDeg, surroundings) {
   if (Number.isFinite(headingDeg)) return { index: 0, facingDeg: headingDeg, from: 'sign' };
-  const [start, next] = walk;
+  const start = walk[0];
+  const next = walk[1];
   const room = surroundings.placeAt(start.vertex);
   if (!room || !next || start.node.kind !== 'door' || room.doorless) return { index: 0 };
 

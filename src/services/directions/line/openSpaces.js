@@ -21,13 +21,13 @@ export function acrossSquares({ start, aim }, { walk, surroundings }) {
   if (start.node.buildingId != null && aim.node.buildingId != null) {
     return walk.slice(start.index, aim.index + 1);
   }
-  const points = [];
+  let points = [];
   for (let index = start.index; index <= aim.index; index++) {
     const { area } = walk[index];
     let last = index;
     if (area >= 0) while (last < aim.index && walk[last + 1].area === area) last++;
     if (last === index) points.push(walk[index]);
-    else points.push(...straightAcross(walk.slice(index, last + 1), surroundings));
+    else points = points.concat(straightAcross(walk.slice(index, last + 1), surroundings));
     index = last;
   }
   return points;

@@ -26,7 +26,9 @@ export function shapeOfCorner({ point, end, inDeg, angle }, { walk, surroundings
   for (let index = first; index <= end.index; index++) {
     const at = walk[index];
     if (at.area >= 0) return undefined;
-    for (const branch of surroundings.branchesOff(walk, at)) {
+    const branches = surroundings.branchesOff(walk, at);
+    for (let i = 0; i < branches.length; i++) {
+      const branch = branches[i];
       hasChoice = true;
       goesOn ||= Math.abs(turnDeg(inDeg, bearing(at, branch))) < STRAIGHT_ON_DEG;
     }

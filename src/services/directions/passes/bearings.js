@@ -57,6 +57,7 @@ function outdoorBearings(
   if (!around || around.named.nameAr === step.towards?.label?.nameAr) return;
   step.beside = besideOf(around);
   step.beside.atStart = true;
+  if (step.passing?.label.nameAr === around.named.nameAr) delete step.passing;
 }
 
 /** The side on which the stairs or lift just left are, once the walker is on the way. */

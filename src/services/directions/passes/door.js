@@ -43,13 +43,15 @@ function countDoors(walk, from, door, side, alongDeg, surroundings) {
   if (!inTheWay && (least < ON_THE_LINE_M || most - least > STRAIGHT_WALK_M)) return undefined;
 
   const passedM = [];
-  const other = { x: 0, y: 0 };
-  for (const vertex of surroundings.doorsOnFloor(door.node)) {
-    other.x = x[vertex];
-    other.y = y[vertex];
-    const outM = -sign * frame.right(other);
+  const { east, north } = frame;
+  const doors = surroundings.doorsOnFloor(door.node);
+  for (let i = 0; i < doors.length; i++) {
+    const vertex = doors[i];
+    const dx = x[vertex] - door.x;
+    const dy = y[vertex] - door.y;
+    const outM = sign * (dy * east - dx * north);
     if (outM < -SAME_WALL_M || outM > (inTheWay ? ON_THE_LINE_M : most)) continue;
-    const aheadM = frame.ahead(other);
+    const aheadM = dx * east + dy * north;
     // Of several doors in a recess, none comes first.
     if (outM > ON_THE_LINE_M && outM < least && Math.abs(aheadM) < RECESS_M) return undefined;
     if (aheadM < startM || aheadM > -SAME_DOORWAY_M) continue;

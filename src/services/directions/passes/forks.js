@@ -31,7 +31,8 @@ function forkAt(point, { walk, stepFree, surroundings }) {
   const ours = turnDeg(inDeg, bearing(point, spotFrom(walk, point, LOOK_AHEAD_M)));
   const temptingDeg = Math.max(TEMPTING_DEG, Math.abs(ours) + ALIKE_DEG);
   let keep;
-  for (const { deg, first } of ways) {
+  for (let i = 0; i < ways.length; i++) {
+    const { deg, first } = ways[i];
     const theirs = turnDeg(inDeg, deg);
     if (Math.abs(theirs) >= temptingDeg || Math.abs(ours - theirs) < TOLD_APART_DEG) continue;
     if (surroundings.leadsBack(walk, point, first)) continue;

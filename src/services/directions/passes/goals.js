@@ -4,7 +4,9 @@ function foretellTurn({ step, corner, goal: ownMark }, { goal: mark, step: { ord
   // Turnings are counted from the step before, and not from a landmark that ends its walk.
   if (ordinal) return;
   if (mark.label && mark.label.nameAr === step.towards?.label?.nameAr) return;
-  const { relation, ...goal } = mark;
+  const { relation, type, label, door } = mark;
+  const goal = label ? { type, label } : { type };
+  if (door) goal.door = door;
   step.goal = goal;
   if (relation === 'after') goal.past = true;
   // One room is enough for one step.

@@ -1,3 +1,4 @@
+import { landmarkOf } from '../labels.js';
 import { isOnRamp, shapeOfCorner } from '../line/shapes.js';
 import { roomAhead, roomAtTurn } from '../surroundings/rooms.js';
 import { goalOf, isInSight, sightAhead } from '../surroundings/sights.js';
@@ -51,7 +52,7 @@ export function markTurns(moves, trip) {
       !isOnRamp(move.shape) && roomAtTurn(corner, moves[i - 1].straightFrom, until, leg, trip);
     move.goal = room || move.shape;
     const aim = !room && !step.across && !isOnRamp(move.shape) && aimOfTurn(move, until, trip);
-    const landmark = aim ? { relation: 'towards', ...aim } : move.goal;
+    const landmark = aim ? landmarkOf('towards', aim) : move.goal;
     if (landmark) step.landmark = landmark;
   }
   return moves;

@@ -5,12 +5,14 @@ import { bearing, spotFrom } from '../walk.js';
 // A walk this long needs something named, and from the second length something passed as well.
 const LONG_WALK_M = 25;
 const VERY_LONG_WALK_M = 100;
+// A node this near to where one would look from will do, and its view is known.
+const SLACK_SHARE = 0.2;
 const CURVE_DEG = 60;
 // How far along a walk to look to the sides, and how far off.
 const LOOKS = [
-  [0.5, 30],
-  [0.75, 55],
-  [0.25, 55],
+  { share: 0.5, withinM: 30 },
+  { share: 0.75, withinM: 55 },
+  { share: 0.25, withinM: 55 },
 ];
 
 const namesOf = ({ goal, towards, landmark, beside, past, building }) => [
@@ -24,9 +26,13 @@ const namesOf = ({ goal, towards, landmark, beside, past, building }) => [
 
 /** Something beside the walk that the step does not name already. */
 function sightPassed(from, lengthM, named, { walk, surroundings }) {
-  for (const [share, withinM] of LOOKS.slice(0, lengthM < VERY_LONG_WALK_M ? 1 : LOOKS.length)) {
-    const spot = spotFrom(walk, from, share * lengthM);
-    const deg = bearing(spot, spotFrom(walk, from, (share + 0.05) * lengthM));
+  for (let i = 0; i < (lengthM < VERY_LONG_WALK_M ? 1 : LOOKS.length); i++) {
+    const { share, withinM } = LOOKS[i];
+    let index = from.index + 1;
+    while (walk[index].atM - from.atM < share * lengthM) index++;
+    const isNear = walk[index].atM - from.atM < (share + SLACK_SHARE) * lengthM;
+    const spot = isNear ? walk[index] : spotFrom(walk, from, share * lengthM);
+    const deg = bearing(walk[index - 1], walk[index]);
     const seen = sightBeside(spot, deg, withinM, surroundings);
     if (seen && !seen.named.square && !named.includes(seen.named.nameAr)) return seen;
   }
@@ -36,7 +42,7 @@ function sightPassed(from, lengthM, named, { walk, surroundings }) {
 function describeWalk(before, { step, goesOnFrom, squareExit }, { point: to, step: next }, trip) {
   const from = squareExit ?? goesOnFrom;
   const lengthM = to.atM - from.atM;
-  if (lengthM < LONG_WALK_M) return;
+  if (lengthM < LONG_WALK_M || step.passing) return;
   const named = namesOf(step);
   const needsMore = !named.some(Boolean) || (lengthM >= VERY_LONG_WALK_M && !step.goal?.past);
   named.push((before?.passing ?? before?.beside)?.label?.nameAr, next.past?.label.nameAr);

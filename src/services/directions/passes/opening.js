@@ -8,7 +8,8 @@ const AT_ONCE_M = 4.5;
 const ABOUT_TURN_DEG = 150;
 
 /** Puts first the move that gets a walker going. */
-export const addOpening = (moves, { walk }) => [createMove(walk[0], { kind: 'walk' }), ...moves];
+export const addOpening = (moves, { walk }) =>
+  [createMove(walk[0], { kind: 'walk' })].concat(moves);
 
 function tellWhatWasLeft(step, { from, room, facingDeg }) {
   if (!from) return;
@@ -50,7 +51,8 @@ export function joinFirstTurns(moves) {
 
 /** Drops an opening that has nothing to say, since the route begins at a passage or a pace from it. */
 export function dropEmptyOpening(moves) {
-  const [opening, next] = moves;
+  const opening = moves[0];
+  const next = moves[1];
   if (!next.passage) return moves;
   if (next.point.index > 0) {
     const needsFacing = next.passage === 'door' || opening.step.from === 'room';

@@ -15,9 +15,11 @@ function addCrossing(moves, crossing, walk) {
 /** Adds a move for each climb, ride and ramp, and for each wall that the route goes through. */
 export function addPassages(moves, { walk, surroundings }) {
   let runEnd = 0;
-  for (let index = 1; index < walk.length; index++) {
+  let { buildingId } = walk[0].node;
+  for (let index = 1, count = walk.length; index < count; index++) {
     const { edge, node } = walk[index];
-    if (edge.kind === 'walk' && node.buildingId === walk[index - 1].node.buildingId) continue;
+    if (edge.kind === 'walk' && node.buildingId === buildingId) continue;
+    buildingId = node.buildingId;
 
     const earliest = Math.max(runEnd, moves[moves.length - 1]?.goesOnFrom.index ?? 0);
     const crossing =

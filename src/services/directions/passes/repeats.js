@@ -4,7 +4,7 @@ const AT_THE_DOOR_M = 15;
 const isSameName = (one, other) =>
   one?.label !== undefined && one.label.nameAr === other?.label?.nameAr;
 
-/** Names an entrance's building once: the step that enters it does so in any case. */
+/** Names an entrance's building once: the step that reaches it does so in any case. */
 function shortenEntrance(step) {
   const { goal, towards, landmark, walkM } = step;
   const aim = towards ?? landmark;
@@ -23,7 +23,7 @@ export function dropRepeats(moves) {
     if (!before.walkM || !before.goal) continue;
     const isCounted = before.goal.doorCount || before.goal.ordinal || before.goal.through;
     if (isCounted || (!passage && mark && step.landmark === mark)) step.foretold = true;
-    if (passage === 'entrance') shortenEntrance(before);
+    if (before.goal.type === 'entrance') shortenEntrance(before);
   }
   return moves;
 }

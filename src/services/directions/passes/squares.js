@@ -1,6 +1,13 @@
 import { nameFor } from '../labels.js';
 import { createMove } from '../move.js';
-import { buildingAside, goalOf, isInSight, sightAhead } from '../surroundings/sights.js';
+import {
+  besideOf,
+  buildingAside,
+  goalOf,
+  isInSight,
+  sightAhead,
+  sightBeside,
+} from '../surroundings/sights.js';
 import { FARTHEST_SIGHT_M } from '../surroundings/skyline.js';
 import { bearing, metresBetween, wholeDeg } from '../walk.js';
 
@@ -10,6 +17,7 @@ const AT_ONCE_M = 10;
 // A goal this near to the way out of a square stands at it.
 const AT_THE_WAY_OUT_M = 6;
 const DIAGONAL_DEGS = [30, 60];
+const CLOSE_BY_M = 15;
 const JUST_ASIDE_DEGS = [8, 16, 28];
 
 /** Whether a walk is on one stretch of open ground from a point to the next. */
@@ -41,14 +49,22 @@ function tellCrossing(move, entry, exit, { surroundings }) {
   // A square may have several flights of steps, so a name says more.
   const towards = goal?.label ? goal : (aimAcross(entry, exit, deg, surroundings) ?? goal);
   if (towards) step.towards = towards;
+  if (towards && !towards.toThe) return;
+  const middle = { x: (entry.x + exit.x) / 2, y: (entry.y + exit.y) / 2, area: entry.area };
+  const passed = sightBeside(middle, deg, CLOSE_BY_M, surroundings);
+  const isNew =
+    passed &&
+    ![towards?.label, step.building].some((label) => label?.nameAr === passed.named.nameAr);
+  if (isNew) step.passing = besideOf(passed);
 }
 
 /** Adds to `moves` the crossings on the straight walk from its last move to point `to`. */
 function addCrossingsUntil(to, moves, trip) {
-  const { walk } = trip;
+  const { walk, crossesUnmappedGround } = trip;
   const move = moves[moves.length - 1];
   for (let index = move.straightFrom.index; index < to.index; index++) {
     const entry = walk[index];
+    if (entry.area < 0 && !crossesUnmappedGround) continue;
     while (index < to.index && staysInTheOpen(walk[index], walk[index + 1])) index++;
     const exit = walk[index];
     if (exit === entry || metresBetween(entry, exit) < NARROWEST_SQUARE_M) continue;
@@ -65,7 +81,7 @@ export function crossSquares(moves, trip) {
     const { step, corner, endsAt, straightFrom, leg } = moves[i - 1];
     const to = moves[i].straightTo;
     if (endsAt.buildingId == null) addCrossingsUntil(to, withCrossings, trip);
-    else if (leg.pillars.some(({ index }) => index > straightFrom.index && index < to.index)) {
+    else if (leg.pillars?.some(({ index }) => index > straightFrom.index && index < to.index)) {
       step.across = { type: 'hall' };
       const turnedDeg = Math.abs(corner?.angle ?? 0);
       if (turnedDeg > DIAGONAL_DEGS[0] && turnedDeg < DIAGONAL_DEGS[1])

@@ -1,4 +1,5 @@
 import { turnDeg } from '../../../utils/geo.js';
+import { landmarkOf } from '../labels.js';
 import { createMove } from '../move.js';
 import { besideOf, buildingAlong, goalOf } from '../surroundings/sights.js';
 import { bearing, spotFrom } from '../walk.js';
@@ -62,7 +63,7 @@ function countFromABuilding(move, passed, earliest, moves, trip) {
   if (since.length) {
     moves.push(createMove(last.point, { kind: 'walk', past: besideOf(last.seen) }, move.leg));
     move.step.ordinal = since.length + 1;
-  } else move.step.landmark = move.goal = { relation: 'after', ...goalOf(last.seen) };
+  } else move.step.landmark = move.goal = landmarkOf('after', goalOf(last.seen));
 }
 
 function countTurning(move, moves, trip) {
@@ -90,7 +91,8 @@ function countTurning(move, moves, trip) {
 /** Says which turning on its side a turn at a junction is: "Take the second right". */
 export function countTurnings(moves, trip) {
   const counted = [];
-  for (const move of moves) {
+  for (let i = 0; i < moves.length; i++) {
+    const move = moves[i];
     const isAtJunction = move.shape?.type === 'junction' && move.goal.relation !== 'into';
     if (isAtJunction) countTurning(move, counted, trip);
     counted.push(move);

@@ -44,14 +44,15 @@ const isAFewPacesInSight = ({ start, aim, within }, { surroundings }) =>
   isInSight(start, aim, surroundings);
 
 /**
- * The turns of the leg from move `from` to passage `to`, whose side it finds on the way.
- * @returns {{ turns: object[], lastDeg?: number }} `lastDeg` is the direction at the leg's end
+ * Adds to `moves` the turns from its last move to passage `to`, and then `to`, with its side.
+ * @returns {number | undefined} the direction walked at the leg's end
  */
-function walkLeg(from, to, departure, trip) {
+function addLeg(moves, to, departure, trip) {
+  const from = moves[moves.length - 1];
   const { walk } = trip;
   const aim = to.point;
   const start = walk[Math.min(departure.index, aim.index)];
-  const leg = { departure, start, aim, within: from.endsAt, goal: to.goal, pillars: [] };
+  const leg = { departure, start, aim, within: from.endsAt, goal: to.goal, pillars: undefined };
   const { corners, end, lastDeg } = readLeg(leg, to.passage, trip);
   const last = corners[corners.length - 1];
   const cornerSide = last && end.side === 'ahead' && sideOfLastCorner(walk, last, leg);
@@ -71,8 +72,10 @@ function walkLeg(from, to, departure, trip) {
   // Someone who could be facing any way is better told where to aim after the first few paces.
   const skipsTurn = from.isUnoriented && corners[0]?.point.atM - start.atM < FIRST_PACES_M;
   from.straightFrom = skipsTurn ? corners.shift().end : start;
-  const turns = pairCloseCorners(corners, leg).map((corner) => turnMove(corner, leg));
-  return { turns, lastDeg };
+  const paired = corners.length > 1 ? pairCloseCorners(corners, leg) : corners;
+  for (let i = 0; i < paired.length; i++) moves.push(turnMove(paired[i], leg));
+  moves.push(to);
+  return lastDeg;
 }
 
 /** Adds the turns between one passage and the next, and tells on which side each passage lies. */
@@ -81,8 +84,7 @@ export function addTurns(moves, trip) {
   const withTurns = [moves[0]];
   let departure = departFromStart(walk, headingDeg, surroundings);
   for (let i = 1; i < moves.length; i++) {
-    const { turns, lastDeg } = walkLeg(moves[i - 1], moves[i], departure, trip);
-    withTurns.push(...turns, moves[i]);
+    const lastDeg = addLeg(withTurns, moves[i], departure, trip);
     if (i < moves.length - 1) departure = departFromPassage(walk, moves[i], lastDeg, surroundings);
   }
   return withTurns;

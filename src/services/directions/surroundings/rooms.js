@@ -1,6 +1,6 @@
 // The rooms that mark the way indoors.
 import { turnDeg } from '../../../utils/geo.js';
-import { placeGoal } from '../labels.js';
+import { landmarkOf, placeGoal } from '../labels.js';
 import { bearing, frameAt, metresBetween } from '../walk.js';
 
 const DOOR_IN_VIEW_M = 6;
@@ -18,33 +18,29 @@ const canBeFound = (place) =>
 
 /** Calls `visit(door, place)` for the rooms whose doors open onto a point, but for those in `own`. */
 function eachRoomAt(point, own, surroundings, visit) {
-  const { firstLink, linkTo } = surroundings.graph;
-  const offer = (vertex) => {
+  const doors = surroundings.doorsAt(point.vertex);
+  for (let i = 0; i < doors.length; i++) {
+    const vertex = doors[i];
     const place = surroundings.placeAt(vertex);
-    if (!canBeFound(place) || own.includes(place) || place.level !== point.node.level) return;
+    if (!canBeFound(place) || own.includes(place) || place.level !== point.node.level) continue;
     const door = surroundings.pointAt(vertex);
     if (metresBetween(point, door) <= DOOR_IN_VIEW_M) visit(door, place);
-  };
-  offer(point.vertex);
-  for (let link = firstLink[point.vertex]; link < firstLink[point.vertex + 1]; link++) {
-    offer(linkTo[link]);
   }
 }
 
 /** The same for a point in a hall, where a door is seen from wherever it faces. */
 function eachRoomAround(point, own, surroundings, visit) {
-  for (const vertex of surroundings.doorsOnFloor(point.node)) {
+  const { x } = surroundings.graph;
+  const doors = surroundings.doorsOnFloor(point.node);
+  for (let i = 0; i < doors.length; i++) {
+    const vertex = doors[i];
+    if (Math.abs(x[vertex] - point.x) > DOOR_IN_VIEW_M) continue;
     const door = surroundings.pointAt(vertex);
     if (metresBetween(point, door) > DOOR_IN_VIEW_M || door.node.facingDeg == null) continue;
     const place = surroundings.placeAt(vertex);
     const isInFront = frameAt(door, door.node.facingDeg).ahead(point) <= 0;
-    if (
-      isInFront &&
-      canBeFound(place) &&
-      !own.includes(place) &&
-      !surroundings.isRoomBetween(point, door)
-    )
-      visit(door, place);
+    if (!isInFront || !canBeFound(place) || own.includes(place)) continue;
+    if (!surroundings.isRoomBetween(point, door)) visit(door, place);
   }
 }
 
@@ -65,7 +61,7 @@ function roomPassed(walk, { point, end }, since, leg, surroundings) {
     const relation = passingAt(walk, walk[index]);
     if (relation !== (index < point.index ? 'leaving' : 'into')) continue;
     const place = surroundings.placeAt(walk[index].vertex);
-    if (canBeFound(place)) return { relation, ...placeGoal(place) };
+    if (canBeFound(place)) return landmarkOf(relation, placeGoal(place));
   }
   return undefined;
 }
@@ -113,7 +109,7 @@ export function roomAtTurn(corner, since, until, leg, { walk, ownRooms, surround
     eachRoomAround(corner.point, ownRooms, surroundings, consider);
   if (!best) return undefined;
   const passed = frameAt(corner.point, corner.inDeg).ahead(best.door) < -PASSED_M;
-  return { relation: passed ? 'after' : 'at', ...placeGoal(best.place) };
+  return landmarkOf(passed ? 'after' : 'at', placeGoal(best.place));
 }
 
 /** The first room that someone passes between two points of an indoor walk, within `withinM`. */

@@ -13,7 +13,11 @@ const BESIDE_SPREAD = Math.tan(50 * RADIANS);
 
 /** @typedef {{ named: object, metres: number, side?: string }} Seen */
 
-export const goalOf = ({ named }) => ({ type: 'place', label: nameFor(named) });
+/** A bus stop is often named after something else, so it is said to be a stop. */
+export const goalOf = ({ named }) => ({
+  type: named.type === 'busStop' ? 'busStop' : 'place',
+  label: nameFor(named),
+});
 
 /** Whether no building stands between two points. */
 export function isInSight(from, to, { skyline }) {
@@ -28,16 +32,18 @@ export function isInSight(from, to, { skyline }) {
 
 /** @returns {Seen | undefined} the building that a look in direction `deg` meets, if it has a name */
 export function buildingAlong(from, deg, withinM, { skyline }) {
-  const wall = skyline.firstWall(from, Math.sin(deg * RADIANS), Math.cos(deg * RADIANS), withinM);
+  const wall = skyline.wallAlong(from, deg, withinM);
   return wall?.sight.named && { named: wall.sight.named, metres: wall.metres, side: undefined };
 }
 
 /** @returns {Seen | undefined} the nearest outdoor place within `spread` of direction `deg` */
-function placeAlong(from, deg, spread, [nearestM, withinM], surroundings) {
+function placeAlong(from, deg, spread, nearestM, withinM, surroundings) {
   const east = Math.sin(deg * RADIANS);
   const north = Math.cos(deg * RADIANS);
   let found;
-  for (const sight of surroundings.skyline.placesAround(from)) {
+  const places = surroundings.skyline.placesAround(from);
+  for (let i = 0; i < places.length; i++) {
+    const sight = places[i];
     const dx = sight.x - from.x;
     const dy = sight.y - from.y;
     const aheadM = dx * east + dy * north;
@@ -54,8 +60,8 @@ function placeAlong(from, deg, spread, [nearestM, withinM], surroundings) {
 /** @returns {Seen | undefined} what lies in a direction. A place counts only from `nearestM` on. */
 export function sightAhead(from, deg, surroundings, nearestM = UNDERFOOT_M) {
   const building = buildingAlong(from, deg, FARTHEST_SIGHT_M, surroundings);
-  const range = [nearestM, building?.metres ?? FARTHEST_SIGHT_M];
-  return placeAlong(from, deg, AHEAD_SPREAD, range, surroundings) ?? building;
+  const withinM = building?.metres ?? FARTHEST_SIGHT_M;
+  return placeAlong(from, deg, AHEAD_SPREAD, nearestM, withinM, surroundings) ?? building;
 }
 
 /** The nearer of two sights, with its side. One thing that is on both sides tells nothing. */
@@ -77,8 +83,8 @@ export const buildingAside = (from, deg, offDeg, withinM, surroundings) =>
 export const sightBeside = (from, deg, withinM, surroundings) =>
   buildingAside(from, deg, 90, withinM, surroundings) ??
   nearerSide(
-    placeAlong(from, deg - 90, BESIDE_SPREAD, [UNDERFOOT_M, withinM], surroundings),
-    placeAlong(from, deg + 90, BESIDE_SPREAD, [UNDERFOOT_M, withinM], surroundings),
+    placeAlong(from, deg - 90, BESIDE_SPREAD, UNDERFOOT_M, withinM, surroundings),
+    placeAlong(from, deg + 90, BESIDE_SPREAD, UNDERFOOT_M, withinM, surroundings),
   );
 
 /** @returns {Seen | undefined} the building over an arcade, on the side that is not the open one */
@@ -92,4 +98,8 @@ export function buildingOverArcade(from, deg, surroundings) {
 }
 
 /** A sight as a step's `beside`. */
-export const besideOf = (seen) => ({ type: 'place', label: nameFor(seen.named), side: seen.side });
+export function besideOf(seen) {
+  const beside = goalOf(seen);
+  beside.side = seen.side;
+  return beside;
+}

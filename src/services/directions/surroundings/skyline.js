@@ -3,8 +3,9 @@ import { boxAround } from '../../../utils/geo.js';
 import { straighten } from '../line/straighten.js';
 
 export const FARTHEST_SIGHT_M = 110;
-const CELL_M = 40;
+const CELL_M = 80;
 const CELLS_A_COLUMN = 0x8000;
+const LOOK_DEG = 3;
 const WALL_DETAIL_M = 1;
 // A look starts this far out, so that one can look away from a wall while touching it.
 const OFF_THE_WALL_M = 0.7;
@@ -135,5 +136,20 @@ export function createSkyline(campus, toPoint) {
     return found && { sight: found, metres };
   }
 
-  return { placesAround: (from) => around(from).places, firstWall };
+  const looksByVertex = new Map();
+  /** The same in a compass direction. What is seen from a node is kept, to the nearest few degrees. */
+  function wallAlong(from, deg, withinM) {
+    const notch = Math.round((deg + 360) / LOOK_DEG) % (360 / LOOK_DEG);
+    let looks = looksByVertex.get(from.vertex);
+    if (!looks && from.vertex !== undefined) looksByVertex.set(from.vertex, (looks = new Map()));
+    let look = looks?.get(notch);
+    if (!look || (!look.wall && look.withinM < withinM)) {
+      const radians = (notch * LOOK_DEG * Math.PI) / 180;
+      look = { withinM, wall: firstWall(from, Math.sin(radians), Math.cos(radians), withinM) };
+      looks?.set(notch, look);
+    }
+    return look.wall?.metres < withinM ? look.wall : undefined;
+  }
+
+  return { placesAround: (from) => around(from).places, firstWall, wallAlong };
 }
