@@ -1,9 +1,12 @@
+import { remember } from './remember.js';
+
 // Sets of small whole numbers, one bit each. An empty set is always null, which keeps the many
-// empty cases free, and no function but `putAll` and `drop` changes a set that it is given.
+// empty cases free, and only `putAll` changes a set that it is given. They are plain arrays, since a
+// typed array takes several times as long to make.
 
-export const blankSet = (size) => new Int32Array((size + 31) >> 5);
+const zeros = remember(Infinity, (blocks) => Array.from({ length: blocks }, () => 0));
 
-export const has = (set, item) => set !== null && (set[item >> 5] & (1 << item)) !== 0;
+export const blankSet = (size) => zeros((size + 31) >> 5).slice();
 
 export function putAll(set, items) {
   for (let i = 0, count = items.length; i < count; i++) {
@@ -13,48 +16,33 @@ export function putAll(set, items) {
   return set;
 }
 
-export function drop(set, item) {
-  set[item >> 5] &= ~(1 << item);
-}
-
 /** The set of `items`, all of which are below `size`. */
 export const setOf = (items, size) => (items.length > 0 ? putAll(blankSet(size), items) : null);
 
 export function union(a, b) {
   if (a === null || a === b) return b;
   if (b === null) return a;
-  const blocks = a.length;
-  const either = new Int32Array(blocks);
-  for (let block = 0; block < blocks; block++) either[block] = a[block] | b[block];
+  const either = a.slice();
+  for (let block = b.length - 1; block >= 0; block--) either[block] |= b[block];
   return either;
 }
 
 export function intersection(a, b) {
   if (a === null || b === null) return null;
   if (a === b) return a;
-  const blocks = a.length;
-  let both = null;
-  for (let block = 0; block < blocks; block++) {
-    const bits = a[block] & b[block];
-    if (bits === 0) continue;
-    both ??= new Int32Array(blocks);
-    both[block] = bits;
-  }
-  return both;
+  const both = a.slice();
+  let any = 0;
+  for (let block = a.length - 1; block >= 0; block--) any |= both[block] &= b[block];
+  return any === 0 ? null : both;
 }
 
 /** The members of `a` that are not in `b`. */
 export function difference(a, b) {
   if (a === null || b === null) return a;
-  const blocks = a.length;
-  let rest = null;
-  for (let block = 0; block < blocks; block++) {
-    const bits = a[block] & ~b[block];
-    if (bits === 0) continue;
-    rest ??= new Int32Array(blocks);
-    rest[block] = bits;
-  }
-  return rest;
+  const rest = a.slice();
+  let any = 0;
+  for (let block = a.length - 1; block >= 0; block--) any |= rest[block] &= ~b[block];
+  return any === 0 ? null : rest;
 }
 
 /** The union of the sets that `setFor` gives for each item. */

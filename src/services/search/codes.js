@@ -38,6 +38,8 @@ const LATIN_FOR = new Map(Object.entries({ ...LETTERS, ...SPOKEN }));
 const ONLY_CODE_LETTERS = new RegExp(`^[${Object.keys(LETTERS).join('')}]+$`);
 const MAX_READINGS = 9;
 
+export const LONGEST_LETTER_NAME = Math.max(...Object.keys(SPOKEN).map(({ length }) => length));
+
 /** The Latin letter that a normalised word names, if it names one. */
 export const latinLetterFor = (word) => LATIN_FOR.get(word)?.[0];
 

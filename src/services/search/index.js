@@ -3,7 +3,7 @@ import { gatherCandidates } from './gather/candidates.js';
 import { createSenses } from './gather/senses.js';
 import { listTiers } from './gather/tiers.js';
 import { cutToLimit } from './normalise.js';
-import { literalMatch } from './rank/match.js';
+import { CATEGORY_MATCH } from './rank/match.js';
 import { Shortlist } from './rank/Shortlist.js';
 import { createRespeller } from './read/guess/respellings.js';
 import { readQuery } from './read/readQuery.js';
@@ -24,7 +24,7 @@ export function createSearch(campus) {
     const query = readQuery(catalogue, cutToLimit(text));
 
     if (query.typed === '') {
-      if (category) shortlist.add(allowed, literalMatch('name', {}, []));
+      if (category) shortlist.add(allowed, CATEGORY_MATCH);
     } else if (allowed !== null && listTiers(catalogue, query, shortlist)) {
       shortlist.addByScore(gatherCandidates(catalogue, query, shortlist));
     }

@@ -8,7 +8,7 @@ const HAS_VARIANTS = new RegExp(`^[${PARTICLES}]|ء.`);
 // Without its ending, mathematics would be sport.
 const KEPT_WHOLE = 'رياضيات';
 
-const JOINED_NAME = new RegExp(
+export const JOINED_NAME = new RegExp(
   `(^| )(${wordsOf(normalise(NAME_PREFIXES)).join('|')}|abd(?=[aeou]l))(?=[^ ]{3})`,
   'g',
 );

@@ -1,6 +1,7 @@
-import { blankSet, putAll } from '../bitSet.js';
+import { blankSet, putAll, union } from '../bitSet.js';
 
 const LAST_CHARACTER = '\uFFFF';
+const NOTHING = { whole: null, wholeWords: null, partWord: null };
 
 /** Adds `item` to the list that a map holds under `key`. */
 export function addTo(lists, key, item) {
@@ -22,8 +23,13 @@ export function lowerBound(sorted, value) {
 }
 
 /** The texts of a sorted list that start with `beginning`. */
-export const startingWith = (sorted, beginning) =>
-  sorted.slice(lowerBound(sorted, beginning), lowerBound(sorted, beginning + LAST_CHARACTER));
+export function startingWith(sorted, beginning) {
+  const from = lowerBound(sorted, beginning);
+  const end = beginning + LAST_CHARACTER;
+  let to = from;
+  while (to < sorted.length && sorted[to] < end) to++;
+  return sorted.slice(from, to);
+}
 
 /** Sorted terms, each with the items filed under it. Look-ups return bit sets. */
 export class TermTable {
@@ -40,18 +46,35 @@ export class TermTable {
     return items === undefined ? null : putAll(blankSet(this.size), items);
   }
 
-  /** The items of the terms from `first` up to, but without, `last`. */
-  between(first, last) {
-    const { terms, itemLists } = this;
-    const from = lowerBound(terms, first);
-    if (!(terms[from] < last)) return null;
-    const set = blankSet(this.size);
-    const to = lowerBound(terms, last);
-    for (let position = from; position < to; position++) putAll(set, itemLists[position]);
-    return set;
+  /**
+   * The items of the terms that start with `beginning`, by how it stands there: as the `whole` term,
+   * as its first `wholeWords`, or ending in a `partWord`.
+   */
+  splitBeginning(beginning) {
+    const { terms, itemLists, size } = this;
+    const end = beginning + LAST_CHARACTER;
+    let position = lowerBound(terms, beginning);
+    if (!(terms[position] < end)) return NOTHING;
+    const takeBelow = (bound) => {
+      if (!(terms[position] < bound)) return null;
+      const set = blankSet(size);
+      for (const last = terms.length; position < last && terms[position] < bound; position++) {
+        const items = itemLists[position];
+        if (items.length === 1) set[items[0] >> 5] |= 1 << items[0];
+        else putAll(set, items);
+      }
+      return set;
+    };
+    // The space and the punctuation that ends a word sort before the digits.
+    return {
+      whole: takeBelow(`${beginning} `),
+      wholeWords: takeBelow(`${beginning}0`),
+      partWord: takeBelow(end),
+    };
   }
 
   startingWith(beginning) {
-    return this.between(beginning, beginning + LAST_CHARACTER);
+    const { whole, wholeWords, partWord } = this.splitBeginning(beginning);
+    return union(union(whole, wholeWords), partWord);
   }
 }

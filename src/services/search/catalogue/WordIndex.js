@@ -1,8 +1,8 @@
-import { blankSet, putAll, setOf, unionOf } from '../bitSet.js';
+import { blankSet, putAll, setOf, union, unionOf } from '../bitSet.js';
 import { phrasesIn } from '../glossary/phrases.js';
 import { isDigits, wordsOf } from '../normalise.js';
 import { remember } from '../remember.js';
-import { beginningsOf, filedFormsOf, stemOf, withoutArticle } from '../wordForms.js';
+import { filedFormsOf, stemOf, withoutArticle } from '../wordForms.js';
 import { addTo, lowerBound, startingWith } from './TermTable.js';
 
 /**
@@ -20,7 +20,7 @@ import { addTo, lowerBound, startingWith } from './TermTable.js';
 
 export const TELLING = 2;
 const SLIGHT = 1;
-const SHORT_BEGINNING = 2;
+const BEGINNINGS_REMEMBERED = 2000;
 
 function weightOf({ kind, grammar }, isFirstWord) {
   if (kind?.category) return 0;
@@ -30,7 +30,7 @@ function weightOf({ kind, grammar }, isFirstWord) {
 }
 
 /** The tokens of one phrase of a name. */
-export const tokensOf = ({ words, meaning, keys }, isFirstWord) =>
+export const tokensOf = ({ words, meaning, meaningKeys }, isFirstWord) =>
   words.map((word) => {
     const forms = filedFormsOf(word.text, word.stem);
     const own = word.alone.meaning;
@@ -40,7 +40,7 @@ export const tokensOf = ({ words, meaning, keys }, isFirstWord) =>
     return {
       word,
       forms,
-      keys: forms.concat(keys, isInPhrase ? own.topics : []),
+      keys: forms.concat(meaningKeys, isInPhrase ? own.topics : []),
       weight: isInPhrase && own.grammar !== undefined ? 0 : weight,
       isKindWord: meaning.kind?.category !== undefined,
       items: [],
@@ -74,7 +74,8 @@ export class WordIndex {
 
     /** The items filed under a key. */
     this.withKey = remember(keys.length + 1, (key) => this.collect([key]));
-    this.withShortBeginning = remember(Infinity, (start) => this.scanBeginning(start));
+    /** The items with a word that starts so. */
+    this.withStart = remember(BEGINNINGS_REMEMBERED, (start) => this.collect(startingWith(this.forms, start)));
     /** The items that have a name of at most this size. */
     this.withNameUpTo = remember(Infinity, (size) => {
       const isShort = ({ tokens, size: own }) => own <= size && tokens.length > 0;
@@ -118,19 +119,17 @@ export class WordIndex {
     return set;
   }
 
-  scanBeginning(start) {
-    return this.collect(startingWith(this.forms, start));
-  }
-
   withAnyKey(keys) {
-    return unionOf(keys, (key) => (this.listsByKey.has(key) ? this.withKey(key) : null));
+    let set = null;
+    for (let i = 0; i < keys.length; i++) {
+      if (this.listsByKey.has(keys[i])) set = union(set, this.withKey(keys[i]));
+    }
+    return set;
   }
 
   /** The items with a word that begins with the typed one. */
-  withBeginning(typed) {
-    return unionOf(beginningsOf(typed), (start) =>
-      start.length <= SHORT_BEGINNING ? this.withShortBeginning(start) : this.scanBeginning(start),
-    );
+  withBeginning({ beginnings }) {
+    return unionOf(beginnings, this.withStart);
   }
 
   /** Every word of the names, without its article. */

@@ -1,6 +1,6 @@
 import { floorNumber } from '../../../i18n/names.js';
 import { membersOf, setOf, unionOf } from '../bitSet.js';
-import { codeKeysOf } from '../codes.js';
+import { codeKeysOf, LONGEST_LETTER_NAME } from '../codes.js';
 import { normalise, normaliseAll, wordsOf } from '../normalise.js';
 import { once } from '../remember.js';
 import { createKindIndex } from './kindIndex.js';
@@ -60,16 +60,25 @@ export function createCatalogue({ places, buildings = [] }) {
   const signedFloorOf = ({ level, buildingId }) =>
     level == null ? null : normalise(floorNumber(level, 'en', buildingById.get(buildingId)));
 
+  const longestLetterCode = once(() =>
+    texts.reduce((most, [code]) => (code.length > most && !/\d/.test(code) ? code.length : most), 0),
+  );
+
   const catalogue = {
     places,
     texts,
     everyPlace: setOf(Array.from(places.keys()), places.length),
     names: indexNames(texts),
     codes: once(() => indexCodes(texts)),
+    mayBeCode: ({ plainWords, hasDigits }) =>
+      hasDigits ||
+      (plainWords.length > 0 &&
+        plainWords.length <= longestLetterCode() &&
+        plainWords.every(({ length }) => length <= Math.max(longestLetterCode(), LONGEST_LETTER_NAME))),
     placesHolding: createTextScan(texts),
     words: once(() => new WordIndex(texts)),
     buildingWords: once(() => new WordIndex(plainTextsOf(buildings))),
-    inBuildings: (set) => unionOf(membersOf(set), (item) => inBuilding(buildings[item].id)),
+    inBuildings: (set) => set && unionOf(membersOf(set), (item) => inBuilding(buildings[item].id)),
     inCategory: groupBy(places, (place) => place.category),
     ofType: groupBy(places, (place) => place.type),
     onLevel: groupBy(places, (place) => place.level),

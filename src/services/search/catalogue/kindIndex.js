@@ -1,24 +1,26 @@
 import { typeKindOf } from '../../campus/placeKinds.js';
 import { difference, intersection, subsetOf, union, unionOf } from '../bitSet.js';
 import { KINDS } from '../glossary/kinds.js';
-import { entriesIn } from '../glossary/lexicon.js';
+import { entriesIn, qualityKeyOf } from '../glossary/lexicon.js';
 import { phrasesIn } from '../glossary/phrases.js';
 import { isArabic } from '../normalise.js';
 import { once, remember } from '../remember.js';
 import { withoutArticle } from '../wordForms.js';
-import { addTo, startingWith } from './TermTable.js';
+import { addTo } from './TermTable.js';
 
-const aliases = once(() => {
-  const kindsByAlias = new Map();
-  KINDS.forEach((kind) => entriesIn(kind.words).forEach((word) => addTo(kindsByAlias, word, kind)));
-  return { kindsByAlias, sorted: Array.from(kindsByAlias.keys()).sort() };
+const NONE = [];
+
+const kindsByBeginning = once(() => {
+  const kinds = new Map();
+  for (const kind of KINDS) {
+    const beginnings = entriesIn(kind.words).flatMap((alias) => Array.from(alias, (_, at) => alias.slice(0, at + 1)));
+    new Set(beginnings).forEach((beginning) => addTo(kinds, beginning, kind));
+  }
+  return kinds;
 });
 
 /** The kinds that have an alias which starts with `beginning`. */
-export function kindsBeginning(beginning) {
-  const { kindsByAlias, sorted } = aliases();
-  return startingWith(sorted, beginning).flatMap((alias) => kindsByAlias.get(alias));
-}
+export const kindsBeginning = (beginning) => kindsByBeginning().get(beginning) ?? NONE;
 
 /** How a name of this kind may open: the first word of each entry, with the article and without. */
 function openingsOf({ words, rarerWords }) {
@@ -56,7 +58,7 @@ export function createKindIndex({ places, texts, names, words, inCategory, ofTyp
   const ofQuality = remember(Infinity, (quality) => {
     const eligible = unionOf(KINDS, (kind) => (mayHave(quality, kind) ? ofKind(kind) : null));
     const byField = subsetOf(eligible, (item) => places[item][quality.field] === quality.value);
-    return union(byField, intersection(eligible, words().withAnyKey([`#${quality.value}`])));
+    return union(byField, intersection(eligible, words().withAnyKey([qualityKeyOf(quality)])));
   });
 
   return { ofKind, ofQuality };

@@ -5,6 +5,7 @@ import { lowerBound } from './TermTable.js';
 const LETTER = /[a-z\u00C0-\u05FF\u0621-\u06D3]/;
 const DIGIT = /\d/;
 const AFTER_ARTICLE = /(?:^|[^ء-ي])(?:[وب]?ال|و?لل|و)$/;
+const NONE = [];
 const LONGEST_ARTICLE = 4;
 
 /** Whether two neighbouring characters are in one word. */
@@ -29,11 +30,13 @@ export function createTextScan(texts) {
 
   return (part, among) => {
     const { text, ends } = joined();
+    let at = among === null ? -1 : text.indexOf(part);
+    if (at < 0) return NONE;
     const [first, last] = [part[0], part[part.length - 1]];
     const found = [[], [], []];
     let item = 0;
-    for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1)) {
-      if (at >= ends[item]) item = lowerBound(ends, at + 1);
+    for (; at >= 0; at = text.indexOf(part, at + 1)) {
+      if (at >= ends[item]) item = at < ends[item + 1] ? item + 1 : lowerBound(ends, at + 1);
       if ((among[item >> 5] & (1 << item)) === 0) {
         at = ends[item] - 1;
         continue;

@@ -1,7 +1,8 @@
-import { membersOf, setOf } from '../bitSet.js';
+import { difference, intersection, membersOf, setOf } from '../bitSet.js';
 import { addTo } from '../catalogue/TermTable.js';
+import { TELLING } from '../catalogue/WordIndex.js';
 import { matchOfClues } from '../rank/match.js';
-import { coverageOf, leastSpare, speaksOfName } from '../rank/nameFit.js';
+import { leastSpare, speaksOfName } from '../rank/nameFit.js';
 import { groupByClues, placesAnsweringAll } from './groups.js';
 
 /**
@@ -12,12 +13,30 @@ import { groupByClues, placesAnsweringAll } from './groups.js';
  * @property {number} doubt The part of the score that is guesswork.
  */
 
+const FEW = 16;
+const LONGEST_TOLD_APART = 3;
+
 /** Splits a set by `scoreOf(item)`, leaving out the members that score Infinity. */
 export function splitByScore(places, scoreOf) {
   const itemsByScore = new Map();
   for (const item of membersOf(places)) addTo(itemsByScore, scoreOf(item), item);
   itemsByScore.delete(Infinity);
   return Array.from(itemsByScore, ([score, items]) => [score, setOf(items, places.length * 32)]);
+}
+
+/** Splits a group by how much its names have to spare. In a large one, the names' lengths tell. */
+function splitBySpare(index, { places, clues }, match) {
+  if (membersOf(places, FEW + 1).length <= FEW) {
+    return splitByScore(places, (item) => leastSpare(index.names[item], match));
+  }
+  const said = clues.filter(speaksOfName).length;
+  const parts = [];
+  for (let size = said, rest = places; rest !== null; size++) {
+    const part = size < said + LONGEST_TOLD_APART ? intersection(rest, index.withNameUpTo(size)) : rest;
+    if (part !== null) parts.push([(size - said) * TELLING, part]);
+    rest = difference(rest, part);
+  }
+  return parts;
 }
 
 export const doubtOf = (clues) => clues.reduce((sum, { reading }) => sum + reading.cost, 0);
@@ -29,7 +48,6 @@ export const doubtOf = (clues) => clues.reduce((sum, { reading }) => sum + readi
  */
 export function fullAnswers(catalogue, query, clues, among, rewriting) {
   const groups = groupByClues(placesAnsweringAll(among, query, clues), query, clues);
-  const { names } = catalogue.words();
   const handicap = rewriting?.cost ?? 0;
   return groups.flatMap((group) => {
     const isGuess = rewriting?.isGuess || group.clues.some(({ reading }) => reading.isGuess);
@@ -38,9 +56,11 @@ export function fullAnswers(catalogue, query, clues, among, rewriting) {
     const score = handicap + group.cost;
     // Asked for by kind and whereabouts alone, places are equal however long their names are.
     if (!group.clues.some(speaksOfName)) return { places: group.places, match, score, doubt };
-    const isCovered = coverageOf(match.senses);
-    return splitByScore(group.places, (item) => leastSpare(names[item], isCovered)).map(
-      ([spare, places]) => ({ places, match, score: score + spare, doubt }),
-    );
+    return splitBySpare(catalogue.words(), group, match).map(([spare, places]) => ({
+      places,
+      match,
+      score: score + spare,
+      doubt,
+    }));
   });
 }

@@ -4,7 +4,7 @@ import { isGlue } from '../glossary/phrases.js';
 import { isArabic, isDigits } from '../normalise.js';
 import { readingOf } from '../read/readQuery.js';
 import { withoutArticle } from '../wordForms.js';
-import { calledSo, COST, keysOfPhrase, placesOnLevel, senseOf, withWordsOf } from './senses.js';
+import { calledSo, COST, placesOnLevel, senseOf, withWordsOf } from './senses.js';
 
 const HIGHEST_FLOOR = 60;
 const NOTHING_TAKEN = { clues: [], taken: 0 };
@@ -24,9 +24,9 @@ function placesOnFloor(catalogue, { typed }, { words: [word], meaning }) {
 /** The places in the buildings that a phrase names; undefined if it names none. */
 function placesInBuilding(catalogue, { words }, { phrase, end }) {
   const index = catalogue.buildingWords();
-  const [{ text }] = phrase.words;
-  const mayBeBegun = end === words.length && !isDigits(text);
-  const buildings = calledSo(index, phrase) ?? (mayBeBegun ? index.withBeginning(text) : null);
+  const [word] = phrase.words;
+  const mayBeBegun = end === words.length && !isDigits(word.text);
+  const buildings = calledSo(index, phrase) ?? (mayBeBegun ? index.withBeginning(word) : null);
   return buildings === null ? undefined : catalogue.inBuildings(buildings);
 }
 
@@ -46,7 +46,7 @@ function pairClues(catalogue, query, marker, which) {
   const [start, end] = [Math.min(marker.start, which.start), Math.max(marker.end, which.end)];
   const cost = marker.cost + which.cost;
   const reading = readingOf(phrase, start, end, cost, marker.isGuess || which.isGuess);
-  const keys = keysOfPhrase(marker.phrase).concat(keysOfPhrase(which.phrase));
+  const keys = marker.phrase.keys.concat(which.phrase.keys);
   const index = catalogue.words();
   const named = isFloor
     ? withWordsOf(index, phrase)

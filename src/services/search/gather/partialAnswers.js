@@ -3,7 +3,7 @@ import { TELLING } from '../catalogue/WordIndex.js';
 import { isDefined } from '../glossary/lexicon.js';
 import { isArabic } from '../normalise.js';
 import { matchOfClues } from '../rank/match.js';
-import { coverageOf, spareIn } from '../rank/nameFit.js';
+import { lettersCovered, spareIn } from '../rank/nameFit.js';
 import { statementsOf } from '../read/statements.js';
 import { lettersIn } from '../wordForms.js';
 import { doubtOf, splitByScore } from './fullAnswers.js';
@@ -91,9 +91,9 @@ const changesWhatIsAsked = ({ phrase: { meaning }, mask }, answered) =>
   (meaning.quality !== undefined && meaning.topics.length === 0) ||
   (mask & answered) !== 0;
 
-function meets(demand, name, spare, isCovered) {
+function meets(demand, name, spare, match) {
   if (spare === Infinity) return false;
-  if (demand === 'mark') return spare < TELLING || isCovered(markOf(name) ?? name.tokens[0]);
+  if (demand === 'mark') return spare < TELLING || lettersCovered(match, markOf(name) ?? name.tokens[0]) > 0;
   return spare < TELLING && (demand === 'whole' || !name.tokens.some((token) => token.isKindWord));
 }
 
@@ -142,11 +142,10 @@ export function partialAnswers(catalogue, query, allClues, among) {
       doubt: doubt + doubtOf(group.clues),
     });
     if (demand === 'nothing' && !hasRole(group.clues, 'name')) return candidate(0, group.places);
-    const isCovered = coverageOf(match.senses);
     const spareOf = (name) => {
-      const spare = spareIn(name, isCovered);
+      const spare = spareIn(name, match);
       if (demand === 'nothing') return Math.min(spare, TELLING * name.size);
-      return meets(demand, name, spare, isCovered) ? spare : Infinity;
+      return meets(demand, name, spare, match) ? spare : Infinity;
     };
     return splitByScore(group.places, (item) =>
       Math.min(...names[item].filter(({ tokens }) => tokens.length > 0).map(spareOf)),

@@ -2,7 +2,6 @@ import { intersection, intersectionOf, union } from '../bitSet.js';
 import { isGlue, phrasesIn } from '../glossary/phrases.js';
 import { isArabic } from '../normalise.js';
 import { remember } from '../remember.js';
-import { beginningsOf } from '../wordForms.js';
 
 /**
  * @typedef Sense One way in which places answer a phrase.
@@ -58,8 +57,6 @@ export const withWordsOf = (index, { words }) =>
 export const calledSo = (index, phrase) =>
   union(withWordsOf(index, phrase), index.withAnyKey(phrase.meaning.topics));
 
-export const keysOfPhrase = ({ words, keys }) => keys.concat(...words.map(({ forms }) => forms));
-
 /** The places of a phrase's kind, and of its audience where it names one too: "ladies room". */
 export const placesOfKind = ({ ofKind, ofQuality }, { kind, quality }) =>
   quality ? intersection(ofKind(kind), ofQuality(quality)) : ofKind(kind);
@@ -69,16 +66,15 @@ export const placesOnLevel = ({ onLevel, onFloor }, level) =>
   union(onFloor(String(level)), onLevel(level));
 
 function directSenses(catalogue, phrase) {
-  const { meaning } = phrase;
+  const { meaning, keys } = phrase;
   const index = catalogue.words();
-  const keys = keysOfPhrase(phrase);
   const senses = [];
   const add = (places, cost, role) => places && senses.push(senseOf(places, cost, role, keys));
   const own = withWordsOf(index, phrase);
   const synonyms = index.withAnyKey(meaning.topics);
 
   if (meaning.number !== undefined) {
-    add(index.withAnyKey(phrase.keys), COST.same, 'number');
+    add(index.withAnyKey(phrase.meaningKeys), COST.same, 'number');
     add(index.withAnyKey([String(meaning.number)]), COST.synonym, 'codeNumber');
     return senses;
   }
@@ -93,7 +89,7 @@ function directSenses(catalogue, phrase) {
     add(ofKind, isAnyAsGood ? COST.same : COST.synonym, 'kind');
     // A name that only mentions the kind, like أمين المعامل, says little.
     add(union(own, synonyms), COST.mentioned, 'name');
-    if (!meaning.quality) add(index.withAnyKey(phrase.keys), COST.kindMentioned, 'name');
+    if (!meaning.quality) add(index.withAnyKey(phrase.meaningKeys), COST.kindMentioned, 'name');
     return senses;
   }
   if (meaning.quality) add(catalogue.ofQuality(meaning.quality), COST.same, 'trait');
@@ -142,13 +138,11 @@ export const createSenses = (catalogue) =>
   remember(PHRASES_REMEMBERED, (phrase) => allSenses(catalogue, phrase));
 
 /** The senses of a word that may be the beginning of a longer one. */
-export function begunSenses(catalogue, { text, alone }, cost) {
-  const begun = catalogue.words().withBeginning(text);
-  const isNumber = alone.meaning.number !== undefined;
-  const senses = begun
-    ? [senseOf(begun, cost, isNumber ? 'number' : 'name', NONE, beginningsOf(text))]
-    : [];
-  const inside = !isNumber && catalogue.inBuildings(catalogue.buildingWords().withBeginning(text));
+export function begunSenses(catalogue, word, cost) {
+  const begun = catalogue.words().withBeginning(word);
+  const isNumber = word.alone.meaning.number !== undefined;
+  const senses = begun ? [senseOf(begun, cost, isNumber ? 'number' : 'name', NONE, word.beginnings)] : [];
+  const inside = !isNumber && catalogue.inBuildings(catalogue.buildingWords().withBeginning(word));
   if (inside) senses.push(senseOf(inside, COST.building + COST.near, 'building'));
   return senses;
 }

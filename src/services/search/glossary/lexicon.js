@@ -1,6 +1,6 @@
 import { isArabic, isDigits, normalise } from '../normalise.js';
 import { remember, once } from '../remember.js';
-import { formsOf, spokenWordsOf, stemOf, withoutArticle } from '../wordForms.js';
+import { beginningsOf, formsOf, spokenWordsOf, stemOf, withoutArticle } from '../wordForms.js';
 import { CAMPUS_LIFE } from './campusLife.js';
 import { ENGINEERING } from './engineering.js';
 import { GRAMMAR } from './grammar.js';
@@ -125,11 +125,15 @@ export const isDefined = (meaning) =>
   (meaning.kind ?? meaning.quality ?? meaning.number ?? meaning.level ?? meaning.grammar) !==
     undefined;
 
+export const kindKeyOf = ({ category, type }) => `#${category ?? type}`;
+
+export const qualityKeyOf = ({ value }) => `#${value}`;
+
 /** What a name that says the same as `meaning` is filed under. No typed word begins like these. */
-export function keysOf({ kind, quality, number, topics }) {
+function keysOf({ kind, quality, number, topics }) {
   const keys = topics.slice();
-  if (kind) keys.push(`#${kind.category ?? kind.type}`);
-  if (quality) keys.push(`#${quality.value}`);
+  if (kind) keys.push(kindKeyOf(kind));
+  if (quality) keys.push(qualityKeyOf(quality));
   if (number !== undefined) keys.push(`#=${number}`);
   return keys;
 }
@@ -138,23 +142,30 @@ export function keysOf({ kind, quality, number, topics }) {
  * @typedef Phrase A word, or a run of words that the glossary knows as one.
  * @property {Word[]} words
  * @property {Meaning} meaning
- * @property {string[]} keys The keys of its meaning.
+ * @property {string[]} meaningKeys
+ * @property {string[]} keys Those, and the forms of its words.
  *
  * @typedef Word
  * @property {string} text Normalised.
  * @property {string} stem
  * @property {string[]} forms The spellings under which it is looked up.
+ * @property {string[]} beginnings What it may begin, while it is being typed.
  * @property {Phrase} alone
  */
 
-export const phraseOf = (words, meaning) => ({ words, meaning, keys: keysOf(meaning) });
+export function phraseOf(words, meaning) {
+  const meaningKeys = meaning === NO_MEANING ? NONE : keysOf(meaning);
+  let keys = meaningKeys;
+  for (let i = 0; i < words.length; i++) keys = keys.concat(words[i].forms);
+  return { words, meaning, meaningKeys, keys };
+}
 
 const WORDS_REMEMBERED = 30_000;
 
 /** @type {(text: string) => Word} Names and queries share most words, so each is analysed once. */
 export const wordFor = remember(WORDS_REMEMBERED, (text) => {
   const stem = stemOf(text);
-  const word = { text, stem, forms: formsOf(text, stem), alone: null };
+  const word = { text, stem, forms: formsOf(text, stem), beginnings: beginningsOf(text), alone: null };
   const meaning = isDigits(text) ? numberMeaning(Number(text)) : lexicon().byStems.get(stem);
   word.alone = phraseOf([word], meaning ?? NO_MEANING);
   return word;

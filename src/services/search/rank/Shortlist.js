@@ -1,4 +1,4 @@
-import { drop, intersection, membersOf } from '../bitSet.js';
+import { difference, intersection, membersOf } from '../bitSet.js';
 
 const MAX_RESULTS = 50;
 
@@ -7,7 +7,7 @@ export class Shortlist {
   /** @param allowed The set of places that may be listed. @param [costTo] Breaks ties. */
   constructor(places, allowed, costTo) {
     this.places = places;
-    this.unlisted = allowed && allowed.slice();
+    this.unlisted = allowed;
     this.costTo = costTo;
     this.results = [];
     /** Whether a match had to be left out. */
@@ -18,16 +18,15 @@ export class Shortlist {
   add(set, match) {
     const candidates = intersection(set, this.unlisted);
     if (candidates === null) return this.hasMore;
-    const { results, places, unlisted } = this;
-    const room = MAX_RESULTS - results.length;
-    const chosen = this.costTo
-      ? this.nearest(candidates, room + 1)
-      : membersOf(candidates, room + 1);
-    this.hasMore = chosen.length > room;
-    for (let i = 0, count = Math.min(room, chosen.length); i < count; i++) {
-      if (!this.hasMore) drop(unlisted, chosen[i]);
-      results.push({ place: places[chosen[i]], match });
+    const { results, places } = this;
+    const listed = results.length;
+    const room = MAX_RESULTS - listed;
+    const chosen = this.costTo ? this.nearest(candidates, room + 1) : membersOf(candidates, room + 1);
+    for (let at = 0, count = Math.min(room, chosen.length); at < count; at++) {
+      results[listed + at] = { place: places[chosen[at]], match };
     }
+    this.hasMore = chosen.length > room;
+    if (!this.hasMore) this.unlisted = difference(this.unlisted, candidates);
     return this.hasMore;
   }
 

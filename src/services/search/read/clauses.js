@@ -9,20 +9,22 @@ const BEFORE_A_ROOM = /^(?:room|rm|no|in|at|to)$/;
 
 const HOUR = '\\d{1,2}(?:[:.]\\d\\d)?';
 const TIME_OF_DAY = "(?:[ap]m\\b|o'clock|صباحا|مساء|ظهرا|الصبح|الظهر|العصر)";
+
+/** Days and hours that are said with a number word: الاثنين, الساعة عشرة. */
+export const SPOKEN_TIME = 'ال(?:ا?حد|ا[ثت]نين|تلات|اربع|ساعه [ء-ي]+)';
+
 const NOT_A_PLACE = new RegExp(
   [
-    `(?:ال)?ساعه ?(?:${HOUR}|[ء-ي]+ (?:ونص|وربع|وتلت))(?: ?- ?${HOUR})?(?: ?[صم](?![ء-ي]))?`,
+    `(?:ال)?ساعه ?${HOUR}(?: ?- ?${HOUR})?(?: ?[صم](?![ء-ي]))?`,
     `\\b(?:${HOUR} ?- ?)?${HOUR} ?${TIME_OF_DAY}`,
     '\\b\\d{1,2}[:h]\\d\\d\\b(?::\\d\\d)?(?: ?[صم](?![ء-ي]))?',
     '\\bat \\d{1,2}(?![\\d./-])',
     '\\b\\d{1,4}[/-]\\d{1,2}[/-]\\d{4}\\b|\\b\\d{4}[/-]\\d\\d?[/-]\\d\\d?\\b|يوم \\d[\\d/-]*',
-    // The days that are named by a number.
-    '(?:^| )ال(?:ا?حد|ا[ثت]نين|تلات|اربع)(?![ء-ي])',
+    `(?:^| )(?:${SPOKEN_TIME})(?![ء-ي])`,
   ].join('|'),
   'g',
 );
 const PUNCTUATION = /[,،;؛:|()[\]!?؟]| -+ |\. /;
-const MAY_HAVE_CLAUSES = /[^a-z ء-ي]|ال(?:ا?حد|ا[ثت]نين|تلات|اربع)/;
 
 function withoutCourseCodes({ codes }, text) {
   return text.replace(COURSE_CODE, (code, joined, spaced) => {
@@ -36,8 +38,7 @@ function withoutCourseCodes({ codes }, text) {
 }
 
 /** The normalised stretches of a query between its punctuation, times, days and course codes. */
-export function clausesOf(catalogue, text, typed) {
-  if (!MAY_HAVE_CLAUSES.test(typed) && !text.includes('\n')) return [typed];
+export function clausesOf(catalogue, text) {
   return normalise(withoutCourseCodes(catalogue, text).replace(/[\n\t]/g, ', '))
     .replace(NOT_A_PLACE, ',')
     .split(PUNCTUATION);

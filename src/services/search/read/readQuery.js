@@ -1,8 +1,8 @@
 import { NO_MEANING, phraseOf, wordFor } from '../glossary/lexicon.js';
 import { phrasesOf } from '../glossary/phrases.js';
 import { isDigits, normalise, wordsOf } from '../normalise.js';
-import { spokenWordsOf } from '../wordForms.js';
-import { clausesOf } from './clauses.js';
+import { JOINED_NAME, spokenWordsOf } from '../wordForms.js';
+import { clausesOf, SPOKEN_TIME } from './clauses.js';
 
 /**
  * @typedef Reading One way to understand some neighbouring words of a query.
@@ -17,6 +17,9 @@ import { clausesOf } from './clauses.js';
 // One bit each.
 const MOST_WORDS = 30;
 const UNSAID = ['glue', 'destination', 'location', 'landmark'];
+const ONE_SCRIPT = /^ *(?:[A-Za-z][A-Za-z ]*|[ء-غف-ي][ء-غف-ي ]*)$/;
+const NEEDS_CUTTING = new RegExp(`${JOINED_NAME.source}|${SPOKEN_TIME}`);
+const NONE = [];
 const PERHAPS_A_NAME = { ...NO_MEANING, grammar: 'chat' };
 
 /** @returns {Reading} */
@@ -33,17 +36,30 @@ export const readingOf = (phrase, start, end, cost = 0, isGuess = false) => ({
 export const goesUnsaid = ({ meaning }) =>
   meaning.grammar !== undefined && UNSAID.includes(meaning.grammar);
 
+/** A bit for each word of a phrase that wants an answer. */
+const saidIn = ({ words }) =>
+  words.reduce((bits, word, at) => (goesUnsaid(word.alone) ? bits : bits | (1 << at)), 0);
+
 function wordsIn(clauses) {
+  const all = clauses.map((clause) => spokenWordsOf(clause).map(wordFor));
+  const isTooLong = all.flat().length > MOST_WORDS;
   const words = [];
   const clauseStarts = [];
-  const all = clauses.map((clause) => spokenWordsOf(clause).map(wordFor));
-  const isTooLong =
-    clauses.length > 1 ? all.flat().length > MOST_WORDS : all[0].length > MOST_WORDS;
   for (const own of all) {
     clauseStarts.push(words.length);
     words.push(...(isTooLong ? own.filter(({ alone }) => !alone.meaning.grammar) : own));
   }
-  return { words: isTooLong ? words.slice(0, MOST_WORDS) : words, clauseStarts };
+  return { words: words.slice(0, MOST_WORDS), clauseStarts };
+}
+
+function cutIntoWords(catalogue, text, typed) {
+  // Most queries are a few plain words of one script.
+  if (typed.length <= MOST_WORDS && ONE_SCRIPT.test(text) && !NEEDS_CUTTING.test(typed)) {
+    const plainWords = typed.split(' ');
+    return { plainWords, hasDigits: false, words: plainWords.map(wordFor), clauseStarts: NONE };
+  }
+  const plainWords = wordsOf(typed);
+  return { plainWords, hasDigits: plainWords.some(isDigits), ...wordsIn(clausesOf(catalogue, text)) };
 }
 
 /** The a of "101 a" may be a code's letter, and a last "the" the beginning of "theatre". */
@@ -63,20 +79,21 @@ function mayBeMeant(words, position) {
  */
 export function readQuery(catalogue, text) {
   const typed = normalise(text);
-  const { words, clauseStarts } = wordsIn(clausesOf(catalogue, text, typed));
+  const { plainWords, hasDigits, words, clauseStarts } = cutIntoWords(catalogue, text, typed);
   const readings = [];
   let required = 0;
   let start = 0;
-  for (let phrase of phrasesOf(words)) {
+  const phrases = phrasesOf(words);
+  for (let i = 0; i < phrases.length; i++) {
+    let phrase = phrases[i];
     const end = start + phrase.words.length;
     if (goesUnsaid(phrase) && end === start + 1 && mayBeMeant(words, start)) {
       phrase = phraseOf(phrase.words, PERHAPS_A_NAME);
     }
-    readings.push(readingOf(phrase, start, end));
-    for (let at = start; at < end && !goesUnsaid(phrase); at++) {
-      if (end === start + 1 || !goesUnsaid(words[at].alone)) required |= 1 << at;
-    }
+    const reading = readingOf(phrase, start, end);
+    readings.push(reading);
+    if (!goesUnsaid(phrase)) required |= end === start + 1 ? reading.mask : saidIn(phrase) << start;
     start = end;
   }
-  return { text, typed, plainWords: wordsOf(typed), words, readings, required, clauseStarts };
+  return { text, typed, plainWords, hasDigits, words, readings, required, clauseStarts };
 }

@@ -4,27 +4,29 @@ import { isDigits } from '../../normalise.js';
 import { readingOf } from '../readQuery.js';
 import { GUESS_COST, isKnown } from './respellings.js';
 
-/** What each word may have been meant as: `{ word, end, cost }`, the typed word first. */
+/** What each word may have been meant as, to begin with: `{ word, end, cost }` for itself. */
+const asTyped = (words) => words.map((word, i) => [{ word, end: i + 1, cost: 0 }]);
+
+// Words of the glossary stand: السابع is never الرابع.
+const openPositions = (readings) =>
+  readings.filter(({ phrase }) => !isDefined(phrase.meaning)).map(({ start }) => start);
+
+const whereIn = ({ length }, i) => ({ isLast: i === length - 1, isAlone: length === 1 });
+
 function optionsOf(catalogue, { words, readings }) {
-  const options = words.map((word, i) => [{ word, end: i + 1, cost: 0 }]);
-  // Words of the glossary stand: السابع is never الرابع.
-  const open = readings
-    .filter(({ phrase }) => !isDefined(phrase.meaning))
-    .map(({ start }) => start);
+  const options = asTyped(words);
+  const open = openPositions(readings);
   const unknown = open.filter((i) => !isKnown(catalogue, words[i]));
   const add = (start, end, respellings, extraCost) =>
-    respellings.forEach(({ word, cost }) =>
-      options[start].push({ word, end, cost: cost + extraCost }),
-    );
+    respellings.forEach(({ word, cost }) => options[start].push({ word, end, cost: cost + extraCost }));
 
   // A slip can also make another word of the campus.
   for (const i of unknown.length > 0 ? unknown : open) {
-    const where = { isLast: i === words.length - 1, isAlone: words.length === 1 };
-    add(i, i + 1, catalogue.respell(words[i].text, where), 0);
+    add(i, i + 1, catalogue.respell(words[i].text, whereIn(words, i)), 0);
   }
   // A name may spell a word of the glossary in the other script: موديل for "model".
   words.forEach((word, i) => {
-    const isAnswered = catalogue.words().withAnyKey(word.alone.keys.concat(word.forms)) !== null;
+    const isAnswered = catalogue.words().withAnyKey(word.alone.keys) !== null;
     const mayBeName = !word.alone.meaning.grammar || words.length === 1;
     if (open.includes(i) || isAnswered || !mayBeName) return;
     add(i, i + 1, catalogue.respellAsNamed(word.text), 0);
@@ -43,10 +45,9 @@ function optionsOf(catalogue, { words, readings }) {
   return options;
 }
 
-/** @returns {Reading[]} What a query that found nothing may have meant, beyond what it says. */
-export function guessedReadings(catalogue, query) {
+/** The readings of the options that were not typed. */
+function readingsOf(options) {
   const { byStems } = lexicon();
-  const options = optionsOf(catalogue, query);
   const readings = [];
 
   // Guessed words make phrases as typed ones do: sho2on el tolab is شؤون الطلاب.
@@ -73,4 +74,20 @@ export function guessedReadings(catalogue, query) {
     }),
   );
   return readings;
+}
+
+/** @returns {Reading[]} What a query that found nothing may have meant, beyond what it says. */
+export const guessedReadings = (catalogue, query) => readingsOf(optionsOf(catalogue, query));
+
+/** @returns {Reading[]} The words of names that a query's one unknown word is a slip away from. */
+export function slipReadings(catalogue, { words, readings }) {
+  const isBegun = (i) => i === words.length - 1 && catalogue.words().withBeginning(words[i]) !== null;
+  const unknown = openPositions(readings).filter((i) => !isKnown(catalogue, words[i]) && !isBegun(i));
+  if (unknown.length !== 1) return [];
+  const [at] = unknown;
+  const options = asTyped(words);
+  for (const { word, cost } of catalogue.respellAsSlip(words[at].text, whereIn(words, at))) {
+    options[at].push({ word, end: at + 1, cost });
+  }
+  return readingsOf(options);
 }

@@ -25,8 +25,8 @@ const COST_OF_A_STRANGE_SOUND = 0.3;
 const CLOSE_SOUND = 2.5;
 const MOST_EXTRA_COST = 3;
 const MOST_RESPELLINGS = 8;
-// So long a word is no slip away from one of its own script by chance.
-const SURELY_A_TYPO_FROM = 7;
+// So long a word is not near to another by chance.
+const LONG_WORD = 7;
 // The earlier words of a query are guessed at again on each keystroke.
 const WORDS_REMEMBERED = 24;
 
@@ -81,6 +81,7 @@ const asName = (word) => ({ ...word, alone: phraseOf([word], NO_MEANING) });
 /**
  * Makes the functions that give the words which a typed word may stand for, as `{ word, cost }`:
  * - `respell(text, { isLast, isAlone })` by every means, among the campus's words and the glossary's;
+ * - `respellAsSlip(text, { isLast, isAlone })` by one slip, among the campus's words;
  * - `respellBySound(text)` by sound alone;
  * - `respellAsNamed(text)` by a close sound, among the campus's words.
  */
@@ -110,15 +111,15 @@ export function createRespeller(catalogue) {
     });
   }
 
-  function inOwnScript(text, where) {
+  function inOwnScript(text, where, among, mostEdits) {
     const bare = withoutArticle(text);
-    const alike = spellers().flatMap((speller) => [
+    const alike = among.flatMap((speller) => [
       ...speller.withKeyOf(bare, earKeysOf).map((one) => guessOf(one, GUESS_COST.ear)),
       ...speller.withKeyOf(bare, familyKeysOf).map((one) => guessOf(one, GUESS_COST.family)),
-      ...typosOf(text, where, speller).flatMap(({ spelling, edits, isWhole }) => {
+      ...typosOf(text, where, speller, mostEdits).flatMap(({ spelling, edits, isWhole }) => {
         const guess = guessOf(spelling, edits * GUESS_COST.typo + (isWhole ? 0 : 1));
         // The glossary is large, and some word in it is near to any other.
-        const isPlain = isWhole && (spelling[0] === bare[0] || bare.length >= SURELY_A_TYPO_FROM);
+        const isPlain = isWhole && (spelling[0] === bare[0] || bare.length >= LONG_WORD);
         return isPlain || guess.isNamed || guess.word.alone.meaning.kind ? guess : [];
       }),
     ]);
@@ -128,20 +129,23 @@ export function createRespeller(catalogue) {
       .concat(alike.filter((guess) => !isPassedOver(guess)));
   }
 
-  const respell = remember(WORDS_REMEMBERED, (asked) => {
-    const text = asked.slice(2);
-    const where = { isLast: asked[0] === '1', isAlone: asked[1] === '1' };
-    const guesses = inOwnScript(text, where);
-    const isSettled =
-      withoutArticle(text).length >= SURELY_A_TYPO_FROM - 2 &&
-      guesses.some(({ cost, isNamed }) => isNamed && cost <= GUESS_COST.typo + 1) &&
-      text.length >= SURELY_A_TYPO_FROM;
-    const all = isSettled ? guesses : guesses.concat(bySound(text, spellers(), where));
-    return shortlistOf(text, where.isAlone ? all.filter((guess) => standsAlone(text, guess)) : all);
-  });
+  /** Remembers a way to respell, by the word and where it stands. */
+  function remembered(respell) {
+    const byKey = remember(WORDS_REMEMBERED, (key) => {
+      const [text, where] = [key.slice(2), { isLast: key[0] === '1', isAlone: key[1] === '1' }];
+      const guesses = respell(text, where);
+      return shortlistOf(text, where.isAlone ? guesses.filter((one) => standsAlone(text, one)) : guesses);
+    });
+    return (text, { isLast, isAlone }) => byKey(`${+isLast}${+isAlone}${text}`);
+  }
 
   return {
-    respell: (text, { isLast, isAlone }) => respell(`${+isLast}${+isAlone}${text}`),
+    respell: remembered((text, where) =>
+      inOwnScript(text, where, spellers(), 2).concat(bySound(text, spellers(), where)),
+    ),
+    respellAsSlip: remembered((text, where) =>
+      inOwnScript(text, where, [campusSpeller()], 1).filter(({ isNamed }) => isNamed),
+    ),
     respellBySound: remember(WORDS_REMEMBERED, (text) =>
       shortlistOf(text, bySound(text, spellers())),
     ),

@@ -48,7 +48,7 @@ function partsOf(catalogue, text, isLast, cutsLeft = 2) {
     const isArticle = /^(?:al|el)$/.test(head);
     if ((head.length < MIN_PART && !isArticle) || !isKnown(catalogue, wordFor(head))) continue;
     const ends =
-      isKnown(catalogue, wordFor(tail)) || (isLast && catalogue.words().withBeginning(tail));
+      isKnown(catalogue, wordFor(tail)) || (isLast && catalogue.words().withBeginning(wordFor(tail)));
     if (ends && tail.length >= MIN_PART) return [head, tail];
     const rest = cutsLeft > 1 && partsOf(catalogue, tail, isLast, cutsLeft - 1);
     if (rest) return [head, ...rest];

@@ -33,16 +33,16 @@ function countEdits(typed, i, term, j, limit, isOpen) {
  * The words of a speller that a word may be a mistyping of, as `{ spelling, edits, isWhole }`. The
  * article is set aside, but counts towards the word's length.
  */
-export function typosOf(typed, { isLast, isAlone }, speller) {
+export function typosOf(typed, { isLast, isAlone }, speller, mostEdits) {
   const bare = withoutArticle(typed);
   // ممل الشبكات: three letters may be what is left of four, if other words back the guess.
   const isRemnant = typed.length === 3 && !isAlone;
-  const limit = isRemnant ? 1 : Math.min(typosAllowedIn(typed), bare.length > 4 ? 2 : 1);
+  const limit = isRemnant ? 1 : Math.min(typosAllowedIn(typed), bare.length > 4 ? mostEdits : 1);
   if (limit === 0 || bare.length < 3) return [];
   const leastSurplus = isRemnant ? 1 : -limit;
   // Four letters with one wrong begin too many words, unless the first is right and others back them.
   const isShort = bare.length === 4;
-  const openLimit = isLast && !(isShort && isAlone) ? typosAllowedIn(bare) : 0;
+  const openLimit = isLast && !(isShort && isAlone) ? Math.min(limit, typosAllowedIn(bare)) : 0;
 
   const typos = [];
   for (const spelling of speller.ofScript(bare).withMostLetters(bare, limit)) {
