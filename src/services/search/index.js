@@ -1,6 +1,6 @@
 import { createCatalogue } from './catalogue/catalogue.js';
 import { gatherCandidates } from './gather/candidates.js';
-import { createSenses } from './gather/senses.js';
+import { createEvidence } from './gather/evidence.js';
 import { listTiers } from './gather/tiers.js';
 import { cutToLimit } from './normalise.js';
 import { CATEGORY_MATCH } from './rank/match.js';
@@ -16,7 +16,7 @@ import { readQuery } from './read/readQuery.js';
  */
 export function createSearch(campus) {
   const catalogue = createCatalogue(campus);
-  Object.assign(catalogue, createRespeller(catalogue), { sensesOf: createSenses(catalogue) });
+  Object.assign(catalogue, createRespeller(catalogue), { evidenceOf: createEvidence(catalogue) });
 
   function find(text, category, options) {
     const allowed = category ? catalogue.inCategory(category) : catalogue.everyPlace;

@@ -95,7 +95,7 @@ export class WordIndex {
     let size = 0;
     for (const phrase of phrasesIn(text)) {
       const { words, meaning } = phrase;
-      const isPlain = words[0].alone === phrase && meaning.grammar !== 'chat';
+      const isPlain = meaning.grammar !== 'chat' && (words[0].alone === phrase || meaning.number === undefined);
       const id = isPlain ? phrase : `${tokens.length === 0} ${words.map((word) => word.text)}`;
       let own = this.tokensByPhrase.get(id);
       if (own === undefined) {

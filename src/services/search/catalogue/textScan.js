@@ -1,8 +1,10 @@
 import { setOf } from '../bitSet.js';
-import { once } from '../remember.js';
+import { remember } from '../remember.js';
 import { lowerBound } from './TermTable.js';
 
 const LETTER = /[a-z\u00C0-\u05FF\u0621-\u06D3]/;
+const ARABIC = /[ء-ي]/;
+const OTHER = /[^ء-ي ]/;
 const DIGIT = /\d/;
 const AFTER_ARTICLE = /(?:^|[^ء-ي])(?:[وب]?ال|و?لل|و)$/;
 const NONE = [];
@@ -12,9 +14,9 @@ const LONGEST_ARTICLE = 4;
 const joins = (one, other) =>
   one !== ' ' && one !== '\n' && (DIGIT.test(other) ? DIGIT : LETTER).test(one);
 
-// One long string lets the engine's own indexOf do the scanning.
-function join(texts) {
-  const lines = texts.map((own) => own.join('\n'));
+// One long string lets the engine's own indexOf do the scanning. It holds the texts of one script.
+function join(texts, script) {
+  const lines = texts.map((own) => own.filter((text) => script.test(text)).join('\n'));
   const ends = new Int32Array(lines.length);
   let length = 1;
   lines.forEach((line, item) => (ends[item] = length += line.length + 1));
@@ -26,10 +28,10 @@ function join(texts) {
  * sets: as whole words, from the beginning of a word, and anywhere.
  */
 export function createTextScan(texts) {
-  const joined = once(() => join(texts));
+  const joined = remember(Infinity, (script) => join(texts, script));
 
   return (part, among) => {
-    const { text, ends } = joined();
+    const { text, ends } = joined(ARABIC.test(part) ? ARABIC : OTHER);
     let at = among === null ? -1 : text.indexOf(part);
     if (at < 0) return NONE;
     const [first, last] = [part[0], part[part.length - 1]];

@@ -3,13 +3,12 @@ import { guessedReadings, slipReadings } from '../read/guess/readings.js';
 import { rewritingsOf } from '../read/guess/rewritings.js';
 import { readQuery } from '../read/readQuery.js';
 import { lettersIn } from '../wordForms.js';
-import { cluesOf } from './clues.js';
 import { fullAnswers } from './fullAnswers.js';
 import { partialAnswers } from './partialAnswers.js';
 
 // Less than a typo: with one slip to choose from, guesses that need two are not shown.
 const MOST_EXTRA_DOUBT = 2.5;
-const MIN_LETTERS_OF_A_SURE_SLIP = 6;
+const SURE_SLIP_LETTERS = { backed: 6, alone: 8 };
 
 /** Leaves out the candidates that take much more guessing than the best one. */
 function likeliest(candidates) {
@@ -22,23 +21,24 @@ function likeliest(candidates) {
   );
 }
 
-/** The clues of a query's words, of what its last word may become, and of any `guesses`. */
-const cluesWith = (catalogue, query, guesses = []) =>
-  cluesOf(catalogue, query, query.readings.concat(completedReadings(query), guesses));
+/** The evidence of a query's words, of what its last word may become, and of any `guesses`. */
+const evidenceWith = (catalogue, query, guesses = []) =>
+  catalogue.evidenceOf(query, query.readings.concat(completedReadings(query), guesses));
 
 const withGuesses = (catalogue, query) =>
-  cluesWith(catalogue, query, guessedReadings(catalogue, query));
+  evidenceWith(catalogue, query, guessedReadings(catalogue, query));
 
 /**
  * What one slip in a word of a name finds, if the query is too long to find that by chance. Most
  * misses are such, and they need neither the glossary's spellings nor sounds.
  */
 function plainSlips(catalogue, query, among) {
-  const letters = query.words.reduce((sum, { text, alone }) => sum + (alone.meaning.kind ? 0 : lettersIn(text)), 0);
-  if (letters < MIN_LETTERS_OF_A_SURE_SLIP) return [];
+  const said = query.words.filter(({ alone }) => !alone.meaning.grammar);
+  const letters = said.reduce((sum, { text, alone }) => sum + (alone.meaning.kind ? 0 : lettersIn(text)), 0);
+  if (letters < (said.length > 1 ? SURE_SLIP_LETTERS.backed : SURE_SLIP_LETTERS.alone)) return [];
   const slips = slipReadings(catalogue, query);
   if (slips.length === 0) return [];
-  return likeliest(fullAnswers(catalogue, query, cluesWith(catalogue, query, slips), among));
+  return likeliest(fullAnswers(catalogue, query, evidenceWith(catalogue, query, slips), among));
 }
 
 /**
@@ -48,32 +48,32 @@ function plainSlips(catalogue, query, among) {
  */
 export function gatherCandidates(catalogue, query, { unlisted, results }) {
   if (results.length > 0) {
-    return fullAnswers(catalogue, query, cluesOf(catalogue, query, query.readings), unlisted);
+    return fullAnswers(catalogue, query, catalogue.evidenceOf(query, query.readings), unlisted);
   }
-  const clues = cluesWith(catalogue, query);
-  const sure = fullAnswers(catalogue, query, clues, unlisted);
+  const evidence = evidenceWith(catalogue, query);
+  const sure = fullAnswers(catalogue, query, evidence, unlisted);
   if (sure.length > 0) return sure;
 
   const inPart = (some) => likeliest(partialAnswers(catalogue, query, some, unlisted));
-  const coded = clues.some(({ sense }) => sense.role === 'code') ? inPart(clues) : [];
+  const coded = evidence.some(({ senses }) => senses[0].role === 'code') ? inPart(evidence) : [];
   if (coded.length > 0) return coded;
 
   const slipped = plainSlips(catalogue, query, unlisted);
   if (slipped.length > 0) return slipped;
 
-  const guessedClues = withGuesses(catalogue, query);
+  const guessed = withGuesses(catalogue, query);
   const rewritten = rewritingsOf(catalogue, query).map((rewriting) => ({
     rewriting,
     other: readQuery(catalogue, rewriting.text),
   }));
-  const guesses = fullAnswers(catalogue, query, guessedClues, unlisted).concat(
+  const guesses = fullAnswers(catalogue, query, guessed, unlisted).concat(
     ...rewritten.map(({ rewriting, other }) =>
-      fullAnswers(catalogue, other, cluesWith(catalogue, other), unlisted, rewriting),
+      fullAnswers(catalogue, other, evidenceWith(catalogue, other), unlisted, rewriting),
     ),
   );
   if (guesses.length > 0) return likeliest(guesses);
 
-  const partial = inPart(guessedClues);
+  const partial = inPart(guessed);
   if (partial.length > 0) return partial;
 
   return likeliest(

@@ -10,8 +10,7 @@ const MOST_PARTS = 4;
 const MIN_LONE_DIGITS = 3;
 
 /** The clues of the whole codes that stand anywhere in a query. */
-export function codeClues({ codes }, { words, hasDigits }) {
-  if (!hasDigits) return [];
+export function codeClues({ codes }, { words }) {
   const texts = words.map(({ text }) => text);
   const clues = [];
   for (let start = 0; start < words.length; start++) {

@@ -3,6 +3,7 @@ import { addTo } from '../catalogue/TermTable.js';
 import { TELLING } from '../catalogue/WordIndex.js';
 import { matchOfClues } from '../rank/match.js';
 import { leastSpare, speaksOfName } from '../rank/nameFit.js';
+import { cluesIn } from './evidence.js';
 import { groupByClues, placesAnsweringAll } from './groups.js';
 
 /**
@@ -46,8 +47,10 @@ export const doubtOf = (clues) => clues.reduce((sum, { reading }) => sum + readi
  * @param [rewriting] What it cost to turn the typed text into this query, and if that is a guess.
  * @returns {Candidate[]}
  */
-export function fullAnswers(catalogue, query, clues, among, rewriting) {
-  const groups = groupByClues(placesAnsweringAll(among, query, clues), query, clues);
+export function fullAnswers(catalogue, query, evidence, among, rewriting) {
+  const answering = placesAnsweringAll(among, query, evidence);
+  if (answering === null) return [];
+  const groups = groupByClues(answering, query, cluesIn(evidence));
   const handicap = rewriting?.cost ?? 0;
   return groups.flatMap((group) => {
     const isGuess = rewriting?.isGuess || group.clues.some(({ reading }) => reading.isGuess);

@@ -20,14 +20,15 @@ function priorityOf({ reading, sense }) {
   );
 }
 
-/** The members of `among` that have a clue for each required word. */
-export function placesAnsweringAll(among, { required }, clues) {
+/** The members of `among` for which there is evidence at each required word. */
+export function placesAnsweringAll(among, { required }, evidence) {
   let places = among;
-  for (let bits = required; bits !== 0 && places !== null; bits &= bits - 1) {
-    const word = bits & -bits;
+  // The last word is most often the one that nothing answers.
+  for (let word = 1 << (31 - Math.clz32(required)); word > 0 && places !== null; word >>= 1) {
+    if ((required & word) === 0) continue;
     let answering = null;
-    for (let i = 0; i < clues.length; i++) {
-      if ((clues[i].reading.mask & word) !== 0) answering = union(answering, clues[i].sense.places);
+    for (let i = 0; i < evidence.length; i++) {
+      if ((evidence[i].reading.mask & word) !== 0) answering = union(answering, evidence[i].places);
     }
     places = intersection(places, answering);
   }
@@ -42,7 +43,9 @@ export function placesAnsweringAll(among, { required }, clues) {
 export function groupByClues(places, { required }, clues) {
   if (places === null) return [];
   const groups = [{ places, clues: [], answered: 0, cost: 0 }];
-  for (const clue of clues.slice().sort((a, b) => priorityOf(a) - priorityOf(b))) {
+  const inOrder = clues.map((clue) => ({ clue, priority: priorityOf(clue) })).sort((a, b) => a.priority - b.priority);
+  for (let n = 0; n < inOrder.length; n++) {
+    const { clue } = inOrder[n];
     const { reading, sense } = clue;
     for (let i = 0, count = groups.length; i < count; i++) {
       const group = groups[i];
@@ -56,7 +59,9 @@ export function groupByClues(places, { required }, clues) {
         answered: group.answered | reading.mask,
         cost: group.cost + reading.cost + sense.cost,
       };
-      if (outside !== null) groups.push({ ...group, places: outside });
+      if (outside === null) continue;
+      group.places = outside;
+      groups.push(group);
     }
   }
   return groups.filter((group) => group.clues.some(saysSomething));

@@ -6,6 +6,7 @@ import { matchOfClues } from '../rank/match.js';
 import { lettersCovered, spareIn } from '../rank/nameFit.js';
 import { statementsOf } from '../read/statements.js';
 import { lettersIn } from '../wordForms.js';
+import { cluesIn } from './evidence.js';
 import { doubtOf, splitByScore } from './fullAnswers.js';
 import { groupByClues } from './groups.js';
 
@@ -122,9 +123,9 @@ const isShortBeginning = ({ sense, reading: { phrase } }) =>
   (isDefined(phrase.meaning) || lettersIn(phrase.words[0].text) < MIN_TELLING_LETTERS);
 
 /** @returns {Candidate[]} The members of `among` that a part of the query singles out. */
-export function partialAnswers(catalogue, query, allClues, among) {
+export function partialAnswers(catalogue, query, evidence, among) {
   const statements = statementsOf(query);
-  const clues = allClues.filter((clue) => !isShortBeginning(clue));
+  const clues = cluesIn(evidence).filter((clue) => !isShortBeginning(clue));
   const possible = unionOf(clues.filter(picksOut), ({ sense }) => sense.places);
   const { names } = catalogue.words();
 

@@ -1,7 +1,6 @@
 import { intersection, intersectionOf, union } from '../bitSet.js';
 import { isGlue, phrasesIn } from '../glossary/phrases.js';
 import { isArabic } from '../normalise.js';
-import { remember } from '../remember.js';
 
 /**
  * @typedef Sense One way in which places answer a phrase.
@@ -32,7 +31,6 @@ export const COST = {
 };
 
 const NONE = [];
-const PHRASES_REMEMBERED = 2000;
 
 /** @returns {Sense} */
 export const senseOf = (places, cost, role, keys = NONE, beginnings = NONE) => ({
@@ -114,7 +112,8 @@ const servingSenses = (catalogue, { meaning }) =>
       })),
   );
 
-function allSenses(catalogue, phrase) {
+/** Every way in which the campus answers a phrase. */
+export function sensesOf(catalogue, phrase) {
   const { meaning, words } = phrase;
   const senses = directSenses(catalogue, phrase);
   if (meaning.servedBy.length > 0) senses.push(...servingSenses(catalogue, phrase));
@@ -132,10 +131,6 @@ function allSenses(catalogue, phrase) {
   if (meaning.grammar) senses.push(senseOf(catalogue.everyPlace, COST.unanswered, 'unanswered'));
   return senses;
 }
-
-/** Makes `sensesOf(phrase)`, every way in which the campus answers a phrase. */
-export const createSenses = (catalogue) =>
-  remember(PHRASES_REMEMBERED, (phrase) => allSenses(catalogue, phrase));
 
 /** The senses of a word that may be the beginning of a longer one. */
 export function begunSenses(catalogue, word, cost) {

@@ -48,9 +48,10 @@ export const GRAMMAR = {
     هيكون، هتكون، هيبقى، هتبقى، سيكون، ستكون، يكون، تكون، سيعقد، ستعقد، يعقد، تعقد، تقام، سيقام، تم، اتنقل، اتنقلت،
     تعال، تعالى، تعالي، تعالوا، قابلني، نتقابل، هنتقابل، نلتقي، استناني، مستني، مستنيك، مستنيكم، ناطرك، أنتظرك،
     يرجى، برجاء، الرجاء، الحضور، التوجه، تنبيه، هام، تذكير، إعلان، أعمل، أسوي، أجيب، آخد، آخذ، أشتري، أطلع،
-    أقدم، أسأل، أستلم، أشوف، أقابل، أكلم، أقعد، أجلس، أدخل، شوية، دكتور، دكتورة، بروف، أستاذ، أستاذة، مهندس،
+    أقدم، أسأل، أستلم، أشوف، أقابل، أكلم، أقعد، أجلس، أدخل، شوية، الدكتور، الدكتورة، الأستاذ، المهندس، الساعة، الموعد،
+    الميعاد، الطريق، الجاية، القادمة، دكتور، دكتورة، بروف، أستاذ، أستاذة، مهندس،
     مهندسة، باشمهندس، i, im, me, my, we, us, our, you, your, u, he, she, they, it, is, are, am, was, be,
-    will, would, can, could, should, do, does, have, has, had, need, want, wanna, gotta, like, get, got,
+    will, would, can, could, should, do, does, have, has, had, need, needs, want, wants, wanna, gotta, like, get, got,
     take, show, tell, give, make, use, buy, see, meet, come, going, talk, speak, ask, sit, look, know,
     how, what, which, who, when, there, here, this, that, some, any, somewhere, anywhere, something,
     someone, place, spot, way, nearby, close, around, for, with, about, by, or, but, so, if, up, out, off,

@@ -25,6 +25,7 @@ import { OTHER_FIELDS } from './otherFields.js';
 const NONE = [];
 const COMMA = / ?[,،] ?/;
 const LINE_END = ';';
+const SMALL_WORDS = ['glue', 'destination', 'location', 'landmark', 'chat'];
 const ONE_WORD = /^(?:[a-z]+|[ء-ي]+)$/;
 
 export const blankMeaning = () => ({
@@ -103,7 +104,8 @@ function compile() {
       meaning.servedBy = meaning.servedBy.concat(servedBy);
     }
   });
-  return { byStems, bySpelling };
+  const smallWords = new Set(SMALL_WORDS.flatMap((part) => entriesIn(GRAMMAR[part])));
+  return { byStems, bySpelling, smallWords };
 }
 
 // قبول وتسجيل is القبول والتسجيل. A word that only begins with و loses it on both sides alike.
@@ -160,13 +162,21 @@ export function phraseOf(words, meaning) {
   return { words, meaning, meaningKeys, keys };
 }
 
+function meaningOfWord(text, stem) {
+  if (isDigits(text)) return numberMeaning(Number(text));
+  const { byStems, smallWords } = lexicon();
+  const meaning = byStems.get(stem) ?? NO_MEANING;
+  // Small words have no other forms: الهي is the beginning of a word, and not هي.
+  const isOtherWord = SMALL_WORDS.includes(meaning.grammar) && !smallWords.has(text);
+  return isOtherWord ? { ...meaning, grammar: undefined } : meaning;
+}
+
 const WORDS_REMEMBERED = 30_000;
 
 /** @type {(text: string) => Word} Names and queries share most words, so each is analysed once. */
 export const wordFor = remember(WORDS_REMEMBERED, (text) => {
   const stem = stemOf(text);
   const word = { text, stem, forms: formsOf(text, stem), beginnings: beginningsOf(text), alone: null };
-  const meaning = isDigits(text) ? numberMeaning(Number(text)) : lexicon().byStems.get(stem);
-  word.alone = phraseOf([word], meaning ?? NO_MEANING);
+  word.alone = phraseOf([word], meaningOfWord(text, stem));
   return word;
 });

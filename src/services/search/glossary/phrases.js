@@ -1,4 +1,5 @@
 import { isArabic, isDigits } from '../normalise.js';
+import { remember } from '../remember.js';
 import { spokenWordsOf, stemOf } from '../wordForms.js';
 import { isDefined, lexicon, numberMeaning, phraseOf, withoutAnd, wordFor } from './lexicon.js';
 import { LETTER_NUMERALS } from './numbers.js';
@@ -20,6 +21,18 @@ function compoundNumber(first, second) {
     : null;
 }
 
+const phrasesByMeaning = remember(Infinity, () => []);
+const WORDINGS_REMEMBERED = 8;
+
+/** The same words give the same phrase, so that what is known of it can be kept. */
+export function longPhraseOf(words, meaning) {
+  const known = phrasesByMeaning(meaning);
+  const isSame = (one) => one.words.length === words.length && one.words.every((word, i) => word === words[i]);
+  let phrase = known.find(isSame);
+  if (!phrase && known.unshift((phrase = phraseOf(words, meaning))) > WORDINGS_REMEMBERED) known.pop();
+  return phrase;
+}
+
 /** The longest phrase that starts at a word, so that حمام السباحة is a pool and no toilet. */
 function phraseAt(words, start) {
   const first = words[start];
@@ -37,7 +50,7 @@ function phraseAt(words, start) {
     if (longer === undefined && isGlue(words[next])) continue;
     key = longerKey;
     meaning = longer;
-    if (meaning && isDefined(meaning)) phrase = phraseOf(words.slice(start, next + 1), meaning);
+    if (meaning && isDefined(meaning)) phrase = longPhraseOf(words.slice(start, next + 1), meaning);
   }
   return phrase;
 }

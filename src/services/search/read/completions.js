@@ -1,5 +1,6 @@
 import { startingWith } from '../catalogue/TermTable.js';
-import { isDefined, lexicon, phraseOf } from '../glossary/lexicon.js';
+import { isDefined, lexicon } from '../glossary/lexicon.js';
+import { longPhraseOf } from '../glossary/phrases.js';
 import { isDigits } from '../normalise.js';
 import { once } from '../remember.js';
 import { beginningsOf, withoutArticle } from '../wordForms.js';
@@ -38,7 +39,7 @@ export function completedReadings({ words }) {
       const isTelling =
         !meaning.grammar && (!isAlone || beginning.length >= MIN_LETTERS_OF_A_TOPIC);
       if (!isTelling && !sortsPlaces(meaning)) continue;
-      const phrase = phraseOf(words.slice(start), meaning);
+      const phrase = longPhraseOf(words.slice(start), meaning);
       readings.push(readingOf(phrase, start, words.length, COMPLETION_COST));
     }
   }

@@ -1,6 +1,7 @@
 import { NO_MEANING, phraseOf, wordFor } from '../glossary/lexicon.js';
 import { phrasesOf } from '../glossary/phrases.js';
 import { isDigits, normalise, wordsOf } from '../normalise.js';
+import { remember } from '../remember.js';
 import { JOINED_NAME, spokenWordsOf } from '../wordForms.js';
 import { clausesOf, SPOKEN_TIME } from './clauses.js';
 
@@ -20,7 +21,8 @@ const UNSAID = ['glue', 'destination', 'location', 'landmark'];
 const ONE_SCRIPT = /^ *(?:[A-Za-z][A-Za-z ]*|[ء-غف-ي][ء-غف-ي ]*)$/;
 const NEEDS_CUTTING = new RegExp(`${JOINED_NAME.source}|${SPOKEN_TIME}`);
 const NONE = [];
-const PERHAPS_A_NAME = { ...NO_MEANING, grammar: 'chat' };
+
+const asPerhapsAName = remember(500, (word) => phraseOf([word], { ...NO_MEANING, grammar: 'chat' }));
 
 /** @returns {Reading} */
 export const readingOf = (phrase, start, end, cost = 0, isGuess = false) => ({
@@ -88,7 +90,7 @@ export function readQuery(catalogue, text) {
     let phrase = phrases[i];
     const end = start + phrase.words.length;
     if (goesUnsaid(phrase) && end === start + 1 && mayBeMeant(words, start)) {
-      phrase = phraseOf(phrase.words, PERHAPS_A_NAME);
+      phrase = asPerhapsAName(phrase.words[0]);
     }
     const reading = readingOf(phrase, start, end);
     readings.push(reading);

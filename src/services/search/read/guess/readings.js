@@ -1,5 +1,5 @@
-import { isDefined, lexicon, phraseOf, wordFor } from '../../glossary/lexicon.js';
-import { extendedKey, isGlue } from '../../glossary/phrases.js';
+import { isDefined, lexicon, wordFor } from '../../glossary/lexicon.js';
+import { extendedKey, isGlue, longPhraseOf } from '../../glossary/phrases.js';
 import { isDigits } from '../../normalise.js';
 import { readingOf } from '../readQuery.js';
 import { GUESS_COST, isKnown } from './respellings.js';
@@ -61,7 +61,7 @@ function readingsOf(options) {
       }
       const longer = words.concat(word);
       if (cost + own > 0 && isDefined(meaning)) {
-        readings.push(readingOf(phraseOf(longer, meaning), start, end, cost + own, true));
+        readings.push(readingOf(longPhraseOf(longer, meaning), start, end, cost + own, true));
       }
       if (meaning.beginsPhrase) extend(longer, longerKey, start, end, cost + own);
     }

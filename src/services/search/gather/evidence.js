@@ -1,0 +1,103 @@
+import { unionOf } from '../bitSet.js';
+import { isDefined, NO_MEANING, phraseOf } from '../glossary/lexicon.js';
+import { isArabic } from '../normalise.js';
+import { goesUnsaid, readingOf } from '../read/readQuery.js';
+import { remember } from '../remember.js';
+import { lettersIn } from '../wordForms.js';
+import { codeClues } from './codeClues.js';
+import { locationClues } from './locationClues.js';
+import { begunSenses, COST, senseOf, sensesOf } from './senses.js';
+
+/**
+ * @typedef Clue Some words of a query, and one sense in which places answer them.
+ * @property {Reading} reading
+ * @property {Sense} sense
+ *
+ * @typedef Evidence All the senses of a reading.
+ * @property {Reading} reading
+ * @property {Sense[]} senses
+ * @property places The places of any of them.
+ */
+
+const MIN_ABBREVIATION = 3;
+const PHRASES_REMEMBERED = 3000;
+
+// The comp of "comp anat" is short for more than "computer".
+const mayBeShortened = ({ words: [{ text }, second], meaning }) =>
+  second === undefined &&
+  lettersIn(text) >= MIN_ABBREVIATION &&
+  (!isDefined(meaning) || (!isArabic(text) && meaning.topics.length > 0 && !meaning.kind));
+
+/** A word inside a phrase keeps its topics, but is no kind, audience or need of its own. */
+function withinPhrase(word) {
+  const { topics, number } = word.alone.meaning;
+  return phraseOf([word], { ...NO_MEANING, topics, number });
+}
+
+const placesOf = (senses) => unionOf(senses, (sense) => sense.places);
+
+/**
+ * Makes `evidenceOf(query, readings)`: all that some readings of a query say about the place. What a
+ * word finds depends on the campus alone, so it is kept, as an index of words that fills with use.
+ */
+export function createEvidence(catalogue) {
+  const lookUp = (find) =>
+    remember(PHRASES_REMEMBERED, (key) => {
+      const senses = find(key);
+      return { senses, places: placesOf(senses) };
+    });
+  const ofTyped = lookUp((phrase) =>
+    sensesOf(catalogue, phrase).concat(
+      mayBeShortened(phrase) ? begunSenses(catalogue, phrase.words[0], COST.abbreviated) : [],
+    ),
+  );
+  const ofLast = lookUp((phrase) =>
+    sensesOf(catalogue, phrase).concat(begunSenses(catalogue, phrase.words[0], COST.begun)),
+  );
+  const ofGuessed = lookUp((phrase) => {
+    if (goesUnsaid(phrase)) return [senseOf(catalogue.everyPlace, COST.same, 'unanswered')];
+    // A slip for a number says too little to pick out a code: الاسنان is not الاثنان.
+    return sensesOf(catalogue, phrase).filter(({ role }) => role !== 'codeNumber');
+  });
+  const innerPhraseOf = remember(PHRASES_REMEMBERED, withinPhrase);
+
+  return (query, readings) => {
+    const located = locationClues(catalogue, query, readings);
+    const evidence = [];
+    const add = (reading, { senses, places }) =>
+      places !== null && evidence.push({ reading, senses, places });
+    const addTyped = (reading) => {
+      const isLastWord = reading.start === query.words.length - 1;
+      add(reading, (isLastWord ? ofLast : ofTyped)(reading.phrase));
+    };
+
+    for (let i = 0; i < readings.length; i++) {
+      const reading = readings[i];
+      const { phrase, start, end } = reading;
+      if ((reading.mask & located.taken) !== 0) continue;
+      if (reading.cost > 0) add(reading, ofGuessed(phrase));
+      else if ((reading.mask & query.required) !== 0) addTyped(reading);
+      const { number, grammar } = phrase.meaning;
+      if (reading.cost > 0 || end === start + 1 || number !== undefined || grammar) continue;
+      for (let at = start; at < end; at++) {
+        if (query.required & (1 << at)) addTyped(readingOf(innerPhraseOf(query.words[at]), at, at + 1));
+      }
+    }
+    if (query.hasDigits || located.clues.length > 0) {
+      for (const { reading, sense } of codeClues(catalogue, query).concat(located.clues)) {
+        add(reading, { senses: [sense], places: sense.places });
+      }
+    }
+    return evidence;
+  };
+}
+
+/** @returns {Clue[]} */
+export function cluesIn(evidence) {
+  const clues = [];
+  for (let i = 0; i < evidence.length; i++) {
+    const { reading, senses } = evidence[i];
+    for (let n = 0; n < senses.length; n++) clues.push({ reading, sense: senses[n] });
+  }
+  return clues;
+}
