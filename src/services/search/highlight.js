@@ -34,11 +34,13 @@ const plainFormOf = remember(TEXTS_REMEMBERED, (text) => {
   return form;
 });
 
+const sharedTokensOf = remember(TEXTS_REMEMBERED, tokensOf);
+
 /** The words of a normalised text, each with its position and the keys that find it. */
 function wordsOfText(plain) {
   let end = 0;
   return phrasesIn(plain)
-    .flatMap((phrase) => tokensOf(phrase))
+    .flatMap((phrase) => sharedTokensOf(phrase))
     .map(({ word: { text }, forms, keys }) => {
       const start = plain.indexOf(text, end);
       end = start + text.length;
@@ -59,7 +61,8 @@ function stretchIn(plain, { stretch, tier }) {
   // Arabic letters join, so an Arabic word is marked whole.
   let end = start + stretch.length;
   if (isArabicLetter(plain[start])) while (start > 0 && isArabicLetter(plain[start - 1])) start--;
-  if (isArabicLetter(plain[end - 1])) while (end < plain.length && isArabicLetter(plain[end])) end++;
+  if (isArabicLetter(plain[end - 1]))
+    while (end < plain.length && isArabicLetter(plain[end])) end++;
   return [[start, end]];
 }
 

@@ -12,10 +12,10 @@ export const JOINED_NAME = new RegExp(
   `(^| )(${wordsOf(normalise(NAME_PREFIXES)).join('|')}|abd(?=[aeou]l))(?=[^ ]{3})`,
   'g',
 );
-const ORDINAL_ENDING = /(\d)(?:st|nd|rd|th|ere?|eme)\b/g;
+const ORDINAL_ENDING = /\b(\d+)(?:st|nd|rd|th|ere?|eme)\b/g;
 // Arabic in Latin letters spells some sounds with digits: ma3mal, 7amam. At the end of a word, as
 // in hall7, a digit is more often a number.
-const ARABIZI = '(?:[a-z]+|[235-9](?=[a-z]{2}))[a-z]*(?:[235-9]{1,2}[a-z]+)*';
+const ARABIZI = '(?:[a-z]+|[235-9](?=[a-z][235-9]?[a-z]))[a-z]*(?:[235-9]{1,2}[a-z]+)*';
 const SPOKEN_WORD = new RegExp(`\\b[23]d\\b|${ARABIZI}|${WORD.source}`, 'g');
 const NEEDS_CARE = new RegExp(`\\d|${JOINED_NAME.source}`);
 
@@ -34,8 +34,8 @@ export const withoutParticle = (word) =>
 
 // A final ه stays, or مكتبه would be مكتب.
 function withoutArabicEnding(word) {
-  if (word.length < 5 || word === KEPT_WHOLE) return word;
   const ending = word.slice(-2);
+  if (word.length < (ending === 'يه' ? 4 : 5) || word === KEPT_WHOLE) return word;
   if (ending === 'يه' || ending === 'اء') return word.slice(0, -1);
   if (ending !== 'ات') return word;
   return word.endsWith('يات') ? word.slice(0, -2) : `${word.slice(0, -2)}ه`;

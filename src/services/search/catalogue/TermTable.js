@@ -1,6 +1,7 @@
 import { blankSet, putAll, union } from '../bitSet.js';
 
 const LAST_CHARACTER = '\uFFFF';
+const WIDE = 8;
 const NOTHING = { whole: null, wholeWords: null, partWord: null };
 
 /** Adds `item` to the list that a map holds under `key`. */
@@ -39,6 +40,8 @@ export class TermTable {
     this.itemsByTerm = itemsByTerm;
     this.terms = Array.from(itemsByTerm.keys()).sort();
     this.itemLists = this.terms.map(itemsByTerm.get, itemsByTerm);
+    // The few beginnings that many terms share keep their sets, as the upper nodes of a trie would.
+    this.wideBeginnings = new Map();
   }
 
   equalTo(term) {
@@ -51,9 +54,12 @@ export class TermTable {
    * as its first `wholeWords`, or ending in a `partWord`.
    */
   splitBeginning(beginning) {
+    const known = this.wideBeginnings.get(beginning);
+    if (known !== undefined) return known;
     const { terms, itemLists, size } = this;
     const end = beginning + LAST_CHARACTER;
-    let position = lowerBound(terms, beginning);
+    const first = lowerBound(terms, beginning);
+    let position = first;
     if (!(terms[position] < end)) return NOTHING;
     const takeBelow = (bound) => {
       if (!(terms[position] < bound)) return null;
@@ -66,11 +72,13 @@ export class TermTable {
       return set;
     };
     // The space and the punctuation that ends a word sort before the digits.
-    return {
+    const sets = {
       whole: takeBelow(`${beginning} `),
       wholeWords: takeBelow(`${beginning}0`),
       partWord: takeBelow(end),
     };
+    if (position - first >= WIDE) this.wideBeginnings.set(beginning, sets);
+    return sets;
   }
 
   startingWith(beginning) {

@@ -1,5 +1,5 @@
 import { blankSet, putAll, setOf, union, unionOf } from '../bitSet.js';
-import { phrasesIn } from '../glossary/phrases.js';
+import { isAdded, phrasesIn } from '../glossary/phrases.js';
 import { isDigits, wordsOf } from '../normalise.js';
 import { remember } from '../remember.js';
 import { filedFormsOf, stemOf, withoutArticle } from '../wordForms.js';
@@ -41,11 +41,18 @@ export const tokensOf = ({ words, meaning, meaningKeys }, isFirstWord) =>
       word,
       forms,
       keys: forms.concat(meaningKeys, isInPhrase ? own.topics : []),
-      weight: isInPhrase && own.grammar !== undefined ? 0 : weight,
+      weight:
+        isInPhrase && own.grammar !== undefined
+          ? 0
+          : Math.min(weight, isAdded(words[0]) ? SLIGHT : TELLING),
       isKindWord: meaning.kind?.category !== undefined,
       items: [],
     };
   });
+
+/** معمل الحاسب (B-204) is معمل الحاسب, though قاعة 204 needs its number. */
+const withoutCode = (name, code) =>
+  code.length > 2 && name.includes(code) && !isDigits(code) ? name.replace(code, '') : name;
 
 /** Finds places, or buildings, by the words of their names and by what those words mean. */
 export class WordIndex {
@@ -63,7 +70,7 @@ export class WordIndex {
       wordsOf(own[0]).forEach((word) => codeListFor(word).push(item));
       const names = [];
       for (let i = 1; i < own.length; i++) {
-        const { tokens } = (names[i - 1] = nameFor(own[i]));
+        const { tokens } = (names[i - 1] = nameFor(withoutCode(own[i], own[0])));
         for (let at = 0; at < tokens.length; at++) tokens[at].items.push(item);
       }
       return names;
@@ -75,7 +82,9 @@ export class WordIndex {
     /** The items filed under a key. */
     this.withKey = remember(keys.length + 1, (key) => this.collect([key]));
     /** The items with a word that starts so. */
-    this.withStart = remember(BEGINNINGS_REMEMBERED, (start) => this.collect(startingWith(this.forms, start)));
+    this.withStart = remember(BEGINNINGS_REMEMBERED, (start) =>
+      this.collect(startingWith(this.forms, start)),
+    );
     /** The items that have a name of at most this size. */
     this.withNameUpTo = remember(Infinity, (size) => {
       const isShort = ({ tokens, size: own }) => own <= size && tokens.length > 0;
@@ -95,7 +104,8 @@ export class WordIndex {
     let size = 0;
     for (const phrase of phrasesIn(text)) {
       const { words, meaning } = phrase;
-      const isPlain = meaning.grammar !== 'chat' && (words[0].alone === phrase || meaning.number === undefined);
+      const isPlain =
+        meaning.grammar !== 'chat' && (words[0].alone === phrase || meaning.number === undefined);
       const id = isPlain ? phrase : `${tokens.length === 0} ${words.map((word) => word.text)}`;
       let own = this.tokensByPhrase.get(id);
       if (own === undefined) {

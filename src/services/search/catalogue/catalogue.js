@@ -1,6 +1,6 @@
 import { floorNumber } from '../../../i18n/names.js';
 import { membersOf, setOf, unionOf } from '../bitSet.js';
-import { codeKeysOf, LONGEST_LETTER_NAME } from '../codes.js';
+import { codeKeysOf, latinLetterFor } from '../codes.js';
 import { normalise, normaliseAll, wordsOf } from '../normalise.js';
 import { once } from '../remember.js';
 import { createKindIndex } from './kindIndex.js';
@@ -61,7 +61,10 @@ export function createCatalogue({ places, buildings = [] }) {
     level == null ? null : normalise(floorNumber(level, 'en', buildingById.get(buildingId)));
 
   const longestLetterCode = once(() =>
-    texts.reduce((most, [code]) => (code.length > most && !/\d/.test(code) ? code.length : most), 0),
+    texts.reduce(
+      (most, [code]) => (code.length > most && !/\d/.test(code) ? code.length : most),
+      0,
+    ),
   );
 
   const catalogue = {
@@ -74,7 +77,7 @@ export function createCatalogue({ places, buildings = [] }) {
       hasDigits ||
       (plainWords.length > 0 &&
         plainWords.length <= longestLetterCode() &&
-        plainWords.every(({ length }) => length <= Math.max(longestLetterCode(), LONGEST_LETTER_NAME))),
+        plainWords.every((word) => word.length <= longestLetterCode() || latinLetterFor(word))),
     placesHolding: createTextScan(texts),
     words: once(() => new WordIndex(texts)),
     buildingWords: once(() => new WordIndex(plainTextsOf(buildings))),

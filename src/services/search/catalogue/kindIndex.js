@@ -13,7 +13,9 @@ const NONE = [];
 const kindsByBeginning = once(() => {
   const kinds = new Map();
   for (const kind of KINDS) {
-    const beginnings = entriesIn(kind.words).flatMap((alias) => Array.from(alias, (_, at) => alias.slice(0, at + 1)));
+    const beginnings = entriesIn(kind.words).flatMap((alias) =>
+      Array.from(alias, (_, at) => alias.slice(0, at + 1)),
+    );
     new Set(beginnings).forEach((beginning) => addTo(kinds, beginning, kind));
   }
   return kinds;

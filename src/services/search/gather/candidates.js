@@ -21,6 +21,8 @@ function likeliest(candidates) {
   );
 }
 
+const decides = ({ role, need }) => role === 'code' || need === 'action';
+
 /** The evidence of a query's words, of what its last word may become, and of any `guesses`. */
 const evidenceWith = (catalogue, query, guesses = []) =>
   catalogue.evidenceOf(query, query.readings.concat(completedReadings(query), guesses));
@@ -34,7 +36,10 @@ const withGuesses = (catalogue, query) =>
  */
 function plainSlips(catalogue, query, among) {
   const said = query.words.filter(({ alone }) => !alone.meaning.grammar);
-  const letters = said.reduce((sum, { text, alone }) => sum + (alone.meaning.kind ? 0 : lettersIn(text)), 0);
+  const letters = said.reduce(
+    (sum, { text, alone }) => sum + (alone.meaning.kind ? 0 : lettersIn(text)),
+    0,
+  );
   if (letters < (said.length > 1 ? SURE_SLIP_LETTERS.backed : SURE_SLIP_LETTERS.alone)) return [];
   const slips = slipReadings(catalogue, query);
   if (slips.length === 0) return [];
@@ -55,8 +60,10 @@ export function gatherCandidates(catalogue, query, { unlisted, results }) {
   if (sure.length > 0) return sure;
 
   const inPart = (some) => likeliest(partialAnswers(catalogue, query, some, unlisted));
-  const coded = evidence.some(({ senses }) => senses[0].role === 'code') ? inPart(evidence) : [];
-  if (coded.length > 0) return coded;
+  // Beside a code or a need, the words that are not known are not worth guessing at.
+  const isDecided = evidence.some(({ senses }) => senses.some(decides));
+  const decided = isDecided ? inPart(evidence) : [];
+  if (decided.length > 0) return decided;
 
   const slipped = plainSlips(catalogue, query, unlisted);
   if (slipped.length > 0) return slipped;

@@ -30,8 +30,8 @@ const mayBeShortened = ({ words: [{ text }, second], meaning }) =>
 
 /** A word inside a phrase keeps its topics, but is no kind, audience or need of its own. */
 function withinPhrase(word) {
-  const { topics, number } = word.alone.meaning;
-  return phraseOf([word], { ...NO_MEANING, topics, number });
+  const { topics, number, isOtherField } = word.alone.meaning;
+  return phraseOf([word], { ...NO_MEANING, topics, number, isOtherField });
 }
 
 const placesOf = (senses) => unionOf(senses, (sense) => sense.places);
@@ -52,7 +52,10 @@ export function createEvidence(catalogue) {
     ),
   );
   const ofLast = lookUp((phrase) =>
-    sensesOf(catalogue, phrase).concat(begunSenses(catalogue, phrase.words[0], COST.begun)),
+    // الطب is a whole word, and not the beginning of الطبيعة.
+    sensesOf(catalogue, phrase).concat(
+      phrase.meaning.isOtherField ? [] : begunSenses(catalogue, phrase.words[0], COST.begun),
+    ),
   );
   const ofGuessed = lookUp((phrase) => {
     if (goesUnsaid(phrase)) return [senseOf(catalogue.everyPlace, COST.same, 'unanswered')];
@@ -80,7 +83,8 @@ export function createEvidence(catalogue) {
       const { number, grammar } = phrase.meaning;
       if (reading.cost > 0 || end === start + 1 || number !== undefined || grammar) continue;
       for (let at = start; at < end; at++) {
-        if (query.required & (1 << at)) addTyped(readingOf(innerPhraseOf(query.words[at]), at, at + 1));
+        if (query.required & (1 << at))
+          addTyped(readingOf(innerPhraseOf(query.words[at]), at, at + 1));
       }
     }
     if (query.hasDigits || located.clues.length > 0) {
@@ -101,3 +105,7 @@ export function cluesIn(evidence) {
   }
   return clues;
 }
+
+/** The 7 of D-007 answers "hall 7", but among many words it turns up by chance. */
+export const isShortCodeNumber = ({ sense, reading: { phrase } }) =>
+  (sense.role === 'codeNumber' || (sense.role === 'number' && sense.beginnings.length > 0)) && !/^\d{3}/.test(phrase.words[0].text);

@@ -3,8 +3,8 @@ import { addTo } from '../catalogue/TermTable.js';
 import { TELLING } from '../catalogue/WordIndex.js';
 import { matchOfClues } from '../rank/match.js';
 import { leastSpare, speaksOfName } from '../rank/nameFit.js';
-import { cluesIn } from './evidence.js';
-import { groupByClues, placesAnsweringAll } from './groups.js';
+import { cluesIn, isShortCodeNumber } from './evidence.js';
+import { costOf, groupByClues, placesAnsweringAll } from './groups.js';
 
 /**
  * @typedef Candidate Places that match a query equally well.
@@ -14,6 +14,8 @@ import { groupByClues, placesAnsweringAll } from './groups.js';
  * @property {number} doubt The part of the score that is guesswork.
  */
 
+const LONGEST_NAME = 4;
+const SHARE_OF_SLIGHT_SPARE = 0.05;
 const FEW = 16;
 const LONGEST_TOLD_APART = 3;
 
@@ -33,7 +35,8 @@ function splitBySpare(index, { places, clues }, match) {
   const said = clues.filter(speaksOfName).length;
   const parts = [];
   for (let size = said, rest = places; rest !== null; size++) {
-    const part = size < said + LONGEST_TOLD_APART ? intersection(rest, index.withNameUpTo(size)) : rest;
+    const part =
+      size < said + LONGEST_TOLD_APART ? intersection(rest, index.withNameUpTo(size)) : rest;
     if (part !== null) parts.push([(size - said) * TELLING, part]);
     rest = difference(rest, part);
   }
@@ -50,19 +53,28 @@ export const doubtOf = (clues) => clues.reduce((sum, { reading }) => sum + readi
 export function fullAnswers(catalogue, query, evidence, among, rewriting) {
   const answering = placesAnsweringAll(among, query, evidence);
   if (answering === null) return [];
-  const groups = groupByClues(answering, query, cluesIn(evidence));
+  const clues = cluesIn(evidence);
+  const isSentence = query.clauseStarts.length > 1 || query.words.length > LONGEST_NAME;
+  const groups = groupByClues(
+    answering,
+    query,
+    isSentence ? clues.filter((clue) => !isShortCodeNumber(clue)) : clues,
+  ).filter(({ answered }) => (query.required & ~answered) === 0);
   const handicap = rewriting?.cost ?? 0;
   return groups.flatMap((group) => {
     const isGuess = rewriting?.isGuess || group.clues.some(({ reading }) => reading.isGuess);
     const match = matchOfClues(group.clues, isGuess);
     const doubt = handicap + doubtOf(group.clues);
-    const score = handicap + group.cost;
+    const score = handicap + costOf(group.clues);
     // Asked for by kind and whereabouts alone, places are equal however long their names are.
-    if (!group.clues.some(speaksOfName)) return { places: group.places, match, score, doubt };
+    if (match.namesCode || !group.clues.some(speaksOfName))
+      return { places: group.places, match, score, doubt };
+    // A place that has a word which others may lack stays ahead of them, however long its name.
+    const isNamed = group.clues.some((clue) => speaksOfName(clue) && clue.sense.role !== 'slight');
     return splitBySpare(catalogue.words(), group, match).map(([spare, places]) => ({
       places,
       match,
-      score: score + spare,
+      score: score + spare * (isNamed ? 1 : SHARE_OF_SLIGHT_SPARE),
       doubt,
     }));
   });

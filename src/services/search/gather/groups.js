@@ -5,12 +5,14 @@ import { difference, intersection, union } from '../bitSet.js';
  * @property places
  * @property {Clue[]} clues
  * @property {number} answered A bit for each word that the clues cover.
- * @property {number} cost
  */
 
 const LAST = 1000;
 
-export const saysSomething = ({ sense }) => sense.role !== 'unanswered';
+export const costOf = (clues) =>
+  clues.reduce((sum, { reading, sense }) => sum + reading.cost + sense.cost, 0);
+
+const saysSomething = ({ sense }) => sense.role !== 'unanswered';
 
 // What a clue costs for each of its words; at equal cost the longer one is tried first.
 function priorityOf({ reading, sense }) {
@@ -42,8 +44,10 @@ export function placesAnsweringAll(among, { required }, evidence) {
  */
 export function groupByClues(places, { required }, clues) {
   if (places === null) return [];
-  const groups = [{ places, clues: [], answered: 0, cost: 0 }];
-  const inOrder = clues.map((clue) => ({ clue, priority: priorityOf(clue) })).sort((a, b) => a.priority - b.priority);
+  const groups = [{ places, clues: [], answered: 0 }];
+  const inOrder = clues
+    .map((clue) => ({ clue, priority: priorityOf(clue) }))
+    .sort((a, b) => a.priority - b.priority);
   for (let n = 0; n < inOrder.length; n++) {
     const { clue } = inOrder[n];
     const { reading, sense } = clue;
@@ -53,11 +57,15 @@ export function groupByClues(places, { required }, clues) {
       const inside = intersection(group.places, sense.places);
       if (inside === null) continue;
       const outside = difference(group.places, inside);
+      // A phrase takes the place of the words in it.
+      const kept =
+        (group.answered & reading.mask) === 0
+          ? group.clues
+          : group.clues.filter((other) => (other.reading.mask & ~reading.mask) !== 0);
       groups[i] = {
         places: inside,
-        clues: group.clues.concat(clue),
+        clues: kept.concat(clue),
         answered: group.answered | reading.mask,
-        cost: group.cost + reading.cost + sense.cost,
       };
       if (outside === null) continue;
       group.places = outside;

@@ -9,7 +9,7 @@ import { isArabic } from '../normalise.js';
  * @property {Role} role
  * @property {string[]} keys The keys of the words that it accounts for in a name.
  * @property {string[]} beginnings The beginnings of such words.
- * @property {boolean} isNeed
+ * @property {'action'|'thing'} [need] The sort of need that these places serve.
  *
  * @typedef {'name'|'number'|'kind'|'trait'|'building'|'code'|'codeNumber'|'slight'|'unanswered'} Role
  * `trait` is an audience or a floor. A word that a name may lack is `slight` where it has it.
@@ -28,6 +28,7 @@ export const COST = {
   abbreviated: 4,
   kindMentioned: 5,
   nextBest: 2,
+  nextBestForNeed: 4,
 };
 
 const NONE = [];
@@ -39,7 +40,7 @@ export const senseOf = (places, cost, role, keys = NONE, beginnings = NONE) => (
   role,
   keys,
   beginnings,
-  isNeed: false,
+  need: undefined,
 });
 
 /** The items that have each word of a phrase. */
@@ -105,10 +106,12 @@ const servingSenses = (catalogue, { meaning }) =>
       .filter(({ cost }) => cost <= COST.synonym)
       .map((sense) => ({
         ...sense,
-        role: meaning.grammar && !meaning.isNeed ? 'slight' : sense.role,
+        role: meaning.grammar && !meaning.need ? 'slight' : sense.role,
         cost:
-          (meaning.isNeed ? COST.synonym : COST.mentioned) + rank * COST.nextBest + sense.cost / 4,
-        isNeed: meaning.isNeed,
+          (meaning.need ? COST.synonym : COST.mentioned) +
+          rank * (meaning.need ? COST.nextBestForNeed : COST.nextBest) +
+          sense.cost / 4,
+        need: meaning.need,
       })),
   );
 
@@ -136,7 +139,9 @@ export function sensesOf(catalogue, phrase) {
 export function begunSenses(catalogue, word, cost) {
   const begun = catalogue.words().withBeginning(word);
   const isNumber = word.alone.meaning.number !== undefined;
-  const senses = begun ? [senseOf(begun, cost, isNumber ? 'number' : 'name', NONE, word.beginnings)] : [];
+  const senses = begun
+    ? [senseOf(begun, cost, isNumber ? 'number' : 'name', NONE, word.beginnings)]
+    : [];
   const inside = !isNumber && catalogue.inBuildings(catalogue.buildingWords().withBeginning(word));
   if (inside) senses.push(senseOf(inside, COST.building + COST.near, 'building'));
   return senses;

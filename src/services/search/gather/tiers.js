@@ -40,7 +40,9 @@ function listNamePrefixes(catalogue, query, isWorded, shortlist) {
   const { whole, wholeWords, partWord } = catalogue.names.splitBeginning(query.typed);
   const addKinds = (beginning) => {
     const kinds = kindsBeginning(beginning);
-    return kinds.length > 0 && shortlist.add(unionOf(kinds, catalogue.ofKind), kindMatch(query, kinds));
+    return (
+      kinds.length > 0 && shortlist.add(unionOf(kinds, catalogue.ofKind), kindMatch(query, kinds))
+    );
   };
   return (
     addAll(shortlist, isWorded ? wholeNameSets(catalogue, query, whole) : [whole], 'name', query) ||

@@ -40,15 +40,23 @@ function setsOfKind(catalogue, phrases, naming, asTyped) {
 function setsOfName(catalogue, phrases, asTyped) {
   const index = catalogue.words();
   const placesWith = (phrase) =>
-    phrase.meaning.number === undefined ? withWordsOf(index, phrase) : index.withAnyKey(phrase.meaningKeys);
+    phrase.meaning.number === undefined
+      ? withWordsOf(index, phrase)
+      : index.withAnyKey(phrase.meaningKeys);
   // While the last word is half typed, this is all the work that is done.
-  if (placesWith(phrases[phrases.length - 1]) === null && !isCategory(phrases[phrases.length - 1])) return [asTyped];
+  if (placesWith(phrases[phrases.length - 1]) === null && !isCategory(phrases[phrases.length - 1]))
+    return [asTyped];
   const telling = phrases.filter((phrase) => !isCategory(phrase));
   const whole = wholeNamed(index, telling, intersectionOf(telling, placesWith));
   const kind = whole && phrases.filter(isCategory).pop();
   if (!kind) return [asTyped, whole];
   const ofKind = intersection(whole, catalogue.ofKind(kind.meaning.kind));
-  return [asTyped, intersection(whole, placesWith(kind)), intersection(ofKind, calledSo(index, kind)), ofKind];
+  return [
+    asTyped,
+    intersection(whole, placesWith(kind)),
+    intersection(ofKind, calledSo(index, kind)),
+    ofKind,
+  ];
 }
 
 /** The sets of places that a query names in full, best first. `asTyped` have it letter for letter. */

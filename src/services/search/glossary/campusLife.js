@@ -3,8 +3,8 @@
 
 /** The offices, people, rooms and grounds of a university. */
 export const CAMPUS_LIFE = `
-شؤون الطلاب، شؤون الطلبة، شؤون طلابية، شؤون التعليم، عمادة شؤون الطلاب، عمادة شؤون الطلبة، student affairs,
-  scolarite, affaires estudiantines > تسجيل
+شؤون الطلاب، شؤون الطلبة، شؤون طلابية، شؤون التعليم، تمدرس، عمادة شؤون الطلاب، عمادة شؤون الطلبة، student affairs,
+  dean of students, scolarite, affaires estudiantines > تسجيل
 خدمات طلابية، خدمات الطلاب، خدمات الطلبة، student services, student centre, student center > شؤون الطلاب
 تسجيل، مسجل، قبول، قبول وتسجيل، عمادة القبول، عمادة القبول والتسجيل، عمادة التسجيل، تقديم، registration,
   registrar, registry, admissions, enrolment, enrollment, inscription > شؤون الطلاب
@@ -15,7 +15,7 @@ export const CAMPUS_LIFE = `
   etranger
 أجنبي، foreign, etranger
 رعاية الشباب، رعاية الطلاب، رعاية الطلبة، youth welfare, youth care, student welfare, student life > نشاط
-نشاط، أنشطة، activity, activite > رعاية الشباب
+نشاط، أنشطة، أنشطة طلابية، نشاط طلابي، student activities, activity, activite > رعاية الشباب
 أسر، أسرة، أسر طلابية، جمعيات، جمعية، family, society, association, student clubs > نادي، نشاط
 نادي، أندية، نوادي، club
 اتحاد، union
@@ -41,14 +41,15 @@ export const CAMPUS_LIFE = `
 مناقشة، defence, defense, viva, discussion, soutenance
 تحكيم، جوري، jury, crit, critique
 عميد، عميدة، عمادة، dean, deanery, deanship, doyen, decanat
-وكيل، وكيلة، وكالة، وكيل الكلية، نائب العميد، مساعد العميد، معاون العميد، vice dean, deputy dean,
+وكيل، وكيلة، وكالة، وكيل الكلية، نائب العميد، مساعد العميد، معاون العميد، نيابة العمادة،
+  vice dean, deputy dean,
   associate dean, assistant dean, vice doyen
 نائب، معاون، vice, deputy, adjoint
 رئيس، رئيسة، رئاسة، head, chair, chairman, chairperson, hod, chef, president > مدير
 مدير، مديرة، مسؤول، director, manager, directeur, responsable > رئيس
 مشرف، مشرفة، إشراف، supervisor, superviseur, surveillant
-أمين، أمينة، قيم، keeper, custodian
-أمين الكلية، أمين عام، مدير الكلية، faculty secretary, secretary general, secretaire general
+أمين، أمينة، قيم، keeper, custodian, attendant, supervisor
+أمين الكلية، أمانة الكلية، أمانة عامة، أمين عام، مدير الكلية، faculty secretary, secretary general, secretaire general
 أمين المكتبة، مدير المكتبة، librarian, bibliothecaire
 سكرتارية، سكرتير، سكرتيرة، سكرتاريا، ديوان، أمانة سر، secretary, secretariat, secretaire
 قسم، أقسام، department, dept, departement
@@ -78,9 +79,9 @@ export const CAMPUS_LIFE = `
   معاقين، معوقين، disability, disabled, special needs, accessibility, handicap
 تدريب، تربص، training, internship, stage, formation
 توظيف، تشغيل الخريجين، وظائف، وظيفة، مهني، career, employment, job, recruitment, emploi
-كارنيه، كرنيه، كارنيهات، كرنيهات، بطاقة، بطاقة جامعية، بطاقة الطالب، هوية، هوية جامعية، id, student id, id card,
+كارنيه، كرنيه، كارنيهات، كرنيهات، كارت، كارت الجامعة، بطاقة، بطاقة جامعية، بطاقة الطالب، هوية، هوية جامعية، id, student id, id card,
   student card, card, badge, carte etudiant > شؤون الطلاب
-موارد بشرية، شؤون الموظفين، شؤون العاملين، شؤون الأفراد، مستخدمين، اتش ار، human resources, hr, personnel,
+موارد بشرية، شؤون الموظفين، شؤون العاملين، شؤون الأفراد، موظفين، مستخدمين، اتش ار، human resources, hr, personnel,
   ressources humaines, rh
 استحقاقات، رواتب، مرتبات، أجور، payroll, salary, entitlements, benefits, paie > حسابات
 معاشات، معاش، تقاعد، pension, retirement, retraite
@@ -112,9 +113,11 @@ export const CAMPUS_LIFE = `
 خاص، خاصة، special, private
 عام، عامة، public, general
 بريد، بوسطة، بوستة، post, mail, postal, poste
-مواصلات، اشتراكات، اشتراك، أبونيه، travel pass, bus pass, metro pass, pass, subscription, abonnement
+مواصلات، اشتراكات، اشتراك، أبونيه، اشتراك مترو، اشتراك قطار، اشتراك أتوبيس، اشتراك باص، بطاقة النقل،
+  travel pass, bus pass, metro pass, pass, subscription, abonnement
 فرقة، سنة، year, annee
-إعدادي، تحضيري، preparatory, prep, freshman, foundation year, preparatoire
+إعدادي، تحضيري، فرقة إعدادية، سنة إعدادية، سنة تحضيرية، preparatory, prep, prep year, preparatory year,
+  freshman, foundation year, preparatoire
 لغة، لغات، language, langue
 إنجليزي، انكليزي، english, anglais > لغة
 عربي، arabic, arab, arabe
@@ -131,7 +134,7 @@ export const CAMPUS_LIFE = `
 مسجد، مساجد، جامع، mosque, masjid, mosquee
 وضوء، ميضأة، ميضة، متوضأ، موضأ، مواضئ، ablution, wudu, wudhu, wudoo
 قاعة، صالة، hall, salle
-مدرج، مدرجات، أمفي، انفي، auditorium, amphitheatre, amphitheater, amphi, lecture hall, lecture theatre, lh
+مدرج، مدرجات، أمفي، انفي، ليكتشر هول، auditorium, amphitheatre, amphitheater, amphi, lecture hall, lecture theatre, lh
 ورشة، ورش، مشغل، مشاغل، ورك شوب، workshop, work shop, shop, atelier
 مرسم، مراسم، استوديو، ستوديو، أتيليه، studio, atelier > صالة رسم
 صالة رسم، قاعة رسم، drawing hall, drawing room, drafting room, salle de dessin > مرسم
@@ -148,7 +151,7 @@ export const CAMPUS_LIFE = `
 استعارة، إعارة، loan, borrowing, lending, circulation, pret
 دوريات، periodicals, journals, serials
 مراجع، مرجع، reference
-كتب، كتاب، book, livre > مكتبة
+كتب، كتاب، book, livre > مكتبة، استعارة، بيع الكتب
 نادر، نادرة، rare
 مخطوطات، manuscripts > نادر
 خرائط، خريطة، خارطة، map, carte, cartography
@@ -161,6 +164,9 @@ export const CAMPUS_LIFE = `
 قرطاسية، أدوات مكتبية، أدوات هندسية، وراقة، stationery, stationary, drawing supplies, papeterie > بيع الكتب
 أدوات، عدد، عدة، معدات، tool, supplies, outils
 استراحة، لاونج، lounge, common room, break room, rest area, foyer
+قاعة الأساتذة، غرفة الأساتذة، غرفة المدرسين، استراحة الأساتذة، استراحة الدكاترة، استراحة هيئة التدريس،
+  استراحة أعضاء هيئة التدريس، staff room, staff lounge, faculty lounge, teachers lounge,
+  salle des professeurs > استراحة
 كبار الزوار، ضيافة، ضيوف، تشريفات، vip, guest
 زوار، زائر، زائرين، ضيوف، visitor, guest, visiteur
 مخزن، مخازن، مستودع، store, storage, storeroom, warehouse, depot, magasin
@@ -173,7 +179,7 @@ export const CAMPUS_LIFE = `
 جيم، لياقة، لياقة بدنية، صالة حديد، صالة أثقال، كمال أجسام، gym, fitness, gymnasium, weights, musculation
 رياضي، رياضة، sport, athletics, sportif
 صالة رياضية، صالة ألعاب، مجمع رياضي، نادي رياضي، صالة مغطاة، sports hall, sports centre, sports center,
-  sports complex, salle de sport > جيم
+  sports complex, salle de sport > لياقة
 تنس الطاولة، كرة الطاولة، بينج بونج، بنج بونج، table tennis, ping pong
 تبديل الملابس، تغيير الملابس، غرفة الملابس، غيار الملابس، خلع الملابس، مشالح، changing room, changing,
   locker room, dressing room, vestiaire

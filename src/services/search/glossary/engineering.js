@@ -29,6 +29,7 @@ export const ENGINEERING = `
 دوائر متكاملة، دارات متكاملة، integrated circuits, ic, vlsi, microelectronics
 أشباه الموصلات، أنصاف النواقل، semiconductor
 آلات، آلة، ماكينات، ماكينة، مكائن، مكن، ماشين، machine, machinery
+نظرية الماكينات، نظرية الآلات، آليات، theory of machines, machine theory, mechanism
 قوى، قدرة، استطاعة، باور، power, puissance
 محطات، محطة، plant, station
 طاقة، energy, energie, energetique
@@ -63,6 +64,7 @@ export const ENGINEERING = `
 تحكم، تحكم آلي، كنترول، سيطرة، أتمتة، control, automatic control, automation, automatique, commande,
   asservissement, plc
 حاسب، حاسبات، حاسب آلي، حاسوب، حواسيب، كمبيوتر، كمبيوترات، كومبيوتر، إعلام آلي، معلوماتية، إعلاميات،
+  علوم الحاسب، علوم الحاسوب، computer science,
   computer, computing, comp, pc, cs, informatique, ordinateur
 برمجة، برمجيات، سوفتوير، programming, software, coding, logiciel, programmation
 عتاد، هاردوير، hardware
@@ -75,7 +77,7 @@ export const ENGINEERING = `
   processor, microcontroller, micro processor, microprocesseur
 دقيق، دقيقة، micro, precision
 بيانات، معطيات، data, donnees
-قواعد البيانات، قاعدة بيانات، قواعد المعطيات، داتابيز، database, data base, db, base de donnees
+قواعد البيانات، قاعدة بيانات، قواعد المعطيات، داتابيز، داتا بيز، database, data base, db, base de donnees
 معلومات، information
 أمن المعلومات، أمن سيبراني، سيبراني، أمن الشبكات، information security, cybersecurity, cyber security,
   cyber, infosec, network security, securite informatique
@@ -94,8 +96,8 @@ export const ENGINEERING = `
 ميكانيكا، ميكانيك، ميكانيكي، mechanics, mechanical, mech, mecanique
 ميكاترونيات، ميكاترونكس، ميكاترونيك، mechatronics, mecatronique
 روبوت، روبوتات، روبوتكس، إنسان آلي، robot, robotics, robotique
-موائع، سوائل، فلويد، ميكانيكا الموائع، fluid, fluid mechanics, fluid dynamics, fluide, mdf
-هيدروليكا، هيدروليك، هيدروليكي، hydraulics, hydraulique
+موائع، سوائل، فلويد، ميكانيكا الموائع، fluid, fluid mechanics, fluid dynamics, fluide, mdf > هيدروليكا
+هيدروليكا، هيدروليك، هيدروليكي، hydraulics, hydraulique > موائع
 ديناميكا، ديناميك، dynamics, dynamique
 ديناميكا حرارية، ثيرمو، ترمو، ثرموديناميك، ترموديناميك، thermodynamics, thermo, thermodynamique
 حرارة، حراري، heat, thermal, thermique, chaleur
@@ -107,7 +109,7 @@ export const ENGINEERING = `
 توربينات، توربين، توربيني، عنفات، turbine, turbo, turbomachinery
 غلايات، مراجل، مرجل، boiler, steam, chaudiere
 تبريد، refrigeration, cooling, froid
-تكييف، تكييف الهواء، air conditioning, ac, hvac, climatisation
+تكييف، تكييف الهواء، مكيفات، اتش فاك، air conditioning, ac, hvac, climatisation
 اهتزازات، vibration
 طيران، ديناميكا الطيران، ديناميكا هوائية، aerodynamics, aeronautics, aviation, aerospace, aero, flight
 نفق هوائي، نفق الرياح، wind tunnel, soufflerie
@@ -155,7 +157,7 @@ export const ENGINEERING = `
 استشعار، استشعار عن بعد، sensing, remote sensing, teledetection
 نظم المعلومات الجغرافية، جي اي اس، gis, geographic information systems, sig
 جغرافي، جغرافيا، geography, geographic, geographical
-طرق، طرقات، highway, road, route
+طرق، طرقات، طريق، highway, road, route
 أسفلت، زفت، رصف، asphalt, pavement, bitumen, bitume
 مطارات، مطار، airport, aeroport
 نقل، مواصلات، transport, transportation
@@ -167,10 +169,10 @@ export const ENGINEERING = `
 ترميم، إصلاح، repair, restoration, rehabilitation
 تدعيم، strengthening, retrofitting
 أشغال، أشغال عامة، public works, travaux publics
-ري، irrigation
+ري، irrigation > هيدروليكا
 صرف، drainage
 صحي، صرف صحي، sanitary, sanitation, sewage, wastewater, assainissement
-مياه، ماء، مائي، water, eau, eaux
+مياه، ماء، مائي، water, eau, eaux > هيدروليكا
 جوفي، مياه جوفية، groundwater, ground water
 هيدرولوجيا، hydrology, hydrologie
 سدود، سد، dam, barrage

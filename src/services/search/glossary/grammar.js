@@ -13,7 +13,7 @@ export const GRAMMAR = {
   /** Words for any room or unit, which people swap freely: a name may have another, or none. */
   generic: `غرفة، غرف، حجرة، أوضة، روم، وحدة، دائرة، شعبة، قسم، أقسام، مصلحة، مركز، سنتر، إدارة،
     صالة، منفذ، ركن، شباك، منطقة، كلية، جامعة، أعضاء، هندسة، هندسي، خدمة، خدمات، مكان،
-    room, rm, unit, department, dept, section, division, centre, center, desk, area, space, corner,
+    room, rm, sec, unit, department, dept, section, division, centre, center, desk, area, space, corner,
     faculty, college, university, campus, engineering, eng, service, salle, local,
     departement, faculte, genie, espace`,
 
@@ -40,8 +40,10 @@ export const GRAMMAR = {
     بغيت، نحب، حاب، حابب، محتاج، محتاجة، أحتاج، لازم، أقدر، نقدر، فيني، يمكن، يمكنني، ممكن، كيف، إزاي،
     شلون، كيفاش، منين، لو، سمحت، سمحتي، لو سمحت، من فضلك، بليز، رجاء، تكفى، يا، جماعة، يا شباب، يا بنات، هل،
     إيش، شو، وش، واش، فيه، فيها، هنا، هناك، حد، يعرف، أعرف، تعرف، موجود، يوجد، أنا، إحنا، نحن، أنت، أنتو، هو،
-    هي، ده، دا، هذا، هذه، اللي، الذي، التي، مع، أو، بس، كمان، برضه، يعني، طيب، خلاص، عشان، علشان، لأن،
-    عندي، عندنا، عندكم، عليكم، السلام عليكم، مرحبا، أهلا، شكرا، إن شاء الله، قريب، قريبة، مني، حاجة، شي، شيء،
+    هي، ده، دا، هذا، هذه، اللي، الذي، التي، مع، بين، أو، مشكلة، بخصوص، أسلم، أعدل، أجدد، أستخرج، أطلب،
+     بس، كمان، برضه، يعني، طيب، خلاص، عشان، علشان، لأن،
+    عندي، عندنا، عندكم، عليكم، السلام عليكم، مرحبا، ازيك، كيفك، صباح الخير، مساء الخير،
+    أهلا، شكرا، إن شاء الله، قريب، قريبة، مني، حاجة، شي، شيء،
     أي، كل، حتة، اليوم، يوم، النهارده، بكرة، بكرا، غدا، باكر، باجر، الآن، دلوقتي، هلأ، الحين، حالا، بسرعة، ضروري،
     صباحا، مساء، الصبح، الظهر، العصر، ساعة، دقيقة، دقايق، بعد، قبل، السبت، الثلاثاء،
     الأربعاء، الخميس، الجمعة، الجاي، القادم، الأسبوع، موعد، ميعاد،
@@ -54,13 +56,17 @@ export const GRAMMAR = {
     will, would, can, could, should, do, does, have, has, had, need, needs, want, wants, wanna, gotta, like, get, got,
     take, show, tell, give, make, use, buy, see, meet, come, going, talk, speak, ask, sit, look, know,
     how, what, which, who, when, there, here, this, that, some, any, somewhere, anywhere, something,
-    someone, place, spot, way, nearby, close, around, for, with, about, by, or, but, so, if, up, out, off,
-    just, please, pls, plz, thanks, hi, hey, hello, guys, ok, now, asap, today, tomorrow, tonight, morning,
+    someone, place, spot, way, nearby, close, around, for, with, about, regarding, problem, issue, submit, collect, renew,
+    replace, grab, by, or, but, so, if, up, out, off,
+    just, please, pls, plz, thanks, thank, good, hi, hey, hello, guys, ok, now, asap, today, tomorrow, tonight, morning,
     sun, mon, tue, wed, thu, fri, sat, sunday, monday, tuesday, wednesday, thursday, friday, saturday,
     afternoon, evening, noon, next, after, before, pm, held, moved, located, reminder, note, wait, waiting,
     prof, professor, mr, mrs, ms, ana, 3ayez, 3ayz, 3ayza, 3awez, 3awz, baddi, badi, bidi, abgha, momken,
-    ezay, law, sama7t, ya, bokra, je, veux, voudrais, est, se, trouve, pour, svp, il y a`,
+    ezay, law sama7t, ya, bokra, je, veux, voudrais, est, se, trouve, pour, svp, il y a`,
 };
+
+/** Words for a room that more often mean what is held in it: سكشن 5 is a group, and no hall. */
+export const EVENTS = 'محاضرة، سكشن، lecture, lec, class';
 
 /** Words that start a personal name, written with a space after them or without. */
 export const NAME_PREFIXES = 'عبد، أبو';

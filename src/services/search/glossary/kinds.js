@@ -13,7 +13,7 @@ export const KINDS = [
     words: `قاعة، مدرج، مدرجات، قاعة محاضرات، محاضرة، قاعة دراسية، قاعة تدريس، غرفة صفية، فصل، فصول، صف،
       سكشن، سكاشن، كلاس، هول، hall, lecture, lecture hall, lecture room, lecture theatre,
       classroom, class, class room, auditorium, amphitheatre, amphitheater, amphi`,
-    rarerWords: `أمفي، انفي، lec, lh, lecture theater, tutorial room, salle de cours, salle de classe,
+    rarerWords: `أمفي، انفي، صفوف، ليكتشر هول، lec, lh, lecture theater, tutorial room, salle de cours, salle de classe,
       salle de td`,
   },
   {

@@ -5,7 +5,7 @@ import { CAMPUS_LIFE } from './campusLife.js';
 import { ENGINEERING } from './engineering.js';
 import { GRAMMAR } from './grammar.js';
 import { KINDS, LEVELS, QUALITIES } from './kinds.js';
-import { NEEDS } from './needs.js';
+import { NEEDS, WANTED_THINGS } from './needs.js';
 import { NUMBER_WORDS } from './numbers.js';
 import { OTHER_FIELDS } from './otherFields.js';
 
@@ -16,7 +16,8 @@ import { OTHER_FIELDS } from './otherFields.js';
  * @property {number} [number]
  * @property {number} [level]
  * @property {string} [grammar] Its list in GRAMMAR.
- * @property {boolean} isNeed
+ * @property {'action'|'thing'} [need]
+ * @property {boolean} isOtherField Whether it is only in OTHER_FIELDS.
  * @property {string[]} topics The key of each topic that it is in.
  * @property {string[]} servedBy Words for the places that serve where nothing is called so.
  * @property {boolean} beginsPhrase
@@ -34,7 +35,8 @@ export const blankMeaning = () => ({
   number: undefined,
   level: undefined,
   grammar: undefined,
-  isNeed: false,
+  need: undefined,
+  isOtherField: false,
   topics: NONE,
   servedBy: NONE,
   beginsPhrase: false,
@@ -88,22 +90,27 @@ function compile() {
   LEVELS.forEach(({ level, words }) => define(words, 'level', level));
   Object.entries(NUMBER_WORDS).forEach(([number, words]) => define(words, 'number', +number));
   Object.entries(GRAMMAR).forEach(([part, words]) => define(words, 'grammar', part));
-  linesIn(CAMPUS_LIFE + ENGINEERING.trimStart() + OTHER_FIELDS.trimStart()).forEach(
-    ([entries, servedBy], line) => {
+  let topicCount = 0;
+  const defineLines = (text, assign) =>
+    linesIn(text).forEach(([entries, servedBy]) => {
       // Most words are in one topic, and share this list.
-      const topic = [`#${line}`];
+      const topic = [`#${topicCount++}`];
       for (const meaning of new Set(entries.map(meaningFor))) {
-        meaning.topics = meaning.topics === NONE ? topic : meaning.topics.concat(topic);
+        assign(meaning, topic);
         if (servedBy) meaning.servedBy = meaning.servedBy.concat(servedBy);
       }
-    },
-  );
-  linesIn(NEEDS).forEach(([entries, servedBy]) => {
-    for (const meaning of new Set(entries.map(meaningFor))) {
-      meaning.isNeed = true;
-      meaning.servedBy = meaning.servedBy.concat(servedBy);
-    }
+    });
+  const addTopic = (meaning, topic) => {
+    meaning.topics = meaning.topics === NONE ? topic : meaning.topics.concat(topic);
+  };
+  defineLines(CAMPUS_LIFE, addTopic);
+  defineLines(ENGINEERING, addTopic);
+  defineLines(OTHER_FIELDS, (meaning, topic) => {
+    meaning.isOtherField ||= !isDefined(meaning);
+    addTopic(meaning, topic);
   });
+  defineLines(NEEDS, (meaning) => (meaning.need = 'action'));
+  defineLines(WANTED_THINGS, (meaning) => (meaning.need ??= 'thing'));
   const smallWords = new Set(SMALL_WORDS.flatMap((part) => entriesIn(GRAMMAR[part])));
   return { byStems, bySpelling, smallWords };
 }
@@ -123,7 +130,7 @@ export const numberMeaning = (number) => ({ ...NO_MEANING, number });
 /** Whether the glossary says anything of a word by itself. */
 export const isDefined = (meaning) =>
   meaning.topics !== NONE ||
-  meaning.isNeed ||
+  meaning.need !== undefined ||
   (meaning.kind ?? meaning.quality ?? meaning.number ?? meaning.level ?? meaning.grammar) !==
     undefined;
 
@@ -162,6 +169,9 @@ export function phraseOf(words, meaning) {
   return { words, meaning, meaningKeys, keys };
 }
 
+/** Whether a word is one like "the", "where" or "please". */
+export const isSmallWord = ({ alone }) => SMALL_WORDS.includes(alone.meaning.grammar);
+
 function meaningOfWord(text, stem) {
   if (isDigits(text)) return numberMeaning(Number(text));
   const { byStems, smallWords } = lexicon();
@@ -176,7 +186,13 @@ const WORDS_REMEMBERED = 30_000;
 /** @type {(text: string) => Word} Names and queries share most words, so each is analysed once. */
 export const wordFor = remember(WORDS_REMEMBERED, (text) => {
   const stem = stemOf(text);
-  const word = { text, stem, forms: formsOf(text, stem), beginnings: beginningsOf(text), alone: null };
+  const word = {
+    text,
+    stem,
+    forms: formsOf(text, stem),
+    beginnings: beginningsOf(text),
+    alone: null,
+  };
   word.alone = phraseOf([word], meaningOfWord(text, stem));
   return word;
 });

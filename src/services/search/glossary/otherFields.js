@@ -33,7 +33,7 @@ export const OTHER_FIELDS = `
 أسنان، طب الأسنان، طبيب أسنان، دكتور أسنان، عيادة أسنان، dental, dentist, dentistry, teeth, dentiste
 صيدلة، صيدلانيات، pharmaceutics, pharmaceutical
 أدوية، عقاقير، pharmacology, pharmacognosy, drug > صيدلية
-تمريض، nursing
+تمريض، nursing > عيادة
 علاج طبيعي، physiotherapy, physical therapy
 تغذية، أغذية، nutrition, food science
 بيطري، بيطرة، veterinary, vet, veterinaire
@@ -68,7 +68,8 @@ export const OTHER_FIELDS = `
 كنيسة، church, chapel, eglise
 متحف، museum, musee
 سينما، cinema, movie
-سكن، سكن جامعي، مدينة جامعية، حي جامعي، إقامة جامعية، مبيت، مساكن، dorm, dormitory, residence, hostel,
+سكن، سكن جامعي، مدينة جامعية، حي جامعي، إقامة جامعية، مبيت، مساكن، بيت الطلبة، بيت الطالبات،
+  dorm, dormitory, residence, hostel,
   accommodation, student housing, cite universitaire, internat
 فندق، أوتيل، دار الضيافة، hotel, guest house, guesthouse
 حضانة، روضة، nursery, daycare, day care, childcare, kindergarten, creche
@@ -89,13 +90,14 @@ export const OTHER_FIELDS = `
 ورد، زهور، flowers, florist
 مصعد، مصاعد، أسانسير، اصنصير، ليفت، lift, elevator, ascenseur
 سلم، سلالم، درج، stairs, staircase, stairway, escalator, escalier
+نوم، غرفة نوم، sleep, bedroom
 سطح، roof, rooftop
 دش، أدشاش، استحمام، shower, douche
 ساونا، جاكوزي، مساج، sauna, spa, jacuzzi, massage
 تدخين، مدخنين، smoking, fumeur
 بولينج، بولينغ، bowling
 بلياردو، billiards, snooker, pool table
-تنس، ملعب تنس، tennis, tennis court
+ملعب تنس، tennis court
 كرة السلة، سلة، باسكت، basketball, basket
 كرة طائرة، طائرة، فولي، volleyball, volley
 كرة اليد، handball

@@ -6,6 +6,9 @@ import { LETTER_NUMERALS } from './numbers.js';
 
 export const isGlue = (word) => word.alone.meaning.grammar === 'glue';
 
+/** What follows "and" adds to a name, and does not change it. */
+export const isAdded = ({ text }) => text.startsWith('وال') || text === 'and';
+
 /** The key of a phrase that goes on with `word`. */
 export const extendedKey = (key, { text, stem }) =>
   `${key} ${text[0] === 'و' ? stemOf(withoutAnd(text)) : stem}`;
@@ -27,9 +30,11 @@ const WORDINGS_REMEMBERED = 8;
 /** The same words give the same phrase, so that what is known of it can be kept. */
 export function longPhraseOf(words, meaning) {
   const known = phrasesByMeaning(meaning);
-  const isSame = (one) => one.words.length === words.length && one.words.every((word, i) => word === words[i]);
+  const isSame = (one) =>
+    one.words.length === words.length && one.words.every((word, i) => word === words[i]);
   let phrase = known.find(isSame);
-  if (!phrase && known.unshift((phrase = phraseOf(words, meaning))) > WORDINGS_REMEMBERED) known.pop();
+  if (!phrase && known.unshift((phrase = phraseOf(words, meaning))) > WORDINGS_REMEMBERED)
+    known.pop();
   return phrase;
 }
 

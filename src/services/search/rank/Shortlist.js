@@ -21,7 +21,9 @@ export class Shortlist {
     const { results, places } = this;
     const listed = results.length;
     const room = MAX_RESULTS - listed;
-    const chosen = this.costTo ? this.nearest(candidates, room + 1) : membersOf(candidates, room + 1);
+    const chosen = this.costTo
+      ? this.nearest(candidates, room + 1)
+      : membersOf(candidates, room + 1);
     for (let at = 0, count = Math.min(room, chosen.length); at < count; at++) {
       results[listed + at] = { place: places[chosen[at]], match };
     }

@@ -35,7 +35,8 @@ export function literalMatch(tier, { typed, readings, words, required }, namesCo
 }
 
 /** The match of a query that begins a word for some kinds of place. */
-export const kindMatch = ({ typed }, kinds) => matchOf('prefix', typed, false, kinds.map(kindKeyOf), NONE);
+export const kindMatch = ({ typed }, kinds) =>
+  matchOf('prefix', typed, false, kinds.map(kindKeyOf), NONE);
 
 /** The match of a group's places. */
 export function matchOfClues(clues, isGuess) {

@@ -8,10 +8,11 @@ import { readingOf } from './readQuery.js';
 
 // What a half-typed last word may become, so that the list does not empty in mid-word.
 
-const COMPLETION_COST = 1;
+const COMPLETION_COST = 0.75;
 const LONGEST_PHRASE = 3;
 // Fewer letters begin too many topics to say anything.
 const MIN_LETTERS_OF_A_TOPIC = 3;
+const MIN_LETTERS_OF_A_NEED = 4;
 
 const entries = once(() => Array.from(lexicon().bySpelling.keys()).sort());
 
@@ -26,18 +27,19 @@ const sortsPlaces = ({ kind, quality, number, level, grammar }) =>
   grammar === 'building';
 
 /** @returns {Reading[]} The entries of the glossary that the end of a query begins. */
-export function completedReadings({ words }) {
+export function completedReadings({ words, readings: typed }) {
   if (words.length === 0 || isDigits(words[words.length - 1].text)) return [];
-  const { text, alone } = words[words.length - 1];
+  const { text } = words[words.length - 1];
   const beginning = bareBeginningOf(text);
   const readings = [];
   for (let start = Math.max(0, words.length - LONGEST_PHRASE); start < words.length; start++) {
     const opening = words.slice(start, -1).map((word) => withoutArticle(word.text));
     const isAlone = opening.length === 0;
-    if (isAlone && (beginning === '' || isDefined(alone.meaning))) continue;
+    if (isAlone && (beginning === '' || isDefined(typed[typed.length - 1].phrase.meaning)))
+      continue;
     for (const meaning of new Set(meaningsBeginning([...opening, beginning].join(' ')))) {
       const isTelling =
-        !meaning.grammar && (!isAlone || beginning.length >= MIN_LETTERS_OF_A_TOPIC);
+        !meaning.grammar && (!isAlone || beginning.length >= (meaning.need ? MIN_LETTERS_OF_A_NEED : MIN_LETTERS_OF_A_TOPIC));
       if (!isTelling && !sortsPlaces(meaning)) continue;
       const phrase = longPhraseOf(words.slice(start), meaning);
       readings.push(readingOf(phrase, start, words.length, COMPLETION_COST));

@@ -22,7 +22,9 @@ const ONE_SCRIPT = /^ *(?:[A-Za-z][A-Za-z ]*|[ء-غف-ي][ء-غف-ي ]*)$/;
 const NEEDS_CUTTING = new RegExp(`${JOINED_NAME.source}|${SPOKEN_TIME}`);
 const NONE = [];
 
-const asPerhapsAName = remember(500, (word) => phraseOf([word], { ...NO_MEANING, grammar: 'chat' }));
+const asPerhapsAName = remember(500, (word) =>
+  phraseOf([word], { ...NO_MEANING, grammar: 'chat' }),
+);
 
 /** @returns {Reading} */
 export const readingOf = (phrase, start, end, cost = 0, isGuess = false) => ({
@@ -61,7 +63,11 @@ function cutIntoWords(catalogue, text, typed) {
     return { plainWords, hasDigits: false, words: plainWords.map(wordFor), clauseStarts: NONE };
   }
   const plainWords = wordsOf(typed);
-  return { plainWords, hasDigits: plainWords.some(isDigits), ...wordsIn(clausesOf(catalogue, text)) };
+  return {
+    plainWords,
+    hasDigits: plainWords.some(isDigits),
+    ...wordsIn(clausesOf(catalogue, text)),
+  };
 }
 
 /** The a of "101 a" may be a code's letter, and a last "the" the beginning of "theatre". */

@@ -1,7 +1,27 @@
+import { EVENTS } from '../glossary/grammar.js';
+import { entriesIn } from '../glossary/lexicon.js';
+import { isArabic } from '../normalise.js';
+import { once } from '../remember.js';
 import { goesUnsaid } from './readQuery.js';
 
 /** How unlikely it is that the words after each sort of word name the place that is wanted. */
 const UNLIKELINESS = { destination: 0, location: 2, none: 8, landmark: 16 };
+const UNLIKELINESS_OF_AN_EVENT = 8;
+
+const events = once(() => entriesIn(EVENTS));
+
+const isNumber = (reading) => reading?.phrase.meaning.number !== undefined;
+const isCategory = (reading) => reading?.phrase.meaning.kind?.category !== undefined;
+
+/** A place's kind opens its name in Arabic and in "Hall 2", and such a number closes it. */
+function beginsName(readings, i) {
+  const opens =
+    isCategory(readings[i]) &&
+    (isArabic(readings[i].phrase.words[0].text) || isNumber(readings[i + 1]));
+  return (
+    opens || (isCategory(readings[i - 2]) && isNumber(readings[i - 1]) && isNumber(readings[i]))
+  );
+}
 
 /**
  * Cuts a sentence into the runs of words that belong together, at punctuation and at words such as
@@ -12,18 +32,21 @@ export function statementsOf({ readings, required, clauseStarts, words }) {
   const statements = [];
   let lead = 'none';
   let open = null;
-  for (const { phrase, start, end, mask } of readings) {
+  readings.forEach(({ phrase, start, end, mask }, i) => {
     const { grammar } = end === start + 1 ? words[start].alone.meaning : phrase.meaning;
     const isLead = grammar in UNLIKELINESS;
-    if (isLead || grammar === 'chat' || clauseStarts.includes(start)) open = null;
-    // The "to" of "next to" or "close to" does not make a landmark the destination.
-    if (isLead && UNLIKELINESS[lead] !== UNLIKELINESS.landmark) lead = grammar;
-    if (isLead || goesUnsaid(phrase) || (grammar === 'chat' && !phrase.meaning.isNeed)) continue;
+    if (isLead || grammar === 'chat' || clauseStarts.includes(start) || beginsName(readings, i))
+      open = null;
+    // The "to" of "near to" does not make a landmark the destination.
+    if (isLead && lead !== 'landmark') lead = grammar;
+    if (isLead || goesUnsaid(phrase) || (grammar === 'chat' && !phrase.meaning.need)) return;
     if (open === null) {
-      statements.push((open = { mask: 0, unlikeliness: UNLIKELINESS[lead] }));
+      const isEvent = end === start + 1 && events().includes(words[start].stem);
+      const unlikeliness = UNLIKELINESS[lead] + (isEvent ? UNLIKELINESS_OF_AN_EVENT : 0);
+      statements.push((open = { mask: 0, unlikeliness }));
       lead = 'none';
     }
     open.mask |= mask & required;
-  }
+  });
   return statements;
 }

@@ -19,6 +19,7 @@ const BY_EAR = [
   [/[ey]/g, 'i'],
   [/ou|o/g, 'u'],
   [/([a-z])\1/g, '$1'],
+  [/^.?$/gm, ''],
 ];
 
 // A broken plural keeps the consonants of its singular: خريطة and خرائط, زلزال and زلازل.
@@ -28,6 +29,11 @@ const BY_FAMILY = [
   [/([a-z]{4})(?:ations?|ical|ics?|ings?|ions?|ive|ers?|ors?|al|ed|ies|es|[esy])$/gm, '$1'],
   [/^.{0,2}$/gm, ''],
 ];
+
+// Without the letters that derive one word from another, little is left but the root: مدرب, تدريب.
+const BY_ROOT = [[/^(?:[ام]ست|مت|[مت])(?=[ء-ي]{3})/gm, ''], ...BY_FAMILY];
+
+export const rootKeysOf = (text) => [applyRules(text, BY_ROOT)];
 
 export const earKeysOf = (text) => [applyRules(text, BY_EAR)];
 

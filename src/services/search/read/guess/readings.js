@@ -1,6 +1,8 @@
-import { isDefined, lexicon, wordFor } from '../../glossary/lexicon.js';
+import { codeKeysOf, latinLetterFor } from '../../codes.js';
+import { isDefined, isSmallWord, lexicon, wordFor } from '../../glossary/lexicon.js';
 import { extendedKey, isGlue, longPhraseOf } from '../../glossary/phrases.js';
 import { isDigits } from '../../normalise.js';
+import { withoutArticle } from '../../wordForms.js';
 import { readingOf } from '../readQuery.js';
 import { GUESS_COST, isKnown } from './respellings.js';
 
@@ -11,25 +13,54 @@ const asTyped = (words) => words.map((word, i) => [{ word, end: i + 1, cost: 0 }
 const openPositions = (readings) =>
   readings.filter(({ phrase }) => !isDefined(phrase.meaning)).map(({ start }) => start);
 
-const whereIn = ({ length }, i) => ({ isLast: i === length - 1, isAlone: length === 1 });
+/** A word is alone if no other that says something backs a guess at it. */
+const whereIn = (words, i) => ({
+  isLast: i === words.length - 1,
+  isAlone: words.every((word, at) => at === i || isSmallWord(word)),
+});
+
+/** The Latin abbreviations that runs of letters' names may spell: الدي اس بي is DSP. */
+function spelledOut(words) {
+  const letters = words.map(({ text }) => [text, withoutArticle(text)].find(latinLetterFor));
+  const runs = [];
+  for (let start = 0; start < words.length; start++) {
+    for (let end = start + 2; letters[start] && letters[end - 1]; end++) {
+      for (const key of codeKeysOf(letters.slice(start, end)))
+        runs.push({ start, end, word: wordFor(key) });
+    }
+  }
+  return runs;
+}
 
 function optionsOf(catalogue, { words, readings }) {
   const options = asTyped(words);
   const open = openPositions(readings);
-  const unknown = open.filter((i) => !isKnown(catalogue, words[i]));
+  // A word that has only its stem in common with a name's may still be a slip.
+  const unknown = open.filter(
+    (i) => catalogue.words().withAnyKey([withoutArticle(words[i].text)]) === null,
+  );
   const add = (start, end, respellings, extraCost) =>
-    respellings.forEach(({ word, cost }) => options[start].push({ word, end, cost: cost + extraCost }));
+    respellings.forEach(({ word, cost }) =>
+      options[start].push({ word, end, cost: cost + extraCost }),
+    );
 
   // A slip can also make another word of the campus.
   for (const i of unknown.length > 0 ? unknown : open) {
     add(i, i + 1, catalogue.respell(words[i].text, whereIn(words, i)), 0);
   }
-  // A name may spell a word of the glossary in the other script: موديل for "model".
+  // A name may have a word of the glossary in the other script or another form: موديل for "model".
   words.forEach((word, i) => {
     const isAnswered = catalogue.words().withAnyKey(word.alone.keys) !== null;
     const mayBeName = !word.alone.meaning.grammar || words.length === 1;
-    if (open.includes(i) || isAnswered || !mayBeName) return;
-    add(i, i + 1, catalogue.respellAsNamed(word.text), 0);
+    if (
+      open.includes(i) ||
+      (isAnswered && words.length === 1) ||
+      !mayBeName ||
+      word.alone.meaning.kind ||
+      isDigits(word.text)
+    )
+      return;
+    add(i, i + 1, catalogue.respellAsNamed(word.text, whereIn(words, i)), 0);
   });
   // Two words may be one: ميكا ترونكس, سوفت وير, and the masna3 that was read as a number.
   for (let i = 1; i < words.length; i++) {
@@ -39,8 +70,16 @@ function optionsOf(catalogue, { words, readings }) {
     if (isKnown(catalogue, joined))
       add(i - 1, i + 1, [{ word: joined, cost: 0 }], GUESS_COST.slight);
     else if (!isGlue(words[i - 1]) && (unknown.includes(i - 1) || unknown.includes(i))) {
-      add(i - 1, i + 1, catalogue.respellBySound(joined.text), GUESS_COST.join);
+      add(
+        i - 1,
+        i + 1,
+        catalogue.respellBySound(joined.text),
+        isDigits(second) ? 0 : GUESS_COST.join,
+      );
     }
+  }
+  for (const { start, end, word } of spelledOut(words)) {
+    if (isKnown(catalogue, word)) add(start, end, [{ word, cost: 0 }], GUESS_COST.slight);
   }
   return options;
 }
@@ -81,8 +120,11 @@ export const guessedReadings = (catalogue, query) => readingsOf(optionsOf(catalo
 
 /** @returns {Reading[]} The words of names that a query's one unknown word is a slip away from. */
 export function slipReadings(catalogue, { words, readings }) {
-  const isBegun = (i) => i === words.length - 1 && catalogue.words().withBeginning(words[i]) !== null;
-  const unknown = openPositions(readings).filter((i) => !isKnown(catalogue, words[i]) && !isBegun(i));
+  const isBegun = (i) =>
+    i === words.length - 1 && catalogue.words().withBeginning(words[i]) !== null;
+  const unknown = openPositions(readings).filter(
+    (i) => !isKnown(catalogue, words[i]) && !isBegun(i),
+  );
   if (unknown.length !== 1) return [];
   const [at] = unknown;
   const options = asTyped(words);

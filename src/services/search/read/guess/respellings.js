@@ -3,7 +3,7 @@ import { isArabic, isDigits } from '../../normalise.js';
 import { once, remember } from '../../remember.js';
 import { withoutArticle } from '../../wordForms.js';
 import { withoutAffixes } from './affixes.js';
-import { earKeysOf, familyKeysOf } from './likeness.js';
+import { earKeysOf, familyKeysOf, rootKeysOf } from './likeness.js';
 import { soundsLike, skeletonsOf } from './sounds.js';
 import { Speller } from './Speller.js';
 import { typosOf } from './typos.js';
@@ -17,6 +17,7 @@ export const GUESS_COST = {
   layout: 3,
   family: 3.5,
   typo: 4,
+  root: 5,
   unfinished: 5,
   sound: 2,
 };
@@ -83,7 +84,7 @@ const asName = (word) => ({ ...word, alone: phraseOf([word], NO_MEANING) });
  * - `respell(text, { isLast, isAlone })` by every means, among the campus's words and the glossary's;
  * - `respellAsSlip(text, { isLast, isAlone })` by one slip, among the campus's words;
  * - `respellBySound(text)` by sound alone;
- * - `respellAsNamed(text)` by a close sound, among the campus's words.
+ * - `respellAsNamed(text, { isLast, isAlone })` by a close sound or its root, among the campus's words.
  */
 export function createRespeller(catalogue) {
   const campusSpeller = once(
@@ -111,6 +112,15 @@ export function createRespeller(catalogue) {
     });
   }
 
+  // Many unrelated words share a root, so this is tried only where other words back it.
+  const byRoot = (text, { isAlone }) =>
+    isAlone || !isArabic(text)
+      ? []
+      : campusSpeller()
+          .withKeyOf(withoutArticle(text), rootKeysOf)
+          .map((one) => guessOf(one, GUESS_COST.root))
+          .filter(({ word }) => !word.alone.meaning.grammar && !word.alone.meaning.kind);
+
   function inOwnScript(text, where, among, mostEdits) {
     const bare = withoutArticle(text);
     const alike = among.flatMap((speller) => [
@@ -120,7 +130,8 @@ export function createRespeller(catalogue) {
         const guess = guessOf(spelling, edits * GUESS_COST.typo + (isWhole ? 0 : 1));
         // The glossary is large, and some word in it is near to any other.
         const isPlain = isWhole && (spelling[0] === bare[0] || bare.length >= LONG_WORD);
-        return isPlain || guess.isNamed || guess.word.alone.meaning.kind ? guess : [];
+        const isKind = guess.word.alone.meaning.kind && !(where.isAlone && spelling[0] !== bare[0]);
+        return isPlain || guess.isNamed || isKind ? guess : [];
       }),
     ]);
     return withoutAffixes(text, where)
@@ -134,14 +145,20 @@ export function createRespeller(catalogue) {
     const byKey = remember(WORDS_REMEMBERED, (key) => {
       const [text, where] = [key.slice(2), { isLast: key[0] === '1', isAlone: key[1] === '1' }];
       const guesses = respell(text, where);
-      return shortlistOf(text, where.isAlone ? guesses.filter((one) => standsAlone(text, one)) : guesses);
+      return shortlistOf(
+        text,
+        where.isAlone ? guesses.filter((one) => standsAlone(text, one)) : guesses,
+      );
     });
     return (text, { isLast, isAlone }) => byKey(`${+isLast}${+isAlone}${text}`);
   }
 
   return {
     respell: remembered((text, where) =>
-      inOwnScript(text, where, spellers(), 2).concat(bySound(text, spellers(), where)),
+      inOwnScript(text, where, spellers(), 2).concat(
+        bySound(text, spellers(), where),
+        byRoot(text, where),
+      ),
     ),
     respellAsSlip: remembered((text, where) =>
       inOwnScript(text, where, [campusSpeller()], 1).filter(({ isNamed }) => isNamed),
@@ -149,8 +166,10 @@ export function createRespeller(catalogue) {
     respellBySound: remember(WORDS_REMEMBERED, (text) =>
       shortlistOf(text, bySound(text, spellers())),
     ),
-    respellAsNamed: remember(WORDS_REMEMBERED, (text) =>
-      shortlistOf(text, bySound(text, [campusSpeller()], { mostDistance: CLOSE_SOUND + 1 })),
+    respellAsNamed: remembered((text, where) =>
+      bySound(text, [campusSpeller()], { mostDistance: CLOSE_SOUND + 1 }).concat(
+        wordFor(text).alone.meaning.isOtherField ? [] : byRoot(text, where),
+      ),
     ),
   };
 }

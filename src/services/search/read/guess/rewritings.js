@@ -1,5 +1,5 @@
 import { wordFor } from '../../glossary/lexicon.js';
-import { isDigits, normalise } from '../../normalise.js';
+import { isArabic, isDigits, normalise } from '../../normalise.js';
 import { saysNothingYet } from '../completions.js';
 import { otherLayoutReadings } from './keyboard.js';
 import { GUESS_COST, isKnown } from './respellings.js';
@@ -15,6 +15,7 @@ import { GUESS_COST, isKnown } from './respellings.js';
 // Nearly any shorter text is a typo away from some word on the other layout.
 const MIN_LENGTH_FOR_TWO_GUESSES = 6;
 const MIN_PART = 3;
+const LONGEST_BEGINNING = 3;
 const ENGLISH_ORDINAL = /(?:first|second|third|[a-z]{3}th|\d(?:st|nd|rd|th))(?= f?$|$)/;
 
 const rewriting = (text, cost, isGuess, mayHaveSlips = false) => ({
@@ -48,7 +49,8 @@ function partsOf(catalogue, text, isLast, cutsLeft = 2) {
     const isArticle = /^(?:al|el)$/.test(head);
     if ((head.length < MIN_PART && !isArticle) || !isKnown(catalogue, wordFor(head))) continue;
     const ends =
-      isKnown(catalogue, wordFor(tail)) || (isLast && catalogue.words().withBeginning(wordFor(tail)));
+      isKnown(catalogue, wordFor(tail)) ||
+      (isLast && catalogue.words().withBeginning(wordFor(tail)));
     if (ends && tail.length >= MIN_PART) return [head, tail];
     const rest = cutsLeft > 1 && partsOf(catalogue, tail, isLast, cutsLeft - 1);
     if (rest) return [head, ...rest];
@@ -73,7 +75,7 @@ function withZeros({ typed }) {
 }
 
 /** "2nd" may be followed by "floor", and a letter or two by anything. */
-function withEndSettled({ typed, words }) {
+function withEndSettled(catalogue, { typed, words }) {
   const ordinal = ENGLISH_ORDINAL.exec(typed);
   const upToOrdinal = ordinal && typed.slice(0, ordinal.index + ordinal[0].length);
   if (ordinal && words.length > 1)
@@ -82,8 +84,14 @@ function withEndSettled({ typed, words }) {
   const hasSaidEnough = earlier.some(
     ({ text, alone }) => text.length > 1 && !isDigits(text) && !alone.meaning.grammar,
   );
-  if (!hasSaidEnough || !saysNothingYet(words[earlier.length])) return [];
-  return [rewriting(earlier.map(({ text }) => text).join(' '), GUESS_COST.unfinished, false, true)];
+  if (!hasSaidEnough) return [];
+  const last = words[earlier.length];
+  const text = earlier.map((word) => word.text).join(' ');
+  if (saysNothingYet(last)) return [rewriting(text, GUESS_COST.unfinished, false, true)];
+  // Half a word has no sound to match, so Arabic in Latin letters waits for the rest of it.
+  const isUnknownLatin = (word) => !isArabic(word.text) && !isKnown(catalogue, word);
+  const isBegun = last.text.length <= LONGEST_BEGINNING && isUnknownLatin(last) && earlier.some(isUnknownLatin);
+  return isBegun ? [rewriting(text, GUESS_COST.unfinished, true, true)] : [];
 }
 
 /** @returns {Rewriting[]} */
@@ -91,5 +99,5 @@ export const rewritingsOf = (catalogue, query) => [
   ...onOtherLayout(catalogue, query),
   ...withZeros(query),
   ...withWordsParted(catalogue, query),
-  ...withEndSettled(query),
+  ...withEndSettled(catalogue, query),
 ];

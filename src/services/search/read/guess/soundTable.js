@@ -27,7 +27,7 @@ export const SPELLINGS = `
 ب    b p
 ت    t th:2 ed:3 d:6
 ث    th s:1 t:1
-تش   ch tch t:3
+تش   ch tch t:2 ti:1
 ج    g j dg dj ge:1 gh:2 gu:1 s:5
 دج   dg g:2 j:1
 ح    h 7 _:6
@@ -38,6 +38,11 @@ export const SPELLINGS = `
 ز    z s:1 th:2 x:3
 س    s c z:3 th:2 sc ps:1
 ش    sh ch 4 sch ti:1 ci:1 si:1 ssi:1 s:4 c:4 t:5
+شن   tion sion ssion cian
+شر   ture sure ssure
+تشر  ture
+جر   sure
+جن   sion gion
 ص    s 9 c:2 z:4
 ض    d dh z:2 th:2 9:2
 ط    t 6 th:3
@@ -64,7 +69,8 @@ export const UNWRITTEN = { a: 0.8, e: 0.6, i: 1, o: 1, u: 0.8, y: 3, h: 4, w: 4,
  * may stand for one another are one capital. A third column gives a second, less likely skeleton.
  */
 export const SKELETON = [
-  [/t(?=i[ao]|ur)/g, 'S', 'T'],
+  [/t(?=i[ao]|u[ar])/g, 'S', 'T'],
+  [/s(?=ure|ion)/g, 'S', 'K'],
   [/t?ch|تش/g, 'S', 'K'],
   [/ph/g, 'F'],
   [/th|ث|ذ|ظ/g, 'S', 'T'],

@@ -20,13 +20,14 @@ export const skeletonKeysOf = (text) =>
 /** A typed word, and what it is without an article or an ending that the other script may lack. */
 function variantsOf(text) {
   const variants = [{ text, cost: 0 }];
-  const add = (from, shorter, cost) =>
-    shorter !== from.text && variants.push({ text: shorter, cost: from.cost + cost });
+  const add = (from, other, cost) =>
+    other !== from.text && variants.push({ text: other, cost: from.cost + cost });
   if (isArabic(text)) {
     add(variants[0], withoutArticle(text), 0);
-    variants
-      .slice()
-      .forEach((one) => add(one, one.text.replace(/(.{4})(?:ات|[سز])$/, '$1'), COST_OF_AN_ENDING));
+    // An English plural, on either side: السيركتس for "circuit", الكوميونيكيشن for "communications".
+    const bare = variants[variants.length - 1];
+    add(bare, bare.text.replace(/(.{4})(?:ات|[سز])$/, '$1'), COST_OF_AN_ENDING);
+    add(bare, bare.text.replace(/(.{4}[^سز])$/, '$1س'), COST_OF_AN_ENDING);
   } else {
     add(variants[0], text.replace(LATIN_ARTICLE, ''), COST_OF_AN_ARTICLE);
   }
@@ -94,7 +95,7 @@ export function soundDistance(arabic, latin, limit) {
       const rule = some[n];
       const end = i + rule.arabic.length;
       if ((rule.isAtStart && i > 0) || (rule.isAtEnd && end < arabic.length)) continue;
-      if (end > i + 1 && arabic[i + 1] !== rule.arabic[1]) continue;
+      if (end > i + 1 && !arabic.startsWith(rule.arabic, i)) continue;
       if (rule.latin.length > 1 && !latin.startsWith(rule.latin, j)) continue;
       align(end, j + rule.latin.length, cost + rule.cost);
     }

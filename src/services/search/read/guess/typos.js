@@ -37,7 +37,7 @@ export function typosOf(typed, { isLast, isAlone }, speller, mostEdits) {
   const bare = withoutArticle(typed);
   // ممل الشبكات: three letters may be what is left of four, if other words back the guess.
   const isRemnant = typed.length === 3 && !isAlone;
-  const limit = isRemnant ? 1 : Math.min(typosAllowedIn(typed), bare.length > 4 ? mostEdits : 1);
+  const limit = isRemnant ? 1 : Math.min(typosAllowedIn(typed), bare.length > 6 ? mostEdits : 1);
   if (limit === 0 || bare.length < 3) return [];
   const leastSurplus = isRemnant ? 1 : -limit;
   // Four letters with one wrong begin too many words, unless the first is right and others back them.
