@@ -223,6 +223,20 @@ describe('equal matches', () => {
     expect(searchIn(toilets)('a101', null, { costTo })[0]).toBe('A-101');
   });
 
+  test('are still only the matches, and only those of the category', () => {
+    const search = searchIn([
+      ...toilets,
+      place('A-201', 'معمل المياه', 'Water Lab', 'lab'),
+      place('A-202', 'مكتب المياه', 'Water Office', 'office'),
+    ]);
+    const nearestLast = { costTo: ({ id }) => costs[id] ?? 1000 };
+    expect(search('water', 'lab', nearestLast)).toEqual(['A-201']);
+    expect(search('water of', null, nearestLast)[0]).toBe('A-202');
+    expect(search('a-20', null, nearestLast)).toEqual(['A-201', 'A-202']);
+    expect(search('', 'office', nearestLast)).toEqual(['A-202']);
+    expect(search('watr lab', null, nearestLast)).toEqual(['A-201']);
+  });
+
   test('are cut to the 50 nearest, and keep their order at equal cost', () => {
     fc.assert(
       fc.property(fc.array(fc.nat(9), { maxLength: 150, size: 'max' }), (distances) => {

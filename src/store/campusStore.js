@@ -84,7 +84,3 @@ export function findPlaces(query, category) {
     metresTo: nearness?.metresTo,
   };
 }
-
-/** The places alone. None until the campus has loaded. */
-export const searchPlaces = (query, category) =>
-  world ? findPlaces(query, category).results.map(({ place }) => place) : [];

@@ -14,7 +14,7 @@ import MatchedText from './MatchedText.js';
 import PlaceIcon from './PlaceIcon.js';
 
 function PlaceRow({ place, match, metres, showsBothNames = false, onPress }) {
-  const { language, t } = useLocale();
+  const { language } = useLocale();
   const { name, otherName, code, category, where } = usePlaceText(place);
   // English always shows the Arabic label. Arabic shows the English one to those who type it.
   const secondLine =
@@ -22,14 +22,7 @@ function PlaceRow({ place, match, metres, showsBothNames = false, onPress }) {
   const distance = metres >= 1 && formatDistance(metres, language);
   const marked = (text, rangesOf) => ({ text, ranges: match && rangesOf(text, match) });
   return (
-    <Touchable
-      testID={`place-${place.id}`}
-      aria-label={[name, code, otherName === secondLine && otherName, category, where, distance]
-        .filter(Boolean)
-        .join(t('separator'))}
-      style={styles.row}
-      onPress={() => onPress(place)}
-    >
+    <Touchable testID={`place-${place.id}`} style={styles.row} onPress={() => onPress(place)}>
       <View role="img" aria-label={category}>
         <PlaceIcon place={place} />
       </View>

@@ -52,7 +52,7 @@ export const tokensOf = ({ words, meaning, meaningKeys }, isFirstWord) =>
 
 /** معمل الحاسب (B-204) is معمل الحاسب, though قاعة 204 needs its number. */
 const withoutCode = (name, code) =>
-  code.length > 2 && name.includes(code) && !isDigits(code) ? name.replace(code, '') : name;
+  code.length > 2 && name.includes(code) && /[a-z]\W?\d/.test(code) ? name.replace(code, '') : name;
 
 /** Finds places, or buildings, by the words of their names and by what those words mean. */
 export class WordIndex {

@@ -108,4 +108,5 @@ export function cluesIn(evidence) {
 
 /** The 7 of D-007 answers "hall 7", but among many words it turns up by chance. */
 export const isShortCodeNumber = ({ sense, reading: { phrase } }) =>
-  (sense.role === 'codeNumber' || (sense.role === 'number' && sense.beginnings.length > 0)) && !/^\d{3}/.test(phrase.words[0].text);
+  (sense.role === 'codeNumber' || (sense.role === 'number' && sense.beginnings.length > 0)) &&
+  !/^\d{3}/.test(phrase.words[0].text);

@@ -19,7 +19,7 @@ const COST_OF_A_WORD_BESIDE = 4;
 // In a timetable's line, مدرج 3 is the place and ميكانيكا الموائع the course.
 const COST_OF_NO_KIND = 5;
 /** A code outweighs any name, and a need the place where it arose: نسيت شنطتي في المدرج. */
-const COST_OF_DEMAND = { code: -40, number: -25, need: -17, kind: 3, mark: 2, whole: 0, full: 0 };
+const COST_OF_DEMAND = { code: -40, number: -25, need: -25, kind: 3, mark: 2, whole: 0, full: 0 };
 const ASKS_OF_NAME = ['mark', 'whole', 'full'];
 
 /** What sets a name apart: the last telling word in Arabic and in "Head of X", else the first. */
@@ -94,9 +94,7 @@ function isLooseEnd({ sense, reading: { phrase, cost, isGuess } }) {
 export function partialAnswers(catalogue, query, evidence, among) {
   if (countBits(query.required) < 2) return [];
   const statements = statementsOf(query);
-  const clues = cluesIn(evidence).filter(
-    (clue) => !isLooseEnd(clue) && !isShortCodeNumber(clue),
-  );
+  const clues = cluesIn(evidence).filter((clue) => !isLooseEnd(clue) && !isShortCodeNumber(clue));
   const possible = unionOf(clues.filter(picksOut), ({ sense }) => sense.places);
   const { names } = catalogue.words();
 

@@ -39,7 +39,9 @@ export function completedReadings({ words, readings: typed }) {
       continue;
     for (const meaning of new Set(meaningsBeginning([...opening, beginning].join(' ')))) {
       const isTelling =
-        !meaning.grammar && (!isAlone || beginning.length >= (meaning.need ? MIN_LETTERS_OF_A_NEED : MIN_LETTERS_OF_A_TOPIC));
+        !meaning.grammar &&
+        (!isAlone ||
+          beginning.length >= (meaning.need ? MIN_LETTERS_OF_A_NEED : MIN_LETTERS_OF_A_TOPIC));
       if (!isTelling && !sortsPlaces(meaning)) continue;
       const phrase = longPhraseOf(words.slice(start), meaning);
       readings.push(readingOf(phrase, start, words.length, COMPLETION_COST));

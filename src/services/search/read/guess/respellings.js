@@ -54,7 +54,9 @@ function shortlistOf(typed, guesses) {
   let limit = Infinity;
   for (const guess of guesses.sort((a, b) => a.cost - b.cost)) {
     if (chosen.length === MOST_RESPELLINGS || guess.cost > limit) break;
-    if (stems.has(guess.word.stem)) continue;
+    // A number finds some hall or other, so it stands only as the likeliest guess.
+    const isNumber = guess.word.alone.meaning.number !== undefined;
+    if (stems.has(guess.word.stem) || (isNumber && guess.cost > chosen[0]?.cost)) continue;
     stems.add(guess.word.stem);
     chosen.push(guess);
     limit = Math.min(limit, guess.cost + (guess.isNamed ? MOST_EXTRA_COST : 2 * MOST_EXTRA_COST));

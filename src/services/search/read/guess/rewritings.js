@@ -90,7 +90,8 @@ function withEndSettled(catalogue, { typed, words }) {
   if (saysNothingYet(last)) return [rewriting(text, GUESS_COST.unfinished, false, true)];
   // Half a word has no sound to match, so Arabic in Latin letters waits for the rest of it.
   const isUnknownLatin = (word) => !isArabic(word.text) && !isKnown(catalogue, word);
-  const isBegun = last.text.length <= LONGEST_BEGINNING && isUnknownLatin(last) && earlier.some(isUnknownLatin);
+  const isBegun =
+    last.text.length <= LONGEST_BEGINNING && isUnknownLatin(last) && earlier.some(isUnknownLatin);
   return isBegun ? [rewriting(text, GUESS_COST.unfinished, true, true)] : [];
 }
 
