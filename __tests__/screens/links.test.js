@@ -52,3 +52,13 @@ test('a place’s link starts the app on that place, and sets no position', asyn
   expect(app.screen.getByTestId('place-detail')).toHaveTextContent(lab.nameEn, { exact: false });
   expect([app.map().floor.level, app.journey().position.source]).toEqual([2, 'none']);
 });
+
+test('a shared place has its name, code and link, and nothing of where the sender is', async () => {
+  links.startWith('campuswayfinding://qr/GATE1');
+  const app = await launchWith({ language: 'ar' });
+  const share = jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({});
+  await app.openPlace(lab.code);
+  await app.tap('share');
+  const link = `campuswayfinding://place/${encodeURIComponent(lab.id)}`;
+  expect(share.mock.calls).toEqual([[{ message: `${lab.nameAr}\n${lab.code}\n${link}` }]]);
+});
