@@ -53,7 +53,12 @@ async function sceneOfRoute(app) {
     return {
       sources: Object.fromEntries(Object.entries(sources).map(([id, { data }]) => [id, data])),
       plan: { image, corners: plan.coordinates },
-      viewpoint: { center: map.getCenter().toArray(), zoom: map.getZoom(), bearing: 0 },
+      viewpoint: {
+        center: map.getCenter().toArray(),
+        zoom: map.getZoom(),
+        bearing: 0,
+        durationMs: 300,
+      },
     };
   }, floor.planImage);
 }

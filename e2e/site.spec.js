@@ -8,6 +8,9 @@ import { FACULTY, ICON_COLOR, middleColorOf } from './support/faculty.js';
 import { qrImage } from './support/fakeCamera.js';
 import { SITE_FOLDER, test } from './support/siteVisit.js';
 
+// Each flow starts a browser of its own, and some start it twice.
+test.describe.configure({ timeout: 300_000 });
+
 const FAR_ROOM = 'C-214';
 const A_YEAR_S = 31_536_000;
 
@@ -65,21 +68,21 @@ test('the server is asked the same for any sign and room, even with no worker', 
   visitor,
   server,
 }) => {
+  const files = readdirSync(SITE_FOLDER, { recursive: true }).map((file) => `/map/${file}`);
+  const mapImagesIn = (urls) =>
+    urls.filter((url) => /\/(plans|map)\/[^/]+\.\w{32}\.png$/.test(url)).sort();
+  expect(mapImagesIn(files).length).toBeGreaterThan(30);
+
   async function requestsOf(sign, room) {
     await visitor.restart({ serviceWorkers: 'block' });
-    const app = await visitor.open(`#qr/${sign}`);
-    await expectRouteTo(app, room);
+    server.log.length = 0;
+    await expectRouteTo(await visitor.open(`#qr/${sign}`), room);
+    await expect.poll(() => mapImagesIn(server.log)).toEqual(mapImagesIn(files));
+    expect(['/map/', ...files]).toEqual(expect.arrayContaining(server.log));
     // Whether the browser asks for the tab's icon is its own affair.
-    return server.log.splice(0).filter((url) => !/favicon|icon-\d+|manifest/.test(url));
+    return new Set(server.log.filter((url) => !/favicon|icon-\d+|manifest/.test(url)));
   }
-  const one = await requestsOf('B2L', SECOND_FLOOR_LAB);
-  const other = await requestsOf('GATE1', FAR_ROOM);
-  expect(one.toSorted()).toEqual(other.toSorted());
-
-  const files = readdirSync(SITE_FOLDER, { recursive: true }).map((file) => `/map/${file}`);
-  expect(['/map/', ...files]).toEqual(expect.arrayContaining(one));
-  const plansIn = (urls) => urls.filter((url) => /plans\/.*\.png$/.test(url)).sort();
-  expect(plansIn(one)).toEqual(plansIn(files));
+  expect(await requestsOf('B2L', SECOND_FLOOR_LAB)).toEqual(await requestsOf('GATE1', FAR_ROOM));
 });
 
 /** A copy of the site that is told apart by a mark in its page, and lacks one of the old files. */
