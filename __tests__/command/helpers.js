@@ -7,6 +7,9 @@ import { PACKAGE_ROOT } from '../../tools/paths.js';
 
 const CLI = path.join(PACKAGE_ROOT, 'tools/cli.js');
 
+// They show only when the machine is slow.
+const PROGRESS_LINES = /^… .*\n/gm;
+
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'campus-command-'));
 afterAll(() => fs.rmSync(scratch, { recursive: true, force: true }));
 
@@ -28,7 +31,10 @@ export function workspace(files = {}, cli = CLI) {
     write,
     read,
     readJson: (name) => JSON.parse(read(name)),
-    run: (...args) => spawnSync(process.execPath, [cli, ...args], { cwd: root, encoding: 'utf8' }),
+    run(...args) {
+      const result = spawnSync(process.execPath, [cli, ...args], { cwd: root, encoding: 'utf8' });
+      return { ...result, stderr: result.stderr.replace(PROGRESS_LINES, '') };
+    },
     /** The content of each file under a folder, by its name. */
     contents: (folder) =>
       Object.fromEntries(

@@ -162,6 +162,11 @@ test.each(
   expect(await named(content, options)).toEqual({ names, lines: [] });
 });
 
+test("a heading does not overrule a code, or give another building's room a name", async () => {
+  const list = 'code,name\nالإدارة\n007,مكتب العميد\nB-204,معمل الدوائر\nمبنى الملحق\n2.10,الأرشيف';
+  expect((await named(list)).names).toEqual(RIGHT.names);
+});
+
 describe('a list that is mostly empty or far too large', () => {
   const SHEET = 'xl/worksheets/sheet1.xml';
   const LIST = 'code,name\n007,مكتب العميد\nB-204,معمل الدوائر\n';

@@ -53,6 +53,11 @@ test.each([
   ['shares its code with another floor', '1,A,0,أ\n1,A,1,ب', { 'a/1.0': 0, 'a/1.1': 1 }],
   ['is on two rows', '5,A,,Dean\n5,A,3,العميد', { 'a/5': 3 }],
   ['shares its code with a drawn floor', '7,B,1,أ\n7,B,3,ب', { 'b/7.listed': 3 }],
+  [
+    'shares its code with a drawn floor that is not listed',
+    '7,B,3,أ\n7,B,4,ب',
+    { 'b/7.listed.3': 3, 'b/7.listed.4': 4 },
+  ],
   ["is on a floor that the building's signs name", '8,B,M,قاعة', { 'b/8': 1 }],
 ])('a room that %s', async (_, rows, undrawn) => {
   expect(await listed(rows)).toMatchObject({ undrawn, lines: [] });
@@ -63,6 +68,13 @@ test('headings give the building and the floor', async () => {
   const { undrawn, lines } = await listed(rows, 'code,name');
   expect(undrawn).toEqual({ 'a/11': 1, 'a/21': 2 });
   expect(lines).toEqual([expect.stringMatching(/row 8 .*no room has the code 31/)]);
+});
+
+test('a building that is written once for its group holds for the rooms that need it', async () => {
+  const { rooms, undrawn, lines } = await listed('1,A,2,أ\n2,,,ب\n3,,3,ج\n7,,1,د');
+  expect(undrawn).toEqual({ 'a/1': 2, 'a/2': 2, 'a/3': 3 });
+  expect(rooms[0]).toMatchObject({ id: 'b/7', nameAr: 'د' });
+  expect(lines).toEqual(Array(2).fill(expect.stringMatching(/taken from the row above: A/)));
 });
 
 test.each([
@@ -94,7 +106,7 @@ test('rooms keep their ids, and printed signs their codes, when their building i
   }
   const before = imported();
   expect(before.rooms.map(({ undrawn }) => undrawn)).toEqual([true, true, true]);
-  expect(before.qrAnchors).toMatchObject([{ labelEn: 'Outside Electrical Building' }]);
+  expect(before.qrAnchors).toMatchObject([{ labelEn: 'Electrical Building' }]);
   space.run('signs', '--campus', 'built');
 
   space.write('mine/map.geojson', blockMap());

@@ -6,6 +6,8 @@ const movedAway = (map) => JSON.stringify(map).replace(/\[31\./g, '[35.');
 describe('QR codes', () => {
   const anchor = (qr, x) => point(x, 7.5, { qr, level: '0', 'name:ar': 'البهو' });
 
+  const starts = new Map();
+
   function campusWith(map, source = 'mine', isPrinted = true) {
     const space = workspace();
     const update = (changed, ...options) => {
@@ -14,8 +16,15 @@ describe('QR codes', () => {
     };
     const anchors = () => space.readJson('built/campus.json').qrAnchors;
     const print = () => space.run('signs', '--campus', 'built');
-    update(map);
-    if (isPrinted) print();
+    // Many tests start from the same campus, which is built once.
+    const start = JSON.stringify([map, source, isPrinted]);
+    if (!starts.has(start)) {
+      update(map);
+      if (isPrinted) print();
+      starts.set(start, workspace().pathOf('.'));
+      fs.cpSync(space.pathOf('.'), starts.get(start), { recursive: true });
+    }
+    fs.cpSync(starts.get(start), space.pathOf('.'), { recursive: true });
     return { space, update, print, anchors, codes: () => anchors().map(({ code }) => code) };
   }
 

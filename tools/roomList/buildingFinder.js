@@ -1,7 +1,7 @@
 import { codeKey } from '../../src/services/search/codes.js';
 import { wordKey } from './vocabulary.js';
 
-const BUILDING_WORD = /^(building|bldg\.?|block|(ال)?مبن[ىي])\s*/i;
+export const BUILDING_WORD = /^(building|bldg\.?|block|(ال)?مبن[ىي])\s*/i;
 
 const namesOf = ({ nameAr, nameEn, aliases }) => [nameAr, nameEn, ...(aliases ?? [])];
 

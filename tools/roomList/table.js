@@ -1,6 +1,7 @@
 import { error, isError, warning } from '../findings.js';
 import { clean } from './cells.js';
 import { isFloorHeading } from './floorWords.js';
+import { withGroups } from './groups.js';
 import { findHeader, isHeaderLine, settleColumns } from './header.js';
 import { faultsIn, readRow, valuesOf } from './row.js';
 
@@ -86,7 +87,7 @@ function readBody(body, titles, { source, name }) {
     if (!faults.some(isError) && SAYS_SOMETHING.test(row.code + row.nameAr + row.nameEn))
       rows.push(row);
   }
-  return { rows, findings };
+  return { rows: withGroups(rows), findings };
 }
 
 /**

@@ -15,18 +15,11 @@ function doorstepFinder({ nodes, edges }) {
   return (doorId) => byDoor.get(doorId) ?? [];
 }
 
-const atGate = (gate) => ({
-  nodeId: gate.doorNodeId,
-  labelAr: gate.nameAr,
-  labelEn: nameOf(gate, 'en'),
-  proposed: 'gate',
-});
-
-const outside = (building, nodeId) => ({
+const anchorAt = (place, nodeId = place.doorNodeId) => ({
   nodeId,
-  labelAr: `أمام ${building.nameAr}`,
-  labelEn: `Outside ${nameOf(building, 'en')}`,
-  proposed: 'building',
+  labelAr: place.nameAr,
+  labelEn: nameOf(place, 'en'),
+  proposed: place.type,
 });
 
 /**
@@ -50,16 +43,16 @@ export function outdoorAnchors(campus) {
     usable: [
       ...ofType('gate')
         .filter(({ generatedLabel }) => !generatedLabel)
-        .map(atGate),
+        .map((gate) => anchorAt(gate)),
       ...buildings
         .filter(({ buildingId }) => buildingById.get(buildingId).floors.length === 0)
         .filter(({ buildingId }) => withRooms.size === 0 || withRooms.has(buildingId))
-        .map((building) => outside(building, standingNodeId(building))),
+        .map((building) => anchorAt(building, standingNodeId(building))),
     ],
     spare: buildings.flatMap((building) =>
       doorsOf(building)
         .flatMap(doorstepsOf)
-        .map(({ node }) => outside(building, node.id)),
+        .map(({ node }) => anchorAt(building, node.id)),
     ),
   };
 }
