@@ -81,6 +81,12 @@ describe('the camera', () => {
     expect(fitCamera({ points: [at(5, 5)], maxZoom: 19 }, covered, size).zoom).toBe(19);
   });
 
+  it('keeps room for a pin at the top where the points cannot all fit', () => {
+    const short = { ...covered, top: 326 };
+    const [, y] = onScreen(fitCamera({ points: [at(0, 0), at(0, 50)] }, short, size), at(0, 50));
+    expect(y - short.top).toBeGreaterThan(37);
+  });
+
   it('still has a zoom when the panels cover everything', () => {
     const all = { ...NOTHING_COVERED, top: 500, bottom: 500 };
     const { zoom } = fitCamera({ points: [at(0, 0), at(80, 80)] }, all, size);

@@ -90,6 +90,8 @@ export function showWholeCampus() {
   framePoints([], ZOOM.outdoors);
 }
 
-export const noteUserMove = () => setState({ movedByUser: true });
+// Mapbox reports each frame of a gesture.
+export const noteUserMove = () =>
+  setState((view) => (view.movedByUser ? view : { movedByUser: true }));
 
 export const noteMapFailure = () => setState({ failed: true });

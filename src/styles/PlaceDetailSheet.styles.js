@@ -7,7 +7,15 @@ export const OVERLAP = 2 * radius.field;
 
 export const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md },
-  heading: { flexDirection: 'row', alignItems: 'center', paddingStart: space.sm },
+  // A name that does not fit beside the icons goes under them, and has the whole width.
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingStart: space.sm,
+  },
+  tools: { flexDirection: 'row' },
   otherName: { paddingHorizontal: space.sm },
   card: {
     marginTop: space.md,

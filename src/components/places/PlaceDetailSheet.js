@@ -53,7 +53,7 @@ export function PlaceDetailSheet({ place, maxHeight, onHeight }) {
       <BottomSheetScrollView>
         <View testID="place-detail" style={styles.content} onLayout={measureFacts}>
           <View style={styles.heading}>
-            <View style={layout.fill}>
+            <View style={layout.grow}>
               <AppText
                 variant={name.length > LONGEST_TITLE ? 'strong' : 'title'}
                 color="onPrimary"
@@ -62,21 +62,23 @@ export function PlaceDetailSheet({ place, maxHeight, onHeight }) {
                 {name}
               </AppText>
             </View>
-            <ShareButton place={place} />
-            <IconButton
-              testID="favourite-toggle"
-              look="onPrimary"
-              icon={isFavourite ? 'favourite' : 'notFavourite'}
-              label={t(isFavourite ? 'place.removeFavourite' : 'place.addFavourite')}
-              onPress={() => toggleFavourite(place.id)}
-            />
-            <IconButton
-              testID="place-close"
-              look="onPrimary"
-              icon="close"
-              label={t('common.close')}
-              onPress={clearSelection}
-            />
+            <View style={styles.tools}>
+              <ShareButton place={place} />
+              <IconButton
+                testID="favourite-toggle"
+                look="onPrimary"
+                icon={isFavourite ? 'favourite' : 'notFavourite'}
+                label={t(isFavourite ? 'place.removeFavourite' : 'place.addFavourite')}
+                onPress={() => toggleFavourite(place.id)}
+              />
+              <IconButton
+                testID="place-close"
+                look="onPrimary"
+                icon="close"
+                label={t('common.close')}
+                onPress={clearSelection}
+              />
+            </View>
           </View>
           {!!otherName && (
             <AppText color="onPrimaryMuted" style={styles.otherName}>

@@ -39,7 +39,10 @@ export function campusPoints({ buildings, ground }) {
   );
 }
 
-/** The zoom from which an open building's rooms are labelled and can be tapped. Any fit reaches it. */
+/**
+ * The zoom from which an open building's rooms are labelled and can be tapped. Fitting the building
+ * reaches it on any screen.
+ */
 export function roomsZoomOf({ outline }) {
   const { center, widthM, heightM } = extentOf(outline.coordinates[0]);
   return Math.min(ROOMS_ZOOM, zoomToSpan(center[1], Math.hypot(widthM, heightM), SMALLEST_FIT));
@@ -75,11 +78,14 @@ export function fitCamera({ points, maxZoom = DEFAULT_MAX_ZOOM, bearing = 0 }, c
   const [space] = roomy.length > 0 ? roomy.sort((a, b) => merit(b) - merit(a)) : spaces;
 
   const [width, height] = [space.width, space.height].map((side) => Math.max(SMALLEST_FIT, side));
-  const zoom = closest + Math.log2(shrink({ width, height }));
+  const scale = shrink({ width, height });
+  const zoom = closest + Math.log2(scale);
+  // What does not fit spills downwards, which keeps the pin in sight.
+  const spill = Math.max(0, (bottom - top) * scale - space.height);
   const middle = upClose.toLngLat([(left + right) / 2, (top + bottom) / 2]);
   const center = screenPlane({ center: middle, zoom, bearing }).toLngLat([
     size.width / 2 - space.x,
-    size.height / 2 - space.y,
+    size.height / 2 - space.y - spill / 2,
   ]);
   return { center, zoom, bearing };
 }
