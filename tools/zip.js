@@ -27,10 +27,11 @@ export function namesInZip(bytes) {
  * @returns {Map<string, Buffer>}
  */
 export function unpackZip(bytes, names) {
+  const wanted = new Set(names);
   const files = new Map();
   let totalBytes = 0;
   const zip = new Unzip((file) => {
-    if (!names.includes(file.name)) return;
+    if (!wanted.has(file.name)) return;
     const pieces = [];
     file.ondata = (error, piece, isLast) => {
       if (error) throw error;

@@ -94,6 +94,19 @@ test("the importer's note is the cause where it knows more, and is told once", (
   expect(found).toEqual([{ ...note, cutsOff: ['A001'] }]);
 });
 
+test('steps that bar wheelchairs from several rooms of a floor are told once', () => {
+  const campus = campusOf([{ id: 'A', x: 0 }], ({ node, join, place }) => {
+    const inside = { buildingId: 'A', level: 0 };
+    ['wing', 'W1', 'W2'].forEach((id, i) => node(id, 5, 5 + i, inside));
+    join(['A-hall0', 'wing'], { kind: 'stairs' });
+    join(['wing', 'W1', 'W2']);
+    for (const id of ['W1', 'W2']) place(id, id, 6, 6);
+  });
+  expect(checkCampus(campus).findings.filter((each) => each.barsWheelchairs)).toMatchObject([
+    { id: 'wing', barsWheelchairs: ['W1', 'W2'] },
+  ]);
+});
+
 test('a gate outside a one-way turnstile can be left but not reached', () => {
   const campus = campusOf([A], ({ node, join, place }) => {
     node('street', 0, -30);

@@ -1,5 +1,6 @@
 // Why places have no route, or no step-free one, told once for each cause.
 import { minBy } from 'es-toolkit';
+import { isStepFree } from '../../src/services/routing/costs.js';
 import { groupBy } from '../collections.js';
 import { floorKey } from '../describe.js';
 import { warning } from '../findings.js';
@@ -46,6 +47,22 @@ function touchedBy(nodeIds, { nodes }) {
   };
 }
 
+/** By each node's id, the part of the graph beyond `reached` that it is in, with `factsOf` its nodes. */
+function partsBeyond(reached, { nodes, edges, places }, factsOf = () => ({})) {
+  const placesAt = groupBy(places, ({ doorNodeId }) => doorNodeId);
+  const beyond = nodes.filter(({ id }) => !reached.has(id));
+  return new Map(
+    partsOf(beyond, edges).flatMap((members) => {
+      const part = {
+        first: minBy(members, ({ level }) => Math.abs(level ?? 0)),
+        hasOnePlace: members.flatMap(({ id }) => placesAt.get(id) ?? []).length === 1,
+        ...factsOf(members),
+      };
+      return members.map(({ id }) => [id, part]);
+    }),
+  );
+}
+
 const noEntrance = (building, describe) =>
   warning(
     describe.building(building),
@@ -55,19 +72,11 @@ const noEntrance = (building, describe) =>
 
 function noRoutes(campus, { wayIn, wayOut }, describe, notes) {
   const noteFor = new Map(notes.flatMap((note) => (note.cutsOff ?? []).map((id) => [id, note])));
-  const cutOff = campus.nodes.filter(({ id }) => !wayIn.has(id));
   const breakIn = breakFinder(campus.nodes.filter(({ id }) => wayIn.has(id)));
-  const partOf = new Map(
-    partsOf(cutOff, campus.edges).flatMap((nodes) => {
-      const part = {
-        first: minBy(nodes, ({ level }) => Math.abs(level ?? 0)),
-        isLone: nodes.length === 1,
-        gap: breakIn(nodes),
-        leadsOut: nodes.some(isOutdoors),
-      };
-      return nodes.map(({ id }) => [id, part]);
-    }),
-  );
+  const partOf = partsBeyond(wayIn, campus, (nodes) => ({
+    gap: breakIn(nodes),
+    leadsOut: nodes.some(isOutdoors),
+  }));
   const reached = touchedBy(wayIn, campus);
 
   function causeOf(place) {
@@ -76,7 +85,7 @@ function noRoutes(campus, { wayIn, wayOut }, describe, notes) {
     }
     const door = describe.nodeById.get(place.doorNodeId);
     const building = describe.buildingById.get(place.buildingId);
-    const { first, isLone, gap, leadsOut } = partOf.get(door.id);
+    const { first, hasOnePlace, gap, leadsOut } = partOf.get(door.id);
     const isShut = building && !reached.inside(door);
     if (isShut && building.entranceNodeIds.length === 0) return noEntrance(building, describe);
     if (noteFor.has(place.id)) return noteFor.get(place.id);
@@ -101,7 +110,7 @@ function noRoutes(campus, { wayIn, wayOut }, describe, notes) {
           'Join them, or draw the door between them.',
         )
       : warning(
-          isLone ? describe.place(place) : describe.node(first),
+          hasOnePlace ? describe.place(place) : describe.node(first),
           'No way leads here from the rest of the campus',
           'Draw the door, corridor or path that joins it.',
         );
@@ -115,6 +124,7 @@ function noRoutes(campus, { wayIn, wayOut }, describe, notes) {
 
 function noStepFreeRoutes(campus, { wayIn, wayOut, stepFree }, describe) {
   const reached = touchedBy(stepFree.wayIn, campus);
+  const partOf = partsBeyond(stepFree.wayIn, { ...campus, edges: campus.edges.filter(isStepFree) });
   function causeOf(place) {
     const door = describe.nodeById.get(place.doorNodeId);
     const building = describe.buildingById.get(place.buildingId);
@@ -123,7 +133,8 @@ function noStepFreeRoutes(campus, { wayIn, wayOut, stepFree }, describe) {
     if (building && !reached.inside(door))
       return about(describe.building(building), 'leads into the building');
     if (building && !reached.floor(door)) return about(describe.floor(door), 'leads to this floor');
-    return about(describe.place(place), 'leads to it');
+    const { first, hasOnePlace } = partOf.get(door.id);
+    return about(hasOnePlace ? describe.place(place) : describe.node(first), 'leads here');
   }
   const hasBoth = (place, ways) => ways.every((way) => hasDoorIn(place, way));
   const stepped = campus.places.filter(

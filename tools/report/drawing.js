@@ -102,26 +102,21 @@ export function drawSheet(sheet, { campus, plane, reach, title }) {
       finding.pinId,
     ),
   );
-  const buildingPlaces = sheet.building
-    ? []
-    : campus.places.filter(({ type }) => type === 'building');
+  // On the grounds a building stands for its own place, and is shown as a room is.
+  const outlineOf = new Map(buildings.map(({ id, outline }) => [id, outline]));
+  const wholeBuildings = (sheet.building ? [] : campus.places)
+    .filter(({ type }) => type === 'building')
+    .map((each) => ({ ...each, outline: outlineOf.get(each.buildingId) }));
+  const shown = [...wholeBuildings, ...sheet.places];
   return markup`<svg viewBox="0 0 ${WIDTH} ${height}" role="img" aria-label="${title}">${[
     buildings.map((building) => area('building', ringsOf(building), building.nameAr)),
     [...halls, ...rooms.map(({ polygon }) => polygon)].map((rings) => area('hall', rings)),
     shafts.map(({ polygon }) => area('shaft', polygon)),
-    sheet.places.map(room),
+    shown.map(room),
     markup`<path class="wall" d="${trace(walls.map(({ line }) => line))}"/>`,
     ways,
     stops,
-    [
-      ...sheet.places,
-      ...buildingPlaces.map((each) => ({
-        ...buildings.find(({ id }) => id === each.buildingId),
-        centroid: each.centroid,
-      })),
-    ]
-      .filter(({ code, outline }) => code && outline)
-      .map(label),
+    shown.filter(({ code, outline }) => code && outline).map(label),
     signs,
     pins,
   ]}</svg>`;
