@@ -98,6 +98,19 @@ test('floors that differ only by their files are reported, with lines that mend 
   ).toEqual(['-1', '0']);
 });
 
+test('rooms that a Building column turns into buildings are reported, with lines that mend them', () => {
+  const rows = ['101', '102', '201'].map((Room) => ({ Building: 'Main', Floor: Room[0], Room }));
+  const files = { 'spaces.geojson': layer(...rows) };
+  const [{ advice }] = readFiles(files).warnings;
+  const { features, warnings } = readFiles(files, offeredIn(advice));
+  expect(features.map(({ role, tags }) => `${role} ${tags.ref} ${tags.level}`)).toEqual([
+    'room 101 1',
+    'room 102 1',
+    'room 201 2',
+  ]);
+  expect(warnings).toEqual([]);
+});
+
 describe('a layer that gives nothing', () => {
   const spaces = layer(
     { OBJECTID: 1, Floor: 1, 'Room No': '101', الاسم: 'قاعة', USE: 'مدرج' },

@@ -8,7 +8,7 @@ import { cleanTags } from './cleanTags.js';
 import { centreOf, checkCoordinates, checkSpread, isNear, positionsOf } from './coordinates.js';
 import { withoutCopies } from './copies.js';
 import { toFeature, toGeometry } from './features.js';
-import { unreadLayerWarning } from './layers/advice.js';
+import { roomsAsBuildingsWarnings, unreadLayerWarning } from './layers/advice.js';
 import { assertFloorColumnsRead, assertLevelsRead, floorInNameWarnings } from './layers/floors.js';
 import { applyRules, idleRuleWarnings } from './layers/rules.js';
 import { DOWNLOAD_ADVICE, incompleteWarnings, untaggedWarnings } from './leftOut.js';
@@ -84,6 +84,7 @@ export function readMaps(files, { layers: rules = [] } = {}) {
   const warnings = [
     ...ruleWarnings,
     ...unread,
+    ...read.flatMap(roomsAsBuildingsWarnings),
     ...floorInNameWarnings(read),
     ...layers.flatMap(incompleteWarnings),
     ...read.flatMap(untaggedWarnings),

@@ -7,9 +7,10 @@ import { columnTitled, kindCalled } from '../../../roomList/vocabulary.js';
 import { hasArabic } from '../../../text.js';
 import { columnKey } from '../cleanTags.js';
 import { columnsText, isFloorColumn, valuesByColumn } from './columns.js';
-import { ruleText } from './rules.js';
+import { cellText, ruleText } from './rules.js';
 
 const MOST_KINDS = 40;
+const FEWEST_ROOMS = 3;
 const TAG_BY_COLUMN = {
   code: 'ref',
   room: 'ref',
@@ -74,14 +75,37 @@ function suggestedRule({ file, shapes }) {
   return { files: base, tags: guessFor(type, name), ...Object.fromEntries(filled) };
 }
 
+const adviceOn = (layer) =>
+  `${columnsText(layer.shapes)} To say what they mean, add this to settings.json and correct it: ${ruleText(suggestedRule(layer))}`;
+
 /** Why a layer gives nothing, and what to do, as a warning. */
 export function unreadLayerWarning(layer) {
   const subject = { id: layer.file, isAboutFile: true };
-  if (!layer.shapes.length)
+  if (!layer.shapes.length) {
     return warning(subject, 'It is not read, because it holds no shape with tags');
+  }
   return warning(
     subject,
     'It is not read, because it holds no building, room, door or path by the tags of docs/map-tags.md',
-    `${columnsText(layer.shapes)} To say what they mean, add this to settings.json and correct it: ${ruleText(suggestedRule(layer))}`,
+    adviceOn(layer),
+  );
+}
+
+/** A table of rooms often names each one's building in a column, which as a tag makes it one. */
+export function roomsAsBuildingsWarnings(layer) {
+  const isSuspect = ({ role, columns }) =>
+    role === 'building' &&
+    columns.some(([column, value]) => isFloorColumn(column) && cellText(value));
+  const suspects = layer.shapes.filter(isSuspect);
+  if (
+    layer.isFromOsm ||
+    suspects.length < FEWEST_ROOMS ||
+    suspects.length <= layer.shapes.length / 2
+  )
+    return [];
+  return warning(
+    { id: layer.file, isAboutFile: true },
+    'Its areas are read as buildings, though each has a floor, as rooms do',
+    adviceOn(layer),
   );
 }
