@@ -66,7 +66,7 @@ export const neighbourOf = (place) =>
 /** Does the work of a first search ahead of the first keystroke. */
 export function prepareSearch() {
   if (!world) return;
-  currentIndex();
+  currentIndex().prepare();
   currentNearness();
 }
 

@@ -6,13 +6,16 @@ import { cutToLimit } from './normalise.js';
 import { CATEGORY_MATCH } from './rank/match.js';
 import { Shortlist } from './rank/Shortlist.js';
 import { createRespeller } from './read/guess/respellings.js';
-import { readQuery } from './read/readQuery.js';
+import { isWordless, readText } from './read/readText.js';
+import { readWords } from './read/readWords.js';
 
 /**
  * Indexes a campus's places for search. Both functions take `(query, category, { costTo })`. Equal
  * matches come in the order of `costTo(place)`, and else in the campus's own.
  * - `search` gives at most 50 places, best first.
  * - `find` gives `{ results, hasMore }`: the same places, each as `{ place, match }`, and whether more matched.
+ *
+ * `prepare()` indexes the names' words ahead of the first query that needs them.
  */
 export function createSearch(campus) {
   const catalogue = createCatalogue(campus);
@@ -21,11 +24,12 @@ export function createSearch(campus) {
   function find(text, category, options) {
     const allowed = category ? catalogue.inCategory(category) : catalogue.everyPlace;
     const shortlist = new Shortlist(catalogue.places, allowed, options?.costTo);
-    const query = readQuery(catalogue, cutToLimit(text));
+    const query = readText(catalogue, cutToLimit(text));
+    if (!isWordless(query)) readWords(catalogue, query);
 
     if (query.typed === '') {
       if (category) shortlist.add(allowed, CATEGORY_MATCH);
-    } else if (allowed !== null && listTiers(catalogue, query, shortlist)) {
+    } else if (!listTiers(catalogue, query, shortlist) && query.required !== 0) {
       shortlist.addByScore(gatherCandidates(catalogue, query, shortlist));
     }
     return { results: shortlist.results, hasMore: shortlist.hasMore };
@@ -33,5 +37,5 @@ export function createSearch(campus) {
 
   const search = (...asked) => find(...asked).results.map(({ place }) => place);
 
-  return { search, find };
+  return { search, find, prepare: () => void catalogue.words() };
 }

@@ -26,7 +26,9 @@ export function spokenWordsOf(text) {
 }
 
 /** A word without ال, وال, بال or لل. */
-export const withoutArticle = (word) => (isArabic(word) ? word.replace(ARTICLE, '') : word);
+export const withoutArticle = (word) =>
+  // Each of them has a ل among its first three letters, which is far quicker to see.
+  word[1] === 'ل' || word[2] === 'ل' ? word.replace(ARTICLE, '') : word;
 
 /** A word without a leading و, ب or ل. The letter may be the word's own, so this is only a guess. */
 export const withoutParticle = (word) =>

@@ -129,6 +129,10 @@ export class WordIndex {
     return set;
   }
 
+  hasAny(keys) {
+    return keys.some(this.listsByKey.has, this.listsByKey);
+  }
+
   withAnyKey(keys) {
     let set = null;
     for (let i = 0; i < keys.length; i++) {

@@ -73,14 +73,17 @@ export function createCatalogue({ places, buildings = [] }) {
     everyPlace: setOf(Array.from(places.keys()), places.length),
     names: indexNames(texts),
     codes: once(() => indexCodes(texts)),
-    mayBeCode: ({ plainWords, hasDigits }) =>
-      hasDigits ||
-      (plainWords.length > 0 &&
-        plainWords.length <= longestLetterCode() &&
-        plainWords.every((word) => word.length <= longestLetterCode() || latinLetterFor(word))),
+    /** Whether words without digits may spell a code, such as a building's letter. */
+    mayBeLetterCode: (words) =>
+      words.length > 0 &&
+      words.length <= longestLetterCode() &&
+      words.every((word) => word.length <= longestLetterCode() || latinLetterFor(word)),
     placesHolding: createTextScan(texts),
     words: once(() => new WordIndex(texts)),
     buildingWords: once(() => new WordIndex(plainTextsOf(buildings))),
+    /** Whether the name of a place or a building has a word. */
+    hasWord: ({ forms }) =>
+      catalogue.words().hasAny(forms) || catalogue.buildingWords().hasAny(forms),
     inBuildings: (set) => set && unionOf(membersOf(set), (item) => inBuilding(buildings[item].id)),
     inCategory: groupBy(places, (place) => place.category),
     ofType: groupBy(places, (place) => place.type),

@@ -1,4 +1,4 @@
-import { setOf } from '../bitSet.js';
+import { blankSet } from '../bitSet.js';
 import { remember } from '../remember.js';
 import { lowerBound } from './TermTable.js';
 
@@ -7,7 +7,8 @@ const ARABIC = /[ء-ي]/;
 const OTHER = /[^ء-ي ]/;
 const DIGIT = /\d/;
 const AFTER_ARTICLE = /(?:^|[^ء-ي])(?:[وب]?ال|و?لل|و)$/;
-const NONE = [];
+const COMMON = 8;
+const MOST_KEPT = 2000;
 const LONGEST_ARTICLE = 4;
 
 /** Whether two neighbouring characters are in one word. */
@@ -24,30 +25,31 @@ function join(texts, script) {
 }
 
 /**
- * Makes `placesHolding(part, among)`: the members of `among` whose code or names hold `part`, as three
- * sets: as whole words, from the beginning of a word, and anywhere.
+ * Makes `placesHolding(part)`: the places whose code or names hold `part`, as three sets: as whole
+ * words, from the beginning of a word, and anywhere.
  */
 export function createTextScan(texts) {
   const joined = remember(Infinity, (script) => join(texts, script));
+  // The few parts that many names share keep their sets.
+  const common = new Map();
 
-  return (part, among) => {
+  return (part) => {
+    const known = common.get(part);
+    if (known !== undefined) return known;
     const { text, ends } = joined(ARABIC.test(part) ? ARABIC : OTHER);
-    let at = among === null ? -1 : text.indexOf(part);
-    if (at < 0) return NONE;
-    const [first, last] = [part[0], part[part.length - 1]];
-    const found = [[], [], []];
-    let item = 0;
-    for (; at >= 0; at = text.indexOf(part, at + 1)) {
+    const first = part[0];
+    const last = part[part.length - 1];
+    const sets = [null, null, null];
+    let hits = 0;
+    for (let item = 0, at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1), hits++) {
       if (at >= ends[item]) item = at < ends[item + 1] ? item + 1 : lowerBound(ends, at + 1);
-      if ((among[item >> 5] & (1 << item)) === 0) {
-        at = ends[item] - 1;
-        continue;
-      }
       const beginsWord =
         !joins(text[at - 1], first) ||
         (first > 'z' && AFTER_ARTICLE.test(text.slice(Math.max(0, at - LONGEST_ARTICLE), at)));
-      found[!beginsWord ? 2 : joins(text[at + part.length], last) ? 1 : 0].push(item);
+      const fit = !beginsWord ? 2 : joins(text[at + part.length], last) ? 1 : 0;
+      (sets[fit] ??= blankSet(texts.length))[item >> 5] |= 1 << item;
     }
-    return found.map((items) => setOf(items, texts.length));
+    if (hits >= COMMON && common.size < MOST_KEPT) common.set(part, sets);
+    return sets;
   };
 }

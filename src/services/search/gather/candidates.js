@@ -1,7 +1,8 @@
 import { completedReadings } from '../read/completions.js';
 import { guessedReadings, slipReadings } from '../read/guess/readings.js';
 import { rewritingsOf } from '../read/guess/rewritings.js';
-import { readQuery } from '../read/readQuery.js';
+import { readText } from '../read/readText.js';
+import { readWords } from '../read/readWords.js';
 import { lettersIn } from '../wordForms.js';
 import { fullAnswers } from './fullAnswers.js';
 import { partialAnswers } from './partialAnswers.js';
@@ -71,7 +72,7 @@ export function gatherCandidates(catalogue, query, { unlisted, results }) {
   const guessed = withGuesses(catalogue, query);
   const rewritten = rewritingsOf(catalogue, query).map((rewriting) => ({
     rewriting,
-    other: readQuery(catalogue, rewriting.text),
+    other: readWords(catalogue, readText(catalogue, rewriting.text)),
   }));
   const guesses = fullAnswers(catalogue, query, guessed, unlisted).concat(
     ...rewritten.map(({ rewriting, other }) =>

@@ -2,7 +2,7 @@ import { unionOf } from '../bitSet.js';
 import { codeKeysOf, LONGEST_LETTER_NAME } from '../codes.js';
 import { NO_MEANING, phraseOf } from '../glossary/lexicon.js';
 import { isDigits } from '../normalise.js';
-import { readingOf } from '../read/readQuery.js';
+import { readingOf } from '../read/readWords.js';
 import { COST, senseOf } from './senses.js';
 
 const MOST_PARTS = 4;

@@ -15,8 +15,9 @@ import { COST } from './senses.js';
  */
 
 export const MIN_TELLING_LETTERS = 3;
-// Another form of the word, or a close sound, but no typo.
+// A need may be matched by sound, but decides a sentence only as typed or in another person.
 const MOST_DOUBT_OF_A_NEED = 3;
+const MOST_DOUBT_OF_A_VERB = 2;
 // A word in more names than this, like ورشة, is a sort of place and names none.
 const MOST_PLACES_OF_A_LONE_WORD = 6;
 
@@ -85,8 +86,11 @@ export function demandOf(clues, left, group, wordCount) {
     .filter(
       ({ sense, reading }) => sense.role !== 'building' && reading.cost <= MOST_DOUBT_OF_A_NEED,
     )
-    .map(({ reading }) => reading.phrase.meaning);
-  if (needs.some(({ need }) => need === 'action')) return 'need';
+    .map(({ reading }) => ({
+      ...reading.phrase.meaning,
+      isSure: reading.cost <= MOST_DOUBT_OF_A_VERB,
+    }));
+  if (needs.some(({ need, isSure }) => need === 'action' && isSure)) return 'need';
   if (needs.some(({ need, topics }) => need && topics.length === 0))
     return namesMore ? null : 'kind';
 

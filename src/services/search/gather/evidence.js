@@ -1,7 +1,7 @@
 import { unionOf } from '../bitSet.js';
 import { isDefined, NO_MEANING, phraseOf } from '../glossary/lexicon.js';
 import { isArabic } from '../normalise.js';
-import { goesUnsaid, readingOf } from '../read/readQuery.js';
+import { goesUnsaid, readingOf } from '../read/readWords.js';
 import { remember } from '../remember.js';
 import { lettersIn } from '../wordForms.js';
 import { codeClues } from './codeClues.js';

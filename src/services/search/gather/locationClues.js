@@ -2,7 +2,7 @@ import { intersection } from '../bitSet.js';
 import { NO_MEANING, phraseOf } from '../glossary/lexicon.js';
 import { isGlue } from '../glossary/phrases.js';
 import { isArabic, isDigits } from '../normalise.js';
-import { readingOf } from '../read/readQuery.js';
+import { readingOf } from '../read/readWords.js';
 import { withoutArticle } from '../wordForms.js';
 import { calledSo, COST, placesOnLevel, senseOf, withWordsOf } from './senses.js';
 

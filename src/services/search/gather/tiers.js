@@ -8,8 +8,6 @@ import { wholeNameSets } from './wholeNames.js';
 // The three tiers that lead every result list. Each function adds its sets of equal matches, best
 // first, and returns true as soon as the list is full, so later sets are often never worked out.
 
-const NONE = [];
-
 const groupsOf = (words) => words.map((word) => codeKeysOf([word])[0]);
 
 function addAll(shortlist, sets, tier, query, namesCode) {
@@ -22,8 +20,9 @@ function addAll(shortlist, sets, tier, query, namesCode) {
 }
 
 /** The first tier: the code as typed, then the same code written another way. */
-function listExactCodes({ codes, texts }, query, codeKeys, shortlist) {
-  const { typed, plainWords } = query;
+function listExactCodes({ codes, texts }, query, shortlist) {
+  const { typed, plainWords, codeKeys } = query;
+  if (codeKeys.length === 0) return false;
   const equals = codeKeys.map((key) => codes().equalTo(key));
   const asTyped = subsetOf(equals[0], (item) => texts[item][0] === typed);
   // Where a code has several numbers, 3-14 is 3.14 before it is 31.4, and 2-1 is 2-001.
@@ -36,7 +35,7 @@ function listExactCodes({ codes, texts }, query, codeKeys, shortlist) {
 }
 
 /** The second tier: a whole name or alias, then its first whole words, then any beginning. */
-function listNamePrefixes(catalogue, query, isWorded, shortlist) {
+function listNamePrefixes(catalogue, query, shortlist) {
   const { whole, wholeWords, partWord } = catalogue.names.splitBeginning(query.typed);
   const addKinds = (beginning) => {
     const kinds = kindsBeginning(beginning);
@@ -45,7 +44,7 @@ function listNamePrefixes(catalogue, query, isWorded, shortlist) {
     );
   };
   return (
-    addAll(shortlist, isWorded ? wholeNameSets(catalogue, query, whole) : [whole], 'name', query) ||
+    addAll(shortlist, wholeNameSets(catalogue, query, whole), 'name', query) ||
     addAll(shortlist, [wholeWords], 'prefix', query) ||
     addKinds(`${query.typed} `) ||
     addAll(shortlist, [partWord], 'prefix', query) ||
@@ -53,23 +52,10 @@ function listNamePrefixes(catalogue, query, isWorded, shortlist) {
   );
 }
 
-/**
- * Lists the places that hold a query as it stands. Returns whether its words may find more: a single
- * letter or the beginning of a code does not, so a first keystroke needs no index of words.
- */
-export function listTiers(catalogue, query, shortlist) {
-  const { typed, plainWords, readings, hasDigits } = query;
-  const codeKeys = catalogue.mayBeCode(query) ? codeKeysOf(plainWords) : NONE;
-  // A code that is still being typed, with other separators than its own: b20 for B-204.
-  const begunCodes = hasDigits ? codeKeys.map((key) => catalogue.codes().startingWith(key)) : NONE;
-  const isCode = plainWords.length > 1 && begunCodes.some(Boolean);
-  const isWorded = readings.length > 0 && !isCode && (typed.length > 1 || hasDigits);
-
-  const isFull =
-    (codeKeys.length > 0 && listExactCodes(catalogue, query, codeKeys, shortlist)) ||
-    listNamePrefixes(catalogue, query, isWorded, shortlist) ||
-    // The third tier: whole words, then the beginning of a word, then anywhere.
-    addAll(shortlist, catalogue.placesHolding(typed, shortlist.unlisted), 'substring', query) ||
-    addAll(shortlist, begunCodes, 'words', query, true);
-  return !isFull && readings.length > 0 && (isWorded || shortlist.results.length === 0);
-}
+/** Lists the places that hold a query as it stands. */
+export const listTiers = (catalogue, query, shortlist) =>
+  listExactCodes(catalogue, query, shortlist) ||
+  listNamePrefixes(catalogue, query, shortlist) ||
+  // The third tier: whole words, then the beginning of a word, then anywhere.
+  addAll(shortlist, catalogue.placesHolding(query.typed), 'substring', query) ||
+  addAll(shortlist, query.begunCodes, 'words', query, true);

@@ -1,15 +1,20 @@
 import { intersection, intersectionOf, subsetOf, union } from '../bitSet.js';
 import { lettersCovered, spareIn } from '../rank/nameFit.js';
-import { goesUnsaid } from '../read/readQuery.js';
+import { goesUnsaid } from '../read/readWords.js';
 import { calledSo, placesOfKind, withWordsOf } from './senses.js';
 
 const isCategory = ({ meaning }) => meaning.kind?.category !== undefined;
 const isKindOrQuality = ({ meaning }) => (meaning.kind ?? meaning.quality) !== undefined;
 
+const addsToSize = (phrase) => !isCategory(phrase) && phrase.meaning.grammar !== 'generic';
+
 /** The members of `among` that have a name which says what the phrases say, and no more. */
 function wholeNamed(index, phrases, among) {
   if (among === null) return null;
-  const wordCount = phrases.reduce((count, { words }) => count + words.length, 0);
+  const wordCount = phrases.reduce(
+    (count, phrase) => count + (addsToSize(phrase) ? phrase.words.length : 0),
+    0,
+  );
   const short = intersection(among, index.withNameUpTo(wordCount));
   if (short === null) return null;
   const each = phrases.map(({ keys }) => ({ keys, beginnings: [] }));

@@ -7,7 +7,7 @@ export class Shortlist {
   /** @param allowed The set of places that may be listed. @param [costTo] Breaks ties. */
   constructor(places, allowed, costTo) {
     this.places = places;
-    this.unlisted = allowed;
+    this.unlisted = allowed && allowed.slice();
     this.costTo = costTo;
     this.results = [];
     /** Whether a match had to be left out. */
@@ -16,20 +16,37 @@ export class Shortlist {
 
   /** Lists the members of `set`, which matched alike. Returns `hasMore`. */
   add(set, match) {
-    const candidates = intersection(set, this.unlisted);
-    if (candidates === null) return this.hasMore;
-    const { results, places } = this;
-    const listed = results.length;
-    const room = MAX_RESULTS - listed;
-    const chosen = this.costTo
-      ? this.nearest(candidates, room + 1)
-      : membersOf(candidates, room + 1);
-    for (let at = 0, count = Math.min(room, chosen.length); at < count; at++) {
-      results[listed + at] = { place: places[chosen[at]], match };
-    }
-    this.hasMore = chosen.length > room;
-    if (!this.hasMore) this.unlisted = difference(this.unlisted, candidates);
+    if (set === null || this.unlisted === null) return this.hasMore;
+    if (this.costTo) this.addNearestFirst(set, match);
+    else this.addInOrder(set, match);
     return this.hasMore;
+  }
+
+  // Every keystroke comes through here, so the bits are read and cleared in one pass.
+  addInOrder(set, match) {
+    const { results, places, unlisted } = this;
+    const { clz32 } = Math;
+    let count = results.length;
+    for (let block = 0, blocks = set.length; block < blocks; block++) {
+      let bits = set[block] & unlisted[block];
+      if (bits === 0) continue;
+      unlisted[block] ^= bits;
+      for (const last = block * 32 + 31; bits !== 0; bits &= bits - 1) {
+        if (count === MAX_RESULTS) {
+          this.hasMore = true;
+          return;
+        }
+        results[count++] = { place: places[last - clz32(bits & -bits)], match };
+      }
+    }
+  }
+
+  addNearestFirst(set, match) {
+    const room = MAX_RESULTS - this.results.length;
+    const chosen = this.nearest(intersection(set, this.unlisted), room + 1);
+    chosen.slice(0, room).forEach((item) => this.results.push({ place: this.places[item], match }));
+    this.hasMore = chosen.length > room;
+    this.unlisted = difference(this.unlisted, set);
   }
 
   /** Lists scored candidates, each `{ places, match, score }`, the lowest score first. */

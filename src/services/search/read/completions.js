@@ -4,7 +4,7 @@ import { longPhraseOf } from '../glossary/phrases.js';
 import { isDigits } from '../normalise.js';
 import { once } from '../remember.js';
 import { beginningsOf, withoutArticle } from '../wordForms.js';
-import { readingOf } from './readQuery.js';
+import { readingOf } from './readWords.js';
 
 // What a half-typed last word may become, so that the list does not empty in mid-word.
 

@@ -2,7 +2,7 @@ import { EVENTS } from '../glossary/grammar.js';
 import { entriesIn } from '../glossary/lexicon.js';
 import { isArabic } from '../normalise.js';
 import { once } from '../remember.js';
-import { goesUnsaid } from './readQuery.js';
+import { goesUnsaid } from './readWords.js';
 
 /** How unlikely it is that the words after each sort of word name the place that is wanted. */
 const UNLIKELINESS = { destination: 0, location: 2, none: 8, landmark: 16 };

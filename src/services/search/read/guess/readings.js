@@ -3,7 +3,7 @@ import { isDefined, isSmallWord, lexicon, wordFor } from '../../glossary/lexicon
 import { extendedKey, isGlue, longPhraseOf } from '../../glossary/phrases.js';
 import { isDigits } from '../../normalise.js';
 import { withoutArticle } from '../../wordForms.js';
-import { readingOf } from '../readQuery.js';
+import { readingOf } from '../readWords.js';
 import { GUESS_COST, isKnown } from './respellings.js';
 
 /** What each word may have been meant as, to begin with: `{ word, end, cost }` for itself. */
@@ -36,9 +36,7 @@ function optionsOf(catalogue, { words, readings }) {
   const options = asTyped(words);
   const open = openPositions(readings);
   // A word that has only its stem in common with a name's may still be a slip.
-  const unknown = open.filter(
-    (i) => catalogue.words().withAnyKey([withoutArticle(words[i].text)]) === null,
-  );
+  const unknown = open.filter((i) => !catalogue.words().hasAny([withoutArticle(words[i].text)]));
   const add = (start, end, respellings, extraCost) =>
     respellings.forEach(({ word, cost }) =>
       options[start].push({ word, end, cost: cost + extraCost }),
@@ -50,7 +48,7 @@ function optionsOf(catalogue, { words, readings }) {
   }
   // A name may have a word of the glossary in the other script or another form: موديل for "model".
   words.forEach((word, i) => {
-    const isAnswered = catalogue.words().withAnyKey(word.alone.keys) !== null;
+    const isAnswered = catalogue.words().hasAny(word.alone.keys);
     const mayBeName = !word.alone.meaning.grammar || words.length === 1;
     if (
       open.includes(i) ||

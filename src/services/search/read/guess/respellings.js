@@ -42,10 +42,8 @@ const glossarySpeller = once(() => {
 });
 
 /** Whether the glossary or the campus has a word. */
-export const isKnown = (catalogue, { alone, forms }) =>
-  isDefined(alone.meaning) ||
-  catalogue.words().withAnyKey(forms) !== null ||
-  catalogue.buildingWords().withAnyKey(forms) !== null;
+export const isKnown = (catalogue, word) =>
+  isDefined(word.alone.meaning) || catalogue.hasWord(word);
 
 /** The few cheapest, one for each stem. */
 function shortlistOf(typed, guesses) {

@@ -1,6 +1,6 @@
 import { NO_MEANING, phraseOf, wordFor } from '../glossary/lexicon.js';
 import { phrasesOf } from '../glossary/phrases.js';
-import { isDigits, normalise, wordsOf } from '../normalise.js';
+import { isDigits } from '../normalise.js';
 import { remember } from '../remember.js';
 import { JOINED_NAME, spokenWordsOf } from '../wordForms.js';
 import { clausesOf, SPOKEN_TIME } from './clauses.js';
@@ -18,7 +18,6 @@ import { clausesOf, SPOKEN_TIME } from './clauses.js';
 // One bit each.
 const MOST_WORDS = 30;
 const UNSAID = ['glue', 'destination', 'location', 'landmark'];
-const ONE_SCRIPT = /^ *(?:[A-Za-z][A-Za-z ]*|[ء-غف-ي][ء-غف-ي ]*)$/;
 const NEEDS_CUTTING = new RegExp(`${JOINED_NAME.source}|${SPOKEN_TIME}`);
 const NONE = [];
 
@@ -56,18 +55,11 @@ function wordsIn(clauses) {
   return { words: words.slice(0, MOST_WORDS), clauseStarts };
 }
 
-function cutIntoWords(catalogue, text, typed) {
-  // Most queries are a few plain words of one script.
-  if (typed.length <= MOST_WORDS && ONE_SCRIPT.test(text) && !NEEDS_CUTTING.test(typed)) {
-    const plainWords = typed.split(' ');
-    return { plainWords, hasDigits: false, words: plainWords.map(wordFor), clauseStarts: NONE };
-  }
-  const plainWords = wordsOf(typed);
-  return {
-    plainWords,
-    hasDigits: plainWords.some(isDigits),
-    ...wordsIn(clausesOf(catalogue, text)),
-  };
+function cutIntoWords(catalogue, { text, typed, plainWords, isPlain }) {
+  // Most queries are a few plain words.
+  return isPlain && plainWords.length <= MOST_WORDS && !NEEDS_CUTTING.test(typed)
+    ? { words: plainWords.map(wordFor), clauseStarts: NONE }
+    : wordsIn(clausesOf(catalogue, text));
 }
 
 /** The a of "101 a" may be a code's letter, and a last "the" the beginning of "theatre". */
@@ -78,16 +70,9 @@ function mayBeMeant(words, position) {
   return position === words.length - 1 || (words[position].text.length === 1 && isBesideDigits);
 }
 
-/**
- * Reads a query as it stands.
- * - `typed` is its normalised text, and `plainWords` that text cut at every change of script.
- * - `words` are its words as they are said, without times and course codes.
- * - `readings` cut those into phrases, and `required` has a bit for each word that wants an answer.
- * - `clauseStarts` are the positions of the words that follow punctuation.
- */
-export function readQuery(catalogue, text) {
-  const typed = normalise(text);
-  const { plainWords, hasDigits, words, clauseStarts } = cutIntoWords(catalogue, text, typed);
+/** Fills in the words and readings of a query whose text has been read, and returns it. */
+export function readWords(catalogue, query) {
+  const { words, clauseStarts } = cutIntoWords(catalogue, query);
   const readings = [];
   let required = 0;
   let start = 0;
@@ -103,5 +88,9 @@ export function readQuery(catalogue, text) {
     if (!goesUnsaid(phrase)) required |= end === start + 1 ? reading.mask : saidIn(phrase) << start;
     start = end;
   }
-  return { text, typed, plainWords, hasDigits, words, readings, required, clauseStarts };
+  query.words = words;
+  query.readings = readings;
+  query.required = required;
+  query.clauseStarts = clauseStarts;
+  return query;
 }
