@@ -147,3 +147,34 @@ describe('a zigzag', () => {
 
   test('between walls keeps every turn', () => expect(turnsOn(zigzag(false))).toHaveLength(8));
 });
+
+test('a room whose door is only a guess is itself the thing to keep on one side', () => {
+  const { campus, place } = floorPlan({ start: [0, 0, 0, 'door'], turn: [0, 30], end: [30, 30] }, [
+    'start turn end',
+  ]);
+  place('S', 'start', -4, 0, { doorless: true, outline: campus.buildings[0].outline });
+  expect(directions(campus, 'start', 'end')[0]).toMatch(
+    /^With Room S on your left, go straight ahead\./,
+  );
+});
+
+test('a room round a corner is not something to head towards', () => {
+  const { campus, room } = floorPlan(
+    { start: [0, 0], turn: [0, 30], by: [15, 30], end: [30, 30] },
+    ['start turn by end'],
+  );
+  room('R', 'by', [15, 31.5], 0);
+  expect(directions(campus, 'start', 'end')[0]).toBe('Head north-east. Walk 30 m to the far end.');
+});
+
+test('a door among others in a recess is not counted', () => {
+  const { campus, room } = floorPlan(
+    { start: [0, 0], mouth: [0, 20], back: [2.4, 20], end: [0, 40] },
+    ['start mouth end', 'mouth back'],
+  );
+  room('Deep', 'back', [3.4, 20], 90);
+  const arrival = () => routeOn(campus, 'start', 'Deep').steps.at(-1);
+  expect(arrival()).toMatchObject({ side: 'right', doorCount: 1 });
+  room('Side', 'back', [2.4, 19], 180);
+  expect(arrival().doorCount).toBeUndefined();
+});

@@ -31,6 +31,10 @@ describe('a square', () => {
     );
   });
 
+  test('ends the walk that leads to it', () => {
+    expect(directions(courtyard().campus, 'p0', 'end')[0]).toMatch(/ to the square\.$/);
+  });
+
   test('is crossed to one side of a building where none lies straight beyond', () => {
     const { campus, building } = courtyard();
     building('L', [45, 55, 70, 78]);
@@ -122,6 +126,15 @@ describe('the first step outdoors', () => {
     expect(opening({ R: [15, 15, 40, 40] })).toBe('With Building R on your right, head north');
     expect(opening({ B: [-10, -30, 10, -5] })).toBe('With Building B behind you, head north');
     expect(opening({ L: [-40, -10, -15, 10] }, 'ar')).toMatch(/^قف وعلى يسارك المبنى L، ثم اتجه/);
+  });
+
+  test('calls a bus stop one, since it may be named after something elsewhere', () => {
+    const { campus, place } = pathThrough([
+      [0, 0],
+      [0, 200],
+    ]);
+    place('stop', 'p0', 2, 30, { type: 'busStop', code: '', nameEn: 'Library' });
+    expect(titles(campus, 'p0', 'end')[0]).toBe('Head north towards the Library bus stop');
   });
 
   test('names the nearer of two buildings in line, since it hides the other', () => {

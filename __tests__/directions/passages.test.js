@@ -133,6 +133,7 @@ test('a bridge is told where it starts, and names the building that it leads to'
   expect(steps[1]).toMatchObject({ nodeId: 'head', bridge: true, buildingId: 'B', level: 2 });
   expect(steps[1].text).toMatch(/^Cross the bridge to Building B\./);
   expect(floorChanges).toBe(0);
+  expect(routeOn(campus, 'start', 'end').summary).toMatchObject({ level: 2, by: 'bridge' });
   expect(routeOn(campus, 'room', 'end').steps.find((step) => step.bridge).nodeId).toBe('head');
 });
 

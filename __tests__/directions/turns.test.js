@@ -173,6 +173,20 @@ describe('a junction', () => {
     expect(movesOn(sketch)).toEqual([]);
   });
 
+  test('whose other way only has a link back is a fork', () => {
+    const sketch = pathThrough([
+      [0, 0],
+      [0, 30],
+      [0, 42],
+      [0, 80],
+    ]);
+    sketch.node('link', 4, 42);
+    sketch.node('away', 20, 90);
+    sketch.join(['p1', 'link', 'away']);
+    sketch.join(['link', 'p2']);
+    expect(movesOn(sketch)).toEqual(['walk left']);
+  });
+
   test('whose other way ends within a few paces is no fork', () => {
     expect(movesOn(withBranch(bend(0), 20, 3))).toEqual([]);
   });

@@ -1,3 +1,5 @@
+import { sampleRoutes, survey } from '../../bench/directions/survey.js';
+import { seededRandom } from '../../bench/random.js';
 import { createRouter } from '../../src/services/index.js';
 import { loadDemoCampus } from '../support/demoCampus.js';
 import { describeWithSamples, importSample } from '../support/sampleCampus.js';
@@ -44,6 +46,13 @@ function describeDirections(loadCampus) {
     expect(shareOf(sides, ([mapped, told]) => told === mapped)).toBeGreaterThan(0.9);
   });
 
+  test('few routes leave a visitor in doubt, and none names what is hidden or turns the wrong way', () => {
+    const { route } = createRouter(campus, { language: 'en' });
+    const { shares } = survey(campus, sampleRoutes(campus, route, seededRandom(1), 100));
+    expect(shares['No doubt']).toBeGreaterThan(0.8);
+    expect(shares).toMatchObject({ 'Names something hidden': 0, 'Turn against the line': 0 });
+  });
+
   test('no step-free route runs along a stair', () => {
     const barred = new Set(
       campus.edges
@@ -64,3 +73,24 @@ describeWithSamples.each(['Aachen', 'Dresden'])(
   'on %s (skipped unless CAMPUS_SAMPLES is set)',
   (name) => describeDirections(() => importSample(name)),
 );
+
+test.each([
+  ['Only a compass', ({ beside, towards, ...step }) => step],
+  ['Rival turning', ({ ordinal, ...step }) => step],
+  ['Square in silence', ({ across, ...step }) => step],
+  ['Long walk, nothing named', ({ beside, passing, ...step }) => step],
+  ['Turn against the line', (step) => ({ ...step, kind: step.kind.replace('Left', 'Right') })],
+  ['Names something hidden', (step) => ({ ...step, towards: { label: { nameAr: 'المسجد' } } })],
+])('the survey finds "%s" in steps that are spoiled that way', (doubt, spoil) => {
+  const campus = loadDemoCampus();
+  const routes = sampleRoutes(
+    campus,
+    createRouter(campus, { language: 'en' }).route,
+    seededRandom(1),
+    40,
+  );
+  const spoiled = routes.map((route) => ({ ...route, steps: route.steps.map(spoil) }));
+  expect(survey(campus, spoiled).shares[doubt]).toBeGreaterThan(
+    survey(campus, routes).shares[doubt],
+  );
+});

@@ -52,3 +52,33 @@ export const randomCampus = fc
     secondDoors: fc.array(fc.nat(), { maxLength: 2 }),
   })
   .map(draw);
+
+const BLOCK_NODES = 12;
+
+/** Two well-knit buildings and a square with few ways between them, so that each gets shortcuts. */
+export const blockyCampus = fc
+  .record({
+    nodes: fc.array(nodeShape, { minLength: 3 * BLOCK_NODES, maxLength: 3 * BLOCK_NODES }),
+    tree: fc.array(edgeShape, { minLength: 3 * BLOCK_NODES, maxLength: 3 * BLOCK_NODES }),
+    within: fc.array(edgeShape, { minLength: 40, maxLength: 40 }),
+    between: fc.array(edgeShape, { minLength: 1, maxLength: 4 }),
+    secondDoors: fc.array(fc.nat(), { maxLength: 1 }),
+  })
+  .map(({ nodes, within, between, ...rest }) => {
+    const inBlock = (number, i) => (i % 3) * BLOCK_NODES + (number % BLOCK_NODES);
+    const knit = within.map((edge, i) => ({
+      ...edge,
+      from: inBlock(edge.from, i),
+      to: inBlock(edge.to, i),
+    }));
+    return draw({
+      ...rest,
+      nodes: nodes.map((node, i) => ({
+        ...node,
+        buildingId: ['A', null, 'B'][Math.floor(i / BLOCK_NODES)],
+      })),
+      // True lengths keep the search's estimate sharp, and so able to go wrong.
+      tree: rest.tree.map((edge) => ({ ...edge, stretch: 1 })),
+      loops: [...knit, ...between].map((edge) => ({ ...edge, stretch: Math.max(1, edge.stretch) })),
+    });
+  });

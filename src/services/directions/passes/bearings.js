@@ -1,3 +1,4 @@
+import { placeGoal } from '../labels.js';
 import { roomAhead, roomBeside } from '../surroundings/rooms.js';
 import {
   besideOf,
@@ -60,12 +61,20 @@ function outdoorBearings(
   if (step.passing?.label.nameAr === around.named.nameAr) delete step.passing;
 }
 
-/** The side on which the stairs or lift just left are, once the walker is on the way. */
-function climbBeside({ passage, goesOnFrom, goal }, from, deg) {
-  if (passage !== 'stairs' && passage !== 'lift') return undefined;
-  const rightM = frameAt(from, deg).right(goesOnFrom);
-  if (Math.abs(rightM) < CLEARLY_ASIDE_M) return undefined;
-  return { ...goal, side: rightM > 0 ? 'right' : 'left' };
+/** The stairs, lift or room that the walker has just left, with its side once they are on the way. */
+function justLeft({ passage, goesOnFrom, goal }, from, deg, { ownRooms, surroundings }) {
+  const isClimb = passage === 'stairs' || passage === 'lift';
+  const room = !passage && ownRooms[1]?.outline && ownRooms[1];
+  if (!isClimb && !room) return undefined;
+  const at = isClimb ? goesOnFrom : surroundings.toPoint(room.centroid);
+  const frame = frameAt(from, deg);
+  const rightM = frame.right(at);
+  // A room is wide, so its middle has to be well aside for the whole of it to seem so.
+  const isAside =
+    Math.abs(rightM) >= Math.max(CLEARLY_ASIDE_M, isClimb ? 0 : Math.abs(frame.ahead(at)) / 2);
+  if (!isAside && frame.ahead(at) > 0) return undefined;
+  const side = rightM > 0 ? 'right' : 'left';
+  return { ...(isClimb ? goal : placeGoal(room)), side: isAside ? side : 'behind' };
 }
 
 /** Indoors: what can be read or seen from the spot comes before what is further off. */
@@ -77,13 +86,11 @@ function indoorBearings(move, to, trip) {
   const isGoalPlain =
     goal && metresBetween(from, to) <= (goal.label ? DOOR_PLATE_M : NEARLY_THERE_M);
   const readable = roomAhead(from, to, DOOR_PLATE_M, trip) ?? (isGoalPlain ? goal : undefined);
-  const beside = !readable && (climbBeside(move, from, deg) ?? roomBeside(from, deg, trip));
-  if (beside) {
-    step.beside = { ...beside, atStart: true };
-    return;
-  }
-  const towards = readable ?? roomAhead(from, to, Infinity, trip) ?? goal;
+  const left = !readable && justLeft(move, from, deg, trip);
+  const beside = !readable && (left && left.side !== 'behind' ? left : roomBeside(from, deg, trip));
+  const towards = !beside && (readable ?? roomAhead(from, to, Infinity, trip) ?? goal);
   if (towards) step.towards = towards;
+  else if (beside || left) step.beside = { ...(beside || left), atStart: true };
   else step.compassDeg = wholeDeg(deg);
 }
 

@@ -22,10 +22,14 @@ function foretellPassage({ step, isUnoriented }, { goal, step: { side, doorCount
   else if (step.towards !== goal) step.goal = goal;
 }
 
+const entersASquare = (before, { squareExit, point }) =>
+  squareExit && !before.squareExit && point.area >= 0 && !squareExit.edge.unmapped;
+
 /** Says where the walk of each step ends. */
 export function nameGoals(moves) {
   for (let i = 1; i < moves.length; i++) {
     if (moves[i].passage) foretellPassage(moves[i - 1], moves[i]);
+    else if (entersASquare(moves[i - 1], moves[i])) moves[i - 1].step.goal = { type: 'square' };
     else foretellTurn(moves[i - 1], moves[i]);
   }
   return moves;

@@ -45,7 +45,8 @@ function describeWalk(before, { step, goesOnFrom, squareExit }, { point: to, ste
   if (lengthM < LONG_WALK_M || step.passing) return;
   const named = namesOf(step);
   const needsMore = !named.some(Boolean) || (lengthM >= VERY_LONG_WALK_M && !step.goal?.past);
-  named.push((before?.passing ?? before?.beside)?.label?.nameAr, next.past?.label.nameAr);
+  named.push((next.past ?? next.landmark)?.label?.nameAr);
+  if (lengthM < VERY_LONG_WALK_M) named.push((before?.passing ?? before?.beside)?.label?.nameAr);
   const passed = needsMore && sightPassed(from, lengthM, named, trip);
   if (passed) {
     step[step.beside ? 'passing' : 'beside'] = besideOf(passed);

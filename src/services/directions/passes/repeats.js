@@ -12,6 +12,14 @@ function shortenEntrance(step) {
   else if (isSameName(goal, aim) || walkM < AT_THE_DOOR_M) step.goal = { type: 'entrance' };
 }
 
+/** A turn towards what the walker was heading for already is told by its shape, if it has one. */
+function dropSameAim(before, { step, shape }) {
+  const aim = before.towards ?? before.landmark;
+  if (!isSameName(aim, step.landmark) || aim.type !== step.landmark.type) return;
+  if (shape) step.landmark = shape;
+  else delete step.landmark;
+}
+
 /**
  * Marks as `foretold` the steps whose landmark or count the walk before them has just given, so
  * that their words can leave it out.
@@ -20,6 +28,7 @@ export function dropRepeats(moves) {
   for (let i = 1; i < moves.length; i++) {
     const before = moves[i - 1].step;
     const { step, passage, goal: mark } = moves[i];
+    if (step.landmark?.relation === 'towards') dropSameAim(before, moves[i]);
     if (!before.walkM || !before.goal) continue;
     const isCounted = before.goal.doorCount || before.goal.ordinal || before.goal.through;
     if (isCounted || (!passage && mark && step.landmark === mark)) step.foretold = true;

@@ -28,6 +28,7 @@ export function createSurroundings(campus, graph, areas) {
     graph,
     areaOf: areas.areaOf,
     pointAt,
+    toPoint,
     buildingOf: ({ buildingId }) => buildingById.get(buildingId),
     squareAt: ({ area }) => (area >= 0 ? squareByArea.get(area) : undefined),
     skyline: createSkyline(campus, toPoint),
