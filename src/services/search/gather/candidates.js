@@ -81,14 +81,10 @@ export function gatherCandidates(catalogue, query, { unlisted, results }) {
   );
   if (guesses.length > 0) return likeliest(guesses);
 
-  const partial = inPart(guessed);
-  if (partial.length > 0) return partial;
-
-  return likeliest(
-    rewritten
-      .filter(({ rewriting }) => rewriting.mayHaveSlips)
-      .flatMap(({ rewriting, other }) =>
-        fullAnswers(catalogue, other, withGuesses(catalogue, other), unlisted, rewriting),
-      ),
-  );
+  const twiceGuessed = rewritten
+    .filter(({ rewriting }) => rewriting.mayHaveSlips)
+    .flatMap(({ rewriting, other }) =>
+      fullAnswers(catalogue, other, withGuesses(catalogue, other), unlisted, rewriting),
+    );
+  return twiceGuessed.length > 0 ? likeliest(twiceGuessed) : inPart(guessed);
 }

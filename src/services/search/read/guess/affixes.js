@@ -27,3 +27,17 @@ export function withoutAffixes(text, { isLast, isAlone }) {
   if (isLast && !isAlone) shorter.push(text.replace(HALF_TYPED_AND, ''));
   return shorter.filter((one) => one !== text);
 }
+
+// The tables of spellings leave the article out, so a slip in it is undone here: لاكويت, اقلومي.
+const SLIPS_IN_THE_ARTICLE = [
+  [/^(?:[ال].|.ل)(?=...)/, ''],
+  [/^[ال](.)ل(?=..)/, '$1'],
+  [/^(?:[ال].ل|.ال|لا.)(?=...)/, ''],
+  [/^[ال](?=...)/, ''],
+];
+
+/** What a word may be without an article that was mistyped. */
+export const withoutMistypedArticle = (text) =>
+  SLIPS_IN_THE_ARTICLE.map(([slip, rest]) => text.replace(slip, rest)).filter(
+    (one) => one !== text,
+  );

@@ -12,7 +12,7 @@ const SHIFTED = { Y: 'h', N: 'h', T: 'b' };
 const GH_OR_B = /(هلا(?=ف|ثق| |$)|[خش]علا)|لا/g;
 
 // Several Arabic letters lie on punctuation keys, which no English word holds.
-const NO_ENGLISH = /[`;[\]]|[,./][a-z,]|'[a-rt-z]/;
+const NO_ENGLISH = /[`;[\]]|[,./][a-z,]/;
 
 const retype = (text, layout) => text.replace(/\S/g, (key) => layout.get(key) ?? key);
 

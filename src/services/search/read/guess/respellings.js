@@ -2,7 +2,7 @@ import { isDefined, lexicon, NO_MEANING, phraseOf, wordFor } from '../../glossar
 import { isArabic, isDigits } from '../../normalise.js';
 import { once, remember } from '../../remember.js';
 import { withoutArticle } from '../../wordForms.js';
-import { withoutAffixes } from './affixes.js';
+import { withoutAffixes, withoutMistypedArticle } from './affixes.js';
 import { earKeysOf, familyKeysOf, rootKeysOf } from './likeness.js';
 import { soundsLike, skeletonsOf } from './sounds.js';
 import { Speller } from './Speller.js';
@@ -134,10 +134,13 @@ export function createRespeller(catalogue) {
         return isPlain || guess.isNamed || isKind ? guess : [];
       }),
     ]);
+    const mended = (bare === text ? withoutMistypedArticle(text) : [])
+      .map((one) => guessOf(one, GUESS_COST.typo))
+      .filter(({ isNamed }) => isNamed);
     return withoutAffixes(text, where)
       .filter((shorter) => isKnown(catalogue, wordFor(shorter)))
       .map((shorter) => guessOf(shorter, GUESS_COST.slight))
-      .concat(alike.filter((guess) => !isPassedOver(guess)));
+      .concat(mended.concat(alike).filter((guess) => !isPassedOver(guess)));
   }
 
   /** Remembers a way to respell, by the word and where it stands. */

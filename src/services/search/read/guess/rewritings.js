@@ -25,13 +25,13 @@ const rewriting = (text, cost, isGuess, mayHaveSlips = false) => ({
   mayHaveSlips,
 });
 
-/** Whether a third of a query's letters are in known words, so that it was typed on the right layout. */
+/** Whether most of a query's letters are in known words, so that it was typed on the right layout. */
 function isMeant(catalogue, words) {
   const lettersOf = (some) => some.reduce((count, { text }) => count + text.length, 0);
   const known = words.filter(
     (word) => word.text.length >= MIN_PART && !isDigits(word.text) && isKnown(catalogue, word),
   );
-  return 3 * lettersOf(known) > lettersOf(words);
+  return 2 * lettersOf(known) > lettersOf(words);
 }
 
 const onOtherLayout = (catalogue, { text, words }) =>
@@ -46,12 +46,14 @@ const onOtherLayout = (catalogue, { text, words }) =>
 function partsOf(catalogue, text, isLast, cutsLeft = 2) {
   for (let cut = text.length - 2; cut >= 2; cut--) {
     const [head, tail] = [text.slice(0, cut), text.slice(cut)];
-    const isArticle = /^(?:al|el)$/.test(head);
-    if ((head.length < MIN_PART && !isArticle) || !isKnown(catalogue, wordFor(head))) continue;
-    const ends =
-      isKnown(catalogue, wordFor(tail)) ||
-      (isLast && catalogue.words().withBeginning(wordFor(tail)));
-    if (ends && tail.length >= MIN_PART) return [head, tail];
+    if (head === 'ال' || !isKnown(catalogue, wordFor(head))) continue;
+    const isBegun =
+      isLast && tail.length >= MIN_PART && catalogue.words().withBeginning(wordFor(tail));
+    const isShort = Math.min(head.length, tail.length) < MIN_PART;
+    // Two letters are some word of the glossary too often: they count only beside a name's word.
+    const isLikely = !isShort || [head, tail].every((part) => catalogue.hasWord(wordFor(part)));
+    if (isLikely && (isBegun || isKnown(catalogue, wordFor(tail)))) return [head, tail];
+    if (head.length < MIN_PART) continue;
     const rest = cutsLeft > 1 && partsOf(catalogue, tail, isLast, cutsLeft - 1);
     if (rest) return [head, ...rest];
   }
