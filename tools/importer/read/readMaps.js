@@ -29,8 +29,6 @@ function interpreted(layer, rules) {
       file: layer.file,
     })),
   );
-  // A layer that gives nothing does not stop the rest, wherever it lies.
-  if (shapes.some(isUnderstood)) checkCoordinates(shapes, layer.crs);
   return { ...layer, shapes };
 }
 
@@ -56,9 +54,13 @@ function assertShapesCame(layers) {
 export function readMaps(files, { layers: rules = [] } = {}) {
   if (!files.length) throw new InputError('No map file was given. Add an .osm or .geojson file.');
   const asWritten = readLayers(files);
-  const layers = asWritten.map((layer) => blaming(layer.file, () => interpreted(layer, rules)));
+  const layers = asWritten.map((layer) => interpreted(layer, rules));
+  const inUse = layers.flatMap((layer) => layer.shapes.filter(({ role }) => role));
+  assertFewShapes(inUse);
   assertShapesCame(layers);
+  // A layer that gives nothing does not stop the rest, wherever it lies.
   const read = layers.filter(isRead);
+  for (const { file, shapes, crs } of read) blaming(file, () => checkCoordinates(shapes, crs));
   const ruleWarnings = idleRuleWarnings(asWritten, rules);
   const unread = layers
     .filter((layer) => !isRead(layer) && (layer.shapes.length || !layer.lendsPoints))
@@ -66,8 +68,6 @@ export function readMaps(files, { layers: rules = [] } = {}) {
   if (!read.length) throw inputErrorOf([...ruleWarnings, ...layers.map(unreadLayerWarning)]);
   assertFloorColumnsRead(read);
 
-  const inUse = layers.flatMap((layer) => layer.shapes.filter(({ role }) => role));
-  assertFewShapes(inUse);
   const shapes = withoutCopies(inUse);
   assertLevelsRead(shapes);
   const centre = centreOf(shapes.filter(isUnderstood).flatMap(positionsOf));
