@@ -217,3 +217,36 @@ test('each left or right comes with the direction that it takes the walker to fa
     ['arrive', 100],
   ]);
 });
+
+test('a step-free route keeps the corner that takes it round steps in a square', () => {
+  const sketch = sketchCampus(TURNED_DEG);
+  addSquare(sketch, [0, 0], 6);
+  const rowAndColumn = (id) => id.slice(1).split('-').map(Number);
+  for (const edge of sketch.campus.edges) {
+    const ends = [edge.fromId, edge.toId].map(rowAndColumn);
+    if (ends.some(([row, column]) => row > 0 && row < 4 && column === 0)) edge.stepFree = false;
+  }
+  sketch.place('end', 's4-0', 0, 16);
+  const turnsOf = (stepFree) =>
+    routeOn(sketch.campus, 's0-0', 'end', { stepFree, headingDeg: TURNED_DEG }).steps.filter(
+      ({ kind }) => kind.startsWith('turn'),
+    );
+  expect(turnsOf(false)).toEqual([]);
+  expect(turnsOf(true)[0]).toMatchObject({ kind: 'turnRight', pathIndex: 0 });
+});
+
+test('a last sidestep goes unsaid where the goal is a few paces ahead', () => {
+  const stepsTo = (y) =>
+    directions(
+      pathThrough([
+        [0, 0],
+        [0, 30],
+        [3.6, 30],
+        [3.6, y],
+      ]).campus,
+      'p0',
+      'end',
+    );
+  expect(stepsTo(37)).toHaveLength(2);
+  expect(stepsTo(60)[1]).toMatch(/^Turn right, then left\./);
+});

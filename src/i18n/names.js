@@ -2,15 +2,6 @@ import { isolate } from './bidi.js';
 
 export const LANGUAGES = ['ar', 'en'];
 
-export const CATEGORY_NAMES = {
-  lectureHall: { ar: 'قاعة محاضرات', en: 'Lecture hall' },
-  lab: { ar: 'معمل', en: 'Lab' },
-  office: { ar: 'مكتب', en: 'Office' },
-  facility: { ar: 'مرفق', en: 'Facility' },
-};
-
-export const CATEGORIES = Object.keys(CATEGORY_NAMES);
-
 const ARABIC_ORDINALS = [
   'الأول',
   'الثاني',

@@ -7,17 +7,28 @@ const LONGEST_SIDESTEP_M = 12;
 // One sidestep is no hardship to be told of.
 const FEWEST_CORNERS = 3;
 
-function straightAcross(points, surroundings) {
+/** Whether a walker can follow a straightened line: no wall is on it, nor steps if they need none. */
+function isWalkable(line, { stepFree, surroundings }) {
+  for (let i = 1; i < line.length; i++) {
+    const from = line[i - 1];
+    const to = line[i];
+    if (to.index === from.index + 1) continue;
+    const isIndoors = from.node.buildingId != null;
+    if (isIndoors ? surroundings.isRoomBetween(from, to) : !isInSight(from, to, surroundings))
+      return false;
+    if (stepFree && surroundings.isBarrierNear(from, to, WANDER_M)) return false;
+  }
+  return true;
+}
+
+function straightAcross(points, trip) {
   const line = straighten(points, WANDER_M);
-  if (line.length === points.length) return line;
-  const cutsABuilding = line.some(
-    (point, i) => i > 0 && !isInSight(line[i - 1], point, surroundings),
-  );
-  return cutsABuilding ? points : line;
+  return isWalkable(line, trip) ? line : points;
 }
 
 /** The points of a leg, but for those where it only weaves across a square. */
-export function acrossSquares({ start, aim }, { walk, surroundings }) {
+export function acrossSquares({ start, aim }, trip) {
+  const { walk } = trip;
   if (start.node.buildingId != null && aim.node.buildingId != null) {
     return walk.slice(start.index, aim.index + 1);
   }
@@ -27,7 +38,7 @@ export function acrossSquares({ start, aim }, { walk, surroundings }) {
     let last = index;
     if (area >= 0) while (last < aim.index && walk[last + 1].area === area) last++;
     if (last === index) points.push(walk[index]);
-    else points = points.concat(straightAcross(walk.slice(index, last + 1), surroundings));
+    else points = points.concat(straightAcross(walk.slice(index, last + 1), trip));
     index = last;
   }
   return points;
@@ -67,14 +78,14 @@ export function cornersAtPillars(corners, { walk, surroundings }) {
 
 /**
  * The points of an indoor leg, straightened around its corners at `pillars` as far as the other
- * corners on either side. Undefined where the straight line would go through a room.
+ * corners on either side. Undefined where the straight line cannot be walked.
  */
-export function pastPillars(corners, pillars, { start, aim }, { walk, surroundings }) {
+export function pastPillars(corners, pillars, { start, aim }, trip) {
+  const { walk } = trip;
   const before = corners[corners.indexOf(pillars[0]) - 1]?.end ?? start;
   const after = corners[corners.indexOf(pillars[pillars.length - 1]) + 1]?.point ?? aim;
   const line = straighten(walk.slice(before.index, after.index + 1), WANDER_M);
-  if (line.some((point, i) => i > 0 && surroundings.isRoomBetween(line[i - 1], point)))
-    return undefined;
+  if (!isWalkable(line, trip)) return undefined;
   return [
     ...walk.slice(start.index, before.index),
     ...line,

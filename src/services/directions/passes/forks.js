@@ -1,5 +1,6 @@
 import { turnDeg } from '../../../utils/geo.js';
 import { createMove } from '../move.js';
+import { isAFewPacesInSight } from '../surroundings/sights.js';
 import { bearing, spotFrom, wholeDeg } from '../walk.js';
 
 const LOOK_BACK_M = 5;
@@ -52,7 +53,7 @@ function addForksUntil({ straightTo: to, step: { side } }, moves, trip) {
     const point = trip.walk[index];
     if (!point.branches || point.atM < clearFromM || point.atM > clearToM) continue;
     const step = forkAt(point, trip);
-    if (!step) continue;
+    if (!step || isAFewPacesInSight(point, leg, trip)) continue;
     moves.push(createMove(point, step, leg));
     clearFromM = point.atM + CLEAR_OF_A_STEP_M;
   }

@@ -1,14 +1,14 @@
 import { approach, sideOfLastCorner } from '../line/approach.js';
-import { findBends, joinBends, turnFields } from '../line/corners.js';
+import { findBends, joinBends, STRAIGHT_DEG, turnFields } from '../line/corners.js';
 import { decisionsAmong, pairCloseCorners } from '../line/decisions.js';
 import { departFromPassage, departFromStart } from '../line/departure.js';
 import { acrossSquares, cornersAtPillars, pastPillars } from '../line/openSpaces.js';
 import { createMove } from '../move.js';
-import { isInSight } from '../surroundings/sights.js';
+import { isAFewPacesInSight } from '../surroundings/sights.js';
 import { wholeDeg } from '../walk.js';
 
 const FIRST_PACES_M = 3;
-const A_FEW_PACES_M = 12;
+const SIDESTEP_M = 4;
 
 function turnMove(corner, leg) {
   const move = createMove(corner.apex, turnFields(corner), leg);
@@ -37,11 +37,16 @@ function readLeg(leg, passage, trip) {
   return readLine(straighter, leg, passage, trip);
 }
 
-/** Whether an outdoor leg is so short and plain that its goal is all there is to say. */
-const isAFewPacesInSight = ({ start, aim, within }, { surroundings }) =>
-  within.buildingId == null &&
-  aim.atM - start.atM <= A_FEW_PACES_M &&
-  isInSight(start, aim, surroundings);
+/** Whether a leg ends with a sidestep to a goal that is in sight ahead. */
+function endsInASidestep(corners, leg, trip) {
+  const aside = corners[corners.length - 2];
+  if (!aside || aside.point === leg.start) return false;
+  const back = corners[corners.length - 1];
+  const isSidestep =
+    Math.abs(aside.angle + back.angle) < STRAIGHT_DEG &&
+    back.point.atM - aside.end.atM <= SIDESTEP_M;
+  return isSidestep && isAFewPacesInSight(aside.point, leg, trip);
+}
 
 /**
  * Adds to `moves` the turns from its last move to passage `to`, and then `to`, with its side.
@@ -65,10 +70,11 @@ function addLeg(moves, to, departure, trip) {
 
   from.leg = leg;
   from.isUnoriented = departure.facingDeg === undefined && aim !== start;
-  if (from.isUnoriented && corners.length && isAFewPacesInSight(leg, trip)) {
+  if (from.isUnoriented && corners.length && isAFewPacesInSight(start, leg, trip)) {
     corners.length = 0;
     delete to.step.side;
   }
+  if (endsInASidestep(corners, leg, trip)) corners.length -= 2;
   // Someone who could be facing any way is better told where to aim after the first few paces.
   const skipsTurn = from.isUnoriented && corners[0]?.point.atM - start.atM < FIRST_PACES_M;
   from.straightFrom = skipsTurn ? corners.shift().end : start;

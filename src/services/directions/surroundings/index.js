@@ -1,4 +1,5 @@
 import { doorsOf } from '../../../utils/doors.js';
+import { createBarriers } from './barriers.js';
 import { createBranches } from './branches.js';
 import { createDoors } from './doors.js';
 import { createSkyline } from './skyline.js';
@@ -33,6 +34,7 @@ export function createSurroundings(campus, graph, areas) {
     squareAt: ({ area }) => (area >= 0 ? squareByArea.get(area) : undefined),
     skyline: createSkyline(campus, toPoint),
     ...createBranches(graph, areas, pointAt),
+    ...createBarriers(graph),
     ...createDoors(campus, graph, toPoint),
     ...createWalls(graph, buildingById),
   };

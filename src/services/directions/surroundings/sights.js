@@ -7,6 +7,9 @@ const RADIANS = Math.PI / 180;
 const UNDERFOOT_M = 3;
 const ARCADE_M = 5;
 const TOUCHING_M = 1;
+const A_FEW_PACES_M = 12;
+// An entrance may be set back under its building's outline.
+const PORCH_M = 3.5;
 // The tangents of how far off a direction something may lie, and still be said to lie that way.
 const AHEAD_SPREAD = Math.tan(14 * RADIANS);
 const BESIDE_SPREAD = Math.tan(50 * RADIANS);
@@ -26,9 +29,15 @@ export function isInSight(from, to, { skyline }) {
     from,
     (to.x - from.x) / metres,
     (to.y - from.y) / metres,
-    metres - TOUCHING_M,
+    metres - (to.node?.kind === 'entrance' ? PORCH_M : TOUCHING_M),
   );
 }
+
+/** Whether the goal of an outdoor leg is so near to a point, and so plain, that it shows the way. */
+export const isAFewPacesInSight = (point, { aim, within }, { surroundings }) =>
+  within.buildingId == null &&
+  aim.atM - point.atM <= A_FEW_PACES_M &&
+  isInSight(point, aim, surroundings);
 
 /** @returns {Seen | undefined} the building that a look in direction `deg` meets, if it has a name */
 export function buildingAlong(from, deg, withinM, { skyline }) {
