@@ -207,6 +207,15 @@ describe('outdoors', () => {
       [...MIDDLE.square, along({ highway: 'steps', width: '19' })],
       'walkers',
     ],
+    [
+      'a ramp area on steps',
+      [
+        ...MIDDLE.square,
+        band({ 'area:highway': 'steps' }),
+        box([-23, 0, -17, 2], { ...paving, incline: '5%' }),
+      ],
+      'all',
+    ],
     ['paving 60 cm wide', [box([-30, 6.2, -10, 6.8], paving)], 'walkers'],
     [
       'a wide gate beside a turnstile',
@@ -334,6 +343,13 @@ describe('indoors', () => {
       ['a gentle ramp', [patch({ indoor: 'corridor', incline: '5%' })], 'all'],
       ['floor under construction', [patch({ indoor: 'area', construction: 'yes' })], 'nobody'],
       ['an area that only says access=no', [patch({ access: 'no' })], 'nobody'],
+      ['a step on top of the door', [point(15, 8, { step_count: '1', level: '0' })], 'walkers'],
+      ['a kerb on top of the entrance', [point(0, 6.5, kerb)], 'walkers'],
+      [
+        'a closed floor',
+        [box([0, 0, 40, 13], { indoor: 'level', level: '0', access: 'no' })],
+        'nobody',
+      ],
       ['a kerb on the floor above', [wallToWall({ ...kerb, level: '1' })], 'all'],
     ])('%s', async (__, shapes, expected) => {
       expect(verdictOf(await importShapes([...approach(), ...corridors, ...shapes]))).toBe(
@@ -413,7 +429,7 @@ describe('indoors', () => {
   });
 });
 
-describe('a prayer hall with a door at each end', () => {
+describe('a building with a door at each end', () => {
   const doors = [-28, -12].map((x) => door(x, 6.5, '0', { entrance: 'yes' }));
   const paths = [
     footway([
@@ -428,16 +444,17 @@ describe('a prayer hall with a door at each end', () => {
   const HALL = [-28, 0, -12, 13];
   const shell = (tags) => building(HALL, { ref: 'M', ...tags });
   test.each([
-    ['a room', [shell(), room('M1', HALL, '0', { room: 'prayer' })], 'nobody'],
+    ['a prayer room', [shell(), room('M1', HALL, '0', { room: 'prayer' })], 'nobody'],
     [
-      'an open area',
+      'an open prayer area',
       [shell(), box(HALL, { indoor: 'area', amenity: 'place_of_worship', level: '0' })],
       'nobody',
     ],
     ["a mosque's corridor", [shell({ building: 'mosque' }), corridor(HALL)], 'nobody'],
     ["a mosque's plain room", [shell({ amenity: 'place_of_worship' }), room('M1', HALL)], 'nobody'],
+    ['a corridor of a disused building', [shell({ disused: 'yes' }), corridor(HALL)], 'nobody'],
     ['any other porch', [shell(), room('M1', HALL)], 'all'],
-  ])('drawn as %s', async (_, shapes, expected) => {
+  ])('with %s', async (_, shapes, expected) => {
     expect(await whoPasses([...doors, ...paths, ...shapes])).toBe(expected);
   });
 });

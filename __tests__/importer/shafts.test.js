@@ -93,6 +93,34 @@ describe('other ways to tag a shaft', () => {
     expect(kindsOf(route('101', { stepFree: true }))).toContain('takeElevator');
   });
 
+  test.each([
+    ['a lift', point(5, 6.5, { highway: 'elevator', level: '0;1' }), 'takeElevator'],
+    [
+      'a flight',
+      line(
+        [
+          [5, 6.5],
+          [9, 6.5],
+        ],
+        { highway: 'steps', level: '0;1', incline: 'up' },
+      ),
+      'takeStairs',
+    ],
+  ])('%s from a path under the building reaches its upper floor', async (_, shape, kind) => {
+    const [outline, , , gate] = approach();
+    const { route } = await importShapes([
+      outline,
+      gate,
+      footway([
+        [-40, 6.5],
+        [5, 6.5],
+      ]),
+      ...floor(1),
+      shape,
+    ]);
+    expect(kindsOf(route('101'))).toEqual(expect.arrayContaining(['enterBuilding', kind]));
+  });
+
   test('an inclined lift is one ride', async () => {
     const lift = line(
       [

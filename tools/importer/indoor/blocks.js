@@ -124,9 +124,12 @@ function createBlock(members, loosePoints, annexes, notes) {
   );
   const { flights, flatWays } = findFlights(levelled.filter(({ role }) => role === 'way'));
   const drawn = [...levelled.filter(({ role }) => role !== 'way'), ...flatWays];
-  const levels = storeyLevels([...drawn, ...flights], loosePoints);
-  const groundLevel = minBy(levels, (level) => Math.abs(level - 0.01));
-  const points = pointsWithLevels(loosePoints, drawn, levels, groundLevel);
+  const drawnLevels = storeyLevels([...drawn, ...flights], loosePoints);
+  const groundLevel = minBy(drawnLevels, (level) => Math.abs(level - 0.01));
+  const points = pointsWithLevels(loosePoints, drawn, drawnLevels, groundLevel);
+  // A lift may come down to the street from a building whose ground floor is not drawn.
+  const meetsStreet = points.some(({ role, levels }) => role === 'lift' && levels.includes(0));
+  const levels = meetsStreet ? uniq([...drawnLevels, 0]).sort(ascending) : drawnLevels;
   const features = [...withShaftRooms(drawn, points), ...points];
 
   const findBuilding = createBuildingFinder(buildings);

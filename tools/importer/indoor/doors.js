@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { segmentsOf } from '../geometry/polygons.js';
-import { createWalls } from '../geometry/spatialIndex.js';
-import { isEmergencyExit, passageOf } from '../tags/passage.js';
+import { createIndex, createWalls } from '../geometry/spatialIndex.js';
+import { isEmergencyExit, isKerb, passageOf, strictestOf } from '../tags/passage.js';
 import { isSet } from '../tags/values.js';
 import { findDoorway, leadsSomewhere } from './doorways.js';
 import { addLineSpur } from './joining.js';
@@ -18,13 +18,15 @@ import { addLineSpur } from './joining.js';
  * @property {string} [guess] the cause of the note that it earns if it is a way on
  */
 
+const SAME_SPOT_M = 0.25;
+
 export const farEnd = (end) => end.door.ends.find((other) => other !== end);
 
 /** @returns {Door} */
 export function addDoor(graph, interior, { at, sides }, options = {}) {
   const { storey } = interior;
   const { feature = { role: 'door', at, tags: {} }, isLastResort = false, guess } = options;
-  const { access, stepFree } = passageOf(feature.tags);
+  const { access, stepFree } = options.passage ?? passageOf(feature.tags);
   // A door on a half level that is not drawn has steps to it that are not drawn either.
   const isOffFloor = feature.levels?.every((level) => level !== storey.level) ?? false;
   const door = {
@@ -54,15 +56,17 @@ function isUnusedExit({ tags, levels }, storey, inner) {
 }
 
 /** The door in a doorway, as a list that is empty where routes never use it. */
-function addMappedDoor(graph, interior, feature, doorway, notes) {
+function addMappedDoor(graph, interior, doorway, passage, notes) {
   const { storey } = interior;
-  const { access } = passageOf(feature.tags);
+  const { feature } = doorway;
+  const { access } = passage;
   const inner = doorway.sides.filter(({ isOutdoors }) => !isOutdoors);
   if (access === 'closed' || inner.length === 0) return [];
   if (inner.length === 1 && isUnusedExit(feature, storey, inner[0])) return [];
   if (doorway.sides.some((side) => side.isBeyondLobby))
     notes.add('undrawnLobby', feature, { level: storey.level });
-  if (doorway.sides.every(leadsSomewhere)) return [addDoor(graph, interior, doorway, { feature })];
+  if (doorway.sides.every(leadsSomewhere))
+    return [addDoor(graph, interior, doorway, { feature, passage })];
   if (doorway.isEntrance && access === 'public')
     notes.add('blindEntrance', feature, { level: storey.level });
   return [];
@@ -77,10 +81,9 @@ function doorFeaturesOf(interior) {
     corridors.clearance(at, 1) < 0.1 &&
     [walls, borders].every((each) => each.clearance(at, 1) > 0.35) &&
     (Boolean(interior.spaceAt(at)) || storey.facades.clearance(at, 1) > 0.35);
-  const isInWall = ({ at, isLevelGuessed }) =>
+  const isInWall = ({ at, tags }) =>
     wallLines.near(at, 0.4).length ||
-    (walls.near(at, 0.1).length && (!isLevelGuessed || storey.isInside(at))) ||
-    storey.facades.near(at, 0.1).length;
+    (!isKerb(tags) && [walls, storey.facades].some((each) => each.near(at, 0.1).length));
   return [...storey.withRole('door'), ...storey.withRole('gate').filter(isInWall)].filter(
     ({ at }) => !isBetweenCorridors(at),
   );
@@ -93,12 +96,18 @@ function doorFeaturesOf(interior) {
 export function addMappedDoors(graph, interior, notes) {
   const { storey } = interior;
   const [doors, doorways] = [[], []];
+  const points = createIndex([...storey.withRole('door'), ...storey.withRole('gate')], ({ at }) => [
+    at,
+  ]);
+  // A step or a turnstile may be a point of its own, on top of the door.
+  const passageAt = ({ at }) =>
+    strictestOf(points.around([at], SAME_SPOT_M).map(({ tags }) => passageOf(tags)));
   for (const feature of doorFeaturesOf(interior)) {
     const found = findDoorway(interior, feature);
     if (found) {
       const doorway = { ...found, feature, isEntrance: isSet(feature.tags.entrance) };
       doorways.push(doorway);
-      doors.push(...addMappedDoor(graph, interior, feature, doorway, notes));
+      doors.push(...addMappedDoor(graph, interior, doorway, passageAt(feature), notes));
     } else if (feature.role === 'door' && feature.levels.length === 1) {
       if (storey.isInside(feature.at) && !feature.isLevelGuessed)
         notes.add('strayDoor', feature, { level: storey.level });

@@ -1,6 +1,7 @@
 // Doors that are not drawn, where a line that is drawn shows the way through.
+import { minBy } from 'es-toolkit';
 import { createIndex } from '../geometry/spatialIndex.js';
-import { directionTo, moved, reversed } from '../geometry/vectors.js';
+import { directionTo, distance, moved, reversed } from '../geometry/vectors.js';
 import { isPassageRoom } from '../tags/spaceKinds.js';
 import { addDoor } from './doors.js';
 import { findDoorway, leadsSomewhere, sideOf } from './doorways.js';
@@ -81,5 +82,21 @@ export function addInnerDoor(graph, interior, { node, space, inside }) {
   const isLastResort = !isPassageRoom(space.feature.tags);
   const door = addDoor(graph, interior, { at: node.at, sides }, { isLastResort });
   graph.merge(node, door.ends[0].node);
+  return door;
+}
+
+/** Stairs or a lift that stop on an outdoor path have their own entrance there. */
+export function addOuterDoor(graph, interior, { node }) {
+  const ahead = minBy(interior.paths.ends, ({ at }) => distance(at, node.at));
+  const direction = directionTo(node.at, ahead.next);
+  const at = moved(node.at, direction, AT_WALL_M);
+  const sides = [{ inside: node.at }, { direction, isOutdoors: true }];
+  const door = addDoor(
+    graph,
+    interior,
+    { at, sides },
+    { feature: { role: 'door', at: node.at, tags: {} } },
+  );
+  graph.link(node, door.ends[0].node);
   return door;
 }

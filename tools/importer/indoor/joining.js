@@ -15,6 +15,7 @@ import { addSpur, planSpur } from '../graph/spurs.js';
 const WALL_DEPTHS_M = [0.12, 0.25, 0.45, 0.7];
 const GAP_DEPTHS_M = [1, 1.5, 2];
 const LINE_REACH_M = 8;
+const ON_PATH_M = 0.6;
 const NARROWEST_OPENING_M = 0.45;
 const WALL_STEP_M = 0.25;
 
@@ -57,6 +58,7 @@ export const addLineSpur = (graph, interior, terminal, spur) =>
 /**
  * Joins a node to the line beside it, or makes it a terminal of the space around it.
  * @param {(room: object) => boolean} [options.mayEnter] whether it may join a room that it stands in
+ * @param {boolean} [options.mayLeave] whether it may join an outdoor path that it stands on
  * @returns {object[] | undefined} the terminals that are still to be wired; undefined where nothing is near
  */
 export function joinPoint(
@@ -64,7 +66,7 @@ export function joinPoint(
   interior,
   node,
   reachM,
-  { direction, mayEnter = () => true } = {},
+  { direction, mayEnter = () => true, mayLeave = true } = {},
 ) {
   const { at } = node;
   const ahead = direction && spaceBeyond(interior, at, direction);
@@ -80,7 +82,11 @@ export function joinPoint(
   else if (spur) addLineSpur(graph, interior, terminal, spur);
   if (spur) return [];
   const room = interior.spaceAt(at);
-  return room?.kind === 'room' && mayEnter(room) ? [{ node, space: room, inside: at }] : undefined;
+  if (room)
+    return room.kind === 'room' && mayEnter(room) ? [{ node, space: room, inside: at }] : undefined;
+  return mayLeave && interior.paths.lines.near(at, ON_PATH_M).length
+    ? [{ node, isOutdoors: true }]
+    : undefined;
 }
 
 /**

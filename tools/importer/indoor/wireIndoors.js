@@ -4,7 +4,7 @@ import { addGapCrossings } from './corridorGaps.js';
 import { findDoorlessRooms } from './doorlessRooms.js';
 import { addMappedDoors } from './doors.js';
 import { addFlights } from './flights.js';
-import { addDoorsAtPathEnds, addDoorsOnLines, addInnerDoor } from './impliedDoors.js';
+import { addDoorsAtPathEnds, addDoorsOnLines, addInnerDoor, addOuterDoor } from './impliedDoors.js';
 import { findInterior } from './interior.js';
 import { addLines, sortLines } from './lines.js';
 import { createNearbyPathFinder } from './nearbyPaths.js';
@@ -80,9 +80,12 @@ function wireBlock(graph, block, { obstacles, pathsAround, notes, onProgress }) 
   const roomStacks = roomsByPlace(interiors);
   const doorless = findDoorlessRooms(graph, roomStacks, interiorOf, endsBySpace(doors));
   const standing = [...points.terminals, ...landings, ...pointShafts.terminals];
-  const innerDoors = standing
-    .filter(({ space }) => space.kind === 'room')
-    .map((terminal) => addInnerDoor(graph, interiorOf.get(terminal.space.storey), terminal));
+  const ownDoors = standing
+    .filter(({ space }) => !space || space.kind === 'room')
+    .map((terminal) => {
+      const add = terminal.isOutdoors ? addOuterDoor : addInnerDoor;
+      return add(graph, interiorOf.get(terminal.node.storey), terminal);
+    });
   const terminalsOf = groupBy(
     [
       ...lineEnds,
@@ -113,7 +116,7 @@ function wireBlock(graph, block, { obstacles, pathsAround, notes, onProgress }) 
   }
   return {
     interiors,
-    doors: [...doors, ...innerDoors],
+    doors: [...doors, ...ownDoors],
     doorways,
     roomStacks,
     doorless,

@@ -35,7 +35,8 @@ const shareLevel = (a, b) => (a.levels.length ? a.levels : [0]).some((level) => 
 /**
  * Finds the building of each room and corridor. Those in none are an annex of the building whose
  * floor they continue, or else get an outline that is made up.
- * @returns {{ buildingOf: Map, annexes: { building: object, features: object[] }[], madeUp: object[] }}
+ * @returns {{ buildingOf: Map, annexes: { building: object, features: object[] }[], madeUp: object[],
+ *   madeUpAboveGround: object[] }} the last leaves out what lies only under the ground
  */
 export function houseSpaces(spaces, buildingAt) {
   const buildingOf = new Map(spaces.map((space) => [space, buildingOver(space, buildingAt)]));
@@ -57,5 +58,11 @@ export function houseSpaces(spaces, buildingAt) {
     else madeUp.push(outline);
     for (const member of members) buildingOf.set(member, building ?? outline);
   }
-  return { buildingOf, annexes, madeUp };
+  const isAboveGround = (space) =>
+    madeUp.includes(buildingOf.get(space)) && !(space.levels.at(-1) < 0);
+  const hasBasement = strays.some(({ levels }) => levels.at(-1) < 0);
+  const madeUpAboveGround = hasBasement
+    ? outlinesAround(strays.filter(isAboveGround)).map(madeUpBuilding)
+    : madeUp;
+  return { buildingOf, annexes, madeUp, madeUpAboveGround };
 }

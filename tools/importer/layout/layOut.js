@@ -12,7 +12,7 @@ import { sortWays } from './ways.js';
 /**
  * @typedef {object} Layout what stands where
  * @property {{ own: object[], neighbours: object[], enclosed: object[] }} buildings `own` have an
- *   `id`; `enclosed` are all that have walls
+ *   `id`; `enclosed` are all that have walls above the ground
  * @property {object[]} indoors areas and lines, each with its `building`
  * @property {{ building: object, features: object[] }[]} annexes floors that outgrow their outline
  * @property {{ ways: object[], areas: object[], lifts: object[], sites: object[] }} outdoors
@@ -70,17 +70,17 @@ export function layOut(features, plane, notes) {
   const ground = groupBy(withRole('ground'), (area) =>
     indoorRoleOfGround(area, furnishedBuildingAt),
   );
-  const outdoorLifts = withRole('lift').filter((lift) =>
-    lift.polygon ? standsOutdoors(lift, buildingAt, areas) : !isSet(lift.tags.indoor),
+  const liftAreas = areas.filter(
+    (lift) => lift.role === 'lift' && standsOutdoors(lift, buildingAt, areas),
   );
   const spaces = [
-    ...areas.filter((area) => !outdoorLifts.includes(area)),
+    ...areas.filter((area) => !liftAreas.includes(area)),
     ...['stairwell', 'hall'].flatMap((role) =>
       (ground.get(role) ?? []).map((area) => ({ ...area, role })),
     ),
     ...ways.indoors,
   ];
-  const { buildingOf, annexes, madeUp } = houseSpaces(spaces, buildingAt);
+  const { buildingOf, annexes, madeUp, madeUpAboveGround } = houseSpaces(spaces, buildingAt);
   const mapped = new Set([...buildingOf.values()].filter(Boolean));
   const mappedAt = createBuildingFinder([...mapped]);
   const details = [
@@ -100,7 +100,10 @@ export function layOut(features, plane, notes) {
     buildings: {
       own: [...own.values()],
       neighbours: outlines.filter((outline) => !own.has(outline)),
-      enclosed: [...walled, ...madeUp],
+      enclosed: [
+        ...walled.filter(({ tags }) => tags.location !== 'underground'),
+        ...madeUpAboveGround,
+      ],
     },
     indoors: [
       ...spaces.flatMap((space) => housed(space, buildingOf.get(space))),
@@ -110,7 +113,10 @@ export function layOut(features, plane, notes) {
     outdoors: {
       ways: ways.outdoors,
       areas: ground.get(undefined) ?? [],
-      lifts: outdoorLifts,
+      lifts: [
+        ...liftAreas,
+        ...withRole('lift').filter(({ polygon, at }) => !polygon && !mappedAt(at)),
+      ],
       sites,
     },
     isOnCampus: (at) =>

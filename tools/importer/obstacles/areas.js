@@ -1,4 +1,5 @@
 // Obstacles from ground that stops someone: areas, and the ground that steps and other ways cover.
+import { omit } from 'es-toolkit';
 import { contains, segmentsOf, stripAlong, thicken } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {
@@ -61,9 +62,9 @@ function upwardOf({ line, tags }) {
   return incline === 'down' ? reversed(direction) : direction;
 }
 
-/** On a lawn or a car park, `access` and `surface` say nothing of the paths that cross it. */
+/** On a building, a lawn or a car park, `access` and `surface` say nothing of the ways through it. */
 function passageOverArea({ role, tags }) {
-  if (role === 'building') return crossingOf({ building: 'mosque' });
+  if (role === 'building') return { ...crossingOf(omit(tags, ['access', 'foot'])), stepFree: true };
   if (role !== 'ground' || groundKindOf(tags) === 'square') return crossingOf(tags);
   const isShut = isOutOfUse(tags) || (groundKindOf(tags) === 'green' && tags.access === 'no');
   return isShut && groundKindOf(tags) !== 'site' ? passageOf(tags) : OPEN_TO_ALL;
@@ -75,7 +76,7 @@ export function obstaclesOfArea(feature, where) {
   if (!stopsMore(passage, OPEN_TO_ALL)) return [];
   const isLevel = levelWith(feature, where);
   // A hall that is not public is a space of its own, so only the lines drawn over it need telling.
-  const isOwnSpace = feature.building && passage.access !== 'public';
+  const isOwnSpace = ['hall', 'slope'].includes(feature.role) && passage.access !== 'public';
   const holds = (edge) =>
     isLevel(edge) &&
     !sparesRamps(passage, edge) &&

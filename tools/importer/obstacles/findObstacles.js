@@ -1,9 +1,11 @@
-import { partsWiderThan } from '../geometry/polygons.js';
+import { partsWiderThan, polygonsOf, subtract } from '../geometry/polygons.js';
+import { createIndex } from '../geometry/spatialIndex.js';
 import { createBuildingFinder } from '../layout/buildings.js';
 import { standsOn } from '../tags/levels.js';
-import { barrierKindOf, isPrayerHall } from '../tags/passage.js';
+import { barrierKindOf, isOutOfUse, isPrayerHall } from '../tags/passage.js';
 import { groundKindOf } from '../tags/roles.js';
 import { isSet } from '../tags/values.js';
+import { isRamp } from '../tags/wayTraits.js';
 import { obstaclesOfArea, obstaclesOfWay } from './areas.js';
 import { obstaclesOfBarriers } from './barriers.js';
 import { createGateReader, obstaclesOfPoints } from './checkpoints.js';
@@ -19,7 +21,9 @@ function indoorObstacles(indoors) {
   );
   const hallsAround = (way) => halls.filter((hall) => standsOn(hall, way.levels[0] ?? 0));
   return [
-    ...halls.flatMap((hall) => obstaclesOfArea(hall, INDOORS)),
+    ...[...halls, ...indoors.filter(({ role }) => role === 'slab')].flatMap((floor) =>
+      obstaclesOfArea(floor, INDOORS),
+    ),
     // A single step is too shallow to be walked through as a stairwell is.
     ...indoors
       .filter(
@@ -33,6 +37,18 @@ function indoorObstacles(indoors) {
       .filter(({ role, ownLevels }) => role === 'way' && ownLevels.length < 2)
       .flatMap((way) => obstaclesOfWay(way, hallsAround(way), INDOORS)),
   ];
+}
+
+/** Cuts ramps that are drawn as areas out of the steps, kerbs and rough ground that they lie on. */
+function withRampsThrough(obstacles, ramps) {
+  const index = createIndex(ramps, ({ polygon }) => polygon[0]);
+  return obstacles.flatMap((obstacle) => {
+    const { feature, polygon, passage } = obstacle;
+    const over =
+      passage.access === 'public' && !isRamp(feature.tags) ? index.around(polygon[0]) : [];
+    if (!over.length) return obstacle;
+    return subtract([polygon], polygonsOf(over)).map((part) => ({ ...obstacle, polygon: part }));
+  });
 }
 
 /**
@@ -56,14 +72,22 @@ export function findObstacles(features, { buildings, indoors, outdoors }) {
     whereOf,
     readGate,
   );
-  const mosques = withRole('building').filter(({ tags }) => isPrayerHall(tags));
-  return indexObstacles([
-    ...indoorObstacles(indoors),
+  const shutBuildings = withRole('building').filter(
+    ({ tags }) => isPrayerHall(tags) || isOutOfUse(tags),
+  );
+  const onGround = [
     ...withRole('restriction').flatMap((area) => obstaclesOfArea(area, whereOf(area))),
     ...outdoors.areas.flatMap((area) => obstaclesOfArea(area, OUTDOORS)),
-    ...mosques.flatMap((mosque) => obstaclesOfArea(mosque, { ...INDOORS, ...OUTDOORS })),
+    ...shutBuildings.flatMap((building) => obstaclesOfArea(building, { ...INDOORS, ...OUTDOORS })),
     ...outdoors.ways.flatMap((way) => obstaclesOfWay(way, squares, OUTDOORS)),
     ...barriers.obstacles,
+  ];
+  return indexObstacles([
+    ...indoorObstacles(indoors),
+    ...withRampsThrough(
+      onGround,
+      squares.filter(({ tags }) => isRamp(tags)),
+    ),
     ...obstaclesOfPoints(points, {
       ways: outdoors.ways,
       squares,

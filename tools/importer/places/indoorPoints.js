@@ -24,7 +24,7 @@ export function joinIndoorPoints(graph, interior, notes) {
   const terminals = [];
   const join = (feature, reachM) => {
     const node = graph.addNode(feature.at, { storey });
-    const own = joinPoint(graph, interior, node, reachM, { mayEnter: isCorridor });
+    const own = joinPoint(graph, interior, node, reachM, { mayEnter: isCorridor, mayLeave: false });
     terminals.push(...(own ?? []));
     return own && node;
   };
