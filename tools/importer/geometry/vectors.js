@@ -25,14 +25,17 @@ export const segmentsOfLine = (points) => points.slice(1).map((point, i) => [poi
 export const segmentsOfRings = (rings) =>
   rings.flatMap((ring) => segmentsOfLine([...ring, ring[0]]));
 
+const isWithin = (fraction) => fraction >= -1e-9 && fraction <= 1 + 1e-9;
+
 /** How far along a–b (0 to 1) it meets c–d, or null. Touching counts. */
 export function meetingFraction(a, b, c, d) {
-  const [ab, cd, ac] = [minus(b, a), minus(d, c), minus(c, a)];
+  const ab = minus(b, a);
+  const cd = minus(d, c);
+  const ac = minus(c, a);
   const turn = cross(ab, cd);
   if (Math.abs(turn) < 1e-12) return null;
-  const [onFirst, onSecond] = [cross(ac, cd) / turn, cross(ac, ab) / turn];
-  const isWithin = (fraction) => fraction >= -1e-9 && fraction <= 1 + 1e-9;
-  return isWithin(onFirst) && isWithin(onSecond) ? onFirst : null;
+  const onFirst = cross(ac, cd) / turn;
+  return isWithin(onFirst) && isWithin(cross(ac, ab) / turn) ? onFirst : null;
 }
 
 /** Equal for points that the map file gives the same coordinates. */

@@ -9,11 +9,25 @@ const NARROWEST_M = 0.36;
 // Branches into corners lie between walls that meet at under 60° from facing each other.
 const CORNER_FACING = 0.87;
 
+/** Points along the outline, each `{ at, wall }`. One at a corner has no wall of its own. */
 const sampleOutline = (polygon) =>
-  segmentsOfRings(polygon).flatMap(([a, b]) => {
-    const count = Math.ceil(distance(a, b) / SAMPLE_M);
-    return Array.from({ length: count }, (_, i) => between(a, b, i / count));
+  segmentsOfRings(polygon).flatMap((wall) => {
+    const count = Math.ceil(distance(...wall) / SAMPLE_M);
+    return Array.from({ length: count }, (_, i) => ({
+      at: between(...wall, i / count),
+      wall: i ? wall : undefined,
+    }));
   });
+
+const isLeftOf = ([a, b], at) => (b[0] - a[0]) * (at[1] - a[1]) > (b[1] - a[1]) * (at[0] - a[0]);
+
+/** Whether a point is inside. The walls nearest to it mostly tell, which saves casting a ray. */
+function isInside(at, nearest, walls) {
+  const sides = nearest.filter(({ wall }) => wall).map(({ wall }) => isLeftOf(wall, at));
+  return sides.length > 1 && sides.every((side) => side === sides[0])
+    ? sides[0]
+    : walls.surround(at);
+}
 
 function trimCornerBranches(points) {
   const leaves = new FlatQueue();
@@ -35,7 +49,8 @@ function trimCornerBranches(points) {
  * neighbour to the span between the two wall points that they lie between.
  */
 export function medialAxis(polygon, walls) {
-  const samples = sampleOutline(polygon);
+  const outline = sampleOutline(polygon);
+  const samples = outline.map(({ at }) => at);
   const delaunay = Delaunay.from(samples);
   const { triangles, halfedges } = delaunay;
   const { circumcenters } = delaunay.voronoi(boxAround(samples));
@@ -45,7 +60,8 @@ export function medialAxis(polygon, walls) {
     return getOrAdd(byTriangle, triangle, () => {
       const at = [circumcenters[2 * triangle], circumcenters[2 * triangle + 1]];
       const radius = distance(at, samples[triangles[halfedge]]);
-      return walls.surround(at) ? { at, radius, links: new Map() } : null;
+      const nearest = [0, 1, 2].map((corner) => outline[triangles[3 * triangle + corner]]);
+      return isInside(at, nearest, walls) ? { at, radius, links: new Map() } : null;
     });
   };
 
@@ -56,7 +72,9 @@ export function medialAxis(polygon, walls) {
     if (span < NARROWEST_M) return;
     const a = pointOf(halfedge);
     const b = a && pointOf(opposite);
-    if (!b || !walls.isClear(a.at, b.at)) return;
+    if (!b) return;
+    const isInOpen = distance(a.at, b.at) < Math.max(a.radius, b.radius) - SAMPLE_M / 2;
+    if (!isInOpen && !walls.isClear(a.at, b.at)) return;
     a.links.set(b, span);
     b.links.set(a, span);
     points.add(a).add(b);

@@ -24,43 +24,52 @@ export const turningPoints = (polygon) =>
 function visibility(points, walls) {
   const margins = points.map((point) => walls.clearance(point, ELBOW_ROOM_M) * 0.9);
   const sees = points.map(() => new Map());
-  const neighbourCount = Math.max(FEWEST_NEIGHBOURS, MOST_PAIRS / points.length);
+  const neighbourCount = Math.max(FEWEST_NEIGHBOURS, Math.floor(MOST_PAIRS / points.length));
   points.forEach((point, i) => {
-    const nearest = points
-      .map((other, j) => [j, distance(point, other)])
-      .sort((a, b) => a[1] - b[1])
-      .slice(0, neighbourCount);
-    for (const [j, metres] of nearest) {
-      if (i === j || sees[i].has(j)) continue;
-      if (!walls.isClear(point, points[j], Math.min(margins[i], margins[j]))) continue;
+    const distances = points.map((other) => distance(point, other));
+    const reachM =
+      neighbourCount < points.length
+        ? Float64Array.from(distances).sort()[neighbourCount - 1]
+        : Infinity;
+    distances.forEach((metres, j) => {
+      // Where every point looks at every other, the earlier of a pair has done so.
+      if (metres > reachM || i === j || (reachM === Infinity ? j < i : sees[i].has(j))) return;
+      if (!walls.isClear(point, points[j], Math.min(margins[i], margins[j]))) return;
       sees[i].set(j, metres);
       sees[j].set(i, metres);
-    }
+    });
   });
   return sees;
 }
 
+/** For each point, the `[point, metres]` of the lines from it that are worth an edge. */
 function withoutNeedlessLines(sees) {
-  const hasStandIn = (i, j, metres) =>
-    [...sees[i]].some(([via, first]) => {
-      const second = sees[via].get(j);
-      return Math.max(first, second) < metres - 1e-6 && first + second < metres + WORTHWHILE_M;
-    });
-  return sees.map((seen, i) => new Map([...seen].filter(([j, m]) => !hasStandIn(i, j, m))));
+  return sees.map((seen) => {
+    const lines = [...seen];
+    const hasStandIn = ([end, metres]) =>
+      lines.some((line) => {
+        const first = line[1];
+        if (first >= metres - 1e-6) return false;
+        const second = sees[line[0]].get(end);
+        return second < metres - 1e-6 && first + second < metres + WORTHWHILE_M;
+      });
+    return lines.filter((line) => !hasStandIn(line));
+  });
 }
 
 /** For each point that can be reached from `start`, the point before it on the shortest way. */
 function shortestWays(sees, start) {
-  const metres = new Map([[start, 0]]);
+  const metres = new Float64Array(sees.length).fill(Infinity);
+  metres[start] = 0;
   const before = new Map();
   const queue = new FlatQueue();
   queue.push(start, 0);
   while (queue.length) {
     const here = queue.pop();
     for (const [next, step] of sees[here]) {
-      const total = metres.get(here) + step;
-      if (total >= (metres.get(next) ?? Infinity)) continue;
-      metres.set(next, total);
+      const total = metres[here] + step;
+      if (total >= metres[next]) continue;
+      metres[next] = total;
       before.set(next, here);
       queue.push(next, total);
     }

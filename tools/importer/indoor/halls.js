@@ -1,6 +1,8 @@
+import { partition } from 'es-toolkit';
 import { groupBy } from '../../collections.js';
 import {
   distanceToPolygon,
+  intersect,
   partsWiderThan,
   polygonsOf,
   subtract,
@@ -29,11 +31,13 @@ function withoutFlights(storey, parts) {
     const [start, end] = flight.levels;
     if (Math.min(start, end) !== storey.level || (start === end && !oneWayOf(flight.tags)))
       continue;
-    const cut = walkableParts(subtract(remaining, thicken([flight.line], widthOf(flight))));
+    const footprint = thicken([flight.line], widthOf(flight));
+    const [under, clear] = partition(remaining, (part) => intersect([part], footprint).length > 0);
+    if (!under.length) continue;
+    const cut = walkableParts(subtract(under, footprint));
     const near = doors.around(flight.line, widthOf(flight) + 1);
-    const leavesWay =
-      cut.length <= remaining.length && countOn(cut, near) === countOn(remaining, near);
-    if (start === end || leavesWay) remaining = cut;
+    const leavesWay = cut.length <= under.length && countOn(cut, near) === countOn(under, near);
+    if (start === end || leavesWay) remaining = [...clear, ...cut];
   }
   return remaining;
 }

@@ -1,6 +1,6 @@
 // Obstacles from ground that stops someone: areas, and the ground that steps and other ways cover.
 import { omit } from 'es-toolkit';
-import { contains, segmentsOf, stripAlong, thicken } from '../geometry/polygons.js';
+import { contains, segmentsOf, stripAlong } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {
   directionTo,
@@ -45,15 +45,16 @@ export function spanAcross(surface, at, across) {
   return distance(...ends) <= WIDEST_CORRIDOR_M + 0.25 ? ends : undefined;
 }
 
-/** The ground that a way covers. With no width given, it fills a corridor that it lies in. */
-export function footprintOf(way, surfaces) {
+/** The ground that a way covers, segment by segment. With no width given, it fills a corridor that it lies in. */
+function footprintOf(way, surfaces) {
   const { line, tags, at } = way;
-  const surface = !tags.width && surfaces.find(({ polygon }) => contains(polygon, at));
+  const surface = !tags.width && surfaces.around([at]).find(({ polygon }) => contains(polygon, at));
   const left = leftOf(directionTo(...endsOfLine(line)));
   const span = surface && spanAcross(surface, at, left);
-  if (!span) return thicken([line], widthOf(way));
-  const offCentreM = (distance(at, span[0]) - distance(at, span[1])) / 2;
-  return thicken([line.map((point) => moved(point, left, offCentreM))], distance(...span));
+  const offCentreM = span ? (distance(at, span[0]) - distance(at, span[1])) / 2 : 0;
+  const widthM = (span ? distance(...span) : widthOf(way)) - 2 * GRAZE_M;
+  const centred = line.map((point) => moved(point, left, offCentreM));
+  return segmentsOfLine(centred).map((segment) => stripAlong(segment, widthM, GRAZE_M));
 }
 
 function upwardOf({ line, tags }) {
@@ -108,7 +109,7 @@ function middlesOf({ line }, fields, isCrossing) {
   }));
 }
 
-/** @param {object[]} surfaces the halls or squares that the way may lie in */
+/** @param {object} surfaces an index of the halls or squares that the way may lie in */
 export function obstaclesOfWay(way, surfaces, where) {
   const { tags } = way;
   const passage = passageOf(tags);
@@ -124,7 +125,7 @@ export function obstaclesOfWay(way, surfaces, where) {
     endsOf(edge).some((at) => endsOfLine(way.line).some((end) => distance(at, end) < LANDING_M));
   const isCrossing = (edge) => isLevel(edge) && !meetsAtEnd(edge);
   const holds = (edge) => (edge.traits.isDrawn ? hasWidth && isCrossing(edge) : isLevel(edge));
-  const footprints = coversGround ? patchesOfArea(footprintOf(way, surfaces)) : [];
+  const footprints = coversGround ? footprintOf(way, surfaces) : [];
   return [
     ...overlapsOf(way, fields, isLevel),
     ...(fields.isSteps ? middlesOf(way, fields, isCrossing) : []),

@@ -1,6 +1,8 @@
+import { memoize } from 'es-toolkit';
 import { partsWiderThan, polygonsOf, subtract } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { createBuildingFinder } from '../layout/buildings.js';
+import { pointsOf } from '../read/features.js';
 import { standsOn } from '../tags/levels.js';
 import { barrierKindOf, isOutOfUse, isPrayerHall } from '../tags/passage.js';
 import { groundKindOf } from '../tags/roles.js';
@@ -19,7 +21,12 @@ function indoorObstacles(indoors) {
   const halls = indoors.filter(
     ({ role, ownLevels }) => role === 'hall' || (role === 'slope' && ownLevels.length < 2),
   );
-  const hallsAround = (way) => halls.filter((hall) => standsOn(hall, way.levels[0] ?? 0));
+  const hallsOn = memoize((level) =>
+    createIndex(
+      halls.filter((hall) => standsOn(hall, level)),
+      pointsOf,
+    ),
+  );
   return [
     ...[...halls, ...indoors.filter(({ role }) => role === 'slab')].flatMap((floor) =>
       obstaclesOfArea(floor, INDOORS),
@@ -35,7 +42,7 @@ function indoorObstacles(indoors) {
       ),
     ...indoors
       .filter(({ role, ownLevels }) => role === 'way' && ownLevels.length < 2)
-      .flatMap((way) => obstaclesOfWay(way, hallsAround(way), INDOORS)),
+      .flatMap((way) => obstaclesOfWay(way, hallsOn(way.levels[0] ?? 0), INDOORS)),
   ];
 }
 
@@ -63,6 +70,7 @@ export function findObstacles(features, { buildings, indoors, outdoors }) {
     indoors: role !== 'ground' && (levels.length > 0 || Boolean(mappedAt(at))),
   });
   const squares = outdoors.areas.filter(({ tags }) => groundKindOf(tags) === 'square');
+  const squareIndex = createIndex(squares, pointsOf);
   const points = withRole('gate', 'door');
   const lines = withRole('barrier');
   const readGate = createGateReader(buildings);
@@ -79,7 +87,7 @@ export function findObstacles(features, { buildings, indoors, outdoors }) {
     ...withRole('restriction').flatMap((area) => obstaclesOfArea(area, whereOf(area))),
     ...outdoors.areas.flatMap((area) => obstaclesOfArea(area, OUTDOORS)),
     ...shutBuildings.flatMap((building) => obstaclesOfArea(building, { ...INDOORS, ...OUTDOORS })),
-    ...outdoors.ways.flatMap((way) => obstaclesOfWay(way, squares, OUTDOORS)),
+    ...outdoors.ways.flatMap((way) => obstaclesOfWay(way, squareIndex, OUTDOORS)),
     ...barriers.obstacles,
   ];
   return indexObstacles([

@@ -4,8 +4,10 @@ import {
   grow,
   partsWiderThan,
   polygonsOf,
+  segmentsOf,
   subtract,
 } from '../geometry/polygons.js';
+import { createWalls } from '../geometry/spatialIndex.js';
 import { current, spreadFrom } from '../graph/Graph.js';
 import { NARROWEST_STEP_FREE_M } from '../tags/passage.js';
 import { GRAZE_M, indexObstacles, storeyOfEdge } from './obstacle.js';
@@ -50,11 +52,12 @@ export function wireAround(
   if (!standing.length && !gaps.length) return [];
 
   const barred = indexObstacles([...standing, ...gaps]);
+  const outline = createWalls(segmentsOf([{ polygon }]));
   for (const part of clearParts) {
     const own = terminals.filter(({ inside }) => contains(part, inside));
     const nodes = own.map(({ node }) => current(node));
     const ownNodes = new Set(nodes);
-    const isWithin = (node) => ownNodes.has(node) || contains(polygon, node.at);
+    const isWithin = (node) => ownNodes.has(node) || outline.surround(node.at);
     const isClear = (edge) =>
       edge.traits.stepFree &&
       edge.traits.access === 'public' &&

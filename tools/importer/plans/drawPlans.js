@@ -8,7 +8,11 @@ import { planColors } from './planColors.js';
 import { planSvg } from './planSvg.js';
 import { placeKey } from './sketches.js';
 
-const PNG = { palette: true, colours: 128, dither: 0, effort: 1, compressionLevel: 9 };
+// The highest compression level takes half as long again, and saves only 4%.
+const PNG = { palette: true, colours: 128, dither: 0, effort: 1, compressionLevel: 8 };
+
+// Plans are drawn side by side, so more threads for each would only compete.
+sharp.concurrency(1);
 
 const pointsIn = ({ outline, slabs, halls, rooms, shafts, lines, flights }) => [
   ...[outline, ...slabs, ...halls, ...[...rooms, ...shafts].map(({ polygon }) => polygon)].flatMap(

@@ -16,15 +16,18 @@ const NAME_WORDS = {
 };
 const QUALIFIER = `(main|central|side|rear|back|front|public|passenger|(north|south)?[ -]?(east|west)(ern)?|(north|south)(ern)?|principal|(ال)?(رئيسي|جانبي|خلفي|[أا]مامي|شمالي|جنوبي|شرقي|غربي|[أا]وسط)ة?|رقم|no\\.?|\\p{L}?[-.]?\\p{N}[-.\\p{N}]*\\p{L}?|\\p{L})`;
 // "Main stairs" and "مصعد 2" say nothing more than what they are; "Lift machine room" does.
-const NAME_PATTERNS = Object.entries(NAME_WORDS).map(([kind, word]) => [
+const NAME_PATTERNS = Object.entries(NAME_WORDS).map(([kind, word]) => ({
   kind,
-  new RegExp(`^(${QUALIFIER} ){0,2}(${word})([ #(-]+${QUALIFIER}\\)?){0,3}$`, 'iu'),
-]);
+  mentions: new RegExp(word, 'i'),
+  isAll: new RegExp(`^(${QUALIFIER} ){0,2}(${word})([ #(-]+${QUALIFIER}\\)?){0,3}$`, 'iu'),
+}));
 
 /** `lift`, `stairwell` or `corridor`, where a name says no more than that. */
 export function kindNamed(tags) {
   const names = [tags.name, tags['name:ar'], tags['name:en']].filter(Boolean);
-  return NAME_PATTERNS.find(([, pattern]) => names.some((name) => pattern.test(name)))?.[0];
+  const isSaid = ({ mentions, isAll }) =>
+    names.some((name) => mentions.test(name) && isAll.test(name));
+  return NAME_PATTERNS.find(isSaid)?.kind;
 }
 
 /** Whether no tag says what a room is used for. */
