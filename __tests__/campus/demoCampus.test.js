@@ -132,7 +132,7 @@ describe('the examples that the docs and other tests rely on', () => {
     expect(placeWith(code).nameAr).toBe(nameAr);
   });
 
-  test.each(['للدراسات', 'إبراهيم', 'Showcase', 'مكتبة', 'العيادة', 'Printing', 'Registration'])(
+  test.each(['للدراسات', 'إبراهيم', 'Showcase', 'مكتبة', 'العيادة', '3D Printing', 'Registration'])(
     'the best match for %s has it in its name',
     (word) => {
       const [{ nameAr, nameEn }] = search(word);

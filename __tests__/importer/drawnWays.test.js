@@ -207,6 +207,14 @@ describe('lines and outlines', () => {
 });
 
 describe('ways in', () => {
+  test('an emergency exit that is the only outer door is no way in, and is named', async () => {
+    const map = await importShapes([...approach({ entrance: 'emergency' }), ...floor(0)]);
+    expect([map.route('001'), causesOf(map)]).toEqual([
+      null,
+      ['emergencyExitOnly', 'guessedEntrance'],
+    ]);
+  });
+
   test('an entrance leads across a lobby that is not drawn, and is reported', async () => {
     const map = await importShapes([...approach(), corridor([5, 5, 40, 8]), ...floor(0).slice(1)]);
     expect(map.route('001').totalM).toBeCloseTo(56.5, 0);

@@ -105,6 +105,26 @@ describe.each(Object.keys(MIDDLE))('on a %s', (ground) => {
     ],
     ['wide steps', [along({ highway: 'steps', width: '20' })], 'walkers'],
     ['steps drawn from side to side', [across({ highway: 'steps' })], 'walkers'],
+    ['a sandy playground', [band({ leisure: 'playground', surface: 'sand' })], 'walkers'],
+    [
+      'a playground that takes no wheelchair',
+      [band({ leisure: 'playground', wheelchair: 'no' })],
+      'all',
+    ],
+    [
+      'steps from side to side with a vertex midway',
+      [
+        line(
+          [
+            [-20, -10],
+            [-20, 6.5],
+            [-20, 25],
+          ],
+          { highway: 'steps' },
+        ),
+      ],
+      'walkers',
+    ],
     ['sand', [band({ natural: 'sand' })], 'walkers'],
     ['an area that only says wheelchair=no', [band({ wheelchair: 'no' })], 'walkers'],
     ['closed paving', [band({ ...paving, access: 'no' })], 'nobody'],

@@ -57,6 +57,8 @@ describe('step-free', () => {
     'door:width=60 cm',
     'barrier=bollard, maxwidth:physical=0.6',
     'surface=sand',
+    'surface=paving_stones;sand',
+    'width=2;0.5',
     'surface=gravel',
     'surface=grass',
     'smoothness=very_bad',
@@ -90,6 +92,7 @@ describe('step-free', () => {
 
 test.each([
   ['access=no', 'closed'],
+  ['access=private;no', 'closed'],
   ['access=no, foot=yes', 'public'],
   ['disused=yes, foot=yes', 'closed'],
   ['highway=construction', 'closed'],

@@ -26,6 +26,10 @@ export const CAUSES = {
     'No floor is drawn behind this entrance, so routes go straight on to the corridor',
     'Draw the corridor up to it.',
   ),
+  emergencyExitOnly: lack(
+    'Routes never use this emergency exit, and its building has no other outer door',
+    'Draw the entrance, or tag this one entrance=yes if people come in by it.',
+  ),
   pathlessEntrance: lack('No path leads to this entrance', DRAW_PATH),
   farFromPath: guess(
     'No path leads to this entrance, so routes cross open ground to it, which is not step-free',

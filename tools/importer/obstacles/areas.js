@@ -15,23 +15,24 @@ import {
 import { endsOf } from '../graph/Graph.js';
 import {
   crossingOf,
-  isLooseGround,
+  groundPassageOf,
   isOutOfUse,
   isSteps,
   OPEN_TO_ALL,
   passageOf,
   stopsMore,
 } from '../tags/passage.js';
-import { groundKindOf } from '../tags/roles.js';
+import { groundKindOf, isThing } from '../tags/roles.js';
 import { metresOf } from '../tags/values.js';
 import { edgeKindOf, inclineOf, isRoad } from '../tags/wayTraits.js';
-import { GRAZE_M, levelWith, patchesOfArea, patchOfSegment, sparesRamps } from './obstacle.js';
+import { GRAZE_M, levelWith, patchesOfArea, sparesRamps } from './obstacle.js';
 
 const USUAL_WIDTH_M = 1.5;
 const WIDEST_WAY_M = 100;
 export const WIDEST_CORRIDOR_M = 6;
 const OVERLAP_WIDTH_M = 0.5;
 const OVERLAP_SKEW = Math.sin(Math.PI / 12);
+const MIDDLE_WIDTH_M = 0.1;
 const LANDING_M = 0.3;
 
 export const widthOf = ({ tags }) => Math.min(metresOf(tags.width) || USUAL_WIDTH_M, WIDEST_WAY_M);
@@ -45,6 +46,14 @@ export function spanAcross(surface, at, across) {
   return distance(...ends) <= WIDEST_CORRIDOR_M + 0.25 ? ends : undefined;
 }
 
+/** Strips along a line that stop `insetM` short of its ends, and overlap at its bends. */
+function stripsAlong(line, widthM, insetM) {
+  const inFrom = (end, next) =>
+    moved(end, directionTo(end, next), Math.min(insetM + GRAZE_M, distance(end, next) / 3));
+  const inner = [inFrom(line[0], line[1]), ...line.slice(1, -1), inFrom(line.at(-1), line.at(-2))];
+  return segmentsOfLine(inner).map((segment) => stripAlong(segment, widthM, -GRAZE_M));
+}
+
 /** The ground that a way covers, segment by segment. With no width given, it fills a corridor that it lies in. */
 function footprintOf(way, surfaces) {
   const { line, tags, at } = way;
@@ -54,7 +63,7 @@ function footprintOf(way, surfaces) {
   const offCentreM = span ? (distance(at, span[0]) - distance(at, span[1])) / 2 : 0;
   const widthM = (span ? distance(...span) : widthOf(way)) - 2 * GRAZE_M;
   const centred = line.map((point) => moved(point, left, offCentreM));
-  return segmentsOfLine(centred).map((segment) => stripAlong(segment, widthM, GRAZE_M));
+  return stripsAlong(centred, widthM, GRAZE_M);
 }
 
 function upwardOf({ line, tags }) {
@@ -63,12 +72,19 @@ function upwardOf({ line, tags }) {
   return incline === 'down' ? reversed(direction) : direction;
 }
 
-/** On a building, a lawn or a car park, `access` and `surface` say nothing of the ways through it. */
+/** Whether an area is a thing of its own, such as sand, a playground or a car park, and not paving or floor. */
+const isCover = ({ role, tags }) =>
+  ['ground', 'restriction'].includes(role) && groundKindOf(tags) !== 'square' && isThing(tags);
+
+/** On a building or a car park, `access` and `wheelchair` say nothing of the ways through it. */
 function passageOverArea({ role, tags }) {
   if (role === 'building') return { ...crossingOf(omit(tags, ['access', 'foot'])), stepFree: true };
-  if (role !== 'ground' || groundKindOf(tags) === 'square') return crossingOf(tags);
-  const isShut = isOutOfUse(tags) || (groundKindOf(tags) === 'green' && tags.access === 'no');
-  return isShut && groundKindOf(tags) !== 'site' ? passageOf(tags) : OPEN_TO_ALL;
+  if (!isCover({ role, tags })) return crossingOf(tags);
+  const kind = groundKindOf(tags);
+  if (kind === 'site') return OPEN_TO_ALL;
+  if (isOutOfUse(tags) || (kind === 'green' && tags.access === 'no')) return passageOf(tags);
+  // A lawn is cut out of the squares that it stands on, and a park's surface is not its paths'.
+  return kind === 'green' ? OPEN_TO_ALL : groundPassageOf(tags);
 }
 
 /** @param {{ indoors: boolean, outdoors: boolean }} where which edges the area can hold */
@@ -82,7 +98,7 @@ export function obstaclesOfArea(feature, where) {
     isLevel(edge) &&
     !sparesRamps(passage, edge) &&
     !(isOwnSpace && !edge.traits.isDrawn && passage.stepFree) &&
-    !(isLooseGround(feature.tags) && edge.traits.hasOwnSurface);
+    !(passage.access === 'public' && isCover(feature) && edge.traits.hasOwnSurface);
   const fields = { feature, passage, holds, isSteps: isSteps(feature.tags) };
   return patchesOfArea([feature.polygon]).map((polygon) => ({ ...fields, polygon }));
 }
@@ -98,13 +114,10 @@ const overlapsOf = (way, fields, isLevel) =>
 
 /** A path that is drawn across the middle of a flight has steps in its way. */
 function middlesOf({ line }, fields, isCrossing) {
-  const inFrom = (end, next) =>
-    moved(end, directionTo(end, next), Math.min(LANDING_M, distance(end, next) / 2));
-  const middle = [inFrom(line[0], line[1]), ...line.slice(1, -1), inFrom(line.at(-1), line.at(-2))];
   const holds = (edge) => edge.traits.isDrawn && isCrossing(edge);
-  return segmentsOfLine(middle).map((segment) => ({
+  return stripsAlong(line, MIDDLE_WIDTH_M, LANDING_M).map((polygon) => ({
     ...fields,
-    polygon: patchOfSegment(segment),
+    polygon,
     holds,
   }));
 }

@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit';
+import { isEmergencyExit } from '../tags/passage.js';
 import { isSet } from '../tags/values.js';
 import { isMarkedWayIn } from './entrances.js';
 
@@ -33,4 +34,15 @@ export function findNeeds(front, doorless, partOf) {
     entered: waysIn.map(({ building }) => building),
     doorless: doorless.filter(({ stops }) => !stops.some(({ node }) => entered.has(partOf(node)))),
   };
+}
+
+/** Notes the exits of a building that has floors and no other door to the outdoors. */
+export function noteExitsOnly(doorways, front, notes) {
+  const entered = new Set(front.filter(({ door }) => door).map(({ building }) => building));
+  for (const { feature, sides, storey, at } of doorways) {
+    const isExit =
+      feature && isEmergencyExit(feature.tags) && sides.some((side) => side.isOutdoors);
+    if (isExit && !entered.has(storey.block.buildingAt(at)))
+      notes.add('emergencyExitOnly', feature, { level: storey.level });
+  }
 }

@@ -9,7 +9,7 @@ import { guessEntrances } from './guessedEntrances.js';
 import { crossOpenGround } from './openGround.js';
 import { createPathFinder, outdoorWalls } from './paths.js';
 import { createBlockerFinder } from './squares.js';
-import { findNeeds, sortOuterDoors } from './waysIn.js';
+import { findNeeds, noteExitsOnly, sortOuterDoors } from './waysIn.js';
 
 /**
  * @typedef {object} Outdoors
@@ -64,6 +64,7 @@ export function wireOutdoors(graph, { features, layout, indoors, obstacles, note
   const paths = createPathFinder(graph, walls);
 
   const { front, back } = sortOuterDoors(drawn, doorsteps, indoorPartOf, notes);
+  noteExitsOnly(indoors.doorways, front, notes);
   const needs = findNeeds(front, doorless, indoorPartOf);
   const waysIn = [...front, ...guessEntrances(graph, buildings, needs, paths, notes)];
   const onPaths = joinToPaths(graph, waysIn, doorsteps, paths);

@@ -1,4 +1,5 @@
 // The one place that decides who may pass a thing, whether it is a point, a line, an area or a shaft.
+import { pick } from 'es-toolkit';
 import { typeOf } from './placeKinds.js';
 import { isSet, metresOf, numberOf, percentOf } from './values.js';
 
@@ -30,6 +31,10 @@ const LOOSE_SURFACES = words(`sand gravel pebblestone shells woodchips grass mud
 const ROUGH = ['very_bad', 'horrible', 'very_horrible', 'impassable'];
 const LOW_KERBS = ['lowered', 'flush', 'no', 'none'];
 const WIDTH_KEYS = ['width', 'est_width', 'door:width', 'maxwidth', 'maxwidth:physical', 'opening'];
+const GROUND_KEYS = ['natural', 'surface', 'smoothness', 'step_count', 'incline'];
+const LISTED_KEYS =
+  words(`access foot wheelchair door barrier kerb kerb:height surface smoothness incline
+  step_count width`);
 const ACCESS_BY_STRICTNESS = ['public', 'private', 'closed'];
 const PRIVATE_ACCESS = ['private', 'delivery', 'staff', 'employees'];
 const OUT_OF_USE = ['disused', 'abandoned', 'construction'];
@@ -60,7 +65,7 @@ export const isEmergencyExit = (tags) =>
 
 export const isPrayerHall = (tags) => typeOf(tags) === 'prayer' || tags.building === 'mosque';
 
-export const isLooseGround = (tags) => ['sand', 'beach', 'mud', 'scree'].includes(tags.natural);
+const isLooseGround = (tags) => ['sand', 'beach', 'mud', 'scree'].includes(tags.natural);
 
 /** The narrowest width that the tags give, in metres; Infinity where they give none. */
 export const statedWidthOf = (tags) =>
@@ -121,8 +126,22 @@ function accessOf(tags) {
     : 'public';
 }
 
-/** @returns {Passage} who may pass a thing with these tags */
-export const passageOf = (tags) => ({ access: accessOf(tags), stepFree: isStepFree(tags) });
+/** The tags once for each value of each list, such as `surface=asphalt;sand`. */
+function readingsOf(tags) {
+  const readings = LISTED_KEYS.filter((key) => tags[key]?.includes(';')).flatMap((key) =>
+    tags[key].split(';').map((value) => ({ ...tags, [key]: value.trim() })),
+  );
+  return readings.length ? readings : [tags];
+}
+
+/** @returns {Passage} who may pass a thing with these tags. Of a list of values, the strictest counts. */
+export const passageOf = (tags) =>
+  strictestOf(
+    readingsOf(tags).map((each) => ({ access: accessOf(each), stepFree: isStepFree(each) })),
+  );
+
+/** @returns {Passage} what the ground under a thing allows, whatever the thing is */
+export const groundPassageOf = (tags) => passageOf(pick(tags, GROUND_KEYS));
 
 const strictnessOf = ({ access }) => ACCESS_BY_STRICTNESS.indexOf(access);
 

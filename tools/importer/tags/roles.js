@@ -1,4 +1,4 @@
-import { barrierKindOf, isLooseGround, isSteps, stopsSomeone } from './passage.js';
+import { barrierKindOf, groundPassageOf, isSteps, stopsSomeone } from './passage.js';
 import { typeOf } from './placeKinds.js';
 import { isPlainRoom, kindNamed, shaftKindTagged } from './spaceKinds.js';
 import { isSet } from './values.js';
@@ -22,6 +22,8 @@ const IGNORED = {
   indoor: /^(yes|no|column)$/,
   barrier: /^no$/,
 };
+
+export const isThing = (tags) => Object.keys(tags).some((key) => THING_KEYS.test(key));
 
 const isWalked = (tags) => WALKED.test(tags.highway);
 
@@ -53,8 +55,7 @@ export function isAreaWhenClosed(tags) {
 const isRoom = (tags) => tags.indoor === 'room' || isSet(tags.room);
 
 /** Whether a shape says only that someone cannot pass there. */
-const isBareRestriction = (tags) =>
-  !Object.keys(tags).some((key) => THING_KEYS.test(key)) && stopsSomeone(tags);
+const isBareRestriction = (tags) => !isThing(tags) && stopsSomeone(tags);
 
 function shaftRoleOf(tags) {
   const isIndoorSteps = isSteps(tags) && isSet(tags.indoor);
@@ -78,7 +79,7 @@ function roleOfArea(tags) {
   if (isRoom(tags)) return 'room';
   if (isSet(tags.indoor) && isWalked(tags)) return isRamp(tags) ? 'slope' : 'hall';
   if (groundKindOf(tags) || typeOf(tags)) return 'ground';
-  if (isLooseGround(tags) || tags.landuse === 'construction') return 'restriction';
+  if (!groundPassageOf(tags).stepFree || tags.landuse === 'construction') return 'restriction';
   if (isSet(tags.barrier)) return 'barrier';
   return isBareRestriction(tags) ? 'restriction' : undefined;
 }
