@@ -32,10 +32,13 @@ function openingsOf({ words, rarerWords }) {
   return [...new Set(firstWords)].flatMap((word) => (isArabic(word) ? [word, `ال${word}`] : word));
 }
 
-/** Arabic names a thing first and describes it after. English does not. */
-function namesKind(name, kind) {
+/**
+ * Arabic names a thing first and describes it after. An English name or an alias says its kind only
+ * by being that word alone.
+ */
+function namesKind(name, isArabicName, kind) {
   const phrases = phrasesIn(name);
-  return phrases[0]?.meaning.kind === kind && (isArabic(name) || phrases.length === 1);
+  return phrases[0]?.meaning.kind === kind && (isArabicName || phrases.length === 1);
 }
 
 const mayHave = ({ field }, { type }) =>
@@ -49,13 +52,10 @@ export function createKindIndex({ places, texts, names, words, inCategory, ofTyp
     // A lab called حمام الترسيب is no toilet.
     const eligible = kind.type ? intersection(opened, inCategory('facility')) : opened;
     const byName = subsetOf(difference(eligible, byField), (item) =>
-      texts[item].some((name, i) => i > 0 && namesKind(name, kind) && isOwnOrWhole(name, i)),
+      texts[item].some((name, i) => i > 0 && namesKind(name, i === 1 && isArabic(name), kind)),
     );
     return union(byField, byName);
   });
-
-  // An alias that only opens with a kind's word, such as مكتبة الكلية, need not be of that kind.
-  const isOwnOrWhole = (name, position) => position === 1 || phrasesIn(name).length === 1;
 
   const ofQuality = remember(Infinity, (quality) => {
     const eligible = unionOf(KINDS, (kind) => (mayHave(quality, kind) ? ofKind(kind) : null));

@@ -1,8 +1,9 @@
 import { membersOf } from '../bitSet.js';
 import { isDefined } from '../glossary/lexicon.js';
 import { isAdded } from '../glossary/phrases.js';
-import { isArabic } from '../normalise.js';
+import { isArabic, isDigits } from '../normalise.js';
 import { lettersIn } from '../wordForms.js';
+import { saysSomething } from './groups.js';
 import { COST } from './senses.js';
 
 // When may the rest of a statement be set aside? These rules keep a query for something that the
@@ -20,10 +21,13 @@ const MOST_DOUBT_OF_A_NEED = 3;
 const MOST_DOUBT_OF_A_VERB = 2;
 // A word in more names than this, like ورشة, is a sort of place and names none.
 const MOST_PLACES_OF_A_LONE_WORD = 6;
+const MOST_UNKNOWN_WORDS = 2;
 
 export const countBits = (bits) => (bits === 0 ? 0 : 1 + countBits(bits & (bits - 1)));
 
 export const isTypeKind = ({ reading }) => reading.phrase.meaning.kind?.type !== undefined;
+
+export const maskOf = (clues) => clues.reduce((mask, { reading }) => mask | reading.mask, 0);
 
 const hasRole = (clues, role) => clues.some(({ sense }) => sense.role === role);
 const isCategory = ({ phrase }) => phrase.meaning.kind?.category !== undefined;
@@ -40,9 +44,9 @@ const isLetters = ({ phrase: { words, meaning } }) =>
 const namesSomething = ({ phrase: { meaning, words } }) =>
   isDefined(meaning) && !(meaning.need && meaning.topics.length === 0) && !isAdded(words[0]);
 
-/** Without its number or audience, or half of a phrase, a statement would ask for another place. */
+/** Without a number after it, its audience, or half of a phrase, a name would be another place's. */
 const changesWhatIsAsked = ({ phrase: { meaning }, mask }, answered) =>
-  meaning.number !== undefined ||
+  (meaning.number !== undefined && (answered & (mask - 1)) !== 0) ||
   (meaning.quality !== undefined && meaning.topics.length === 0) ||
   (mask & answered) !== 0;
 
@@ -54,8 +58,9 @@ const describes = (other, { start, phrase }) =>
 function demandOfLoneWord({ reading, sense }, left) {
   if (left.length > 0 && sense.cost > COST.synonym && sense.beginnings.length === 0) return null;
   if (left.every(isCategory)) return left.length === 0 && !reading.isGuess ? 'mark' : 'whole';
-  if (reading.isGuess || left.length > 1) return null;
-  if (membersOf(sense.places).length > MOST_PLACES_OF_A_LONE_WORD) return null;
+  if (reading.isGuess || membersOf(sense.places).length > MOST_PLACES_OF_A_LONE_WORD) return null;
+  if (left.length > 1)
+    return left.length > MOST_UNKNOWN_WORDS || left.some(namesSomething) ? null : 'full';
   // اشتراك الطلبة is a sort of اشتراك, but سكن الطالبات is no sort of طالبات.
   const [other] = left;
   if (other.phrase.meaning.need && !namesSomething(other)) return 'whole';
@@ -63,41 +68,30 @@ function demandOfLoneWord({ reading, sense }, left) {
   return namesSomething(other) ? null : 'full';
 }
 
-/**
- * @param {Clue[]} clues Those that answer a statement.
- * @param {Reading[]} left Its readings that no clue answers.
- * @param {Group} group The clues of the whole query.
- * @param {number} wordCount The length of the query, whose last word may be unfinished.
- * @returns {?Demand} Null if the statement asks for something else.
- */
-export function demandOf(clues, left, group, wordCount) {
-  const said = clues.filter(({ sense }) => sense.role !== 'unanswered');
-  const hasStrayLetters = left.some((reading) => isLetters(reading) && reading.end !== wordCount);
-  if (hasRole(said, 'code') && !hasStrayLetters) return 'code';
-  if (hasRole(said, 'codeNumber') && left.every(isCategory)) {
-    if (hasRole(group.clues, 'building')) return 'code';
-    if (said.length > 1 || clues.length > said.length) return 'number';
-  }
-  if (left.some((reading) => changesWhatIsAsked(reading, group.answered))) return null;
+/** The demand of a statement that holds a code, or a room's number; else null. */
+function demandOfCode(clues, left, group) {
+  const code = clues.find(({ sense }) => sense.role === 'code');
+  // The 2-101 of "z 2-101", and the b-2 of "b-2o4", are parts of other codes.
+  const isCutOff = (reading) =>
+    isLetters(reading) &&
+    (reading.end === code.reading.start
+      ? isDigits(code.reading.phrase.words[0].text)
+      : reading.start === code.reading.end && reading.phrase.words[0].text.length === 1);
+  if (code && !left.some(isCutOff)) return 'code';
+  if (code || !hasRole(clues, 'codeNumber') || !left.every(isCategory)) return null;
+  if (hasRole(group.clues, 'building')) return 'code';
+  return clues.length > 1 ? 'number' : null;
+}
 
-  const isGuessed = said.some(({ reading }) => reading.isGuess);
-  const namesMore = left.some(namesSomething);
-  const needs = said
-    .filter(
-      ({ sense, reading }) => sense.role !== 'building' && reading.cost <= MOST_DOUBT_OF_A_NEED,
-    )
-    .map(({ reading }) => ({
-      ...reading.phrase.meaning,
-      isSure: reading.cost <= MOST_DOUBT_OF_A_VERB,
-    }));
-  if (needs.some(({ need, isSure }) => need === 'action' && isSure)) return 'need';
-  if (needs.some(({ need, topics }) => need && topics.length === 0))
-    return namesMore ? null : 'kind';
+/** The meanings of the clues that say a need, with no more guessing than `mostDoubt`. */
+const needsIn = (clues, mostDoubt) =>
+  clues
+    .filter(({ sense, reading }) => sense.role !== 'building' && reading.cost <= mostDoubt)
+    .map(({ reading }) => reading.phrase.meaning)
+    .filter(({ need }) => need);
 
+function demandOfName(said, left) {
   const telling = said.filter(tells);
-  if (said.some(isTypeKind) && telling.every((clue) => isTypeKind(clue) || isAdjective(clue))) {
-    return !namesMore && left.length <= (isGuessed ? 0 : 2) ? 'kind' : null;
-  }
   if (telling.length === 0) return null;
   if (telling.every(({ sense }) => sense.role === 'number')) {
     // مدرج 3 الجديد is مدرج 3, but قاعة صيدلة 3 is not.
@@ -105,7 +99,30 @@ export function demandOf(clues, left, group, wordCount) {
     const isBeside = ({ reading }) => reading.end === number.start || reading.start === number.end;
     return said.some(isBeside) ? 'whole' : null;
   }
-  const wordsSaid = countBits(said.reduce((mask, { reading }) => mask | reading.mask, 0));
+  const wordsSaid = countBits(maskOf(said));
   if (wordsSaid === 1) return isAdjective(telling[0]) ? null : demandOfLoneWord(telling[0], left);
-  return namesMore || left.length > wordsSaid ? 'whole' : 'mark';
+  return left.some(namesSomething) || left.length > wordsSaid ? 'whole' : 'mark';
+}
+
+/**
+ * @param {Clue[]} clues Those that answer a statement.
+ * @param {Reading[]} left Its readings that no clue answers.
+ * @param {Group} group The clues of the whole query.
+ * @returns {?Demand} Null if the statement asks for something else.
+ */
+export function demandOf(clues, left, group) {
+  const coded = demandOfCode(clues, left, group);
+  if (coded) return coded;
+  const said = clues.filter(saysSomething);
+  if (needsIn(said, MOST_DOUBT_OF_A_VERB).some(({ need }) => need === 'action')) return 'need';
+  if (left.some((reading) => changesWhatIsAsked(reading, maskOf(clues)))) return null;
+
+  const isOnlyNeed = needsIn(said, MOST_DOUBT_OF_A_NEED).some(({ topics }) => topics.length === 0);
+  const isOnlyType =
+    said.some(isTypeKind) &&
+    said.filter(tells).every((clue) => isTypeKind(clue) || isAdjective(clue));
+  if (!isOnlyNeed && !isOnlyType) return demandOfName(said, left);
+  const mostLeft =
+    isOnlyType && said.some(({ reading }) => reading.isGuess) ? 0 : MOST_UNKNOWN_WORDS;
+  return left.length > mostLeft || left.some(namesSomething) ? null : 'kind';
 }

@@ -14,8 +14,10 @@ import { costOf, groupByClues, placesAnsweringAll } from './groups.js';
  * @property {number} doubt The part of the score that is guesswork.
  */
 
+// A query of more words is taken for a sentence.
 const LONGEST_NAME = 4;
 const SHARE_OF_SLIGHT_SPARE = 0.05;
+// The names of a larger group are not read one by one, and only the shortest are told apart.
 const FEW = 16;
 const LONGEST_TOLD_APART = 3;
 

@@ -12,7 +12,7 @@ const LAST = 1000;
 export const costOf = (clues) =>
   clues.reduce((sum, { reading, sense }) => sum + reading.cost + sense.cost, 0);
 
-const saysSomething = ({ sense }) => sense.role !== 'unanswered';
+export const saysSomething = ({ sense }) => sense.role !== 'unanswered';
 
 // What a clue costs for each of its words; at equal cost the longer one is tried first.
 function priorityOf({ reading, sense }) {

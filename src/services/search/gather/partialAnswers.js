@@ -7,7 +7,7 @@ import { matchOfClues } from '../rank/match.js';
 import { leastSpare, lettersCovered, speaksOfName, spareIn } from '../rank/nameFit.js';
 import { statementsOf } from '../read/statements.js';
 import { lettersIn } from '../wordForms.js';
-import { countBits, demandOf, isTypeKind, MIN_TELLING_LETTERS, tells } from './demands.js';
+import { countBits, demandOf, isTypeKind, maskOf, MIN_TELLING_LETTERS, tells } from './demands.js';
 import { cluesIn, isShortCodeNumber } from './evidence.js';
 import { doubtOf, splitByScore } from './fullAnswers.js';
 import { costOf, groupByClues } from './groups.js';
@@ -58,10 +58,10 @@ function bestStatement(query, statements, group) {
     const isOwn = ({ reading }) => (reading.mask & mask) !== 0;
     const own = group.clues.filter(isOwn);
     const left = query.readings.filter((reading) => (reading.mask & mask & ~group.answered) !== 0);
-    const demand = own.length > 0 && demandOf(own, left, group, query.words.length);
+    const demand = own.length > 0 && demandOf(own, left, group);
     if (!demand) return [];
     const used = group.clues.filter((clue) => isOwn(clue) || saysWhere(clue));
-    const unused = used.reduce((bits, { reading }) => bits & ~reading.mask, query.required);
+    const unused = query.required & ~maskOf(used);
     const cost =
       unlikeliness +
       COST_OF_DEMAND[demand] +

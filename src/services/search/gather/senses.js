@@ -79,14 +79,17 @@ function directSenses(catalogue, phrase) {
     return senses;
   }
   if (meaning.kind) {
+    const { category, type } = meaning.kind;
     const ofKind = placesOfKind(catalogue, meaning);
     const isAnyAsGood = meaning.topics.length === 0;
     if (!isAnyAsGood) {
-      const role = meaning.kind.type ? 'name' : 'kind';
-      add(intersection(ofKind, own), COST.same, role);
-      add(intersection(ofKind, synonyms), COST.near, role);
+      add(intersection(ofKind, own), COST.same, type ? 'name' : 'kind');
+      add(intersection(ofKind, synonyms), COST.near, type ? 'name' : 'kind');
+    } else if (category) {
+      // قاعة محاضرات is no reading room, though that too is called قاعة.
+      add(catalogue.inCategory(category), COST.same, 'kind');
     }
-    add(ofKind, isAnyAsGood ? COST.same : COST.synonym, 'kind');
+    add(ofKind, isAnyAsGood ? (category ? COST.near : COST.same) : COST.synonym, 'kind');
     // A name that only mentions the kind, like أمين المعامل, says little.
     add(union(own, synonyms), COST.mentioned, 'name');
     if (!meaning.quality) add(index.withAnyKey(phrase.meaningKeys), COST.kindMentioned, 'name');

@@ -35,20 +35,20 @@ export const CAMPUS_LIFE = `
   higher studies, etudes superieures, post graduation
 ماجستير، ماستر، master, msc > دراسات عليا
 دكتوراه، phd, doctoral, doctorate, doctorat > دراسات عليا
-خريجين، خريجون، خريج، alumni, graduate, laureats
+خريجين، خريجون، خريج، متخرجين، alumni, graduate, laureats
 تخرج، graduation, grad, capstone, senior, final year, fin d'etudes, pfe
 رسائل، رسالة، أطروحة، أطاريح، رسائل علمية، رسائل جامعية، thesis, theses, dissertation, memoire
 مناقشة، defence, defense, viva, discussion, soutenance
 تحكيم، جوري، jury, crit, critique
 عميد، عميدة، عمادة، dean, deanery, deanship, doyen, decanat
-وكيل، وكيلة، وكالة، وكيل الكلية، نائب العميد، مساعد العميد، معاون العميد، نيابة العمادة،
+وكيل، وكيلة، وكلاء، وكالة، وكيل الكلية، نائب العميد، مساعد العميد، معاون العميد، نيابة العمادة،
   vice dean, deputy dean,
   associate dean, assistant dean, vice doyen
 نائب، معاون، vice, deputy, adjoint
-رئيس، رئيسة، رئاسة، head, chair, chairman, chairperson, hod, chef, president > مدير
-مدير، مديرة، مسؤول، director, manager, directeur, responsable > رئيس
+رئيس، رئيسة، رؤساء، رئاسة، head, chair, chairman, chairperson, hod, chef, president > مدير
+مدير، مديرة، مدراء، مسؤول، director, manager, directeur, responsable > رئيس
 مشرف، مشرفة، إشراف، supervisor, superviseur, surveillant
-أمين، أمينة، قيم، keeper, custodian, attendant, supervisor
+أمين، أمينة، أمناء، قيم، keeper, custodian, attendant, supervisor
 أمين الكلية، أمانة الكلية، أمانة عامة، أمين عام، مدير الكلية، faculty secretary, secretary general, secretaire general
 أمين المكتبة، مدير المكتبة، librarian, bibliothecaire
 سكرتارية، سكرتير، سكرتيرة، سكرتاريا، ديوان، أمانة سر، secretary, secretariat, secretaire
@@ -59,7 +59,7 @@ export const CAMPUS_LIFE = `
   lecturer, teacher, instructor, faculty members, enseignant, professeur
 معيد، معيدة، معيدي، معيدين، معيدون، هيئة معاونة، مساعدي التدريس، مساعد تدريس، teaching assistant, ta, tas,
   demonstrator, assistant
-فني، فنيي، فنيين، تقني، تقنيين، technical, technician, tech, technique, technicien
+فني، فنيي، فنيين، تقني، تقنيين، technical, technician, tech, technique, technicien > أمين
 مهندس، مهندسي، مهندسين، engineer, ingenieur
 أمن، حرس، حراسة، حارس، سكيورتي، أمن وسلامة، security, guard, campus police, securite, gardien
 سلامة، أمان، سلامة مهنية، أمن صناعي، صحة وسلامة، safety, occupational safety, health and safety, hse
@@ -76,12 +76,13 @@ export const CAMPUS_LIFE = `
   counselor, psychologist, psychological, therapist, therapy, psychiatrist, mental health, wellbeing,
   psychologue
 ذوي الإعاقة، ذوي الهمم، أصحاب الهمم، ذوي الاحتياجات، ذوي الاحتياجات الخاصة، احتياجات خاصة، إعاقة،
-  معاقين، معوقين، disability, disabled, special needs, accessibility, handicap
-تدريب، تربص، training, internship, stage, formation
+  معاقين، معوقين، disability, disabled, special needs, accessibility, handicap, disability services,
+  disability office, accessibility services, خدمات ذوي الإعاقة
+تدريب، تربص، دورات تدريبية، دورة تدريبية، كورسات، training, internship, stage, formation
 توظيف، تشغيل الخريجين، وظائف، وظيفة، مهني، career, employment, job, recruitment, emploi
 كارنيه، كرنيه، كارنيهات، كرنيهات، كارت، كارت الجامعة، بطاقة، بطاقة جامعية، بطاقة الطالب، هوية، هوية جامعية، id, student id, id card,
   student card, card, badge, carte etudiant > شؤون الطلاب
-موارد بشرية، شؤون الموظفين، شؤون العاملين، شؤون الأفراد، موظفين، مستخدمين، اتش ار، human resources, hr, personnel,
+موارد بشرية، شؤون الموظفين، شؤون العاملين، شؤون الأفراد، موظفين، منسوبين، مستخدمين، اتش ار، human resources, hr, personnel,
   ressources humaines, rh
 استحقاقات، رواتب، مرتبات، أجور، payroll, salary, entitlements, benefits, paie > حسابات
 معاشات، معاش، تقاعد، pension, retirement, retraite
@@ -104,7 +105,7 @@ export const CAMPUS_LIFE = `
 جداول، جدول، جداول دراسية، جدول المحاضرات، استعمال الزمن، timetable, timetabling, schedule, scheduling,
   time table, class schedule, emploi du temps
 تحويلات، تحويل، معادلات، transfer, transfert > شؤون الطلاب
-تربية عسكرية، تجنيد، عسكري، علوم عسكرية، خدمة العلم، جيش، military, military education, army,
+تربية عسكرية، تجنيد، عسكري، علوم عسكرية، خدمة العلم، جيش، military, military education, army, rotc,
   military service, conscription, militaire
 تعليم، تعليمي، تربية، education, educational, teaching, enseignement, pedagogie
 خدمة المجتمع، مجتمع، community service, community
@@ -128,7 +129,8 @@ export const CAMPUS_LIFE = `
 بوفيه، buffet, snack bar, buvette
 كشك، أكشاك، kiosk
 مكتبة، library, lib, bibliotheque, biblio
-عيادة، مستوصف، طبابة، مصحة، clinic, infirmary, infirmerie, clinique
+عيادة، مستوصف، طبابة، مصحة، مركز صحي، مركز طبي، وحدة صحية، وحدة طبية، طبيب، health centre, health center,
+  medical centre, medical center, clinic, infirmary, infirmerie, clinique
 إسعاف، إسعافات أولية، first aid, premiers secours
 صيدلية، فارماسي، أجزخانة، فرمسيان، pharmacy, drugstore, chemist, pharmacie
 مسجد، مساجد، جامع، mosque, masjid, mosquee
@@ -174,7 +176,8 @@ export const CAMPUS_LIFE = `
 خوادم، خادم، مخدمات، سيرفر، سيرفرات، مركز البيانات، server, data centre, data center, serveur
 موسيقى، مزيكا، music, musique
 حمام سباحة، مسبح، بيسين، سباحة، بركة سباحة، pool, swimming pool, swimming, piscine
-ملعب، ملاعب، ستاد، استاد، pitch, playground, sports field, field, court, stadium, terrain, stade
+ملعب، ملاعب، ستاد، استاد، pitch, playground, sports field, field, court, stadium, terrain, stade,
+  football ground, sports ground
 كرة القدم، كورة، كرة، football, soccer, foot > ملعب
 جيم، لياقة، لياقة بدنية، صالة حديد، صالة أثقال، كمال أجسام، gym, fitness, gymnasium, weights, musculation
 رياضي، رياضة، sport, athletics, sportif
@@ -188,7 +191,7 @@ export const CAMPUS_LIFE = `
 حديقة، حدائق، جنينة، garden, jardin
 مركز، سنتر، centre, center
 مبنى، بناية، building, batiment, mabna
-رئيسي، رئيسية، مركزي، main, central, principal, principale, centrale
+رئيسي، رئيسية، مركزي، أمامي، عمومي، main, central, front, principal, principale, centrale
 كبير، كبيرة، كبرى، large, big, great, grand > رئيسي
 صغير، صغيرة، small
 جديد، جديدة، new

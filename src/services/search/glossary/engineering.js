@@ -24,7 +24,7 @@ export const ENGINEERING = `
 كهرباء، كهربا، كهربائي، كهربي، electrical, electric, electricity, ee, electrique, electricite,
   electrotechnique
 إلكترونيات، إلكتروني، إلكترون، إلكترونكس، electronics, electronique
-دوائر، دواير، دارات، دارة، سيركت، سيركتس، circuit
+دوائر، دائرة، دواير، دارات، دارة، سيركت، سيركتس، circuit
 متكامل، متكاملة، integrated, integre
 دوائر متكاملة، دارات متكاملة، integrated circuits, ic, vlsi, microelectronics
 أشباه الموصلات، أنصاف النواقل، semiconductor
@@ -47,7 +47,7 @@ export const ENGINEERING = `
 ذكي، smart, intelligent
 شبكة، نتورك، network, networking, grid, reseau, reseaux
 اتصالات، اتصال، communications, comms, comm, telecom, telecommunications
-لاسلكي، wireless, radio, sans fil
+لاسلكي، wireless, radio, sans fil > اتصالات
 هوائيات، هوائي، أنتينا، antenna, antennae, aerial, antenne
 موجات، موجة، أمواج، wave, onde
 موجات دقيقة، ميكروويف، مايكروويف، أمواج ميكروية، أمواج مكروية، microwave, rf, micro ondes, hyperfrequence
@@ -109,7 +109,8 @@ export const ENGINEERING = `
 توربينات، توربين، توربيني، عنفات، turbine, turbo, turbomachinery
 غلايات، مراجل، مرجل، boiler, steam, chaudiere
 تبريد، refrigeration, cooling, froid
-تكييف، تكييف الهواء، مكيفات، اتش فاك، air conditioning, ac, hvac, climatisation
+تكييف، تكييف الهواء، مكيفات، اتش فاك، air conditioning, air condition, air conditioner,
+  ac, hvac, climatisation
 اهتزازات، vibration
 طيران، ديناميكا الطيران، ديناميكا هوائية، aerodynamics, aeronautics, aviation, aerospace, aero, flight
 نفق هوائي، نفق الرياح، wind tunnel, soufflerie
@@ -178,7 +179,7 @@ export const ENGINEERING = `
 سدود، سد، dam, barrage
 موانئ، ميناء، مرافئ، port, harbour, harbor
 سواحل، شواطئ، coast, coastal
-بيئة، بيئي، environment, environmental, environnement
+بيئة، بيئي، انفيرومنت، انفيرومنتال، environment, environmental, environnement
 بترول، نفط، petroleum, oil, petrole
 مناجم، mining, mine
 غزل، نسيج، textile, spinning, weaving

@@ -50,7 +50,7 @@ export const NEEDS = `
   reset my password > دعم فني
 أشترك في نشاط، أنضم، أتطوع، join a club, volunteer > نشاط، أسر، نادي
 أشتغل، أتدرب، أتوظف > توظيف، تدريب
-تايه، تايهة، تهت، أستفسر، i'm lost, im lost, i am lost > استعلامات
+تايه، تايهة، تهت، أستفسر، ساعدني، يساعدني، i'm lost, im lost, i am lost > استعلامات
 أشتكي، complain > شؤون الطلاب
 أتمرن، أتريض، ألعب حديد، ألعب رياضة، workout, work out, exercise, lift weights > لياقة، صالة رياضية
 أعوم، أسبح، swim, nager > مسبح

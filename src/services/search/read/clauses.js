@@ -15,6 +15,7 @@ export const SPOKEN_TIME = 'ال(?:ا?حد|ا[ثت]نين|تلات|اربع|سا
 
 const NOT_A_PLACE = new RegExp(
   [
+    'https?://\\S+',
     `(?:ال)?ساعه ?${HOUR}(?: ?- ?${HOUR})?(?: ?[صم](?![ء-ي]))?`,
     `\\b(?:${HOUR} ?- ?)?${HOUR} ?${TIME_OF_DAY}`,
     '\\b\\d{1,2}[:h]\\d\\d\\b(?::\\d\\d)?(?: ?[صم](?![ء-ي]))?',

@@ -1,4 +1,11 @@
-import { isDefined, lexicon, NO_MEANING, phraseOf, wordFor } from '../../glossary/lexicon.js';
+import {
+  isDefined,
+  isSmallWord,
+  lexicon,
+  NO_MEANING,
+  phraseOf,
+  wordFor,
+} from '../../glossary/lexicon.js';
 import { isArabic, isDigits } from '../../normalise.js';
 import { once, remember } from '../../remember.js';
 import { withoutArticle } from '../../wordForms.js';
@@ -71,10 +78,7 @@ function standsAlone(typed, { word, isNamed, cost }) {
 }
 
 // البريد is a thing that was asked for, and no slip for أريد, which a search would pass over.
-const isPassedOver = ({ word: { alone } }) =>
-  alone.meaning.grammar !== undefined &&
-  !['floor', 'building', 'generic', 'descriptive'].includes(alone.meaning.grammar) &&
-  alone.meaning.topics.length === 0;
+const isPassedOver = ({ word }) => isSmallWord(word) && word.alone.meaning.topics.length === 0;
 
 /** A word of a name as that alone, whatever the glossary makes of it: the Bin of Bin Alsarayat. */
 const asName = (word) => ({ ...word, alone: phraseOf([word], NO_MEANING) });
