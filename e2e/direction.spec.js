@@ -26,14 +26,6 @@ const visualOrder = (element) =>
       .join('');
   });
 
-async function drag(page, element, { dx = 0, dy = 0 }) {
-  const { x, y } = await centreOf(element);
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x + dx, y + dy, { steps: 12 });
-  await page.mouse.up();
-}
-
 for (const [language, forwards] of [
   ['ar', -1],
   ['en', 1],
@@ -108,10 +100,11 @@ for (const [language, forwards] of [
     await app.tap('saved-button');
     await expectRows(first, second, third);
 
-    const { height } = await app.el(`place-${first}`).boundingBox();
-    await drag(page, app.el(`drag-${first}`), { dy: 2 * height });
+    await app.tap('edit-favourites');
+    await app.dragFavourite(first, (await app.centreOf(`drag-${third}`)).y);
     await expectRows(second, third, first);
-    await drag(page, app.el(`place-${third}`), { dx: -160 * forwards });
+    const row = await app.centreOf(`place-${third}`);
+    await app.drag(row, { ...row, x: row.x - 160 * forwards });
     await expectRows(second, first);
 
     await page.reload();

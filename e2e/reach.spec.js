@@ -25,10 +25,7 @@ for (const language of ['ar', 'en']) {
     await page.screenshot({ path: `build/screenshots/small-${language}-navigation-steps.png` });
 
     const { y } = await app.el('route-sheet').boundingBox();
-    await page.mouse.move(160, y - 10);
-    await page.mouse.down();
-    await page.mouse.move(160, 480, { steps: 10 });
-    await page.mouse.up();
+    await app.drag({ x: 160, y: y - 10 }, { x: 160, y: 480 });
     await expect(app.el('toggle-steps')).toHaveAttribute('aria-expanded', 'false');
     await expect(app.el('end')).toBeInViewport(WHOLLY);
 

@@ -123,11 +123,7 @@ test('a dragged favourite lands where it is dropped, among rows of any height', 
 
   const grip = await app.centreOf(`drag-${ids[0]}`);
   const distance = (await topOf(ids[5])) - (await topOf(ids[1]));
-  await page.mouse.move(grip.x, grip.y);
-  await page.mouse.down();
-  await page.waitForTimeout(400);
-  await page.mouse.move(grip.x, grip.y + distance, { steps: 8 });
-  await page.mouse.up();
+  await app.dragFavourite(ids[0], grip.y + distance);
   await expect
     .poll(() => app.rowsOf('favourites'))
     .toEqual(rows([...ids.slice(1, 5), ids[0], ids[5]]));

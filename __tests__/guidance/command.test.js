@@ -5,6 +5,7 @@ import { createWorld } from '../../src/services/guidance/world.js';
 import { doorsOf } from '../../src/utils/doors.js';
 import { workspace } from '../command/helpers.js';
 import { DEMO_BUILD_DIR, loadDemoCampus } from '../support/demoCampus.js';
+import { smallCampus } from '../support/smallCampus.js';
 
 const campus = loadDemoCampus();
 const world = createWorld(campus);
@@ -46,4 +47,21 @@ test('a room is left by the door whose route costs least', () => {
     const { route } = planTrip(world, { origin: { spot: { placeId: place.id } }, destPlaceId });
     expect(route.cost).toBe(Math.min(...costs));
   }
+});
+
+test('the command, too, says when the normal route is unmapped', () => {
+  const guessed = smallCampus();
+  Object.assign(guessed.edges[0], { unmapped: true, stepFree: false });
+  const { run } = workspace({ 'built/campus.json': guessed });
+  const { stderr } = run(
+    'route',
+    '--from',
+    'gate',
+    '--to',
+    'A-001',
+    '--step-free',
+    '--campus',
+    'built',
+  );
+  expect(stderr).toMatch(/No step-free route.*the way is unmapped/);
 });

@@ -28,6 +28,7 @@ async function previewFromGate(code, changes) {
 test('a room that nobody has drawn is step-free, and reached, only as far as its building', async () => {
   const app = await previewFromGate(ROOM.code, { places: [...campus.places, ROOM] });
   expect(app.el('route-headline')).toHaveTextContent(/floor 9/);
+  expect(app.screen.queryByTestId('route-floor-changes')).toBeNull();
   expect(app.el('map-limits')).toHaveTextContent(/Step-free only as far as the map goes/);
 
   await app.tap('start-navigation');

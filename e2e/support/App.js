@@ -51,6 +51,22 @@ export class App {
     await this.shieldLowered();
   }
 
+  /** Drags between two points with the mouse, setting off once `whenHeld` has resolved. */
+  async drag(from, to, whenHeld) {
+    await this.page.mouse.move(from.x, from.y);
+    await this.page.mouse.down();
+    await whenHeld?.();
+    await this.page.mouse.move(to.x, to.y, { steps: 12 });
+    await this.page.mouse.up();
+  }
+
+  /** Holds a favourite's handle until its row lifts, and drops it at the height `y`. */
+  async dragFavourite(placeId, y) {
+    const from = await this.centreOf(`drag-${placeId}`);
+    const cell = this.page.locator('[data-index]', { has: this.el(`drag-${placeId}`) });
+    await this.drag(from, { ...from, y }, () => expect(cell).toHaveCSS('z-index', '1'));
+  }
+
   /** Waits until the spot of the last tap takes taps again. A `tap` waits by itself. */
   shieldLowered = () => expect(this.page.getByTestId('tap-shield')).toHaveCount(0);
 

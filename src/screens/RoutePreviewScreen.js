@@ -72,10 +72,13 @@ export function RoutePreviewScreen() {
                 {minutes}
               </AppText>
               <Tag testID="route-distance" text={formatDistance(route.totalM, language)} />
-              <Tag
-                testID="route-floor-changes"
-                text={formatFloorChanges(route.floorChanges, language)}
-              />
+              {/* The floors on the way to a room that nobody has drawn are not counted. */}
+              {!route.steps[route.steps.length - 1].undrawn && (
+                <Tag
+                  testID="route-floor-changes"
+                  text={formatFloorChanges(route.floorChanges, language)}
+                />
+              )}
             </View>
           ) : (
             <ProblemAdvice problem={problem} />

@@ -12,8 +12,8 @@ export const styles = StyleSheet.create({
     // Chromium leaves the map undrawn where an opaque card would be if it were not slid away.
     ...Platform.select({ web: { opacity: 0.999 } }),
   },
-  // A browser would scroll the closed sheet to a row that the keyboard reaches.
-  unfocusable: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+  // A browser would scroll the shut sheet to these, by the wheel or to follow the keyboard.
+  shutSteps: Platform.select({ web: { display: 'none' }, default: {} }),
   summary: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
   headline: {
     flexDirection: 'row',

@@ -15,24 +15,26 @@ const PROBLEMS = {
   noStepFreeRoute: 'No step-free route to this place. Leave out --step-free for the normal route.',
   noRoute: 'No route to this place.',
 };
+const UNMAPPED = ' It crosses ground where the way is unmapped.';
 
 /** The `route` command. */
 export function run({ from, to, stepFree = false, lang: language, json, campus: folder }) {
   const campus = readBuiltCampus(folder);
   const place = findDestination(campus, to);
   const trip = { origin: findOrigin(campus, from), destPlaceId: place.id, stepFree, language };
-  const { route, problem } = planTrip(createWorld(campus), trip);
+  const { route, problem, normalRoute } = planTrip(createWorld(campus), trip);
 
   if (lacksStart({ problem })) throw new InputError(`${from.trim()} ${PROBLEMS[problem]}`);
   if (json) printJson(route);
-  if (problem) throw new InputError(PROBLEMS[problem]);
+  if (problem)
+    throw new InputError(PROBLEMS[problem] + (normalRoute?.crossesUnmappedGround ? UNMAPPED : ''));
   if (json) return;
 
   const summary = [
     nameOf(place, language),
     formatDistance(route.totalM, language),
     formatMinutes(route.etaMin, language),
-    formatFloorChanges(route.floorChanges, language),
+    ...(place.undrawn ? [] : [formatFloorChanges(route.floorChanges, language)]),
   ];
   // Most terminals show direction marks as boxes.
   const steps = route.steps.map((step, index) => `${index + 1}. ${withoutIsolates(step.text)}`);

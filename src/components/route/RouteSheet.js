@@ -69,7 +69,7 @@ export default function RouteSheet({
         ref={sheet}
         animateOnMount={false}
         enableDynamicSizing={false}
-        snapPoints={[peekHeight, stageHeight]}
+        snapPoints={[peekHeight, '100%']}
         onAnimate={(_, index) => (index === OPEN ? setOpen(true) : settle(index))}
         onChange={settle}
       >
@@ -97,7 +97,7 @@ export default function RouteSheet({
           <View style={styles.summary} onLayout={measureSummary}>
             {summary}
           </View>
-          <View ref={stepList} aria-hidden={!isOpen} style={!isOpen && styles.unfocusable}>
+          <View ref={stepList} aria-hidden={!isOpen} style={!isOpen && styles.shutSteps}>
             {steps?.map((step) => (
               <View key={step.index} ref={step.index === currentIndex ? currentRow : null}>
                 <StepRow step={step} isCurrent={step.index === currentIndex} onPress={pressStep} />
