@@ -41,6 +41,14 @@ describe('a square', () => {
     expect(titles(campus, 'p0', 'end')[1]).toMatch(/, aiming to the left of Building L$/);
   });
 
+  test('is still crossed by name after turning from a sign', () => {
+    const { campus, building } = courtyard();
+    building('L', [35, 50, 60, 70]);
+    expect(directions(campus, 's5-1', 'end', { headingDeg: 280 })[0]).toMatch(
+      /^Turn your back to the sign\. Walk .* across Main Courtyard towards Building L/,
+    );
+  });
+
   test('is never something to head towards for someone in it', () => {
     const { campus } = courtyard();
     expect(titles(campus, 's5-1', 'end')[0]).toBe('Head east across Main Courtyard');

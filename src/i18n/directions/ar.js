@@ -12,6 +12,14 @@ import {
   side,
   THINGS,
 } from './arNames.js';
+import {
+  countsTurnings,
+  hand,
+  namesLandmark,
+  opensWithCrossing,
+  thingPassed,
+  turnsIntoCrossing,
+} from './parts.js';
 
 const HANDS = { left: 'يسارًا', right: 'يمينًا' };
 const SIDE_NAMES = { left: 'اليسار', right: 'اليمين' };
@@ -21,7 +29,6 @@ const TURNINGS = { slight: 'بانعطاف خفيف', sharp: 'بانعطاف ح�
 const BRANCHES = { left: 'الأيسر', right: 'الأيمن', middle: 'الأوسط' };
 const RELATIONS = {
   after: 'بعد',
-  before: 'قبل',
   at: 'عند',
   into: 'وادخل',
   leaving: 'عند خروجك من',
@@ -41,7 +48,6 @@ const byTheDoor = (step) => (step.side ? ` من الباب${side(step)}` : '');
 const through = (to) => (to.through ? `، عبر ${nameGoal(to.through)}` : '');
 const across = (step) =>
   step.across ? `${step.across.diagonally ? ' في خط مائل' : ''} عبر ${nameGoal(step.across)}` : '';
-const hand = ({ kind }) => (kind === 'turnLeft' ? 'left' : 'right');
 const pathOrCorridor = (step) => (step.buildingId == null ? 'الطريق' : 'الممر');
 
 const wayOf = (step) =>
@@ -78,23 +84,22 @@ const direction = (step) => compass(step) + across(step) + towards(step);
 
 export function setOff(step) {
   if (step.from) return `${justLeft(step)} تابع إلى الأمام`;
-  if (step.across && step.towards && step.index > 0) return `اعبر ${crossing(step)}`;
+  if (opensWithCrossing(step)) return `اعبر ${crossing(step)}`;
   const heading = direction(step);
   const first = standing(step);
   return (first && first + THEN) + (heading ? `اتجه${heading}` : 'تابع إلى الأمام');
 }
 
-function markOf({ landmark, foretold, ordinal }) {
-  if (!landmark || (ordinal && !landmark.label && landmark.relation === 'at')) return '';
-  if (foretold && landmark.relation !== 'towards')
-    return landmark.relation === 'into' ? ' وادخل' : '';
+function markOf(step) {
+  const { landmark } = step;
+  if (!namesLandmark(step)) return landmark?.relation === 'into' ? ' وادخل' : '';
   if (landmark.type === 'farEnd') return ' في آخره';
   const by = landmark.relation === 'into' && isNamedByDoor(landmark) ? ' من' : '';
-  return `${ordinal && !foretold ? '،' : ''} ${RELATIONS[landmark.relation]}${by} ${nameGoal(landmark)}`;
+  return `${countsTurnings(step) ? '،' : ''} ${RELATIONS[landmark.relation]}${by} ${nameGoal(landmark)}`;
 }
 
 function turnOff(step) {
-  if (!step.ordinal || step.foretold) return `انعطف ${wayOf(step)}`;
+  if (!countsTurnings(step)) return `انعطف ${wayOf(step)}`;
   const turning = `${pathOrCorridor(step)} ${arabicOrdinal(step.ordinal)}${side({ side: hand(step) })}`;
   return `${step.afterSquare ? 'بعد الساحة، ' : ''}خذ ${turning}${step.turn ? ` ${TURNINGS[step.turn]}` : ''}`;
 }
@@ -107,7 +112,7 @@ export function turn(step) {
   const verb = from ? `${justLeft(step)} انعطف ${wayOf(step)}` : turnOff(step);
   const turned =
     verb + (landmark?.relation === 'towards' ? after + markOf(step) : markOf(step) + after);
-  return step.across && step.towards ? `${turned} واعبر ${crossing(step)}` : turned;
+  return turnsIntoCrossing(step) ? `${turned} واعبر ${crossing(step)}` : turned;
 }
 
 export const carryOn = ({ past }) => `تابع السير بعد ${nameGoal(past)}${side(past)}`;
@@ -162,7 +167,9 @@ export const noMap = (step) =>
     ? 'هذا المكان غير مرسوم على الخريطة الداخلية'
     : 'لا توجد خريطة داخلية لهذا المبنى');
 
-function onTheWay({ beside, passing = beside?.atStart ? undefined : beside, curves }) {
+function onTheWay(step) {
+  const { curves } = step;
+  const passing = thingPassed(step);
   if (passing) return `،${withBeside(passing)}`;
   return curves ? `، واتبع الطريق وهو ينحني ${HANDS[curves]}` : '';
 }

@@ -10,12 +10,19 @@ import {
   theFloor,
   THINGS,
 } from './enNames.js';
+import {
+  countsTurnings,
+  hand,
+  namesLandmark,
+  opensWithCrossing,
+  thingPassed,
+  turnsIntoCrossing,
+} from './parts.js';
 
 const PLURAL_NAME = /\b(toilets|restrooms|showers|lockers)\b/i;
 const MANNERS = { slight: 'slightly ', sharp: 'sharply ' };
 const RELATIONS = {
   after: 'after',
-  before: 'before',
   at: 'at',
   into: 'into',
   leaving: 'as you leave',
@@ -37,7 +44,6 @@ const across = (step) =>
   step.across
     ? `${step.across.diagonally ? ' diagonally' : ''} across ${nameGoal(step.across)}`
     : '';
-const hand = ({ kind }) => (kind === 'turnLeft' ? 'left' : 'right');
 const wayOf = (step) => (MANNERS[step.turn] ?? '') + hand(step);
 
 const justLeft = (step) =>
@@ -74,19 +80,18 @@ function head(step) {
 
 export function setOff(step) {
   if (step.from) return `${justLeft(step)}, go straight ahead`;
-  if (step.across && step.towards && step.index > 0) return `Cross ${crossing(step)}`;
+  if (opensWithCrossing(step)) return `Cross ${crossing(step)}`;
   return capital(head(step));
 }
 
-function markOf({ landmark, foretold, ordinal: isCounted }) {
-  if (!landmark || (isCounted && !landmark.label && landmark.relation === 'at')) return '';
-  if (foretold && landmark.relation !== 'towards')
-    return landmark.relation === 'into' ? ' and go in' : '';
-  return `${isCounted && !foretold ? ',' : ''} ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}`;
+function markOf(step) {
+  const { landmark } = step;
+  if (!namesLandmark(step)) return landmark?.relation === 'into' ? ' and go in' : '';
+  return `${countsTurnings(step) ? ',' : ''} ${RELATIONS[landmark.relation]} ${nameGoal(landmark)}`;
 }
 
 function turnOff(step) {
-  if (!step.ordinal || step.foretold) return `Turn ${wayOf(step)}`;
+  if (!countsTurnings(step)) return `Turn ${wayOf(step)}`;
   const manner = step.turn ? `, a ${step.turn} turn` : '';
   return `${step.afterSquare ? 'After the square, take' : 'Take'} the ${ordinal(step.ordinal)} ${hand(step)}${manner}`;
 }
@@ -99,7 +104,7 @@ export function turn(step) {
   const verb = from ? `${justLeft(step)}, turn ${wayOf(step)}` : turnOff(step);
   const turned =
     verb + (landmark?.relation === 'towards' ? after + markOf(step) : markOf(step) + after);
-  return step.across && step.towards ? `${turned} and cross ${crossing(step)}` : turned;
+  return turnsIntoCrossing(step) ? `${turned} and cross ${crossing(step)}` : turned;
 }
 
 export const carryOn = ({ past }) => `Carry on past ${nameGoal(past)}${side(past)}`;
@@ -153,7 +158,9 @@ export const noMap = (step) =>
   `The entrance is${side(step) || ' here'}. ` +
   (step.hasOtherPlans ? 'This room is not on the indoor map' : 'The building has no indoor map');
 
-function onTheWay({ beside, passing = beside?.atStart ? undefined : beside, curves }) {
+function onTheWay(step) {
+  const { curves } = step;
+  const passing = thingPassed(step);
   if (passing) return `, passing ${nameGoal(passing)}${side(passing)}`;
   return curves ? `, as the path curves ${curves}` : '';
 }

@@ -1,5 +1,6 @@
 import * as ar from '../../i18n/directions/ar.js';
 import * as en from '../../i18n/directions/en.js';
+import { turnsIntoCrossing } from '../../i18n/directions/parts.js';
 
 const PHRASES = { ar, en };
 
@@ -12,6 +13,12 @@ function phrasesOf(language) {
 /** Whether all that a step does is set the walker going, so that its title tells the direction. */
 const onlySetsOff = (step) =>
   step.kind === 'walk' && !step.blockable && !step.keep && !step.through;
+
+const isTurn = ({ kind, keep }) => (kind === 'turnLeft' || kind === 'turnRight') && !keep;
+
+/** Whether the walk after a passage begins by telling the walker which way to face. */
+const tellsHeading = ({ beside, across, towards, compassDeg }) =>
+  beside?.atStart || (!across && (towards || compassDeg !== undefined));
 
 function titleOf(step, say) {
   if (step.keep) return say.fork(step);
@@ -39,11 +46,9 @@ function detailOf(step, say) {
   if (step.undrawn) return say.noMap(step);
   if (!step.walkM) return '';
   if (onlySetsOff(step)) return say.walk(step, Boolean(step.from));
-  if ((step.kind === 'turnLeft' || step.kind === 'turnRight') && !step.keep)
-    return say.walk(step, !step.towards);
-  if (!step.blockable || step.nextTurn) return say.walk(step, true);
-  if (step.beside?.atStart || (!step.across && (step.towards || step.compassDeg !== undefined)))
-    return say.thenHead(step);
+  if (!step.blockable) return say.walk(step, !isTurn(step) || !turnsIntoCrossing(step));
+  if (step.nextTurn) return say.walk(step, true);
+  if (tellsHeading(step)) return say.thenHead(step);
   // The walk of a ramp that stays on its floor is the ramp itself.
   return step.ramp && !step.vertical ? say.walk(step, true) : say.thenWalk(step);
 }

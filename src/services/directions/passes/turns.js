@@ -37,6 +37,18 @@ function readLeg(leg, passage, trip) {
   return readLine(straighter, leg, passage, trip);
 }
 
+/** Tells on which side a passage lies. That may stand for the last of the `corners`, which then goes. */
+function tellSide(to, corners, end, leg, walk) {
+  const last = corners[corners.length - 1];
+  const cornerSide = last && end.side === 'ahead' && sideOfLastCorner(walk, last, leg);
+  if (cornerSide) corners.pop();
+  const side = cornerSide || end.side;
+  if (side && (to.passage === 'door' || side !== 'ahead')) to.step.side = side;
+  if (!cornerSide) to.approachDeg = end.alongDeg;
+  const facingDeg = cornerSide ? last.inDeg : end.alongDeg;
+  if (to.step.side && facingDeg !== undefined) to.step.facingDeg = wholeDeg(facingDeg);
+}
+
 /** Whether a leg ends with a sidestep to a goal that is in sight ahead. */
 function endsInASidestep(corners, leg, trip) {
   const aside = corners[corners.length - 2];
@@ -59,14 +71,7 @@ function addLeg(moves, to, departure, trip) {
   const start = walk[Math.min(departure.index, aim.index)];
   const leg = { departure, start, aim, within: from.endsAt, goal: to.goal, pillars: undefined };
   const { corners, end, lastDeg } = readLeg(leg, to.passage, trip);
-  const last = corners[corners.length - 1];
-  const cornerSide = last && end.side === 'ahead' && sideOfLastCorner(walk, last, leg);
-  if (cornerSide) corners.pop();
-  const side = cornerSide || end.side;
-  if (side && (to.passage === 'door' || side !== 'ahead')) to.step.side = side;
-  if (!cornerSide) to.approachDeg = end.alongDeg;
-  const facingDeg = cornerSide ? last.inDeg : end.alongDeg;
-  if (to.step.side && facingDeg !== undefined) to.step.facingDeg = wholeDeg(facingDeg);
+  tellSide(to, corners, end, leg, walk);
 
   from.leg = leg;
   from.isUnoriented = departure.facingDeg === undefined && aim !== start;
