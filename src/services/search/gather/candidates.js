@@ -54,7 +54,12 @@ function plainSlips(catalogue, query, among) {
  */
 export function gatherCandidates(catalogue, query, { unlisted, results }) {
   if (results.length > 0) {
-    return fullAnswers(catalogue, query, catalogue.evidenceOf(query, query.readings), unlisted);
+    return fullAnswers(
+      catalogue,
+      query,
+      catalogue.evidenceOf(query, query.readings, true),
+      unlisted,
+    );
   }
   const evidence = evidenceWith(catalogue, query);
   const sure = fullAnswers(catalogue, query, evidence, unlisted);

@@ -6,7 +6,7 @@ import { remember } from '../remember.js';
 import { lettersIn } from '../wordForms.js';
 import { codeClues } from './codeClues.js';
 import { locationClues } from './locationClues.js';
-import { begunSenses, COST, senseOf, sensesOf } from './senses.js';
+import { begunInBuilding, begunInName, COST, senseOf, sensesOf } from './senses.js';
 
 /**
  * @typedef Clue Some words of a query, and one sense in which places answer them.
@@ -37,7 +37,7 @@ function withinPhrase(word) {
 const placesOf = (senses) => unionOf(senses, (sense) => sense.places);
 
 /**
- * Makes `evidenceOf(query, readings)`: all that some readings of a query say about the place. What a
+ * Makes `evidenceOf(query, readings, hasListed)`: all that some readings of a query say about the place. What a
  * word finds depends on the campus alone, so it is kept, as an index of words that fills with use.
  */
 export function createEvidence(catalogue) {
@@ -46,16 +46,19 @@ export function createEvidence(catalogue) {
       const senses = find(key);
       return { senses, places: placesOf(senses) };
     });
+  const withBegun = (phrase, cost) =>
+    sensesOf(catalogue, phrase).concat(begunInName(catalogue, phrase.words[0], cost));
   const ofTyped = lookUp((phrase) =>
-    sensesOf(catalogue, phrase).concat(
-      mayBeShortened(phrase) ? begunSenses(catalogue, phrase.words[0], COST.abbreviated) : [],
-    ),
+    mayBeShortened(phrase)
+      ? withBegun(phrase, COST.abbreviated).concat(begunInBuilding(catalogue, phrase.words[0]))
+      : sensesOf(catalogue, phrase),
   );
+  // الطب is a whole word, and not the beginning of الطبيعة.
   const ofLast = lookUp((phrase) =>
-    // الطب is a whole word, and not the beginning of الطبيعة.
-    sensesOf(catalogue, phrase).concat(
-      phrase.meaning.isOtherField ? [] : begunSenses(catalogue, phrase.words[0], COST.begun),
-    ),
+    phrase.meaning.isOtherField ? sensesOf(catalogue, phrase) : withBegun(phrase, COST.begun),
+  );
+  const ofLastInBuilding = lookUp(({ words, meaning }) =>
+    meaning.isOtherField ? [] : begunInBuilding(catalogue, words[0]),
   );
   const ofGuessed = lookUp((phrase) => {
     if (goesUnsaid(phrase)) return [senseOf(catalogue.everyPlace, COST.same, 'unanswered')];
@@ -64,7 +67,7 @@ export function createEvidence(catalogue) {
   });
   const innerPhraseOf = remember(PHRASES_REMEMBERED, withinPhrase);
 
-  return (query, readings) => {
+  return (query, readings, hasListed = false) => {
     const located = locationClues(catalogue, query, readings);
     const evidence = [];
     const add = (reading, { senses, places }) =>
@@ -72,6 +75,8 @@ export function createEvidence(catalogue) {
     const addTyped = (reading) => {
       const isLastWord = reading.start === query.words.length - 1;
       add(reading, (isLastWord ? ofLast : ofTyped)(reading.phrase));
+      // Beside places that hold the query, a whole building for half of its name is only noise.
+      if (isLastWord && !hasListed) add(reading, ofLastInBuilding(reading.phrase));
     };
 
     for (let i = 0; i < readings.length; i++) {

@@ -141,14 +141,16 @@ export function sensesOf(catalogue, phrase) {
   return senses;
 }
 
-/** The senses of a word that may be the beginning of a longer one. */
-export function begunSenses(catalogue, word, cost) {
-  const begun = catalogue.words().withBeginning(word);
+/** The sense of a word as the beginning of a longer one in a place's name, if it is that. */
+export function begunInName(catalogue, word, cost) {
+  const places = catalogue.words().withBeginning(word);
+  const role = word.alone.meaning.number === undefined ? 'name' : 'number';
+  return places ? [senseOf(places, cost, role, NONE, word.beginnings)] : NONE;
+}
+
+/** Likewise in a building's name. */
+export function begunInBuilding(catalogue, word) {
   const isNumber = word.alone.meaning.number !== undefined;
-  const senses = begun
-    ? [senseOf(begun, cost, isNumber ? 'number' : 'name', NONE, word.beginnings)]
-    : [];
-  const inside = !isNumber && catalogue.inBuildings(catalogue.buildingWords().withBeginning(word));
-  if (inside) senses.push(senseOf(inside, COST.building + COST.near, 'building'));
-  return senses;
+  const places = !isNumber && catalogue.inBuildings(catalogue.buildingWords().withBeginning(word));
+  return places ? [senseOf(places, COST.building + COST.near, 'building')] : NONE;
 }

@@ -10,8 +10,9 @@ const BEFORE_A_ROOM = /^(?:room|rm|no|in|at|to)$/;
 const HOUR = '\\d{1,2}(?:[:.]\\d\\d)?';
 const TIME_OF_DAY = "(?:[ap]m\\b|o'clock|صباحا|مساء|ظهرا|الصبح|الظهر|العصر)";
 
-/** Days and hours that are said with a number word: الاثنين, الساعة عشرة. */
-export const SPOKEN_TIME = 'ال(?:ا?حد|ا[ثت]نين|تلات|اربع|ساعه [ء-ي]+)';
+// Days and hours that are said with a number word: الاثنين, الساعة عشرة.
+const DAY = 'ال(?:ا?حد|ا[ثت]نين|تلات|اربع)';
+export const BEGINS_A_TIME = `${DAY}|الساعه`;
 
 const NOT_A_PLACE = new RegExp(
   [
@@ -21,7 +22,7 @@ const NOT_A_PLACE = new RegExp(
     '\\b\\d{1,2}[:h]\\d\\d\\b(?::\\d\\d)?(?: ?[صم](?![ء-ي]))?',
     '\\bat \\d{1,2}(?![\\d./-])',
     '\\b\\d{1,4}[/-]\\d{1,2}[/-]\\d{4}\\b|\\b\\d{4}[/-]\\d\\d?[/-]\\d\\d?\\b|يوم \\d[\\d/-]*',
-    `(?:^| )(?:${SPOKEN_TIME})(?![ء-ي])`,
+    `(?:^| )(?:${DAY}|الساعه [ء-ي]+)(?![ء-ي])`,
   ].join('|'),
   'g',
 );

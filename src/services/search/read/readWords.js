@@ -3,7 +3,7 @@ import { phrasesOf } from '../glossary/phrases.js';
 import { isDigits } from '../normalise.js';
 import { remember } from '../remember.js';
 import { JOINED_NAME, spokenWordsOf } from '../wordForms.js';
-import { clausesOf, SPOKEN_TIME } from './clauses.js';
+import { clausesOf, BEGINS_A_TIME } from './clauses.js';
 
 /**
  * @typedef Reading One way to understand some neighbouring words of a query.
@@ -18,10 +18,16 @@ import { clausesOf, SPOKEN_TIME } from './clauses.js';
 // One bit each.
 const MOST_WORDS = 30;
 const UNSAID = ['glue', 'destination', 'location', 'landmark'];
-const NEEDS_CUTTING = new RegExp(`${JOINED_NAME.source}|${SPOKEN_TIME}`);
+const NEEDS_CUTTING = new RegExp(`${JOINED_NAME.source}|${BEGINS_A_TIME}`);
+const WORDS_REMEMBERED = 5000;
 const NONE = [];
 
-const asPerhapsAName = remember(500, (word) =>
+/** Null for a word that is two, or may belong to a time. */
+const plainWordFor = remember(WORDS_REMEMBERED, (text) =>
+  NEEDS_CUTTING.test(text) ? null : wordFor(text),
+);
+
+const asPerhapsAName = remember(WORDS_REMEMBERED, (word) =>
   phraseOf([word], { ...NO_MEANING, grammar: 'chat' }),
 );
 
@@ -55,11 +61,10 @@ function wordsIn(clauses) {
   return { words: words.slice(0, MOST_WORDS), clauseStarts };
 }
 
-function cutIntoWords(catalogue, { text, typed, plainWords, isPlain }) {
+function cutIntoWords(catalogue, { text, plainWords, isPlain }) {
   // Most queries are a few plain words.
-  return isPlain && plainWords.length <= MOST_WORDS && !NEEDS_CUTTING.test(typed)
-    ? { words: plainWords.map(wordFor), clauseStarts: NONE }
-    : wordsIn(clausesOf(catalogue, text));
+  const words = isPlain && plainWords.length <= MOST_WORDS ? plainWords.map(plainWordFor) : [null];
+  return words.includes(null) ? wordsIn(clausesOf(catalogue, text)) : { words, clauseStarts: NONE };
 }
 
 /** The a of "101 a" may be a code's letter, and a last "the" the beginning of "theatre". */
