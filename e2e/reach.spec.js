@@ -16,7 +16,9 @@ for (const language of ['ar', 'en']) {
     await app.previewRouteTo(SECOND_FLOOR_LAB);
     await app.tap('start-navigation');
     await app.goToStep(6);
-    await app.tap('toggle-steps');
+    // A click on a sheet that is still sliding would have Playwright scroll the frame round it.
+    await app.settle();
+    await app.el('toggle-steps').press('Enter');
     await expect(page.locator('[aria-current=step]')).toBeInViewport(WHOLLY);
     await app.tap('next-step');
     await app.settle();
