@@ -31,7 +31,7 @@ export const withoutArticle = (word) =>
   word[1] === 'ل' || word[2] === 'ل' ? word.replace(ARTICLE, '') : word;
 
 /** A word without a leading و, ب or ل. The letter may be the word's own, so this is only a guess. */
-export const withoutParticle = (word) =>
+const withoutParticle = (word) =>
   word.length > 3 && PARTICLES.includes(word[0]) ? word.slice(1) : word;
 
 // A final ه stays, or مكتبه would be مكتب.

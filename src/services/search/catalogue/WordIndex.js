@@ -65,12 +65,15 @@ export class WordIndex {
     const nameFor = remember(Infinity, (text) => this.readName(text));
     const codeListFor = remember(Infinity, (word) => this.fileCodeWord(word));
 
+    const itemsBySize = [];
+
     /** @type {Name[][]} Each item's Arabic name, English name and aliases. */
     this.names = texts.map((own, item) => {
       wordsOf(own[0]).forEach((word) => codeListFor(word).push(item));
       const names = [];
       for (let i = 1; i < own.length; i++) {
-        const { tokens } = (names[i - 1] = nameFor(withoutCode(own[i], own[0])));
+        const { tokens, size } = (names[i - 1] = nameFor(withoutCode(own[i], own[0])));
+        if (tokens.length > 0) (itemsBySize[size] ??= []).push(item);
         for (let at = 0; at < tokens.length; at++) tokens[at].items.push(item);
       }
       return names;
@@ -86,11 +89,9 @@ export class WordIndex {
       this.collect(startingWith(this.forms, start)),
     );
     /** The items that have a name of at most this size. */
-    this.withNameUpTo = remember(Infinity, (size) => {
-      const isShort = ({ tokens, size: own }) => own <= size && tokens.length > 0;
-      const items = Array.from(this.names.keys()).filter((item) => this.names[item].some(isShort));
-      return setOf(items, this.size);
-    });
+    this.withNameUpTo = remember(Infinity, (size) =>
+      unionOf(itemsBySize.slice(0, size + 1), (items) => setOf(items ?? [], this.size)),
+    );
   }
 
   fileCodeWord(word) {

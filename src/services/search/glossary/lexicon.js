@@ -29,7 +29,7 @@ const LINE_END = ';';
 const SMALL_WORDS = ['glue', 'destination', 'location', 'landmark', 'chat'];
 const ONE_WORD = /^(?:[a-z]+|[ء-ي]+)$/;
 
-export const blankMeaning = () => ({
+const blankMeaning = () => ({
   kind: undefined,
   quality: undefined,
   number: undefined,

@@ -84,7 +84,7 @@ function costOfLeavingOut(latin, at, isAtEdge) {
 }
 
 /** The cost of the cheapest way to spell one word as the other; Infinity if it is above `limit`. */
-export function soundDistance(arabic, latin, limit) {
+function soundDistance(arabic, latin, limit) {
   const rules = rulesByLetter();
   // The least that it has cost to reach each pair of positions.
   const reached = [];
