@@ -207,6 +207,31 @@ describe('lines and outlines', () => {
 });
 
 describe('ways in', () => {
+  test('an area of steps at the entrance is joined to the path that stops short of it', async () => {
+    const steps = box([-3, 2, 0, 11], { 'area:highway': 'steps' });
+    const { route } = await importShapes([
+      outline,
+      entrance,
+      gate,
+      footway([
+        [-40, 6.5],
+        [-5, 6.5],
+      ]),
+      steps,
+      ...floor(0),
+    ]);
+    expect([route('001').hasStairs, route('001', { stepFree: true })]).toEqual([true, null]);
+  });
+
+  test('a room whose door is locked has no route, and says why', async () => {
+    const map = await importShapes([
+      ...approach(),
+      ...floor(0).slice(0, 2),
+      door(15, 8, '0', { locked: 'yes' }),
+    ]);
+    expect([map.route('001'), causesOf(map)]).toEqual([null, ['closedDoor']]);
+  });
+
   test('an emergency exit that is the only outer door is no way in, and is named', async () => {
     const map = await importShapes([...approach({ entrance: 'emergency' }), ...floor(0)]);
     expect([map.route('001'), causesOf(map)]).toEqual([

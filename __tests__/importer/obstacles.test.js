@@ -62,6 +62,16 @@ describe.each(Object.keys(MIDDLE))('on a %s', (ground) => {
       ),
       'nobody',
     ],
+    ['a canal', [across({ waterway: 'canal' })], 'nobody'],
+    ['a drain in a culvert', [across({ waterway: 'drain', tunnel: 'culvert' })], 'all'],
+    [
+      'steps in two areas that abut',
+      [
+        box([-22, -3.5, -18, 6.5], { 'area:highway': 'steps' }),
+        box([-22, 6.5, -18, 16.5], { 'area:highway': 'steps' }),
+      ],
+      'walkers',
+    ],
     ['a fence with a level', [across({ ...fence, level: '0' })], 'nobody'],
     ['a barrier that is not known', [across({ barrier: 'yes' })], 'nobody'],
     ['a fence with a gate', [across(fence), point(-20, 6.9, { barrier: 'gate' })], 'all'],
@@ -236,6 +246,21 @@ describe('outdoors', () => {
       ],
       'all',
     ],
+    [
+      'steps in the gap between two squares',
+      [
+        box([-30, 0, -20.2, 13], paving),
+        box([-19.8, 0, -10, 13], paving),
+        line(
+          [
+            [-20.2, 6.5],
+            [-19.8, 6.5],
+          ],
+          { highway: 'steps' },
+        ),
+      ],
+      'walkers',
+    ],
     ['paving 60 cm wide', [box([-30, 6.2, -10, 6.8], paving)], 'walkers'],
     [
       'a wide gate beside a turnstile',
@@ -363,6 +388,16 @@ describe('indoors', () => {
       ['a gentle ramp', [patch({ indoor: 'corridor', incline: '5%' })], 'all'],
       ['floor under construction', [patch({ indoor: 'area', construction: 'yes' })], 'nobody'],
       ['an area that only says access=no', [patch({ access: 'no' })], 'nobody'],
+      [
+        'a turnstile off the middle',
+        [point(7, 7.4, { barrier: 'turnstile', level: '0' })],
+        'walkers',
+      ],
+      [
+        'a lock on the door',
+        [point(15, 8, { barrier: 'gate', locked: 'yes', level: '0' })],
+        'nobody',
+      ],
       ['a step on top of the door', [point(15, 8, { step_count: '1', level: '0' })], 'walkers'],
       ['a kerb on top of the entrance', [point(0, 6.5, kerb)], 'walkers'],
       [

@@ -172,6 +172,12 @@ describe('a restriction inside a shaft', () => {
       ['101', '201'],
       [],
     ],
+    [
+      'a lift with a locked door',
+      [shaft('0-2', LIFT), point(31.5, 8, { barrier: 'gate', locked: 'yes', level: '1' })],
+      ['201'],
+      ['201'],
+    ],
     ['a narrow lift', [shaft('0-2', { ...LIFT, 'door:width': '0.6' })], ['101', '201'], []],
     ['a lift that is closed on one floor', eachFloor(LIFT, { access: 'no' }), ['201'], ['201']],
     ['stairs that are closed on one floor', eachFloor(STAIRS, { access: 'no' }), [], []],

@@ -56,9 +56,9 @@ function isUnusedExit({ tags, levels }, storey, inner) {
 }
 
 /** The door in a doorway, as a list that is empty where routes never use it. */
-function addMappedDoor(graph, interior, doorway, passage, notes) {
+function addMappedDoor(graph, interior, doorway, notes) {
   const { storey } = interior;
-  const { feature } = doorway;
+  const { feature, passage } = doorway;
   const { access } = passage;
   const inner = doorway.sides.filter(({ isOutdoors }) => !isOutdoors);
   if (access === 'closed' || inner.length === 0) return [];
@@ -105,9 +105,10 @@ export function addMappedDoors(graph, interior, notes) {
   for (const feature of doorFeaturesOf(interior)) {
     const found = findDoorway(interior, feature);
     if (found) {
-      const doorway = { ...found, feature, isEntrance: isSet(feature.tags.entrance) };
+      const passage = passageAt(feature);
+      const doorway = { ...found, feature, passage, isEntrance: isSet(feature.tags.entrance) };
       doorways.push(doorway);
-      doors.push(...addMappedDoor(graph, interior, doorway, passageAt(feature), notes));
+      doors.push(...addMappedDoor(graph, interior, doorway, notes));
     } else if (feature.role === 'door' && feature.levels.length === 1) {
       if (storey.isInside(feature.at) && !feature.isLevelGuessed)
         notes.add('strayDoor', feature, { level: storey.level });

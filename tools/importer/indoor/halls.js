@@ -79,7 +79,10 @@ export function hallsOf(storey, features, solids) {
 
 /** Where a floor has rooms but no corridor is drawn, the rest of the floor is its corridor. */
 export function impliedHalls(storey, rooms) {
-  const served = new Set(['hall', 'way'].flatMap(storey.withRole).map(({ building }) => building));
+  const corridors = ['hall', 'way']
+    .flatMap(storey.withRole)
+    .filter(({ tags }) => crossingOf(tags).access !== 'closed');
+  const served = new Set(corridors.map(({ building }) => building));
   return [...groupBy(rooms, ({ feature }) => feature.building).keys()]
     .filter((building) => !served.has(building) && Number.isInteger(storey.level))
     .map(

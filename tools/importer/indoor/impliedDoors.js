@@ -1,6 +1,7 @@
 // Doors that are not drawn, where a line that is drawn shows the way through.
 import { minBy } from 'es-toolkit';
-import { createIndex } from '../geometry/spatialIndex.js';
+import { segmentsOf } from '../geometry/polygons.js';
+import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { directionTo, distance, moved, reversed } from '../geometry/vectors.js';
 import { isPassageRoom } from '../tags/spaceKinds.js';
 import { addDoor } from './doors.js';
@@ -30,7 +31,11 @@ function findNewDoorways(points, known, withinM, doorwayAt) {
  */
 export function addDoorsOnLines(graph, interior, mapped) {
   const entered = new Set(mapped.doors.flatMap(({ ends }) => ends.map(({ space }) => space)));
-  const points = interior.cuts.map((at) => ({ at }));
+  const drawnWalls = createWalls(segmentsOf(interior.storey.withRole('wall')));
+  // The wall that a turnstile implies has that turnstile as its only door.
+  const isImplied = (at) =>
+    interior.wallLines.near(at, 0.1).length && !drawnWalls.near(at, 0.1).length;
+  const points = interior.cuts.filter((at) => !isImplied(at)).map((at) => ({ at }));
   const doorways = findNewDoorways(points, mapped.doorways, SAME_DOOR_M, ({ at }) => {
     const doorway = findDoorway(interior, { at, tags: {} });
     const isWay = doorway?.sides.every(leadsSomewhere);
@@ -60,6 +65,7 @@ function doorwayAtPathEnd(interior, { at, next }) {
     const doorway = findDoorway(interior, { at, tags: { entrance: 'yes' } });
     const isWayIn =
       doorway?.sides.some((side) => side.isOutdoors) &&
+      !doorway.sides.some((side) => side.isBeyondLobby) &&
       doorway.sides.some(({ space, spur }) => spur || space?.kind === 'hall');
     return isWayIn ? doorway : undefined;
   }

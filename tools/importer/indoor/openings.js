@@ -52,7 +52,7 @@ function openingsOfOpenShaft(interior, space, ownDoors, changesFloor) {
  * Opens shafts that have no door, and halls that are set apart, onto the halls beside them.
  * @returns {{ doors: object[], doorways: object[] }} `doorways` are those to draw on a plan
  */
-export function addOpenings(graph, interiorOf, endsOf, notes) {
+export function addOpenings(graph, interiorOf, { endsOf, shutSpaces, notes }) {
   const spaces = [...interiorOf.values()].flatMap((interior) => interior.spaces);
   const [doors, doorways] = [[], []];
   const doorsOf = (space) => [
@@ -69,7 +69,9 @@ export function addOpenings(graph, interiorOf, endsOf, notes) {
   const shaftSpaces = spaces.filter(({ shaft }) => shaft);
   for (const floors of groupBy(shaftSpaces, ({ shaft }) => shaft).values()) {
     const mappedDoors = floors.flatMap(innerDoorsOf);
-    for (const space of floors.filter((floor) => !innerDoorsOf(floor).length)) {
+    for (const space of floors.filter(
+      (floor) => !innerDoorsOf(floor).length && !shutSpaces.includes(floor),
+    )) {
       const interior = interiorOf.get(space.storey);
       const openings = space.isWalled
         ? openingsOfWalledShaft(interior, space, doorsOf(space), mappedDoors, notes)

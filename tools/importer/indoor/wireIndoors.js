@@ -20,6 +20,7 @@ import { lineEndTerminals, wireHallFloor } from './wireFloors.js';
  * @property {object[]} doorways each with its `storey`, for the plans
  * @property {object[][]} roomStacks the spaces of each place
  * @property {object[]} doorless
+ * @property {object[]} shutSpaces those with a door that is closed
  * @property {object[]} spots places that are drawn as points or named halls
  * @property {object[]} signs
  * @property {object[]} gaps obstacles: floor that is too narrow for a wheelchair
@@ -73,12 +74,24 @@ function wireBlock(graph, block, { obstacles, pathsAround, notes, onProgress }) 
   const lineEnds = interiors.flatMap(lineEndTerminals);
   const drawn = onEach(addStoreyDoors, ['doors', 'doorways']);
   const points = onEach(joinIndoorPoints, ['spots', 'signs', 'terminals']);
-  const openings = addOpenings(graph, interiorOf, endsBySpace(drawn.doors), notes);
+  const shutSpaces = drawn.doorways
+    .filter(({ passage }) => passage?.access === 'closed')
+    .flatMap(({ sides }) => sides.flatMap(({ space }) => space ?? []));
+  const openings = addOpenings(graph, interiorOf, {
+    endsOf: endsBySpace(drawn.doors),
+    shutSpaces,
+    notes,
+  });
   const { doors, doorways } = joined([drawn, openings], ['doors', 'doorways']);
   const landings = addFlights(graph, block, interiorOf, notes);
   const pointShafts = onEach(addPointStops, ['stops', 'terminals']);
   const roomStacks = roomsByPlace(interiors);
-  const doorless = findDoorlessRooms(graph, roomStacks, interiorOf, endsBySpace(doors));
+  const doorless = findDoorlessRooms(
+    graph,
+    roomStacks.filter((floors) => !floors.some((room) => shutSpaces.includes(room))),
+    interiorOf,
+    endsBySpace(doors),
+  );
   const standing = [...points.terminals, ...landings, ...pointShafts.terminals];
   const ownDoors = standing
     .filter(({ space }) => !space || space.kind === 'room')
@@ -120,6 +133,7 @@ function wireBlock(graph, block, { obstacles, pathsAround, notes, onProgress }) 
     doorways,
     roomStacks,
     doorless,
+    shutSpaces,
     gaps,
     ...points,
   };
@@ -134,6 +148,16 @@ export function wireIndoors(graph, blocks, { layout, ...context }) {
   const pathsAround = createNearbyPathFinder(layout.outdoors.ways);
   return joined(
     blocks.map((block) => wireBlock(graph, block, { ...context, pathsAround })),
-    ['interiors', 'doors', 'doorways', 'roomStacks', 'doorless', 'spots', 'signs', 'gaps'],
+    [
+      'interiors',
+      'doors',
+      'doorways',
+      'roomStacks',
+      'doorless',
+      'shutSpaces',
+      'spots',
+      'signs',
+      'gaps',
+    ],
   );
 }

@@ -10,6 +10,10 @@ export const CAUSES = {
   doorless: guess('It has no door, so routes end in the corridor beside it', ADD_DOOR),
   streetFront: guess('It has no door, so routes end at its outer wall', ADD_DOOR),
   sealedRoom: lack('It has no door, and no corridor beside it', ADD_DOOR),
+  closedDoor: lack(
+    'Its door is locked or closed, so no route leads to it',
+    'Tag the door access=private if people do go there.',
+  ),
   guessedOpening: guess(
     'It has no door on this floor, so the way into it is a guess',
     'Add a door node on its wall, with level or repeat_on.',

@@ -6,6 +6,7 @@ import { isSteps } from '../tags/passage.js';
 import { unreadTagsOf } from '../tags/roles.js';
 import { shaftKindTagged } from '../tags/spaceKinds.js';
 import { isSet } from '../tags/values.js';
+import { CAUSES } from './causes.js';
 
 const SAME_CROSSING_M = 2;
 
@@ -40,7 +41,10 @@ export function noteFenceCrossings(crossings, notes) {
     if (noted.some((other) => distance(other, at) < SAME_CROSSING_M)) continue;
     noted.push(at);
     const { feature } = obstacle;
-    const details = { level: edge.from.storey?.level, label: feature.tags.barrier };
+    const details = {
+      level: edge.from.storey?.level,
+      label: feature.tags.barrier ?? feature.tags.waterway ?? feature.tags.natural,
+    };
     notes.add('pathThroughFence', { ...feature, at }, details);
   }
 }
@@ -52,7 +56,7 @@ export function notePlaces(drafts, notes) {
     notes.add(lack, draft, {
       level: storey.level,
       placeId: id,
-      ...(lack === 'sealedRoom' && { cutsOff: [id] }),
+      ...(!CAUSES[lack].isGuess && { cutsOff: [id] }),
     });
   }
 }

@@ -1,6 +1,6 @@
 // Obstacles from ground that stops someone: areas, and the ground that steps and other ways cover.
 import { omit } from 'es-toolkit';
-import { contains, segmentsOf, stripAlong } from '../geometry/polygons.js';
+import { contains, polygonsOf, segmentsOf, stripAlong } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {
   directionTo,
@@ -87,8 +87,13 @@ function passageOverArea({ role, tags }) {
   return kind === 'green' ? OPEN_TO_ALL : groundPassageOf(tags);
 }
 
-/** @param {{ indoors: boolean, outdoors: boolean }} where which edges the area can hold */
-export function obstaclesOfArea(feature, where) {
+export const restrictsGround = (area) => stopsMore(passageOverArea(area), OPEN_TO_ALL);
+
+/**
+ * @param {{ indoors: boolean, outdoors: boolean }} where which edges the area can hold
+ * @param {object} restricted an index of the areas that restrict their ground
+ */
+export function obstaclesOfArea(feature, where, restricted) {
   const passage = passageOverArea(feature);
   if (!stopsMore(passage, OPEN_TO_ALL)) return [];
   const isLevel = levelWith(feature, where);
@@ -100,7 +105,13 @@ export function obstaclesOfArea(feature, where) {
     !(isOwnSpace && !edge.traits.isDrawn && passage.stepFree) &&
     !(passage.access === 'public' && isCover(feature) && edge.traits.hasOwnSurface);
   const fields = { feature, passage, holds, isSteps: isSteps(feature.tags) };
-  return patchesOfArea([feature.polygon]).map((polygon) => ({ ...fields, polygon }));
+  const touching = restricted
+    .around(feature.polygon[0], GRAZE_M)
+    .filter((other) => other.at !== feature.at && `${other.levels}` === `${feature.levels}`);
+  return patchesOfArea(feature.polygon, polygonsOf(touching)).map((polygon) => ({
+    ...fields,
+    polygon,
+  }));
 }
 
 /** A path that is drawn along a stricter one takes on its passage. */

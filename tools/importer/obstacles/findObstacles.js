@@ -3,12 +3,12 @@ import { partsWiderThan, polygonsOf, subtract } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { createBuildingFinder } from '../layout/buildings.js';
 import { pointsOf } from '../read/features.js';
-import { standsOn } from '../tags/levels.js';
+import { floorOf, standsOn } from '../tags/levels.js';
 import { barrierKindOf, isOutOfUse, isPrayerHall } from '../tags/passage.js';
 import { groundKindOf } from '../tags/roles.js';
 import { isSet } from '../tags/values.js';
 import { isRamp } from '../tags/wayTraits.js';
-import { obstaclesOfArea, obstaclesOfWay } from './areas.js';
+import { obstaclesOfArea, obstaclesOfWay, restrictsGround } from './areas.js';
 import { obstaclesOfBarriers } from './barriers.js';
 import { createGateReader, obstaclesOfPoints } from './checkpoints.js';
 import { indexObstacles } from './obstacle.js';
@@ -17,7 +17,7 @@ const STEP_DEPTH_M = 0.7;
 const INDOORS = { indoors: true };
 const OUTDOORS = { outdoors: true };
 
-function indoorObstacles(indoors) {
+function indoorObstacles(indoors, ofArea) {
   const halls = indoors.filter(
     ({ role, ownLevels }) => role === 'hall' || (role === 'slope' && ownLevels.length < 2),
   );
@@ -29,7 +29,7 @@ function indoorObstacles(indoors) {
   );
   return [
     ...[...halls, ...indoors.filter(({ role }) => role === 'slab')].flatMap((floor) =>
-      obstaclesOfArea(floor, INDOORS),
+      ofArea(floor, INDOORS),
     ),
     // A single step is too shallow to be walked through as a stairwell is.
     ...indoors
@@ -37,11 +37,9 @@ function indoorObstacles(indoors) {
         ({ role, polygon }) =>
           role === 'stairwell' && !partsWiderThan([polygon], STEP_DEPTH_M).length,
       )
-      .flatMap((step) =>
-        obstaclesOfArea({ ...step, tags: { ...step.tags, highway: 'steps' } }, INDOORS),
-      ),
+      .flatMap((step) => ofArea({ ...step, tags: { ...step.tags, highway: 'steps' } }, INDOORS)),
     ...indoors
-      .filter(({ role, ownLevels }) => role === 'way' && ownLevels.length < 2)
+      .filter(({ role, ownLevels }) => role === 'way' && new Set(ownLevels.map(floorOf)).size < 2)
       .flatMap((way) => obstaclesOfWay(way, hallsOn(way.levels[0] ?? 0), INDOORS)),
   ];
 }
@@ -73,6 +71,9 @@ export function findObstacles(features, { buildings, indoors, outdoors }) {
   const squareIndex = createIndex(squares, pointsOf);
   const points = withRole('gate', 'door');
   const lines = withRole('barrier');
+  const floors = [...withRole('hall', 'slope', 'restriction'), ...outdoors.areas];
+  const restricted = createIndex(floors.filter(restrictsGround), pointsOf);
+  const ofArea = (area, where) => obstaclesOfArea(area, where, restricted);
   const readGate = createGateReader(buildings);
   const barriers = obstaclesOfBarriers(
     [...lines, ...outdoors.areas.filter(({ tags }) => isSet(tags.barrier))],
@@ -84,14 +85,14 @@ export function findObstacles(features, { buildings, indoors, outdoors }) {
     ({ tags }) => isPrayerHall(tags) || isOutOfUse(tags),
   );
   const onGround = [
-    ...withRole('restriction').flatMap((area) => obstaclesOfArea(area, whereOf(area))),
-    ...outdoors.areas.flatMap((area) => obstaclesOfArea(area, OUTDOORS)),
-    ...shutBuildings.flatMap((building) => obstaclesOfArea(building, { ...INDOORS, ...OUTDOORS })),
+    ...withRole('restriction').flatMap((area) => ofArea(area, whereOf(area))),
+    ...outdoors.areas.flatMap((area) => ofArea(area, OUTDOORS)),
+    ...shutBuildings.flatMap((building) => ofArea(building, { ...INDOORS, ...OUTDOORS })),
     ...outdoors.ways.flatMap((way) => obstaclesOfWay(way, squareIndex, OUTDOORS)),
     ...barriers.obstacles,
   ];
   return indexObstacles([
-    ...indoorObstacles(indoors),
+    ...indoorObstacles(indoors, ofArea),
     ...withRampsThrough(
       onGround,
       squares.filter(({ tags }) => isRamp(tags)),

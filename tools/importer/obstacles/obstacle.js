@@ -1,4 +1,4 @@
-import { grow, stripAlong } from '../geometry/polygons.js';
+import { grow, intersect, stripAlong, withGapsClosed } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { between, distance, segmentsOfLine, segmentsOfRings } from '../geometry/vectors.js';
 import { standsOn } from '../tags/levels.js';
@@ -22,7 +22,14 @@ import { heightOf } from '../tags/wayTraits.js';
 export const GRAZE_M = 0.03;
 const LINE_THICKNESS_M = 0.1;
 
-export const patchesOfArea = (polygons) => grow(polygons, -GRAZE_M);
+/** An area less its rim, but where it touches others: the seam between two is no way through. */
+export const patchesOfArea = (polygon, touching) =>
+  touching.length
+    ? intersect(
+        grow([polygon], GRAZE_M),
+        grow(withGapsClosed([polygon, ...touching], 2 * GRAZE_M), -GRAZE_M),
+      )
+    : grow([polygon], -GRAZE_M);
 
 export const patchOfSegment = (segment) => stripAlong(segment, LINE_THICKNESS_M);
 

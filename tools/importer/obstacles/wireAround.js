@@ -19,7 +19,7 @@ const ROUNDING_M = 0.03;
 
 /** The parts of a surface, besides its obstacles, that are too narrow for a wheelchair. */
 const gapsIn = (polygon, taken, storey) =>
-  subtract([polygon], grow(taken, GRAZE_M + 0.01))
+  subtract([polygon], taken)
     .filter((gap) => areaOf(gap) > SMALLEST_GAP_M2)
     .map((gap) => ({
       polygon: gap,
@@ -48,7 +48,11 @@ export function wireAround(
     subtract([polygon], polygonsOf(standing)),
     NARROWEST_STEP_FREE_M + 2 * marginM - ROUNDING_M,
   );
-  const gaps = gapsIn(polygon, [...clearParts, ...polygonsOf(standing)], storey);
+  const gaps = gapsIn(
+    polygon,
+    [...grow(clearParts, 0.005), ...grow(polygonsOf(standing), GRAZE_M + 0.01)],
+    storey,
+  );
   if (!standing.length && !gaps.length) return [];
 
   const barred = indexObstacles([...standing, ...gaps]);

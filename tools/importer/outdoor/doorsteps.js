@@ -15,7 +15,7 @@ export const UNMAPPED = { stepFree: false, unmapped: true };
  * @property {object} entrance
  * @property {object} node
  * @property {boolean} isOnPath
- * @property {boolean} [isFar] whether open ground lies between it and its path
+ * @property {boolean} [isFar] whether open ground or a change of level lies between it and its path
  */
 
 /** Links an entrance to its doorstep, one way where it is only a way in or out. */
@@ -32,18 +32,26 @@ function stepToPath(graph, entrance, paths) {
   const spot = paths.spotNear(ahead, entrance.isAtGround ? PATH_REACH_M : UPPER_PATH_REACH_M);
   if (!spot) return undefined;
   const path = paths.nodeAt(spot);
-  if (distance(path.at, ahead) < DOORSTEP_M) return { node: path };
-  const isFar = spot.distance > FORECOURT_M;
+  const isLevel = entrance.isAtGround || spot.edge.traits.height === entrance.level;
+  if (isLevel && distance(path.at, ahead) < DOORSTEP_M) return { node: path };
+  const isFar = !isLevel || spot.distance > FORECOURT_M;
   const node = graph.addNode(ahead);
   graph.link(node, path, isFar ? UNMAPPED : {});
   return { node, isFar };
+}
+
+/** A porch or an area of steps may stop short of the path that leads to it. */
+function stepOffPaving(graph, node, paths) {
+  const spot = paths.spotOffPaving(node, FORECOURT_M);
+  if (spot) graph.link(node, paths.nodeAt(spot));
+  return { node };
 }
 
 /** @returns {Doorstep[]} for the entrances that a path or square meets (`drawn`), or that have one in sight */
 export const joinToPaths = (graph, entrances, drawn, paths) =>
   entrances.flatMap((entrance) => {
     const step = drawn.has(entrance)
-      ? { node: drawn.get(entrance) }
+      ? stepOffPaving(graph, drawn.get(entrance), paths)
       : stepToPath(graph, entrance, paths);
     return step ? linked(graph, { entrance, ...step, isOnPath: true }) : [];
   });

@@ -20,11 +20,11 @@ export function addDrawnGround(
   graph,
   { features, layout, interiors, entrances, obstacles, walls, blockersOn },
 ) {
-  const { ways, lifts, areas } = layout.outdoors;
+  const { ways, lifts } = layout.outdoors;
   const paths = addPaths(graph, ways, { interiors, entrances, walls });
   addOutdoorLifts(graph, lifts, paths.nodes);
   const pathNodes = [...graph.nodes].filter(({ storey, edges }) => !storey && edges.size);
-  const squares = findSquares(areas, blockersOn);
+  const squares = findSquares(layout.outdoors, blockersOn);
   const isOnSquare = (at) =>
     squares.some(({ polygon, height }) => !height && contains(polygon, at));
   const onSquares = entrances

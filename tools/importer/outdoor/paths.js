@@ -109,7 +109,10 @@ export function createPathFinder(graph, walls) {
     [...node.edges]
       .filter(({ traits }) => traits.access !== 'closed')
       .map((edge) => otherEnd(edge, node));
-  const main = new Set(maxBy(connectedGroups(nodes, openNeighboursOf), ({ length }) => length));
+  const networks = connectedGroups(nodes, openNeighboursOf);
+  const hasPath = ({ edges }) => [...edges].some(({ traits }) => traits.isDrawn);
+  const onPaths = new Set(networks.filter((network) => network.some(hasPath)).flat());
+  const main = new Set(maxBy(networks, ({ length }) => length));
   const isOpen = ({ traits }) =>
     traits.access === 'public' && !traits.isOffGround && traits.kind !== 'stairs';
   return {
@@ -126,6 +129,17 @@ export function createPathFinder(graph, walls) {
         (!near.edge.traits.isOffGround || near.distance < slackM) && isSeen(near);
       return tracks.nearest(at, reachM, isBest) ?? tracks.nearest(at, reachM, willDo);
     },
+
+    /** For a node on paving that no path meets, the nearest spot in sight on a path. */
+    spotOffPaving: (node, reachM) =>
+      onPaths.has(node)
+        ? undefined
+        : tracks.nearest(
+            node.at,
+            reachM,
+            ({ edge, point }) =>
+              edge.traits.isDrawn && isOpen(edge) && walls.isClear(node.at, point),
+          ),
 
     nodeAt: (spot) => tracks.nodeAt(spot, 1),
   };

@@ -17,7 +17,7 @@ import { NARROWEST_PASSAGE_M } from '../indoor/halls.js';
 import { isImpassable } from '../obstacles/obstacle.js';
 import { wireAround } from '../obstacles/wireAround.js';
 import { pointsOf } from '../read/features.js';
-import { passageOf } from '../tags/passage.js';
+import { isSteps, passageOf } from '../tags/passage.js';
 import { groundKindOf } from '../tags/roles.js';
 import { isSet } from '../tags/values.js';
 import { heightOf } from '../tags/wayTraits.js';
@@ -47,11 +47,18 @@ export function createBlockerFinder({ buildings, outdoors }, obstacles) {
   };
 }
 
+/** Fills the narrow gaps between squares, but for those that steps show to be a change of level. */
+function withSlipsMended(polygons, steps) {
+  const slips = subtract(withGapsClosed(polygons, DRAWING_SLIP_M), polygons);
+  return [...polygons, ...slips.filter((slip) => !steps.some(({ at }) => contains(slip, at)))];
+}
+
 /** The open paving of the map's squares, less what stands on them, as `{ polygon, height }`. */
-export function findSquares(areas, blockersOn) {
+export function findSquares({ areas, ways }, blockersOn) {
+  const steps = ways.filter(({ tags }) => isSteps(tags));
   const byHeight = groupBy(areas.filter(isPaving), ({ tags }) => heightOf(tags));
   return [...byHeight].flatMap(([height, drawn]) => {
-    const paving = grow(withGapsClosed(polygonsOf(drawn), DRAWING_SLIP_M), MARGIN_M);
+    const paving = grow(withSlipsMended(polygonsOf(drawn), steps), MARGIN_M);
     const open = height
       ? paving
       : subtract(paving, blockersOn(polygonsOf(drawn), ['water', 'green']));

@@ -16,8 +16,11 @@ export function sortOuterDoors(entrances, doorsteps, partOf, notes) {
   const [shown, doubtful] = partition(entrances, isShown);
   const isWayIn = (each) => (isTagged(each) ? isMarkedWayIn(each) : !each.door.isLastResort);
   const entered = new Set(shown.filter(isWayIn).map(({ node }) => partOf(node)));
+  const hasWayIn = new Set(shown.filter(isWayIn).map(({ building }) => building));
+  // A corridor line that only stops at the outer wall shows no door in a building that has one.
+  const mayBeDoor = ({ feature, building }) => feature.levels || !hasWayIn.has(building);
   const [needed, back] = partition(
-    doubtful.filter((each) => each.isAtGround || doorsteps.has(each)),
+    doubtful.filter((each) => (each.isAtGround && mayBeDoor(each)) || doorsteps.has(each)),
     ({ node }) => !entered.has(partOf(node)),
   );
   for (const { feature, level, isUndrawn } of needed) {

@@ -16,7 +16,7 @@ import { isPlace } from './indoorPoints.js';
  * @property {number[][][]} [polygon]
  * @property {object[]} [spaces] a room's, one for each floor
  * @property {object[]} [pointsInside] the features that describe a room
- * @property {'doorless' | 'streetFront' | 'sealedRoom'} [lack] the note that a room with no door earns
+ * @property {'doorless' | 'streetFront' | 'sealedRoom' | 'closedDoor'} [lack] the note that a room with no way in earns
  */
 
 function markDoor(graph, { node, facing }, building) {
@@ -28,7 +28,7 @@ function markDoor(graph, { node, facing }, building) {
 const levelPenalty = ({ storey }) => Math.abs(storey.level) * 10;
 
 /** Where routes to a room end: at its doors, or else beside it, each as `{ node, facing, room }`. */
-function arrivalsOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached }) {
+function arrivalsOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached, shutSpaces }) {
   const entries = floors.flatMap((room) => entriesOf.get(room) ?? []);
   const [front] = floors.flatMap((room) => frontsOf.get(room) ?? []);
   if (front) return { ways: [front], lack: 'streetFront' };
@@ -55,7 +55,11 @@ function arrivalsOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached }) {
   }
   const [room] = floors;
   const node = graph.addNode(room.feature.at, { storey: room.storey });
-  return { ways: [{ node, room }], lack: stopsOf.has(floors) ? 'sealedRoom' : undefined };
+  const isShut = floors.some((floor) => shutSpaces.includes(floor));
+  return {
+    ways: [{ node, room }],
+    lack: stopsOf.has(floors) ? 'sealedRoom' : isShut && 'closedDoor',
+  };
 }
 
 function draftOf(graph, floors, access, spotsOf) {
@@ -93,5 +97,12 @@ export function roomDrafts(graph, indoors, { entriesOf, entrances, reached }) {
   const spotsOf = groupBy(indoors.spots, ({ room }) => room);
   return indoors.roomStacks
     .filter(([{ feature }]) => !isPassageRoom(feature.tags) || isPlace(feature))
-    .map((floors) => draftOf(graph, floors, { entriesOf, stopsOf, frontsOf, reached }, spotsOf));
+    .map((floors) =>
+      draftOf(
+        graph,
+        floors,
+        { entriesOf, stopsOf, frontsOf, reached, shutSpaces: indoors.shutSpaces },
+        spotsOf,
+      ),
+    );
 }

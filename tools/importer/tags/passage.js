@@ -18,16 +18,19 @@ const words = (text) => text.split(/\s+/);
 /** What each `barrier` value is to a walker. Any other is taken as solid. */
 const BARRIERS = {
   open: words(`gate door entrance opening lift_gate swing_gate sliding_gate sliding_beam wicket_gate
-    hampshire_gate bump_gate bollard block planter cycle_barrier motorcycle_barrier height_restrictor
+    hampshire_gate bump_gate bollard block planter cycle_barrier height_restrictor
     toll_booth border_control checkpoint sally_port bus_trap sump_buster spikes no`),
   stepped: words(`turnstile full-height_turnstile stile horse_stile kissing_gate step steps
-    cattle_grid chain rope log debris`),
+    cattle_grid chain rope log motorcycle_barrier`),
   kerb: ['kerb', 'curb'],
   solid: words(`wall fence hedge retaining_wall city_wall handrail railing guard_rail cable_barrier
-    jersey_barrier ditch`),
+    jersey_barrier ditch debris`),
 };
 const LOOSE_SURFACES = words(`sand gravel pebblestone shells woodchips grass mud dirt earth ground
   soil unpaved rock stepping_stones snow ice`);
+const OPEN_WATER = ['river', 'canal', 'stream', 'drain', 'ditch'];
+const STEP_COUNT_KEYS = ['step_count', 'entrance:step_count'];
+const STEP_HEIGHT_KEYS = ['wheelchair:step_height', 'step:height', 'entrance:kerb:height'];
 const ROUGH = ['very_bad', 'horrible', 'very_horrible', 'impassable'];
 const LOW_KERBS = ['lowered', 'flush', 'no', 'none'];
 const WIDTH_KEYS = ['width', 'est_width', 'door:width', 'maxwidth', 'maxwidth:physical', 'opening'];
@@ -52,13 +55,19 @@ const KIND_OF_BARRIER = new Map(
 /** `open`, `stepped`, `kerb` or `solid`; undefined for a value that is not known. */
 export const barrierKindOf = ({ barrier }) => KIND_OF_BARRIER.get(barrier);
 
+const isDrop = ({ natural, waterway, tunnel, covered }) =>
+  natural === 'cliff' || (OPEN_WATER.includes(waterway) && !isSet(tunnel) && !isSet(covered));
+
+/** A fence, a wall, a cliff or open water. */
 export const isSolidBarrier = (tags) =>
-  Boolean(tags.barrier) && (barrierKindOf(tags) ?? 'solid') === 'solid';
+  tags.barrier ? (barrierKindOf(tags) ?? 'solid') === 'solid' : isDrop(tags);
 
 export const isKerb = (tags) => barrierKindOf(tags) === 'kerb';
 
 export const isSteps = (tags) =>
-  [tags.highway, tags['area:highway']].some((value) => value === 'steps' || value === 'escalator');
+  [tags.highway, tags['area:highway'], tags.footway, tags.construction].some(
+    (value) => value === 'steps' || value === 'escalator',
+  );
 
 export const isEmergencyExit = (tags) =>
   [tags.entrance, tags.exit, tags.door, tags.access].includes('emergency');
@@ -80,19 +89,33 @@ function hasHighKerb(tags) {
 const isSteep = ({ incline }) =>
   Math.abs(percentOf(incline)) > STEEPEST_PERCENT || /steep/.test(incline);
 
+const hasStep = (tags) =>
+  STEP_COUNT_KEYS.some((key) => numberOf(tags[key]) > 0) ||
+  STEP_HEIGHT_KEYS.some((key) => metresOf(tags[key]) > HIGHEST_KERB_M + 1e-9) ||
+  [tags.steps, tags.flat_steps, tags.ford].some(isSet) ||
+  (isSet(tags.stairs) && Boolean(tags.highway || tags.entrance));
+
 function isStepFree(tags) {
-  if (isSteps(tags) || ['no', 'limited'].includes(tags.wheelchair)) return false;
+  const isBarred = [tags.wheelchair, tags['door:wheelchair']].some(
+    (value) => value === 'no' || value === 'limited',
+  );
+  if (isSteps(tags) || isBarred) return false;
   if (['yes', 'designated', 'only'].includes(tags.wheelchair)) return true;
   return !(
     tags.door === 'revolving' ||
     barrierKindOf(tags) === 'stepped' ||
     (tags.barrier && !barrierKindOf(tags)) ||
-    numberOf(tags.step_count) > 0 ||
+    hasStep(tags) ||
+    tags.elevator === 'paternoster' ||
+    tags.highway === 'ladder' ||
+    (isSet(tags.conveying) && isSet(tags.incline)) ||
+    isSet(tags.sac_scale) ||
     hasHighKerb(tags) ||
+    (tags.highway === 'crossing' && [tags['kerb:left'], tags['kerb:right']].includes('raised')) ||
     isSteep(tags) ||
     // A kerb's width is its own thickness.
     (statedWidthOf(tags) < NARROWEST_STEP_FREE_M - 1e-9 && !isKerb(tags)) ||
-    LOOSE_SURFACES.includes(tags.surface) ||
+    LOOSE_SURFACES.includes(tags['footway:surface'] ?? tags.surface) ||
     isLooseGround(tags) ||
     ROUGH.includes(tags.smoothness)
   );
@@ -106,9 +129,14 @@ export function isOutOfUse(tags) {
   };
   return (
     OUT_OF_USE.some((state) => isSet(tags[state]) && tags[state] !== 'minor') ||
-    [tags.highway, tags.landuse, tags.building].some((value) => OUT_OF_USE.includes(value)) ||
+    [tags.highway, tags.landuse, tags.building, tags.indoor].some((value) =>
+      OUT_OF_USE.includes(value),
+    ) ||
     Object.keys(tags).some(isGone) ||
     tags.locked === 'yes' ||
+    tags.entrance === 'no' ||
+    tags.proposed === 'yes' ||
+    tags.smoothness === 'impassable' ||
     /^(24\/7 )?(closed|off)\b[^;]*$/.test(tags.opening_hours) ||
     /^(closed|broken|out_of_(order|service))$/.test(tags.operational_status)
   );
@@ -118,7 +146,7 @@ function accessOf(tags) {
   const access = tags.foot ?? tags.access;
   const isWall = barrierKindOf(tags) === 'solid' && !FENCED_THINGS.some((key) => tags[key]);
   const isFastRoad = /^trunk/.test(tags.highway) && !isSet(tags.sidewalk);
-  if (isOutOfUse(tags) || ['no', 'use_sidepath'].includes(access)) return 'closed';
+  if (isOutOfUse(tags) || ['no', 'use_sidepath', 'military'].includes(access)) return 'closed';
   if ((isWall || isFastRoad) && !tags.foot) return 'closed';
   const isBackDoor = ['service', 'garage'].includes(tags.entrance) && !access;
   return PRIVATE_ACCESS.includes(access) || isBackDoor || isEmergencyExit(tags)

@@ -1,4 +1,10 @@
-import { barrierKindOf, groundPassageOf, isSteps, stopsSomeone } from './passage.js';
+import {
+  barrierKindOf,
+  groundPassageOf,
+  isSolidBarrier,
+  isSteps,
+  stopsSomeone,
+} from './passage.js';
 import { typeOf } from './placeKinds.js';
 import { isPlainRoom, kindNamed, shaftKindTagged } from './spaceKinds.js';
 import { isSet } from './values.js';
@@ -14,7 +20,7 @@ const GREEN = {
 const HALLS = ['corridor', 'area'];
 // With one of these, `wheelchair` and `access` tell of that thing and not of the ground under it.
 const THING_KEYS =
-  /^(amenity|shop|office|craft|tourism|leisure|landuse|natural|healthcare|historic|man_made|emergency|power|railway|public_transport|club|sport|building.*|addr:.*|disused:(?!highway).*)$/;
+  /^(amenity|shop|office|craft|tourism|leisure|landuse|natural|healthcare|historic|man_made|emergency|power|railway|public_transport|club|sport|building.*|addr:.*|disused:(?!highway|indoor|barrier).*)$/;
 // Values that are known to make no difference to a walker.
 const IGNORED = {
   highway:
@@ -90,7 +96,7 @@ function roleOfLine(tags) {
   if (tags.indoor === 'wall') return 'wall';
   if (['room', 'area'].includes(tags.indoor) || isSet(tags.building)) return 'unclosed';
   const isStep = !tags.highway && (tags.kerb || tags.step_count) && isBareRestriction(tags);
-  return isSet(tags.barrier) || isStep ? 'barrier' : undefined;
+  return isSet(tags.barrier) || isSolidBarrier(tags) || isStep ? 'barrier' : undefined;
 }
 
 function roleOfPoint(tags) {

@@ -41,7 +41,7 @@ const isTaggedAs = (kind, tags) => SHAFT_KEYS.some((key) => TAG_VALUES[kind].inc
 /** `lift` or `stairwell`, where the tags say so. */
 export function shaftKindTagged(tags) {
   // On a building or a shop, elevator=yes says only that it has one.
-  const isLiftRoom = isSet(tags.elevator) && isPlainRoom(tags);
+  const isLiftRoom = isSet(tags.elevator ?? tags.lift) && isPlainRoom(tags);
   if (TAG_VALUES.lift.includes(tags.highway) || isTaggedAs('lift', tags) || isLiftRoom)
     return 'lift';
   return isSet(tags.stairs) || isTaggedAs('stairwell', tags) ? 'stairwell' : undefined;

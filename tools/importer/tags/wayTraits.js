@@ -19,7 +19,13 @@ export function oneWayOf(tags) {
   const isForVehicles =
     isSet(tags.bicycle) || isRoad(tags) || ['pedestrian', 'cycleway'].includes(tags.highway);
   const value = tags['oneway:foot'] ?? (isForVehicles ? undefined : tags.oneway);
-  if (['yes', '1'].includes(value) || tags.conveying === 'forward') return 1;
+  if (tags['foot:forward'] === 'no') return -1;
+  if (
+    ['yes', '1'].includes(value) ||
+    tags['foot:backward'] === 'no' ||
+    tags.conveying === 'forward'
+  )
+    return 1;
   return value === '-1' || tags.conveying === 'backward' ? -1 : 0;
 }
 
