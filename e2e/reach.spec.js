@@ -16,9 +16,10 @@ for (const language of ['ar', 'en']) {
     await app.previewRouteTo(SECOND_FLOOR_LAB);
     await app.tap('start-navigation');
     await app.goToStep(6);
-    // A click on a sheet that is still sliding would have Playwright scroll the frame round it.
+    // A plain click: to reach a sheet that slides, Playwright would scroll the frame round it.
     await app.settle();
-    await app.el('toggle-steps').press('Enter');
+    const toggle = await app.centreOf('toggle-steps');
+    await page.mouse.click(toggle.x, toggle.y);
     await expect(page.locator('[aria-current=step]')).toBeInViewport(WHOLLY);
     await app.tap('next-step');
     await app.settle();
