@@ -8,7 +8,7 @@ import { PACKAGE_ROOT } from '../../tools/paths.js';
 const CLI = path.join(PACKAGE_ROOT, 'tools/cli.js');
 
 // They show only when the machine is slow.
-const PROGRESS_LINES = /^… .*\n/gm;
+export const PROGRESS_LINES = /^… .*\n/gm;
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'campus-command-'));
 afterAll(() => fs.rmSync(scratch, { recursive: true, force: true }));
