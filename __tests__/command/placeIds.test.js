@@ -71,6 +71,46 @@ test.each([
   expect(after(before, swapped, before).ids).toEqual(['b/1', 'b/2']);
 });
 
+describe('rooms that are named after their codes', () => {
+  const hall = (code, x, level = 0) => room(code, `قاعة ${code}`, x, { level });
+
+  test('pass no id on when the floors are renumbered, with or without their levels', () => {
+    const floors = (first, lowest) =>
+      [0, 1].flatMap((i) => [1, 2].map((n) => hall(`${first + i}0${n}`, n * 10, lowest + i)));
+    for (const lowest of [0, 1]) {
+      const { ids } = after(floors(0, 0), floors(1, lowest));
+      expect(ids.slice(0, 2)).toEqual(['b/101~2', 'b/102~2']);
+    }
+  });
+
+  test('do not get a retired id by reusing its code', () => {
+    const { ids } = after([dean, hall('7', 10)], [dean], [dean, hall('7', 40)]);
+    expect(ids).toEqual(['b/1', 'b/7~2']);
+  });
+});
+
+test('buildings that exchange names and refs keep their drawn rooms, and not their listed ones', () => {
+  const outline = { coordinates: [] };
+  const block = (id, x) => [
+    room(id, `مبنى ${id}`, x, { id, buildingId: id }),
+    ...[1, 2].map((n) => room(`${n}`, undefined, x + n * 5, { id: `${id}/${n}`, buildingId: id })),
+    listed('9', undefined, { id: `${id}/9`, buildingId: id }),
+  ];
+  const buildings = [
+    { id: 'a', outline },
+    { id: 'b', outline },
+  ];
+  const { entries } = keepPlaceIds(
+    { places: [...block('a', 0), ...block('b', 100)], buildings },
+    [],
+  );
+  const { places } = keepPlaceIds(
+    { places: [...block('b', 0), ...block('a', 100)], buildings },
+    entries,
+  );
+  expect(places.map(({ id }) => id)).toEqual(['b', 'a/1', 'a/2', 'b/9', 'a', 'b/1', 'b/2', 'a/9']);
+});
+
 test('a list that is renumbered before anything is drawn passes no id on', () => {
   const before = [listed('1', 'العميد'), listed('2', 'الخزينة')];
   expect(after(before, [listed('2', 'العميد'), listed('3', 'الخزينة')]).ids).toEqual([

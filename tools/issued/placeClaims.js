@@ -1,5 +1,6 @@
 // What a place may have kept since it was issued its id: its code, its name and its spot.
-import { codeKey } from '../../src/services/search/codes.js';
+import { codeKey, withoutLeadingZeros } from '../../src/services/search/codes.js';
+import { normalise } from '../../src/services/search/normalise.js';
 import { haversineM, ringsContain } from '../../src/utils/geo.js';
 import { getOrAdd } from '../collections.js';
 import { wordKey } from '../roomList/vocabulary.js';
@@ -19,6 +20,12 @@ export const shareName = (a, b) => nameKeysOf(a).some((key) => nameKeysOf(b).inc
 const codeKeyOf = ({ code }) => code && (codeKey(code) || code);
 
 export const shareCode = (a, b) => Boolean(a.code) && codeKeyOf(a) === codeKeyOf(b);
+
+const numbersIn = (text = '') => withoutLeadingZeros(normalise(text).match(/\d+/g)?.join() ?? '');
+
+/** A name such as قاعة 101 follows its code to whichever room gets that, and proves nothing more. */
+export const isNamedAfterCode = ({ code, name, nameEn }) =>
+  Boolean(numbersIn(code)) && [name, nameEn].map(numbersIn).includes(numbersIn(code));
 
 const namesakeReachM = ({ code, level }) =>
   code ? 0 : NAMESAKE_REACH_M[level === undefined ? 'outdoors' : 'indoors'];
@@ -73,7 +80,7 @@ export function placeClaims(olds, news) {
     .map(({ old, entry, isOnSpot, standsAlone }) => {
       const kept = [
         shareCode(old, entry) && 'code',
-        shareName(old, entry) && 'name',
+        shareName(old, entry) && !(shareCode(old, entry) && isNamedAfterCode(old)) && 'name',
         isOnSpot && 'spot',
       ];
       return { old, entry, kept: kept.filter(Boolean), standsAlone };

@@ -3,8 +3,18 @@ import { groupBy, mapById } from '../collections.js';
 import { hasOwnEnglishName } from '../roomList/ownNames.js';
 import { formerNamesAdder, formerNamesOf } from './formerNames.js';
 import { pairPlaces } from './pairPlaces.js';
+import { spotIndex } from './pairing.js';
 import { spotOf } from './record.js';
-import { bestShift, likelyShifts, NO_SHIFT, shifted, shiftOf } from './shifts.js';
+import {
+  bestShift,
+  fitOf,
+  LANDS_WITHIN_M,
+  likelyShifts,
+  lowestLevelShift,
+  NO_SHIFT,
+  shifted,
+  shiftOf,
+} from './shifts.js';
 
 // Every other place's id starts with its building's, or with "outdoors", and a slash.
 const isBuilding = ({ id }) => !id.includes('/');
@@ -24,10 +34,11 @@ function entryOf(place, buildingById) {
   };
 }
 
-/** Pairs buildings, whose level is only that of their entrance, and so says nothing. */
+/** A building's level is only that of its entrance, and so says nothing. */
+const levelless = (entries) =>
+  entries.map((entry) => ({ ...entry, level: undefined, building: undefined, source: entry }));
+
 function pairBuildings(olds, news) {
-  const levelless = (entries) =>
-    entries.map((entry) => ({ ...entry, level: undefined, building: undefined, source: entry }));
   const { oldOf, inDoubt } = pairPlaces(levelless(olds), levelless(news));
   return {
     oldOf: new Map([...oldOf].map(([entry, old]) => [entry.source, old.source])),
@@ -36,10 +47,12 @@ function pairBuildings(olds, news) {
 }
 
 /**
- * What became of each building since the last import, by its id then.
- * @returns {(id?: string) => { building?: string, shift: object, centreShift: object }}
+ * What became of each building since the last import, by its id then. `building` is where its drawn
+ * rooms and its signs are now, and `listedIn` the one that has its name, which lists go by. They
+ * differ where two buildings that stand still have had their names and refs exchanged.
+ * @returns {(id?: string) => { building?: string, listedIn?: string, shift: object, centreShift: object }}
  */
-function buildingMoves(oldRooms, newRooms, buildingPairs) {
+function buildingMoves(oldRooms, newRooms, buildingPairs, newBuildings) {
   const drawnByBuilding = (rooms) =>
     groupBy(
       rooms.filter(({ undrawn, removed }) => !undrawn && !removed),
@@ -47,13 +60,25 @@ function buildingMoves(oldRooms, newRooms, buildingPairs) {
     );
   const [oldsIn, newsIn] = [oldRooms, newRooms].map(drawnByBuilding);
   const pairOf = new Map([...buildingPairs].map(([entry, old]) => [old.building, { old, entry }]));
+  const standingAt = spotIndex(levelless(newBuildings));
   return memoize((id) => {
     const pair = pairOf.get(id);
     const building = pair?.entry.building ?? id;
     const centreShift = pair ? shiftOf(pair) : NO_SHIFT;
     const [olds, news] = [oldsIn.get(id) ?? [], newsIn.get(building) ?? []];
-    const shift = bestShift(olds, news, NO_SHIFT, [centreShift, ...likelyShifts(olds, news)]);
-    return { building, shift, centreShift };
+    const shift = bestShift(olds, news, NO_SHIFT, [
+      centreShift,
+      ...likelyShifts(olds, news),
+      lowestLevelShift(olds, news),
+    ]);
+    const there = pair && standingAt({ at: pair.old.at }, LANDS_WITHIN_M)[0]?.found.source.building;
+    const hasStayed =
+      there &&
+      there !== building &&
+      fitOf(olds, newsIn.get(there) ?? [], NO_SHIFT) >= fitOf(olds, news, shift);
+    return hasStayed
+      ? { building: there, listedIn: building, shift: NO_SHIFT, centreShift: NO_SHIFT }
+      : { building, listedIn: building, shift, centreShift };
   });
 }
 
@@ -82,10 +107,10 @@ export function keepPlaceIds({ places, buildings }, issued) {
   const [newBuildings, newRooms] = partition(current, isBuilding);
 
   const ofBuildings = pairBuildings(oldBuildings, newBuildings);
-  const moveOf = buildingMoves(oldRooms, newRooms, ofBuildings.oldOf);
+  const moveOf = buildingMoves(oldRooms, newRooms, ofBuildings.oldOf, newBuildings);
   const movedRooms = oldRooms.map((old) => {
-    const { building, shift } = moveOf(old.building);
-    return { ...shifted(old, shift), building };
+    const { building, listedIn, shift } = moveOf(old.building);
+    return { ...shifted(old, shift), building: old.undrawn ? listedIn : building };
   });
   const ofRooms = pairPlaces(movedRooms, newRooms);
 

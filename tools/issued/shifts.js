@@ -1,11 +1,12 @@
 // A building that is realigned to an aerial photo, or whose levels are counted anew, takes its
 // rooms and signs along. Their old spots are moved likewise before any spot is compared.
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy, minBy, sumBy } from 'es-toolkit';
 import { groupBy } from '../collections.js';
 import { claimsByKey, spotIndex } from './pairing.js';
+import { isNamedAfterCode } from './placeClaims.js';
 import { roundedPosition } from './record.js';
 
-const LANDS_WITHIN_M = 0.5;
+export const LANDS_WITHIN_M = 0.5;
 // Shifts are counted as alike on a grid of about half a metre.
 const GRID_DEGREES = 5e-6;
 const MOST_SHIFTS_TRIED = 3;
@@ -43,6 +44,26 @@ export function likelyShifts(olds, news) {
     .map(([shift]) => shift);
 }
 
+/** The shift that counts the levels anew, where renumbered rooms give no code or name to go by. */
+export function lowestLevelShift(olds, news) {
+  const [from, to] = [olds, news].map((entries) => minBy(entries, ({ level }) => level)?.level);
+  return { ...NO_SHIFT, levels: to - from || 0 };
+}
+
+const landingsOf = (olds, near, shift) =>
+  olds.flatMap((old) => {
+    const [nearest] = near(shifted(old, shift), LANDS_WITHIN_M);
+    return nearest ? [{ old, entry: nearest.found }] : [];
+  });
+
+const scoreOf = (landings) =>
+  sumBy(landings, ({ old, entry }) =>
+    entry.isNamed && old.name === entry.name && !isNamedAfterCode(entry) ? 2 : 1,
+  );
+
+/** How well a shift lays the old entries on the new ones: the higher, the better. */
+export const fitOf = (olds, news, shift) => scoreOf(landingsOf(olds, spotIndex(news), shift));
+
 /**
  * The shift that lays most old entries on new ones: `usual`, unless another does better and fits
  * most of them. Codes get no say, since renumbering a corridor by one would pass for a move.
@@ -50,14 +71,12 @@ export function likelyShifts(olds, news) {
 export function bestShift(olds, news, usual, others) {
   const near = spotIndex(news);
   function tried(shift) {
-    const landings = olds.flatMap((old) => {
-      const [nearest] = near(shifted(old, shift), LANDS_WITHIN_M);
-      return nearest ? [{ old, entry: nearest.found }] : [];
-    });
-    const score = sumBy(landings, ({ old, entry }) =>
-      entry.isNamed && old.name === entry.name ? 2 : 1,
-    );
-    return { shift, score, fitsMost: landings.length > Math.max(1, olds.length / 2) };
+    const landings = landingsOf(olds, near, shift);
+    return {
+      shift,
+      score: scoreOf(landings),
+      fitsMost: landings.length > Math.max(1, olds.length / 2),
+    };
   }
   const candidates = [tried(usual), ...others.map(tried).filter(({ fitsMost }) => fitsMost)];
   return maxBy(candidates, ({ score }) => score).shift;
