@@ -137,6 +137,14 @@ test.each(
     ['headings', 'code,name\nمبنى الكهرباء\n12,المخزن\nمبنى الإدارة\n12,الخزينة\nالإجمالي,2'],
     ['two tables', 'مبنى الكهرباء\ncode,name\n12,المخزن\n\nمبنى الإدارة\nالاسم,الرمز\nالخزينة,12'],
     [
+      'tables side by side',
+      'مبنى الكهرباء,,,مبنى الإدارة\ncode,name,,code,name\n12,المخزن,,12,الخزينة',
+    ],
+    [
+      'a header that comes back',
+      'code,name\n007,\nname,code\nمبنى الإدارة\nالخزينة,12\nمبنى الكهرباء\ncode,name\n12,المخزن',
+    ],
+    [
       'sheets',
       writeExcelFile([
         {
@@ -165,6 +173,36 @@ test.each(
 test("a heading does not overrule a code, or give another building's room a name", async () => {
   const list = 'code,name\nالإدارة\n007,مكتب العميد\nB-204,معمل الدوائر\nمبنى الملحق\n2.10,الأرشيف';
   expect((await named(list)).names).toEqual(RIGHT.names);
+});
+
+test.each(['مبنى الكهرباء.csv', 'building_b.csv'])(
+  'the file name %s names the building',
+  async (name) => {
+    expect(await named('code,name\n12,المخزن', { name })).toEqual({
+      names: { 'B/12': 'المخزن' },
+      lines: [],
+    });
+  },
+);
+
+test("the sheet of a building that the map lacks names no other's room", async () => {
+  const sheet = (name, row) => ({ sheet: name, data: [['code', 'name'], row] });
+  const sheets = [sheet('B', ['12', 'المخزن']), sheet('مبنى مدني', ['007', 'الخرسانة'])];
+  expect(await named(writeExcelFile(sheets).toBuffer(), XLSX)).toEqual({
+    names: { 'B/12': 'المخزن' },
+    lines: [expect.stringMatching(/no room in مبنى مدني has the code 007/)],
+  });
+});
+
+test.each([
+  'code,name\n007,المخزن - Store',
+  'code,name\n007,"Store\nالمخزن"',
+  'code,name_ar,name_en\n007,Store,المخزن',
+  'الرمز,البيان,English\n007,المخزن,Store',
+  'الرمز,الاسم,اسم القاعة,English\n007,د. سلمى,المخزن,Store',
+  'Salle;Désignation\n007;المخزن / Store',
+])('both names are read from %j', async (list) => {
+  expect((await joined(list)).place('A/007')).toMatchObject({ nameAr: 'المخزن', nameEn: 'Store' });
 });
 
 describe('a list that is mostly empty or far too large', () => {

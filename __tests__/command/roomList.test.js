@@ -70,6 +70,7 @@ test.each(
     ['Arabic titles', csv([ARABIC_HEADER, ...ROWS])],
     ['everyday English titles', csv([ENGLISH_HEADER, ...ROWS])],
     ['stray spaces and marks', csv(mapCells((cell) => ` \u200F${cell}\u00A0\u200B`))],
+    ['the word for a room before codes', csv(mapColumn(0, (code) => `قاعة رقم ${code}`))],
     ['lower-case codes', csv(mapColumn(0, (code) => code.toLowerCase()))],
     ['Eastern digits', csv(mapColumn(0, eastern))],
     ['buildings by name', csv(mapColumn(1, (code) => ({ A: 'الادارة', B: 'مبنى ب' })[code]))],
@@ -117,6 +118,9 @@ test.each([
   ],
   ['code,name_ar\n007,قاعة\n7,مكتب', /^error: .*row 3 .*another Arabic name than .*row 2/],
   ['code,name_ar\n007,قاعة, كبرى', /^error: .*row 2 .*It has more cells than the header/],
+  ['code,name_ar\n007,Ù‚Ø§Ø¹Ø©', /^error: .*row 2 .*wrong code page/],
+  ['code,name_ar\n007,ظ‚ط§ط¹ط©', /^error: .*row 2 .*wrong code page/],
+  ['code,name_ar\n1.00E+03,قاعة', /^error: .*row 2 .*power of ten/],
   ['code,name_ar\n007,???? 1', /^error: .*row 2 .*saved as question marks/],
   [
     '\ncode,name_ar\n\nZ-9,قاعة',
@@ -125,17 +129,20 @@ test.each([
   ['code,name_ar\n1020,قاعة', /^warning: .*no room has the code 1020/],
   ['code,name_ar\n,قاعة', /^warning: .*row 2 .*Unmatched row: it has no code/],
   ['code,building,name_ar\n007,B,قاعة', /^warning: .*row 2 .*no room in B has the code 007/],
-  ['code,building,name_ar\n007,Annex,قاعة', /^warning: .*row 2: The map has no building "Annex"/],
+  ['code,building,name_ar\nB-204,Annex,قاعة', /^warning: .*row 2: The map has no building "Annex"/],
   ['code,category\n007,garage', /^warning: .*row 2: "garage" is no category/],
   ['code,name_ar,nmae_en\n007,قاعة,Hall', /^warning: .*Columns not read: nmae_en/],
 ])('%j is reported with its row and cause', async (content, pattern) => {
   expect((await joined(content)).lines).toEqual([expect.stringMatching(pattern)]);
 });
 
-test('a row of an unmapped building does not name a room of another', async () => {
-  const { place } = await joined('code,building,name_ar\nA-101,A,مكتب\n007,Annex,قاعة');
-  expect(place('A/007').generatedLabel).toBe(true);
-});
+test.each(['A-101,A,مكتب\n', ''])(
+  'a row of an unmapped building does not name a room of another, after %j',
+  async (rows) => {
+    const { place } = await joined(`code,building,name_ar\n${rows}007,Annex,قاعة`);
+    expect(place('A/007').generatedLabel).toBe(true);
+  },
+);
 
 test('a code that Excel turned into a date is an error', async () => {
   const date = { value: new Date(Date.UTC(2027, 1, 10)), type: Date, format: 'd-mmm' };

@@ -4,9 +4,12 @@ import { blockMap, workspace } from './helpers.js';
 import { joined } from './listedCampus.js';
 
 test.each([
-  [0, '0|٠|G|GF|Ground|ground floor|الأرضي|ارضى|الدور الأرضي|الطابق الارضي'],
+  [0, '0|٠|G|GF|RDC|Ground|ground floor|الأرضي|ارضى|الدور الأرضي|الطابق الارضي'],
   [1, '1|01|1.0|1st|First floor|L1|1F|الأول|اول|الدور الأول علوي'],
-  [2, '2|٢|۲|2nd floor|Floor 2|Level two|الثاني|التاني|الطابق الثانى|الدور رقم ٢'],
+  [
+    2,
+    '2|٢|۲|2nd floor|Floor 2|Level two|الثاني|التاني|ط2|2ème étage|الثاني فوق الأرضي|الطابق الثانى|الدور رقم ٢',
+  ],
   [12, '12|twelfth|الثاني عشر'],
   [-1, '-1|−1|1-|(1)|B|B1|Basement|Lower ground|البدروم|القبو|الطابق السفلي|تحت الأرض'],
   [-2, '-2|Level -2|B2|second basement|بدروم ٢|الطابق السفلي الثاني'],
@@ -67,14 +70,43 @@ test('headings give the building and the floor', async () => {
   const rows = 'مبنى الإدارة\nالدور الأول\n11,أ\nالدور الثاني\n21,ب\nمبنى الملحق\n31,ج';
   const { undrawn, lines } = await listed(rows, 'code,name');
   expect(undrawn).toEqual({ 'a/11': 1, 'a/21': 2 });
-  expect(lines).toEqual([expect.stringMatching(/row 8 .*no room has the code 31/)]);
+  expect(lines).toEqual([expect.stringMatching(/row 8 .*no room in مبنى الملحق has the code 31/)]);
 });
 
-test('a building that is written once for its group holds for the rooms that need it', async () => {
+test('a building that is written once holds for its group, whatever rooms others have', async () => {
   const { rooms, undrawn, lines } = await listed('1,A,2,أ\n2,,,ب\n3,,3,ج\n7,,1,د');
-  expect(undrawn).toEqual({ 'a/1': 2, 'a/2': 2, 'a/3': 3 });
-  expect(rooms[0]).toMatchObject({ id: 'b/7', nameAr: 'د' });
-  expect(lines).toEqual(Array(2).fill(expect.stringMatching(/taken from the row above: A/)));
+  expect(undrawn).toEqual({ 'a/1': 2, 'a/2': 2, 'a/3': 3, 'a/7': 1 });
+  expect(rooms[0]).toMatchObject({ id: 'b/7', generatedLabel: true });
+  expect(lines).toEqual(Array(3).fill(expect.stringMatching(/taken from the row above: A/)));
+});
+
+test('a floor that is written once holds for its group', async () => {
+  const { undrawn, lines } = await listed('11,A,1,أ\n12,A,,ب\n21,A,2,ج\n22,A,,د');
+  expect(undrawn).toEqual({ 'a/11': 1, 'a/12': 1, 'a/21': 2, 'a/22': 2 });
+  expect(lines).toEqual(Array(2).fill(expect.stringMatching(/floor is blank, and is taken/)));
+});
+
+test.each([
+  'بيان بقاعات مبنى الإدارة بالدور الثاني',
+  'مبنى الإدارة - الدور الثاني',
+  'أولاً: الإدارة (الطابق الثاني)',
+  'المبنى:,الإدارة\nالدور:,2',
+  'Rooms of Building A: 2nd floor',
+])('the title %j gives the building and the floor', async (title) => {
+  expect(await listed('7,قاعة', `${title}\ncode,name`)).toMatchObject({
+    undrawn: { 'a/7': 2 },
+    lines: [],
+  });
+});
+
+test('the ordinal or letter that numbers a heading is no floor or building', async () => {
+  const { undrawn } = await listed('ثانياً: مبنى الإدارة\n8,أ\nب - مبنى الإدارة\n9,ب', 'code,name');
+  expect(undrawn).toEqual({ 'a/8': null, 'a/9': null });
+});
+
+test('rooms whose code is "بدون" are each a place', async () => {
+  const { undrawn, lines } = await listed('بدون,A,0,Cafe\nبدون,A,0,Clinic');
+  expect([undrawn, lines]).toEqual([{ 'a/cafe': 0, 'a/clinic': 0 }, []]);
 });
 
 test.each([

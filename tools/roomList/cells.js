@@ -1,7 +1,8 @@
 import { tidyText } from '../text.js';
 
 // A lookup that found nothing is a blank. Excel shows a formula's blank as 0.
-const EMPTY_MARK = /^(|[-—–_]+|n\/a|#n\/a|#غ\/م|null|لا يوجد)$/i;
+const EMPTY_MARK =
+  /^(|[?؟]|[-—–_.]+|n\/a|#n\/a|#غ\/م|<?null>?|none|tbd|لا يوجد|بدون( رقم| اسم)?)$/i;
 const FORMULA_ERROR = /^(#[\p{L}\d/_ ]+[!?؟]|#{3,}|Err:\d{3})$/u;
 const DITTO = /^(["“”„〃]{1,2}|''|,,|،،|\/\/|ditto|same as above|نفسه|كسابقه|كما سبق)$/i;
 

@@ -4,12 +4,17 @@ import { NUMBER_WORDS } from '../../src/services/search/glossary/numbers.js';
 const wordsIn = (text) =>
   (normalise(text).match(/\p{L}+|\d+/gu) ?? []).map((word) => word.replace(/^ال/, ''));
 
-const FLOOR_WORDS = wordsIn('floor level storey story دور طابق مستوى');
-const FILLERS = [...FLOOR_WORDS, ...wordsIn('f fl l lvl the no st nd rd th رقم علوي')];
-const GROUND = wordsIn('ground g gf gr أرضي أرض صفر zero');
+const FLOOR_WORDS = wordsIn('floor level storey story دور طابق مستوى étage niveau');
+const FILLERS = [
+  ...FLOOR_WORDS,
+  ...wordsIn('f fl l lvl the no st nd rd th رقم علوي ط د er ère ème e'),
+];
+const GROUND = wordsIn('ground g gf gr أرضي أرض صفر zero rdc');
 const BASEMENT = wordsIn(
   'basement b lg lower cellar underground تحت بدروم بدرون قبو سرداب سفلي تسوية',
 );
+// "الأول بعد الأرضي" is the first floor, said so that nobody counts from the ground floor.
+const ABOVE_GROUND = /(بعد|فوق) (ال)?ارضي?$/;
 const TEEN = 'عشر';
 
 const NUMBER_BY_WORD = new Map(
@@ -30,7 +35,9 @@ function numberIn([word, ...rest]) {
 
 /** The floor that a cell names, in digits or in Arabic or English words; undefined if it names none. */
 export function readFloor(text) {
-  const plain = normalise(text).replace(/(?<=\d)[.,٫]0+$/, '');
+  const plain = normalise(text)
+    .replace(/(?<=\d)[.,٫]0+$/, '')
+    .replace(ABOVE_GROUND, '');
   const words = wordsIn(plain).filter((word) => !FILLERS.includes(word));
   const counted = words.filter((word) => !GROUND.includes(word) && !BASEMENT.includes(word));
   const number = numberIn(counted);

@@ -40,7 +40,7 @@ function twoRows(upperCells, lowerCells) {
 
 const kindsIn = (titles) => new Set(titles.map(({ column }) => column).filter(Boolean));
 
-function isHeader(titles) {
+export function isHeader(titles) {
   const kinds = kindsIn(titles);
   const hasAny = (columns) => columns.some((column) => kinds.has(column));
   return hasAny(CODE_COLUMNS) ? kinds.size > 1 : hasAny(NAME_COLUMNS) && kinds.has('building');
@@ -96,7 +96,7 @@ export function settleColumns(titles, body) {
     .map((titled, index) => ({ ...titled, index }))
     .filter(({ column }) => column)
     .sort((a, b) => b.rank - a.rank || b.index - a.index);
-  const { number, room, ...columns } = Object.fromEntries(
+  const { number, room, description, ...columns } = Object.fromEntries(
     surestLast.map(({ column, index }) => [column, index]),
   );
   const valuesAt = (index) =>
@@ -112,6 +112,7 @@ export function settleColumns(titles, body) {
     if (!isNamed) columns.name = room;
     else columns.code ??= room;
   }
+  if (description !== undefined && !('nameAr' in columns)) columns.name ??= description;
   if (number === undefined || columns.code === number) return { columns };
   const doubtful = 'code' in columns ? undefined : titles[number].title;
   return { columns: { serial: number, ...columns }, doubtful };

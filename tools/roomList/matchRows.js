@@ -1,17 +1,15 @@
-import { memoize, uniqBy } from 'es-toolkit';
-import { getOrAdd, groupBy, mapById } from '../collections.js';
+import { uniqBy } from 'es-toolkit';
+import { getOrAdd, mapById } from '../collections.js';
 import { describer } from '../describe.js';
 import { error, warning } from '../findings.js';
-import { placeFinder } from '../placeFinder.js';
-import { BUILDING_WORD } from './buildingFinder.js';
+import { roomFinder } from './roomFinder.js';
 import { rowSubject } from './row.js';
-import { wordKey } from './vocabulary.js';
 import { rowLocator } from './whereabouts.js';
 
 const unknownBuilding = ({ id, building }) =>
   warning(
     { id, cause: 'unknownBuilding' },
-    `The map has no building "${building}", so its rows are joined by code alone`,
+    `The map has no building "${building}"`,
     "Use the building's ref or name from the map, or add this name to it as name:ar or alt_name.",
   );
 
@@ -26,11 +24,11 @@ function ambiguous(row, places, describe) {
   );
 }
 
-const takenFromAbove = (row) =>
+const takenFromAbove = (row, column) =>
   warning(
-    rowSubject(row, 'buildingFromAbove'),
-    `Its building is blank, and is taken from the row above: ${row.building}`,
-    'Write the building in every row, or merge its cells in a workbook.',
+    rowSubject(row, `${column}FromAbove`),
+    `Its ${column} is blank, and is taken from the row above: ${row[column]}`,
+    `Write the ${column} in every row, or merge its cells in a workbook.`,
   );
 
 const onAnotherFloor = (row, place, describe) =>
@@ -40,31 +38,24 @@ const onAnotherFloor = (row, place, describe) =>
     "Correct the row's floor or the room's level. The ground floor is 0.",
   );
 
-const isIn = (buildings) => (place) => buildings.some(({ id }) => id === place.buildingId);
+/** Whether the map has the plan on which a row's room would be. */
+const isOnPlan = ({ likely, levelIn }) =>
+  likely?.floors.some((level) => [undefined, level].includes(levelIn(likely)));
 
-/** Returns a function that gives the drawn rooms which a row may mean, whatever their floor. */
-function roomFinder(places, located) {
-  // A building is named in the map, and its ref may be a room's code too.
-  const rooms = places.filter(({ type }) => type !== 'building');
-  const withCode = placeFinder(rooms);
-  const byName = memoize((field) => groupBy(rooms, (room) => wordKey(room[field] ?? '')));
-  const namedIds = new Set(located.flatMap(({ buildings }) => buildings.map(({ id }) => id)));
-  return ({ row, buildings, byCode }) => {
-    const isInNamed = isIn(buildings);
-    if (!row.code) {
-      const field = row.nameAr ? 'nameAr' : 'nameEn';
-      return (byName(field).get(wordKey(row[field])) ?? []).filter(isInNamed);
-    }
-    if (buildings.length === 0) {
-      // A name that the map lacks cannot mean a building that the list calls something else.
-      const isElsewhere = row.building || BUILDING_WORD.test(row.headings?.part ?? '');
-      return withCode(row.code, ({ buildingId }) => !isElsewhere || !namedIds.has(buildingId));
-    }
-    const inNamed = withCode(row.code, isInNamed);
-    // A heading may be a department with rooms elsewhere, where a code such as B-204 says more.
-    const codeSaysMore = inNamed.length === 0 && !row.building && byCode.length > 0;
-    return codeSaysMore ? withCode(row.code, isIn(byCode)) : inNamed;
-  };
+/** A blank may also mean that the code says enough, so the rows above are asked where it does not. */
+function filledFromAbove(listing, locate, roomsFor) {
+  const { group, floorAbove } = listing.row;
+  if (!group && !floorAbove) return listing;
+  const row = { ...listing.row, ...(group ?? { floor: floorAbove }) };
+  const filled = { row, ...locate(row), fromAbove: group ? 'building' : 'floor' };
+  const [room, another] = roomsFor(listing);
+  if (!room || another) return filled;
+  // Another building's room 101 is no match for a 101 of the group's that is not drawn yet.
+  const isSure =
+    !group ||
+    isOnPlan(filled) ||
+    [...listing.byCode, ...filled.buildings].some(({ id }) => id === room.buildingId);
+  return isSure ? listing : filled;
 }
 
 /**
@@ -77,16 +68,11 @@ export function matchRows(rows, campus) {
   const buildingById = mapById(campus.buildings);
   const locate = rowLocator(campus.buildings);
   const asWritten = rows.map((row) => ({ row, ...locate(row) }));
-  const roomsFor = roomFinder(campus.places, asWritten);
-  const findings = [];
-  // A blank may also mean that the code says enough, so the group is asked only where it does not.
-  const located = asWritten.map((listing) => {
-    const { group } = listing.row;
-    if (!group || roomsFor(listing).length === 1) return listing;
-    const row = { ...listing.row, ...group };
-    findings.push(takenFromAbove(row));
-    return { row, ...locate(row) };
-  });
+  const roomsFor = roomFinder(campus, asWritten);
+  const located = asWritten.map((listing) => filledFromAbove(listing, locate, roomsFor));
+  const findings = located
+    .filter(({ fromAbove }) => fromAbove)
+    .map(({ row, fromAbove }) => takenFromAbove(row, fromAbove));
 
   const fits = located.map((listing) => {
     const rooms = roomsFor(listing);

@@ -85,7 +85,7 @@ export async function readRoomLists(lists, encodingName) {
     const sheets = isWorkbook
       ? await readSheets(file)
       : [readSeparatedText(file, encoding, mayBeOther)];
-    const read = sheets.map(readTable);
+    const read = sheets.map((sheet) => readTable({ ...sheet, fileName: path.parse(file).name }));
     if (!mayBeOther && !read.some(({ rows }) => rows)) {
       throw fileError(file, `${NO_HEADER}. ${HEADER_ADVICE}`);
     }

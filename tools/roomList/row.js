@@ -6,6 +6,12 @@ import { kindCalled } from './vocabulary.js';
 
 const ALIAS_SEPARATOR = /[|;؛،,\n]/;
 const LOST_LETTERS = /^\?\?/;
+// Arabic in UTF-8, as a Western or an Arabic code page shows it.
+const GARBLED_LETTERS = /^([ØÙطظ][^\p{Script=Arabic}\p{ASCII}]){2}/u;
+const BETWEEN_LANGUAGES = /\s[-–/|]\s|\n/;
+// A word, and not an abbreviation such as the CAD of an Arabic name.
+const ENGLISH = /^\P{Script=Arabic}*[a-z]{2}\P{Script=Arabic}*$/u;
+const SCIENTIFIC = /^\d\.\d+E\+\d+$/;
 const DATE =
   /^(\d{4}-\d\d-\d\d|\d\d?\/\d\d?\/\d{4}|\d\d?-(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))$/i;
 // A formula that copies a blank cell shows 0, which is a floor or a code but is no word.
@@ -20,21 +26,34 @@ export function valuesOf(cells, columns, above) {
     const text = clean(cell);
     if (isDitto(text)) return above[column] ?? '';
     if (isFormulaError(text) || (text === '0' && WORD_COLUMNS.includes(column))) return '';
-    return column === 'aliases' && text ? cell : text;
+    return ['aliases', 'name'].includes(column) && text ? cell : text;
   };
   return Object.fromEntries(
     Object.entries(columns).map(([column, index]) => [column, valueOf(column, cells[index])]),
   );
 }
 
+/** The Arabic and the English name, told by their script where one cell or the wrong one has them. */
+function namesIn({ nameAr = '', nameEn = '', name = '' }) {
+  const halves = name.split(BETWEEN_LANGUAGES).map(clean);
+  const isBilingual =
+    halves.length === 2 && halves.some(hasArabic) && halves.some((half) => ENGLISH.test(half));
+  const names = isBilingual ? halves : [clean(name)];
+  const [arabic, english] =
+    hasArabic(nameEn) && ENGLISH.test(nameAr) ? [nameEn, nameAr] : [nameAr, nameEn];
+  return {
+    nameAr: arabic || (names.find(hasArabic) ?? ''),
+    nameEn: english || (names.find((each) => !hasArabic(each)) ?? ''),
+  };
+}
+
 export function readRow(values) {
-  const { code = '', building = '', floor = '', name = '', aliases = '', category = '' } = values;
+  const { code = '', building = '', floor = '', aliases = '', category = '' } = values;
   return {
     code,
     building,
     floor,
-    nameAr: values.nameAr || (hasArabic(name) ? name : ''),
-    nameEn: values.nameEn || (hasArabic(name) ? '' : name),
+    ...namesIn(values),
     aliases: aliases
       .split(aliases.includes('|') ? '|' : ALIAS_SEPARATOR)
       .map(clean)
@@ -59,10 +78,10 @@ export function faultsIn(row, values, cells, { columns, width }) {
         'It has more cells than the header',
         'Put quotation marks around a name that holds the separator, or title the column.',
       ),
-    DATE.test(row.code) &&
+    (DATE.test(row.code) || SCIENTIFIC.test(row.code)) &&
       error(
         rowSubject(row),
-        'Excel turned its code into a date',
+        `Excel turned its code into a ${DATE.test(row.code) ? 'date' : 'power of ten'}`,
         'Format the column as Text and retype it.',
       ),
     [values.nameAr, values.name].some((name) => LOST_LETTERS.test(name ?? '')) &&
@@ -70,6 +89,12 @@ export function faultsIn(row, values, cells, { columns, width }) {
         rowSubject(row),
         'Its Arabic letters were saved as question marks',
         'Save the original list again as .xlsx or "CSV UTF-8".',
+      ),
+    [values.nameAr, values.name].some((name) => GARBLED_LETTERS.test(name ?? '')) &&
+      error(
+        rowSubject(row),
+        'Its Arabic letters were read in the wrong code page',
+        'If the file is UTF-8, name no encoding. Otherwise save the original list again as .xlsx.',
       ),
     broken.length > 0 &&
       warning(

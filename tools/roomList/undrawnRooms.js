@@ -7,8 +7,9 @@ import { asWritten } from '../placeFinder.js';
 import { rowSubject } from './row.js';
 import { wordKey } from './vocabulary.js';
 
-function unmatched({ row, likely }) {
-  const within = row.building ? ` in ${row.building}` : '';
+function unmatched({ row, likely, unmapped }) {
+  const building = row.building || unmapped;
+  const within = building ? ` in ${building}` : '';
   return warning(
     rowSubject(row, likely ? 'rowInCutOffBuilding' : 'unmatchedRow'),
     `Unmatched row: ${row.code ? `no room${within} has the code ${row.code}` : 'it has no code'}`,
