@@ -12,11 +12,13 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-const locale = (language) => ({
-  language,
-  direction: directionOf(language),
-  t: i18n.getFixedT(language),
-});
+function locale(language) {
+  const translate = i18n.getFixedT(language);
+  // Each row of results asks for the same few strings, and i18next works every one out afresh.
+  const plain = {};
+  const t = (key, values) => (values ? translate(key, values) : (plain[key] ??= translate(key)));
+  return { language, direction: directionOf(language), t };
+}
 
 /** Each interface language with its direction and its `t(key, values)`. */
 export const locales = { ar: locale('ar'), en: locale('en') };

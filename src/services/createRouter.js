@@ -26,6 +26,9 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
 
   const surroundings = createSurroundings(campus, graph, areas);
 
+  const pathTo = (start, place, stepFree, avoid) =>
+    cheapestPath(start, doorsOf(place).map(graph.indexOf), stepFree, closedEdges(graph, avoid));
+
   /**
    * The cheapest route to a place, or null where there is none. An unknown id throws.
    * @param {string} startNodeId
@@ -41,12 +44,7 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
     const start = graph.indexOf(startNodeId);
     const place = placeById.get(destPlaceId);
     if (!place) throw new Error(`Unknown place: ${destPlaceId}`);
-    const path = cheapestPath(
-      start,
-      doorsOf(place).map(graph.indexOf),
-      stepFree,
-      closedEdges(graph, avoid),
-    );
+    const path = pathTo(start, place, stepFree, avoid);
     if (!path) return null;
 
     const walk = traceWalk(surroundings, start, path.links);
@@ -95,5 +93,12 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
     };
   }
 
-  return { route, costsFrom };
+  /** The `totalM` of the route from a node to a place, with no directions made; null if there is none. */
+  function metresOfRoute(nodeId, place, stepFree = false) {
+    const start = graph.indexOf(nodeId);
+    const path = pathTo(start, place, stepFree);
+    return path && traceWalk(surroundings, start, path.links).pop().atM;
+  }
+
+  return { route, costsFrom, metresOfRoute };
 }

@@ -20,6 +20,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  lastLine: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   match: { backgroundColor: colors.highlight },
   note: {
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import glyphs from '../../../build/icons/glyphs.json';
 import { useLocale } from '../../hooks/useLocale.js';
 import { colors } from '../../theme/colors.js';
@@ -10,7 +11,7 @@ import { fonts } from '../../theme/typography.js';
 const Ionicons = createIconSet(glyphs, fonts.icons, fontFiles[fonts.icons]);
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 
-export default function Icon({ name, size = 22, color = 'primary' }) {
+function Icon({ name, size = 22, color = 'primary' }) {
   const { direction } = useLocale();
   return (
     <Ionicons
@@ -29,3 +30,5 @@ Icon.propTypes = {
   size: PropTypes.number,
   color: PropTypes.oneOf(Object.keys(colors)),
 };
+
+export default memo(Icon);

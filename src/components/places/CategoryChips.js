@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { CATEGORIES, PLACE_CATEGORIES } from '../../services/campus/placeKinds.js';
@@ -7,7 +8,7 @@ import AppText from '../common/AppText.js';
 import Touchable from '../common/Touchable.js';
 
 /** The chips wrap rather than scroll, so all four are always in sight. */
-export default function CategoryChips({ value, onChange }) {
+function CategoryChips({ value, onChange }) {
   const { language, t } = useLocale();
   return (
     <View role="group" aria-label={t('search.filters')} style={styles.chips}>
@@ -36,3 +37,5 @@ CategoryChips.propTypes = {
   value: PropTypes.oneOf(CATEGORIES),
   onChange: PropTypes.func.isRequired,
 };
+
+export default memo(CategoryChips);

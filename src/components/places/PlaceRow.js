@@ -1,50 +1,74 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { usePlaceText } from '../../hooks/usePlaceText.js';
 import { formatDistance } from '../../i18n/quantities.js';
 import { codeRanges, nameRanges } from '../../services/search/highlight.js';
 import { styles } from '../../styles/PlaceRow.styles.js';
 import { styles as layout } from '../../styles/layout.styles.js';
-import AppText from '../common/AppText.js';
+import { textProps, withWholeCodes } from '../common/AppText.js';
+import { PlainText, PlainView, Span } from '../common/plain';
 import Touchable from '../common/Touchable.js';
 import { placeShape } from '../shapes.js';
-import MatchedText from './MatchedText.js';
 import PlaceIcon from './PlaceIcon.js';
 
+const LOOKS = {
+  name: { variant: 'strong' },
+  code: { variant: 'label', color: 'primary' },
+  secondLine: { variant: 'small', color: 'textSoft' },
+  where: { variant: 'caption', color: 'textMuted', style: layout.fill },
+  distance: { variant: 'caption', color: 'textSoft' },
+};
+
+/** Marks what a query matched. Only the ground changes: another font would break the joining. */
+function withMarks(text, ranges) {
+  const parts = [];
+  let written = 0;
+  for (const [start, end] of ranges) {
+    parts.push(
+      text.slice(written, start),
+      <Span key={parts.length} testID="match" style={styles.match}>
+        {text.slice(start, end)}
+      </Span>,
+    );
+    written = end;
+  }
+  return written === 0 ? text : [...parts, text.slice(written)];
+}
+
+// Every keystroke redraws a screenful of these, so a row is made of as few components as it can be.
 function PlaceRow({ place, match, metres, showsBothNames = false, onPress }) {
-  const { language } = useLocale();
+  const { language, direction } = useLocale();
   const { name, otherName, code, category, where } = usePlaceText(place);
   // English always shows the Arabic label. Arabic shows the English one to those who type it.
   const secondLine =
     language === 'en' ? otherName || (where && category) : showsBothNames && otherName;
-  const distance = metres >= 1 && formatDistance(metres, language);
-  const marked = (text, rangesOf) => ({ text, ranges: match && rangesOf(text, match) });
+  const look = (ofPart) => textProps(direction, ofPart);
+  const marked = (text, rangesOf) => (match ? withMarks(text, rangesOf(text, match)) : text);
   return (
     <Touchable testID={`place-${place.id}`} style={styles.row} onPress={() => onPress(place)}>
-      <View role="img" aria-label={category}>
+      <PlainView role="img" aria-label={category}>
         <PlaceIcon place={place} />
-      </View>
-      <View style={layout.fill}>
-        <View style={styles.titleLine}>
-          <MatchedText variant="strong" {...marked(name, nameRanges)} testID="place-name" />
-          {!!code && <MatchedText variant="label" color="primary" {...marked(code, codeRanges)} />}
-        </View>
+      </PlainView>
+      <PlainView style={layout.fill}>
+        <PlainView style={styles.titleLine}>
+          <PlainText {...look(LOOKS.name)} testID="place-name">
+            {marked(name, nameRanges)}
+          </PlainText>
+          {!!code && <PlainText {...look(LOOKS.code)}>{marked(code, codeRanges)}</PlainText>}
+        </PlainView>
         {!!secondLine && (
-          <MatchedText variant="small" color="textSoft" {...marked(secondLine, nameRanges)} />
+          <PlainText {...look(LOOKS.secondLine)}>{marked(secondLine, nameRanges)}</PlainText>
         )}
-        <View style={styles.titleLine}>
-          <AppText variant="caption" color="textMuted">
-            {where || category}
-          </AppText>
-          {distance && (
-            <AppText variant="caption" color="textSoft" testID="distance">
-              {distance}
-            </AppText>
+        <PlainView style={styles.lastLine}>
+          <PlainText {...look(LOOKS.where)}>{withWholeCodes(where || category)}</PlainText>
+          {metres >= 1 && (
+            <PlainText {...look(LOOKS.distance)} testID="distance">
+              {formatDistance(metres, language)}
+            </PlainText>
           )}
-        </View>
-      </View>
+        </PlainView>
+      </PlainView>
     </Touchable>
   );
 }

@@ -27,7 +27,8 @@ export default function SearchResults({ found, query, onPick, onShowAll }) {
     total === 0 ? noMatch : areGuesses ? t('search.closest') + t('separator') + count : count,
   );
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (list.current?.getAbsoluteLastScrollOffset() > 0)
+      list.current.scrollToTop({ animated: false });
   }, [results]);
 
   const showAll = { testID: 'show-all', title: t('search.showAll'), onPress: onShowAll };

@@ -1,4 +1,5 @@
 import { haversineM } from '../../utils/geo.js';
+import { remember } from '../search/remember.js';
 import { currentOrigin, isKnownOutside, metresBetween, snapFix } from './whereabouts.js';
 
 // Costs take a search of the whole graph, and results must not reshuffle as GPS wanders.
@@ -35,15 +36,11 @@ function fromInside(world, nodeId, buildingId, stepFree) {
 }
 
 function fromNode(world, nodeId, stepFree) {
-  const { costsFrom, route } = world.router();
-  const metres = new Map();
+  const { costsFrom, metresOfRoute } = world.router();
   return {
     costTo: costsFrom(nodeId, stepFree),
     // A cost also counts the wait for a lift, so the metres are those of the route itself.
-    metresTo({ id }) {
-      if (!metres.has(id)) metres.set(id, route(nodeId, id, stepFree)?.totalM);
-      return metres.get(id);
-    },
+    metresTo: remember(Infinity, (place) => metresOfRoute(nodeId, place, stepFree) ?? undefined),
   };
 }
 

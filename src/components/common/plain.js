@@ -1,0 +1,1 @@
+export { Text as PlainText, Text as Span, View as PlainView } from 'react-native';
