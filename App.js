@@ -1,6 +1,6 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import DirectionRoot from './src/components/common/DirectionRoot.js';
+import { GestureRoot } from './src/components/common/GestureRoot';
 import TapGuard from './src/components/common/TapGuard.js';
 import Toast from './src/components/common/Toast.js';
 import { useLaunch } from './src/hooks/useLaunch.js';
@@ -12,7 +12,7 @@ export default function App() {
   const isLaunched = useLaunch();
   if (!useLinks(isLaunched)) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <DirectionRoot style={layout.screen} testID="app">
           <TapGuard>
@@ -21,6 +21,6 @@ export default function App() {
           </TapGuard>
         </DirectionRoot>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -13,6 +13,7 @@ config.resolver.assetExts.push('wasm');
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+config.transformerPath = require.resolve('./plugins/parsedJson.cjs');
 // Metro's cache is shared by every checkout, and Expo caches the map page's absolute path in it.
 config.cacheVersion = __dirname;
 

@@ -23,6 +23,10 @@ test('a campus folder becomes all that the app loads, and a record beside the ma
   expect(space.readJson('built/overview.json')).toEqual(overview);
   expect(overview).toMatchObject({ nameAr: 'كلية العلوم', demo: true });
   expect(Object.values(overview).filter(Array.isArray)).toEqual([]);
+  expect(space.readJson('built/place-listing.json')).toEqual({
+    buildings,
+    places: places.map((place) => ({ ...place, outline: undefined })),
+  });
   for (const { planImage } of floors) {
     expect(space.read(`built/${planImage}`)).toMatch(/^.PNG/);
     expect(space.read('built/plans.js')).toContain(`"${planImage}": require("./${planImage}")`);

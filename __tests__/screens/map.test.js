@@ -91,6 +91,7 @@ describe('on a campus that is partly drawn', () => {
       const partly = { ...campus, buildings, places: [...campus.places, listed] };
       jest.doMock('../../src/data/campus.js', () => ({
         overview: partly,
+        loadListing: async () => partly,
         loadCampus: async () => partly,
       }));
     });

@@ -14,6 +14,7 @@ async function previewFromGate(code, changes) {
   const app = await launchWith({ stepFreeDefault: true }, () => {
     jest.doMock('../../src/data/campus.js', () => ({
       overview: changed,
+      loadListing: async () => changed,
       loadCampus: async () => changed,
     }));
   });

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { addLaunchHints } from './launchHints.js';
 
 /** Exports the web app to `folder`. Its addresses are relative, so it runs under any path. */
 export function exportWeb(folder, env) {
@@ -7,4 +8,5 @@ export function exportWeb(folder, env) {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', WEB_BASE_URL: '.', ...env },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  addLaunchHints(folder);
 }

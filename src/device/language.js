@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { deviceLanguageCode } from './languageCode';
 
 /** The interface language that suits the device: Arabic on an Arabic phone, else English. */
-export const deviceLanguage = () => (getLocales()[0]?.languageCode === 'ar' ? 'ar' : 'en');
+export const deviceLanguage = () => (deviceLanguageCode() === 'ar' ? 'ar' : 'en');

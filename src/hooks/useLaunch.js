@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { openNewestRelease } from '../device/site';
+import { listPlacesEarly } from '../store/campusStore.js';
 import { useSettings } from '../store/settingsStore.js';
 import { loadSettings } from '../store/startup.js';
 import { fontFiles } from '../theme/fontFiles.js';
@@ -15,7 +16,7 @@ export function useLaunch() {
   const isReady = hasSettings && (hasFonts || fontError !== null);
 
   useEffect(() => {
-    openNewestRelease().then(loadSettings);
+    openNewestRelease().then(() => Promise.all([loadSettings(), listPlacesEarly()]));
   }, []);
 
   useEffect(() => {

@@ -11,11 +11,11 @@ import { useLocale } from '../hooks/useLocale.js';
 import { appNameOf } from '../i18n/appName.js';
 import { MapScreen } from '../screens/MapScreen.js';
 import { OnboardingScreen } from '../screens/OnboardingScreen.js';
-import { SavedScreen } from '../screens/SavedScreen.js';
 import { SearchScreen } from '../screens/SearchScreen.js';
 import { SettingsScreen } from '../screens/SettingsScreen.js';
 import { useJourney } from '../store/journeyStore.js';
 import { useSettings } from '../store/settingsStore.js';
+import { SavedScreen } from './later.js';
 import { navigationRef } from './navigationRef.js';
 import ScreenFrame from './ScreenFrame.js';
 
@@ -60,7 +60,7 @@ export default function AppNavigator() {
             <Stack.Screen name="Map" component={MapScreen} />
             <Stack.Screen name="Search" getComponent={() => SearchScreen} />
             <Stack.Screen name="QrScan" component={QrScanScreen} />
-            <Stack.Screen name="Saved" getComponent={() => SavedScreen} />
+            <Stack.Screen name="Saved" component={SavedScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
           </>
         ) : (

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { LiveMap } from '../components/map/LiveMap.js';
 import WhenCampusLoaded from '../components/places/WhenCampusLoaded.js';
 import { useAfterPaint } from '../hooks/useAfterPaint.js';
+import { loadLaterParts, NavigationScreen, RoutePreviewScreen } from '../navigation/later.js';
 import { useJourney } from '../store/journeyStore.js';
 import { loadTheRest } from '../store/startup.js';
 import { styles } from '../styles/MapScreen.styles.js';
 import { styles as layout } from '../styles/layout.styles.js';
 import { MapHomeScreen } from './MapHomeScreen.js';
-import { NavigationScreen } from './NavigationScreen.js';
-import { RoutePreviewScreen } from './RoutePreviewScreen.js';
 
 function screenFor(navState) {
   if (navState === 'idle') return <MapHomeScreen />;
@@ -22,7 +21,10 @@ export function MapScreen() {
   // The search bar comes first. The campus follows it, and then its map.
   const isPainted = useAfterPaint();
   useEffect(() => {
-    if (isPainted) loadTheRest();
+    if (!isPainted) return;
+    loadTheRest();
+    // If this fails, the first part to be shown tries again.
+    loadLaterParts().catch(() => {});
   }, [isPainted]);
 
   return (

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import ScreenHeader from '../components/common/ScreenHeader.js';
 import CategoryChips from '../components/places/CategoryChips.js';
@@ -21,18 +21,20 @@ import {
   previewRoute,
   scanCode,
   startFromMyLocation,
+  whenLoaded,
 } from '../store/journeyStore.js';
 import { selectPlace } from '../store/mapViewStore.js';
 import { styles as layout } from '../styles/layout.styles.js';
 
 const NOTHING_FOUND = { results: [] };
 
+const show = ({ id }) => whenLoaded(() => selectPlace(useCampus.getState().placeById.get(id)));
 const routeTo = (place) => previewRoute(place.id);
 const startFrom = (place) => chooseStartPlace(place.id);
 
 // What picking a result does, and what picking a recent or favourite does.
 const PURPOSES = {
-  browse: { result: selectPlace, suggestion: routeTo },
+  browse: { result: show, suggestion: routeTo },
   destination: { result: routeTo, suggestion: routeTo },
   start: { result: startFrom, suggestion: startFrom },
 };
@@ -42,20 +44,21 @@ export function SearchScreen({ navigation, route }) {
   const forStart = purpose === 'start';
   const { language, t } = useLocale();
   const campus = useCampus((state) => state.campus);
+  const listing = useCampus((state) => state.listing);
   const locationProblem = useLocationProblem();
-  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
   const [category, setCategory] = useState();
   const isPainted = useAfterPaint();
-  const query = useDeferredValue(typed);
 
   useEffect(() => {
     if (campus && isPainted) prepareSearch();
   }, [campus, isPainted]);
 
   const isBlank = query.trim() === '' && !category;
+  // Rows never move under a finger: a position that comes later counts from the next keystroke.
   const found = useMemo(
-    () => (campus && !isBlank ? findPlaces(query, category) : NOTHING_FOUND),
-    [campus, isBlank, query, category],
+    () => (listing && !isBlank ? findPlaces(query, category) : NOTHING_FOUND),
+    [listing, isBlank, query, category],
   );
   const sign = forStart && campus ? findAnchor(campus, query) : null;
 
@@ -73,7 +76,6 @@ export function SearchScreen({ navigation, route }) {
 
   // With several results the key only puts the keyboard away, so that they can be read.
   const submit = () => {
-    if (query !== typed) return;
     if (sign) finishWith(scanCode, sign.code);
     else if (found.results.length === 1) pickResult(found.results[0].place);
   };
@@ -82,14 +84,14 @@ export function SearchScreen({ navigation, route }) {
     <KeyboardAvoidingView behavior="padding" style={layout.screen} testID="search-screen">
       <ScreenHeader onBack={navigation.goBack}>
         <SearchField
-          value={typed}
+          value={query}
           placeholder={t(forStart ? 'search.startPlaceholder' : 'search.placeholder')}
-          onChange={setTyped}
+          onChange={setQuery}
           onSubmit={submit}
         />
       </ScreenHeader>
       <CategoryChips value={category} onChange={setCategory} />
-      <WhenCampusLoaded>
+      <WhenCampusLoaded isEnough={found !== NOTHING_FOUND && !forStart}>
         {forStart && isBlank && (
           <>
             <ShortcutRow
@@ -107,7 +109,7 @@ export function SearchScreen({ navigation, route }) {
             />
           </>
         )}
-        {!forStart && isBlank && <NearestShortcuts onPick={setTyped} />}
+        {!forStart && isBlank && <NearestShortcuts onPick={setQuery} />}
         {sign && (
           <ShortcutRow
             testID="start-sign"

@@ -65,7 +65,8 @@ function dispatch(event) {
   if (after.notice) tell(after.notice);
 }
 
-function whenLoaded(action) {
+/** Does `action` now, or as soon as the campus has loaded. */
+export function whenLoaded(action) {
   if (loadedWorld()) return action();
   earlyActions.push(action);
   ensureCampus();

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+// Each is also the name of its file, which scripts/site/launchHints.js relies on.
 export const fonts = {
   regular: 'IBMPlexSansArabic_400Regular',
   bold: 'IBMPlexSansArabic_700Bold',

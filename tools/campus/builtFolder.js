@@ -1,14 +1,16 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { omit } from 'es-toolkit';
 import { fileError, holds, readJson, writeTogether } from '../files.js';
 import { isRecordName } from '../issued/recordFiles.js';
 import { APP_CAMPUS_DIR } from '../paths.js';
 
 const CAMPUS_FILE = 'campus.json';
+const LISTING_FILE = 'place-listing.json';
 const MANIFEST_FILE = 'import.json';
 const OVERVIEW_FILE = 'overview.json';
 export const REPORT_FILE = 'report.html';
-export const BUILT_JSON_FILES = [CAMPUS_FILE, MANIFEST_FILE, OVERVIEW_FILE];
+export const BUILT_JSON_FILES = [CAMPUS_FILE, LISTING_FILE, MANIFEST_FILE, OVERVIEW_FILE];
 
 const LISTS = ['buildings', 'floors', 'places', 'nodes', 'edges', 'qrAnchors'];
 // The app's first screen waits for the overview, so that holds nothing that grows with the campus.
@@ -58,13 +60,19 @@ function plansModule(images) {
   return `export const planImages = {\n${entries.join('')}};\n`;
 }
 
+/** All that the app needs to search and to write a result's row. */
+const listingOf = ({ buildings, places }) => ({
+  buildings,
+  places: places.map((place) => omit(place, ['outline'])),
+});
+
 /** The files of a built campus by their names in its folder. campus.json comes last. */
 export function builtFiles(campus, images) {
-  const overview = Object.entries(campus).filter(([field]) => !LOADED_LATER.includes(field));
   return new Map([
     ...images,
     ['plans.js', plansModule(images)],
-    [OVERVIEW_FILE, JSON.stringify(Object.fromEntries(overview))],
+    [OVERVIEW_FILE, JSON.stringify(omit(campus, LOADED_LATER))],
+    [LISTING_FILE, JSON.stringify(listingOf(campus))],
     [CAMPUS_FILE, JSON.stringify(campus)],
   ]);
 }

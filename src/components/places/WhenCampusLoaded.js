@@ -7,11 +7,11 @@ import { colors } from '../../theme/colors.js';
 import Button from '../common/Button.js';
 import Message from '../common/Message.js';
 
-/** Shows its children once the campus's places have loaded. */
-export default function WhenCampusLoaded({ children }) {
+/** Shows its children once the campus has loaded, or sooner if what they have `isEnough`. */
+export default function WhenCampusLoaded({ isEnough = false, children }) {
   const { t } = useLocale();
   const status = useCampus((state) => state.status);
-  if (status === 'ready') return children;
+  if (isEnough || status === 'ready') return children;
   if (status === 'failed') {
     return (
       <Message icon="warning" title={t('search.dataFailed')}>
@@ -28,4 +28,4 @@ export default function WhenCampusLoaded({ children }) {
   );
 }
 
-WhenCampusLoaded.propTypes = { children: PropTypes.node };
+WhenCampusLoaded.propTypes = { isEnough: PropTypes.bool, children: PropTypes.node };
