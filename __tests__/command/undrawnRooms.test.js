@@ -104,6 +104,11 @@ test('the ordinal or letter that numbers a heading is no floor or building', asy
   expect(undrawn).toEqual({ 'a/8': null, 'a/9': null });
 });
 
+test('a round of exams is no floor', async () => {
+  const { undrawn } = await listed('8,A,أ', 'قاعات امتحانات الدور الثاني\ncode,building,name');
+  expect(undrawn).toEqual({ 'a/8': null });
+});
+
 test('rooms whose code is "بدون" are each a place', async () => {
   const { undrawn, lines } = await listed('بدون,A,0,Cafe\nبدون,A,0,Clinic');
   expect([undrawn, lines]).toEqual([{ 'a/cafe': 0, 'a/clinic': 0 }, []]);

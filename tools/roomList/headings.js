@@ -8,11 +8,13 @@ const BEFORE_PLACE_WORD =
   /(?<!\p{L})ب?(?=(?:(?:ال)?(?:مبن[ىي]|دور|طابق)|building|bldg|block|floor|level)[\s.]+\S)/iu;
 // The letter or ordinal that numbers a heading is no building or floor.
 const NUMBERING = /^(\P{L}*\p{L}{0,2}\P{L}*|\p{L}+(اً|ًا|يا|لا|ثا|عا|سا))$/u;
+// دور is also a round of exams.
+const EXAM_ROUND = /(امتحان|اختبار)\S* (ال)?دور/;
 const TOTAL = /^(grand |sub-?)?totals?\b|^(ال)?([اإ]جمال[يى]|مجموع)(?!\p{L})/iu;
 
 /** The parts of a heading that may each name a building or a floor. */
 export function phrasesIn(text) {
-  const clauses = text.split(SEPARATOR);
+  const clauses = text.split(SEPARATOR).filter((clause) => !EXAM_ROUND.test(clause));
   const parts = [...clauses, ...clauses.flatMap((clause) => clause.split(BEFORE_PLACE_WORD))];
   return [text, ...parts.map(clean).filter((part) => !NUMBERING.test(part))];
 }
