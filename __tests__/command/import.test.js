@@ -109,12 +109,17 @@ test('markup in a name stays text in the campus, and never reaches a plan', () =
 test('files in a campus folder that are not read are listed', () => {
   const space = campusFolder({
     'mine/old.xls': 'x',
+    'mine/plans/0.geojson': 'x',
     'mine/notes.txt': 'Ask the porter.',
     'mine/~$rooms.xlsx': 'x',
   });
   const { status, stdout } = importMine(space);
   expect(status).toBe(0);
-  expect(stdout.match(/\S+(?=: Not read)/g)).toEqual(['mine/old.xls', 'mine/notes.txt']);
+  expect(stdout.match(/\S+(?=: Not read)/g)).toEqual([
+    'mine/old.xls',
+    'mine/plans/0.geojson',
+    'mine/notes.txt',
+  ]);
 });
 
 describe('a bad file', () => {

@@ -112,6 +112,7 @@ describe('an archive', () => {
 
   test.each([
     ['the campus folder', () => withManifest('mine/')],
+    ['a folder unpacked into another', () => withManifest('mine/v/v/')],
     ['a folder of .json files inside it', () => withManifest('mine/indoor/', 'json')],
     [
       'a zip from a Mac, beside a backup',

@@ -111,6 +111,51 @@ test('rooms that a Building column turns into buildings are reported, with lines
   expect(warnings).toEqual([]);
 });
 
+test('rooms with no level that lie on each other stop the import, and a room within a room does not', () => {
+  const withRoom = (bounds) => ({
+    'ground.geojson': toGeoJson([box([0, 0, 10, 10], { indoor: 'room', ref: '1' })]),
+    'first.geojson': toGeoJson([box(bounds, { indoor: 'room', ref: '2' })]),
+  });
+  expect(failureOf(withRoom([0, 0, 10, 9]))).toMatch(/have no level and lie on each other/);
+  expect(failureOf(withRoom([3, 3, 7, 7]))).toBeNull();
+});
+
+test.each([[{ Accessible: 'No' }], [{ Type: 'Stairs' }]])(
+  '%j on a corridor is reported, with lines that mend it',
+  (row) => {
+    const files = { 'a.geojson': layer({ indoor: 'corridor', level: 0, ...row }) };
+    const rules = offeredIn(readFiles(files).warnings[0].advice);
+    expect(readFiles(files, rules)).toMatchObject({
+      features: [{ tags: { wheelchair: 'no' } }],
+      warnings: [],
+    });
+  },
+);
+
+test("a GIS's empty cells are blank, and a hamza does not part a value from its rule", () => {
+  const row = { indoor: 'room', building: '<Null>', name: 'NULL', qr: 0, width: 0, fl: 'أرضي' };
+  expect(tagsOf({ 'a.geojson': layer(row) }, [{ values: { fl: { ارضي: { level: 0 } } } }])).toEqual(
+    [{ indoor: 'room', fl: 'أرضي', level: '0' }],
+  );
+});
+
+test('a room with no shape is reported', () => {
+  const rooms = layer({ indoor: 'room', ref: '1' }, { indoor: 'room', ref: '2' });
+  rooms.features[1].geometry = null;
+  expect(readFiles({ 'a.geojson': rooms }).warnings).toMatchObject([
+    { id: 'feature 2', name: '2' },
+  ]);
+});
+
+test('other kinds of JSON are named', () => {
+  expect(failureOf({ 'a.json': { features: [{ attributes: {}, geometry: {} }] } })).toMatch(
+    /Esri JSON/,
+  );
+  expect(failureOf({ 'a.geojson': '{"type":"Feature"}\n{"type":"Feature"}' })).toMatch(
+    /on each line/,
+  );
+});
+
 describe('a layer that gives nothing', () => {
   const spaces = layer(
     { OBJECTID: 1, Floor: 1, 'Room No': '101', الاسم: 'قاعة', USE: 'مدرج' },

@@ -57,7 +57,7 @@ function filesInFolder(folder) {
   const imdfFiles = imdfFilesAmong(names);
   return names.flatMap((name) => {
     const file = path.join(folder, name);
-    if (fs.statSync(file, { throwIfNoEntry: false })?.isDirectory()) return archiveIn(file);
+    if (fs.statSync(file, { throwIfNoEntry: false })?.isDirectory()) return filesInSubfolder(file);
     if (imdfFiles.length && name === IMDF_MANIFEST) return [];
     const isImdf = imdfFiles.includes(name) || (extensionOf(file) === '.zip' && isImdfZip(file));
     const kind = isImdf ? 'map' : kindOf(file);
@@ -72,6 +72,20 @@ const archiveIn = (folder) =>
     file: path.join(folder, name),
     kind: 'map',
   }));
+
+/** Other maps down there may be old copies, so they are listed and not read. */
+function filesInSubfolder(folder) {
+  const names = fs.readdirSync(folder).filter((name) => !isHidden(name));
+  const files = names.map((name) => path.join(folder, name));
+  // Unpacking a zip often puts its folder inside another of the same name.
+  const twin = files.find(
+    (file) => path.basename(file) === path.basename(folder) && isFolder(file),
+  );
+  const archive = archiveIn(twin ?? folder);
+  if (archive.length) return archive;
+  const advice = 'If it is part of the map, move it up into the campus folder.';
+  return files.filter((file) => kindOf(file) === 'map').map((file) => ({ file, advice }));
+}
 
 function namedFile(file) {
   if (path.basename(file) === IMDF_MANIFEST && archiveIn(path.dirname(file)).length) return [];

@@ -11,26 +11,34 @@ const KEYWORD_SYNONYMS = new Map([
   ['false', 'no'],
   ['نعم', 'yes'],
   ['لا', 'no'],
-  ['null', ''],
 ]);
 
 // A table with no boolean type holds these keys as 1 and 0, or as Y and N.
 const YES_OR_NO_KEY =
-  /^(area|bridge|building|conveying|covered|door|entrance|female|foot|indoor|locked|male|oneway|ramp|stairs|tunnel|unisex|(toilets:)?wheelchair)$/;
+  /^(area|bridge|building|conveying|construction|covered|disused|door|entrance|female|foot|indoor|locked|male|oneway|ramp|stairs|tunnel|unisex|(toilets:)?wheelchair)$/;
 const YES_OR_NO = new Map([
   ['1', 'yes'],
   ['y', 'yes'],
   ['0', 'no'],
   ['n', 'no'],
 ]);
+// How GIS tools write an empty cell. A shapefile writes an empty number as 0.
+const BLANK = /^<?null>?$/;
+const ZERO_IS_BLANK = /^(qr|width|incline)$/;
+// A shapefile cuts a column's name to ten letters.
+const CUT_KEYS = new Map([
+  ['kerb_heigh', 'kerb:height'],
+  ['constructi', 'construction'],
+]);
 // Any other value of `qr` is the code itself.
-const QR_SWITCH = /^(yes|no|true|false|null|نعم|لا)$/;
+const QR_SWITCH = /^(yes|no|true|false|نعم|لا)$/;
 
 function cleanValue(key, value) {
   if (Array.isArray(value)) return value.map((part) => cleanValue(key, part)).join(';');
   if (value == null || typeof value === 'object') return '';
   const text = tidyText(String(value));
   const keyword = text.toLowerCase();
+  if (BLANK.test(keyword) || (value === 0 && ZERO_IS_BLANK.test(key))) return '';
   const isSwitch = typeof value === 'boolean' || (key === 'qr' && QR_SWITCH.test(keyword));
   if (FREE_TEXT.test(key) && !isSwitch) return text;
   if (YES_OR_NO_KEY.test(key) && YES_OR_NO.has(keyword)) return YES_OR_NO.get(keyword);
@@ -43,7 +51,8 @@ export const columnKey = (text) => tidyText(text).toLowerCase();
 /** Turns `[key, value]` pairs, as editors and GIS tables write them, into plain OSM tags. */
 export function cleanTags(pairs) {
   const cleaned = pairs.map(([rawKey, value]) => {
-    const key = columnKey(rawKey).replace(COLON_KEY, '$1:');
+    const column = columnKey(rawKey);
+    const key = CUT_KEYS.get(column) ?? column.replace(COLON_KEY, '$1:');
     return [key, cleanValue(key, value)];
   });
   return Object.fromEntries(

@@ -13,6 +13,9 @@ export function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch (error) {
+    if (/after JSON/.test(error.message) && /}\s*\n\s*{/.test(text)) {
+      throw new InputError('it has a JSON object on each line. Export it as plain GeoJSON.');
+    }
     const position = Number(/position (\d+)/.exec(error.message)?.[1]);
     if (/end of JSON/.test(error.message) || position >= text.trimEnd().length) {
       throw new InputError('it is cut short: its JSON never closes. Save or copy it again.');
@@ -63,6 +66,9 @@ export function featuresIn(document) {
   if (!Array.isArray(features)) {
     throw new InputError('it is JSON but not GeoJSON: it has no list of "features".');
   }
+  if (features[0]?.attributes && !features[0].type) {
+    throw new InputError('it is Esri JSON. In Features To JSON, tick "Output to GeoJSON".');
+  }
   return features.flatMap((feature, i) =>
     isObject(feature)
       ? { ...feature, geometries: singleGeometries(feature.geometry, `feature ${i + 1}`) }
@@ -81,5 +87,8 @@ export function geoJsonShapes(features, document) {
   });
   const hasOsmId = (feature) => OSM_ID.test(idOf(feature)) || feature.properties?.osm_id > 0;
   const isFromOsm = /openstreetmap/i.test(document.copyright) || features.some(hasOsmId);
-  return { shapes, isFromOsm, crs: document.crs?.properties?.name };
+  const shapeless = features.flatMap(({ geometries, properties }, i) =>
+    geometries.length ? [] : { id: `feature ${i + 1}`, tags: tagsOf(properties) },
+  );
+  return { shapes, shapeless, isFromOsm, crs: document.crs?.properties?.name };
 }

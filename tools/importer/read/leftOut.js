@@ -22,6 +22,18 @@ export const incompleteWarnings = ({ file, incomplete = [] }) =>
       ),
     );
 
+export const shapelessWarnings = ({ file, shapeless = [] }) =>
+  shapeless
+    .map(({ id, tags }) => ({ id, tags: cleanTags(tags) }))
+    .filter(({ tags }) => tags.ref || tags.indoor || tags.building)
+    .map(({ id, tags }) =>
+      warning(
+        { id, name: tags.ref, where: file },
+        'It has no shape, so it is left out',
+        'Draw it, or delete its row.',
+      ),
+    );
+
 /** An area with a code or a level is most likely a room whose `indoor` cell was left blank. */
 export const untaggedWarnings = ({ file, shapes }) =>
   shapes

@@ -8,10 +8,21 @@ import { cleanTags } from './cleanTags.js';
 import { centreOf, checkCoordinates, checkSpread, isNear, positionsOf } from './coordinates.js';
 import { withoutCopies } from './copies.js';
 import { toFeature, toGeometry } from './features.js';
+import { unreadAccessWarnings } from './layers/access.js';
 import { roomsAsBuildingsWarnings, unreadLayerWarning } from './layers/advice.js';
-import { assertFloorColumnsRead, assertLevelsRead, floorInNameWarnings } from './layers/floors.js';
+import {
+  assertFloorColumnsRead,
+  assertLevelsRead,
+  assertNoHeap,
+  floorInNameWarnings,
+} from './layers/floors.js';
 import { applyRules, idleRuleWarnings } from './layers/rules.js';
-import { DOWNLOAD_ADVICE, incompleteWarnings, untaggedWarnings } from './leftOut.js';
+import {
+  DOWNLOAD_ADVICE,
+  incompleteWarnings,
+  shapelessWarnings,
+  untaggedWarnings,
+} from './leftOut.js';
 import { assertDrawable, assertFewShapes } from './limits.js';
 import { blaming, readLayers } from './mapFiles.js';
 
@@ -81,10 +92,13 @@ export function readMaps(files, { layers: rules = [] } = {}) {
         return toFeature(shape, plane);
       }),
     );
+  assertNoHeap(features);
   const warnings = [
     ...ruleWarnings,
     ...unread,
     ...read.flatMap(roomsAsBuildingsWarnings),
+    ...read.flatMap(unreadAccessWarnings),
+    ...read.flatMap(shapelessWarnings),
     ...floorInNameWarnings(read),
     ...layers.flatMap(incompleteWarnings),
     ...read.flatMap(untaggedWarnings),

@@ -5,7 +5,7 @@ import { cellText } from './rules.js';
 const MOST_COLUMNS = 20;
 const MOST_EXAMPLES = 3;
 const FLOOR_COLUMN =
-  /^((رقم|اسم) ?_?)?(floor|flr|level|lvl|lev|storey|story|[eé]tage|niveau|(ال)?(طابق|دور))[_ -]?(no\.?|nr|num|number|id|name|code|key)?$/;
+  /^((رقم|اسم) ?_?|addr[:_])?(floor|flr|level|lvl|lev|storey|story|[eé]tage|niveau|(ال)?(طابق|دور))[_ -]?(no\.?|nr|num|number|id|name|code|key)?$/;
 
 export const isFloorColumn = (column) => FLOOR_COLUMN.test(columnKey(column));
 

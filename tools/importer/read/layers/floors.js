@@ -4,13 +4,17 @@ import { attempt } from 'es-toolkit';
 import { groupBy } from '../../../collections.js';
 import { fileError } from '../../../files.js';
 import { warning } from '../../../findings.js';
+import { InputError } from '../../../InputError.js';
 import { readFloor } from '../../../roomList/floorWords.js';
+import { contains } from '../../geometry/polygons.js';
+import { createIndex } from '../../geometry/spatialIndex.js';
 import { parseLevels } from '../../tags/levels.js';
 import { columnKey } from '../cleanTags.js';
 import { positionsOf } from '../coordinates.js';
 import { columnsText, isFloorColumn, valuesByColumn } from './columns.js';
 import { ruleText } from './rules.js';
 
+const LEAST_SHARE_OF_TWIN = 0.7;
 const ON_A_FLOOR = ['room', 'hall', 'stairwell', 'lift'];
 // An extract holds the neighbours' shops too, and an odd level on one must not stop the import.
 const SURROUNDINGS = ['building', 'barrier', 'ground', 'gate', 'spot', 'restriction', 'unread'];
@@ -62,6 +66,27 @@ export function assertFloorColumnsRead(layers) {
     layer.file,
     `its rooms have no level, and the column "${column}" looks like their floor. Add this to settings.json, or put null for "level" if it is not: ${ruleText({ columns })}. ${columnsText(layer.shapes)}`,
   );
+}
+
+/** Refuses two rooms of a like size, with no level, that lie one on the other. */
+export function assertNoHeap(features) {
+  const rooms = features.filter(
+    ({ role, tags, levels }) => role === 'room' && tags.ref && !levels.length,
+  );
+  const index = createIndex(rooms, ({ polygon }) => polygon[0]);
+  const covers = (a, b) => a.areaM2 > b.areaM2 * LEAST_SHARE_OF_TWIN && contains(a.polygon, b.at);
+  for (const room of rooms) {
+    const twin = index
+      .around([room.at])
+      .find(
+        (other) => other.tags.ref !== room.tags.ref && covers(other, room) && covers(room, other),
+      );
+    if (!twin) continue;
+    const rule = ruleText({ files: 'first.geojson', tags: { level: 1 } });
+    throw new InputError(
+      `The rooms ${room.tags.ref} and ${twin.tags.ref} have no level and lie on each other. Give them a level, or name the column or file that tells it in settings.json, as docs/data-sources.md shows: ${rule}`,
+    );
+  }
 }
 
 /** Warns where files with no levels differ only by a number in their names, as floors' files do. */

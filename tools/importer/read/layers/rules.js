@@ -38,8 +38,12 @@ function tagsInName(pattern, name) {
   return match && keys.map((key, i) => [key, match[i + 1]]);
 }
 
-const byKey = (record = {}, convert = (value) => value) =>
-  new Map(Object.entries(record).map(([key, value]) => [columnKey(key), convert(value)]));
+const byKey = (record = {}, convert = (value) => value, keyOf = columnKey) =>
+  new Map(Object.entries(record).map(([key, value]) => [keyOf(key), convert(value)]));
+
+// Typists put a hamza on an alef or leave it off.
+const valueKey = (text) => columnKey(text).replace(/[أإآ]/g, 'ا');
+const byValue = (meanings) => byKey(meanings, undefined, valueKey);
 
 /** The rule as it applies to one file, in a list that is empty where it does not. */
 function fitted(rule, file) {
@@ -49,7 +53,7 @@ function fitted(rule, file) {
     .find(Boolean);
   if (!fromName) return [];
   const defaults = [...Object.entries(rule.tags ?? {}), ...fromName];
-  return [{ defaults, columns: byKey(rule.columns), values: byKey(rule.values, byKey) }];
+  return [{ defaults, columns: byKey(rule.columns), values: byKey(rule.values, byValue) }];
 }
 
 export const cellText = (value) => (typeof value === 'object' ? '' : String(value ?? '').trim());
@@ -63,7 +67,7 @@ function retagged(pairs, rules) {
     if (tag === undefined) kept.push([column, value]);
     else if (tag) renamed.push([tag, value]);
 
-    const text = columnKey(cellText(value));
+    const text = valueKey(cellText(value));
     for (const meanings of rules.map(({ values }) => values.get(key) ?? values.get(tag))) {
       const meaning = meanings?.get(text) ?? (text && meanings?.get(ANY_VALUE));
       if (meaning) meant.push(...Object.entries(meaning));
