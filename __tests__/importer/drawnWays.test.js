@@ -207,6 +207,17 @@ describe('lines and outlines', () => {
 });
 
 describe('ways in', () => {
+  test('a room on a closed corridor is cut off, and is not guessed a door', async () => {
+    const closed = corridor([8, 5, 40, 8], '0', { construction: 'yes' });
+    const map = await importShapes([
+      ...approach(),
+      corridor([0, 5, 8, 8]),
+      closed,
+      ...floor(0).slice(1),
+    ]);
+    expect([map.route('001'), causesOf(map)]).toEqual([null, ['closedDoor']]);
+  });
+
   test('an area of steps at the entrance is joined to the path that stops short of it', async () => {
     const steps = box([-3, 2, 0, 11], { 'area:highway': 'steps' });
     const { route } = await importShapes([

@@ -508,6 +508,17 @@ describe('a building with a door at each end', () => {
     ["a mosque's corridor", [shell({ building: 'mosque' }), corridor(HALL)], 'nobody'],
     ["a mosque's plain room", [shell({ amenity: 'place_of_worship' }), room('M1', HALL)], 'nobody'],
     ['a corridor of a disused building', [shell({ disused: 'yes' }), corridor(HALL)], 'nobody'],
+    [
+      'a room that only its name shows to be for prayer',
+      [shell(), room('M1', HALL, '0', { name: 'مصلى الطالبات' })],
+      'nobody',
+    ],
+    ['a university hall', [shell(), room('M1', HALL, '0', { name: 'جامعة القاهرة' })], 'all'],
+    [
+      'a building that takes no wheelchair',
+      [shell({ wheelchair: 'no' }), corridor(HALL)],
+      'walkers',
+    ],
     ['any other porch', [shell(), room('M1', HALL)], 'all'],
   ])('with %s', async (_, shapes, expected) => {
     expect(await whoPasses([...doors, ...paths, ...shapes])).toBe(expected);

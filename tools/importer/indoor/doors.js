@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit';
-import { segmentsOf } from '../geometry/polygons.js';
+import { contains, segmentsOf } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { isEmergencyExit, isKerb, passageOf, strictestOf } from '../tags/passage.js';
 import { isSet } from '../tags/values.js';
@@ -72,6 +72,14 @@ function addMappedDoor(graph, interior, doorway, notes) {
   return [];
 }
 
+/** The passage of each closed corridor that a doorway opens onto. Such a corridor is no space. */
+const closedHallsBeside = ({ hallFeatures }, { sides }) =>
+  sides
+    .filter(({ space }) => !space)
+    .flatMap(({ inside }) => hallFeatures.filter(({ polygon }) => contains(polygon, inside)))
+    .map(({ tags }) => passageOf(tags))
+    .filter(({ access }) => access === 'closed');
+
 /** The doors and gates of a storey that stand in a wall, or that nothing else explains. */
 function doorFeaturesOf(interior) {
   const { storey, hallFeatures, walls, wallLines, borders } = interior;
@@ -105,7 +113,7 @@ export function addMappedDoors(graph, interior, notes) {
   for (const feature of doorFeaturesOf(interior)) {
     const found = findDoorway(interior, feature);
     if (found) {
-      const passage = passageAt(feature);
+      const passage = strictestOf([passageAt(feature), ...closedHallsBeside(interior, found)]);
       const doorway = { ...found, feature, passage, isEntrance: isSet(feature.tags.entrance) };
       doorways.push(doorway);
       doors.push(...addMappedDoor(graph, interior, doorway, notes));

@@ -11,7 +11,7 @@ export const CAUSES = {
   streetFront: guess('It has no door, so routes end at its outer wall', ADD_DOOR),
   sealedRoom: lack('It has no door, and no corridor beside it', ADD_DOOR),
   closedDoor: lack(
-    'Its door is locked or closed, so no route leads to it',
+    'Its door, or the corridor outside it, is closed, so no route leads to it',
     'Tag the door access=private if people do go there.',
   ),
   guessedOpening: guess(

@@ -1,6 +1,6 @@
 // The one place that decides who may pass a thing, whether it is a point, a line, an area or a shaft.
 import { pick } from 'es-toolkit';
-import { typeOf } from './placeKinds.js';
+import { namesOf, typeOf } from './placeKinds.js';
 import { isSet, metresOf, numberOf, percentOf } from './values.js';
 
 /**
@@ -72,7 +72,15 @@ export const isSteps = (tags) =>
 export const isEmergencyExit = (tags) =>
   [tags.entrance, tags.exit, tags.door, tags.access].includes('emergency');
 
-export const isPrayerHall = (tags) => typeOf(tags) === 'prayer' || tags.building === 'mosque';
+const PRAYER_NAME =
+  /^((ال)?(مسجد|مصل[ىي]|جامع)( |$)|(masjid|musall?ah?)\b)|\b(mosque|prayer (hall|room))$/i;
+
+export const isPrayerHall = (tags) =>
+  typeOf(tags) === 'prayer' ||
+  tags.building === 'mosque' ||
+  (!tags.highway &&
+    !tags.place &&
+    Object.values(namesOf(tags)).some((name) => name && PRAYER_NAME.test(name)));
 
 const isLooseGround = (tags) => ['sand', 'beach', 'mud', 'scree'].includes(tags.natural);
 
