@@ -24,7 +24,7 @@ program
   .argument('[files...]', 'a campus folder, or loose files (default: the bundled campus)')
   .option('--out <dir>', 'the folder to build into (default: the app)')
   .option('--encoding <name>', 'the code page of CSV room lists, such as windows-1256')
-  .option('--allow-removals', 'let QR codes that were issued be dropped')
+  .option('--allow-removals', 'let QR codes that were printed be dropped')
   .option('--refresh', 'import again whatever was imported last')
   .option('--quiet', 'print only errors, and what was removed or moved')
   .action(lazily('import'));

@@ -10,7 +10,8 @@ function typeText(field) {
   if (title) return title;
   if (values) return values.map((value) => `\`${value}\``).join(', ');
   if (type === 'array') return `list of ${typeText(items)}`;
-  return TYPE_WORDS[type] ?? type;
+  const [base] = [type].flat();
+  return TYPE_WORDS[base] ?? base;
 }
 
 function tableOf({ title, properties, required }) {
