@@ -114,6 +114,7 @@ describe('an archive', () => {
     ['the campus folder', () => withManifest('mine/')],
     ['a folder unpacked into another', () => withManifest('mine/v/v/')],
     ['a folder of .json files inside it', () => withManifest('mine/indoor/', 'json')],
+    ['a zip that is named .imdf', () => ({ 'mine/indoor.imdf': zipOf(withManifest('')) })],
     [
       'a zip from a Mac, beside a backup',
       () => ({

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { compareText } from '../collections.js';
 import { assertReadable, fileError } from '../files.js';
-import { IMDF_MANIFEST, imdfFilesAmong } from '../importer/read/imdf/files.js';
+import { ARCHIVE_EXTENSIONS, IMDF_MANIFEST, imdfFilesAmong } from '../importer/read/imdf/files.js';
 import { InputError } from '../InputError.js';
 import { ISSUED_FILE } from '../issued/recordFiles.js';
 import { shownPath } from '../paths.js';
@@ -21,15 +21,17 @@ const KIND_BY_EXTENSION = {
   '.txt': 'roomList',
 };
 // In a folder these may be anything, so they count as maps only when they are named.
-const NAMED_MAP_EXTENSIONS = ['.json', '.xml', '.zip'];
+const NAMED_MAP_EXTENSIONS = ['.json', '.xml', ...ARCHIVE_EXTENSIONS];
 
 const SAVE_LIST_AS = 'Save the room list as .xlsx or CSV.';
 const SAVE_MAP_AS = 'Save the map as .osm or GeoJSON.';
+const UNPACK =
+  'A zip is read only if it is whole and holds IMDF. If it holds other maps, unpack it.';
 const ADVICE_BY_EXTENSION = {
   ...Object.fromEntries(['.xls', '.xlsm', '.xlsb', '.ods'].map((type) => [type, SAVE_LIST_AS])),
   ...Object.fromEntries(['.pbf', '.shp', '.gpkg', '.kml'].map((type) => [type, SAVE_MAP_AS])),
   '.json': 'If it is a map, end its name in .geojson.',
-  '.zip': 'A zip is read only if it is whole and holds IMDF. If it holds other maps, unpack it.',
+  ...Object.fromEntries(ARCHIVE_EXTENSIONS.map((type) => [type, UNPACK])),
 };
 
 const extensionOf = (file) => path.extname(file).toLowerCase();
@@ -41,6 +43,7 @@ const isHidden = (name) => /^(\.|~\$)/.test(name);
 
 /** Any other zip in a campus folder may be a backup, whose old maps must stay out. */
 function isImdfZip(file) {
+  if (!ARCHIVE_EXTENSIONS.includes(extensionOf(file))) return false;
   try {
     assertReadable(file);
     return imdfFilesAmong(namesInZip(fs.readFileSync(file))).length > 0;
@@ -59,7 +62,7 @@ function filesInFolder(folder) {
     const file = path.join(folder, name);
     if (fs.statSync(file, { throwIfNoEntry: false })?.isDirectory()) return filesInSubfolder(file);
     if (imdfFiles.length && name === IMDF_MANIFEST) return [];
-    const isImdf = imdfFiles.includes(name) || (extensionOf(file) === '.zip' && isImdfZip(file));
+    const isImdf = imdfFiles.includes(name) || isImdfZip(file);
     const kind = isImdf ? 'map' : kindOf(file);
     const advice = ADVICE_BY_EXTENSION[extensionOf(file)];
     return kind || advice ? { file, kind, advice, mayBeOther: extensionOf(file) === '.txt' } : [];

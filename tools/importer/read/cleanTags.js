@@ -22,8 +22,8 @@ const YES_OR_NO = new Map([
   ['0', 'no'],
   ['n', 'no'],
 ]);
-// How GIS tools write an empty cell. A shapefile writes an empty number as 0.
-const BLANK = /^<?null>?$/;
+// How GIS tools and Python write an empty cell. A shapefile writes an empty number as 0.
+const BLANK = /^(<?(null|Null|NULL)>?|None|nan|NaN)$/;
 const ZERO_IS_BLANK = /^(qr|width|incline)$/;
 // A shapefile cuts a column's name to ten letters.
 const CUT_KEYS = new Map([
@@ -38,7 +38,7 @@ function cleanValue(key, value) {
   if (value == null || typeof value === 'object') return '';
   const text = tidyText(String(value));
   const keyword = text.toLowerCase();
-  if (BLANK.test(keyword) || (value === 0 && ZERO_IS_BLANK.test(key))) return '';
+  if (BLANK.test(text) || (value === 0 && ZERO_IS_BLANK.test(key))) return '';
   const isSwitch = typeof value === 'boolean' || (key === 'qr' && QR_SWITCH.test(keyword));
   if (FREE_TEXT.test(key) && !isSwitch) return text;
   if (YES_OR_NO_KEY.test(key) && YES_OR_NO.has(keyword)) return YES_OR_NO.get(keyword);

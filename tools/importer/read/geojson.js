@@ -8,10 +8,13 @@ const PACKED_TAG = /"((?:[^"\\]|\\.)*)"=>"((?:[^"\\]|\\.)*)"/g;
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
+// An object with this field throws wherever it is made into text.
+const withoutToString = (key, value) => (key === 'toString' ? undefined : value);
+
 export function parseJson(text) {
   assertJsonWithinLimits(text);
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, text.includes('"toString"') ? withoutToString : undefined);
   } catch (error) {
     if (/after JSON/.test(error.message) && /}\s*\n\s*{/.test(text)) {
       throw new InputError('it has a JSON object on each line. Export it as plain GeoJSON.');

@@ -6,7 +6,7 @@ import { assertReadable, fileError } from '../../files.js';
 import { InputError } from '../../InputError.js';
 import { namesInZip, unpackZip } from '../../zip.js';
 import { featuresIn, geoJsonShapes, parseJson } from './geojson.js';
-import { imdfFilesAmong, isImdfFeature } from './imdf/files.js';
+import { ARCHIVE_EXTENSIONS, imdfFilesAmong, isImdfFeature } from './imdf/files.js';
 import { imdfShapes } from './imdf/shapes.js';
 import { objectsInJson, objectsInXml } from './osm/objects.js';
 import { osmShapes } from './osm/shapes.js';
@@ -51,7 +51,7 @@ const PARSERS = {
 /** A map file as `[name, bytes]`, or the files of a zipped IMDF archive. */
 function contentsOf(file) {
   const bytes = fs.readFileSync(file);
-  if (path.extname(file).toLowerCase() !== '.zip') return [[file, bytes]];
+  if (!ARCHIVE_EXTENSIONS.includes(path.extname(file).toLowerCase())) return [[file, bytes]];
   const names = imdfFilesAmong(namesInZip(bytes));
   if (!names.length) {
     throw new InputError('it holds no IMDF archive (unit.geojson and level.geojson). Unpack it.');

@@ -8,7 +8,7 @@ import { cleanTags } from './cleanTags.js';
 import { centreOf, checkCoordinates, checkSpread, isNear, positionsOf } from './coordinates.js';
 import { withoutCopies } from './copies.js';
 import { toFeature, toGeometry } from './features.js';
-import { unreadAccessWarnings } from './layers/access.js';
+import { withAccessColumns } from './layers/access.js';
 import { roomsAsBuildingsWarnings, unreadLayerWarning } from './layers/advice.js';
 import {
   assertFloorColumnsRead,
@@ -32,13 +32,17 @@ const isRead = ({ shapes }) => shapes.some(isUnderstood);
 /** The layer, with its shapes in a standard form and each with its tags, its role and its file. */
 function interpreted(layer, rules) {
   const shapes = applyRules(layer, rules).flatMap(({ id, columns, ...shape }) =>
-    toGeometry(shape, cleanTags(shape.tags)).map((geometry) => ({
-      ...geometry,
-      id,
-      columns,
-      role: roleOf(geometry.tags, geometry.type),
-      file: layer.file,
-    })),
+    toGeometry(shape, cleanTags(shape.tags)).map((geometry) => {
+      const tags = withAccessColumns(geometry.tags, geometry.type);
+      return {
+        ...geometry,
+        tags,
+        id,
+        columns,
+        role: roleOf(tags, geometry.type),
+        file: layer.file,
+      };
+    }),
   );
   return { ...layer, shapes };
 }
@@ -97,7 +101,6 @@ export function readMaps(files, { layers: rules = [] } = {}) {
     ...ruleWarnings,
     ...unread,
     ...read.flatMap(roomsAsBuildingsWarnings),
-    ...read.flatMap(unreadAccessWarnings),
     ...read.flatMap(shapelessWarnings),
     ...floorInNameWarnings(read),
     ...layers.flatMap(incompleteWarnings),

@@ -22,6 +22,9 @@ const FEATURE_TYPES = [
 
 export const IMDF_MANIFEST = 'manifest.json';
 
+/** An archive is a zip, whichever of these its name ends in. */
+export const ARCHIVE_EXTENSIONS = ['.zip', '.imdf'];
+
 const typeOfFile = (file) =>
   /^(\w+)\.(geo)?json$/.exec(path.posix.basename(file).toLowerCase())?.[1];
 

@@ -1,33 +1,20 @@
-import { warning } from '../../../findings.js';
-import { passageOf } from '../../tags/passage.js';
-import { columnKey } from '../cleanTags.js';
-import { valuesByColumn } from './columns.js';
-import { ruleText } from './rules.js';
+// A GIS layer's own columns may bar a wheelchair, and must do so though no rule maps them.
+import { roleOf } from '../../tags/roles.js';
 
-const PASSED = ['way', 'door', 'gate', 'hall'];
-const ACCESS_COLUMN = /^(is_?)?(accessib|ada$|disabled|handicap|step_?free)|معاق|[إا]عاقة|كرسي/;
-const KIND_COLUMN = /^(type|kind|class|use|category|(ال)?نوع)$/;
-const NO = /^(no|n|0|false|لا)$/;
+const PASSED = ['way', 'door', 'gate', 'hall', 'slope', 'ground', 'lift'];
+const ACCESS_COLUMN =
+  /^(is[_ ]?)?(accessib|ada($|[_ ])|disabled[_ ]?a|handicap|wheelchair(?!:)|step[_ -]?free)|معاق|[إا]عاقة|كرسي/;
+const KIND_COLUMN = /^(\w+[_ ])?(type|kind|class|use|category)$|^(ال)?نوع/;
+const NO = /^(no|n|0|غير .+|(not |non[- ]?|in)accessible)$/;
 const STEPS = /^(stairs?|steps|staircase|stairway|سلم|سلالم|درج)$/;
 
-function barsWheelchairs(column, value) {
-  const [key, word] = [column, value].map(columnKey);
-  return (ACCESS_COLUMN.test(key) && NO.test(word)) || (KIND_COLUMN.test(key) && STEPS.test(word));
-}
-
-/** Warns where a column that is not read says that a way which counts as step-free is not. */
-export function unreadAccessWarnings({ file, shapes }) {
-  const stepFree = shapes.filter(
-    ({ role, tags }) => PASSED.includes(role) && !tags.wheelchair && passageOf(tags).stepFree,
-  );
-  return valuesByColumn(stepFree).flatMap(([column, values]) => {
-    const barring = values.filter((value) => barsWheelchairs(column, value));
-    if (!barring.length) return [];
-    const meanings = Object.fromEntries(barring.map((value) => [value, { wheelchair: 'no' }]));
-    return warning(
-      { id: file, name: column, isAboutFile: true },
-      'This column is not read, so step-free routes take ways that it seems to bar',
-      `Add this to settings.json: ${ruleText({ values: { [column]: meanings } })}`,
-    );
-  });
+/** Clean tags, with what such a column plainly says of a way put in the map's own tags. */
+export function withAccessColumns(tags, geometryType) {
+  const says = (column, value) =>
+    Object.entries(tags).some(([key, text]) => value.test(text) && column.test(key));
+  const isFlight = says(KIND_COLUMN, STEPS);
+  if (tags.wheelchair === 'yes' || !(isFlight || says(ACCESS_COLUMN, NO))) return tags;
+  const role = roleOf(tags, geometryType);
+  if (!PASSED.includes(role)) return tags;
+  return { ...tags, ...(isFlight && role === 'way' ? { highway: 'steps' } : { wheelchair: 'no' }) };
 }

@@ -1,11 +1,12 @@
 // The `layers` of settings.json, which say what a GIS layer's own columns, values and name mean.
 import path from 'node:path';
-import { escapeRegExp, union } from 'es-toolkit';
+import { escapeRegExp, union, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { warning } from '../../../findings.js';
 import { columnKey } from '../cleanTags.js';
 
 const ANY_VALUE = '*';
+const MOST_SHOWN = 8;
 const namePattern = z.string().trim().min(1);
 const tagKey = z
   .string()
@@ -90,7 +91,22 @@ export function applyRules({ file, shapes }, allRules) {
   }));
 }
 
-/** Warnings about file names and columns in the rules that fit nothing, as a slip in one would. */
+/** A value of a rule that no cell has is a slip, if some cell has a value that the rule lacks. */
+function slipsIn(meanings, column, cells) {
+  const own = cells.filter(([name]) => columnKey(name) === columnKey(column));
+  const held = uniq(own.map(([, value]) => cellText(value))).filter(Boolean);
+  const [heldKeys, meant] = [new Set(held.map(valueKey)), byValue(meanings)];
+  const unused = Object.keys(meanings).filter(
+    (key) => key !== ANY_VALUE && !heldKeys.has(valueKey(key)),
+  );
+  const unmeant = held.filter((value) => !meant.has(valueKey(value)));
+  if (!unused.length || !unmeant.length) return [];
+  return [
+    `No cell holds ${unused.join(', ')}, and no meaning is given for ${unmeant.slice(0, MOST_SHOWN).join(', ')}`,
+  ];
+}
+
+/** Warnings about file names, columns and values in the rules that fit nothing, as a slip in one would. */
 export const idleRuleWarnings = (layers, rules) =>
   rules.flatMap((rule, i) => {
     const idle = (name, message) =>
@@ -101,7 +117,11 @@ export const idleRuleWarnings = (layers, rules) =>
     const present = new Set(cells.map(([column]) => columnKey(column)));
     const renamedTo = rules.flatMap(({ columns }) => Object.values(columns ?? {}));
     const valued = Object.keys(rule.values ?? {}).filter((key) => !renamedTo.includes(key));
-    return union(Object.keys(rule.columns ?? {}), valued)
+    const absent = union(Object.keys(rule.columns ?? {}), valued)
       .filter((column) => cells.length && !present.has(columnKey(column)))
       .map((column) => idle(column, 'None of its files has this column'));
+    const slips = valued.flatMap((column) =>
+      slipsIn(rule.values[column], column, cells).map((message) => idle(column, message)),
+    );
+    return [...absent, ...slips];
   });
