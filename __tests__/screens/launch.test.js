@@ -1,0 +1,28 @@
+import { SECOND_FLOOR_LAB } from '../support/demoFacts.js';
+import { campus, launchWith, placeWith } from '../support/wholeApp.js';
+
+const lab = placeWith(SECOND_FLOOR_LAB);
+const DATA = '../../src/data/campus.js';
+
+const launchLoading = (loaders) =>
+  launchWith({}, () => jest.doMock(DATA, () => ({ ...jest.requireActual(DATA), ...loaders })));
+
+test('a place can be found and picked before the campus has loaded, and opens once it has', async () => {
+  let arrive;
+  const app = await launchLoading({
+    loadCampus: () => new Promise((resolve) => (arrive = () => resolve(campus))),
+  });
+  await app.openPlace(lab.code);
+  expect(app.screen.queryByTestId('search-screen')).toBeNull();
+  expect(app.screen.queryByTestId('place-detail')).toBeNull();
+
+  await app.perform(arrive);
+  expect(app.screen.getByTestId('place-detail')).toHaveTextContent(new RegExp(lab.code));
+});
+
+test('Search uses the campus if the listing cannot be loaded', async () => {
+  const app = await launchLoading({ loadListing: () => Promise.reject(new Error('offline')) });
+  await app.tap('search-bar');
+  await app.type(lab.code);
+  expect(app.rows()[0]).toBe(`place-${lab.id}`);
+});
