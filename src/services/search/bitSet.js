@@ -23,16 +23,17 @@ export function union(a, b) {
   if (a === null || a === b) return b;
   if (b === null) return a;
   const either = a.slice();
-  for (let block = b.length - 1; block >= 0; block--) either[block] |= b[block];
+  for (let block = b.length - 1; block >= 0; block--) if (b[block]) either[block] |= b[block];
   return either;
 }
 
+/** It is quicker with the smaller set first. */
 export function intersection(a, b) {
   if (a === null || b === null) return null;
   if (a === b) return a;
   const both = a.slice();
   let any = 0;
-  for (let block = a.length - 1; block >= 0; block--) any |= both[block] &= b[block];
+  for (let block = a.length - 1; block >= 0; block--) if (a[block]) any |= both[block] &= b[block];
   return any === 0 ? null : both;
 }
 
@@ -41,7 +42,7 @@ export function difference(a, b) {
   if (a === null || b === null) return a;
   const rest = a.slice();
   let any = 0;
-  for (let block = a.length - 1; block >= 0; block--) any |= rest[block] &= ~b[block];
+  for (let block = a.length - 1; block >= 0; block--) if (a[block]) any |= rest[block] &= ~b[block];
   return any === 0 ? null : rest;
 }
 

@@ -51,14 +51,16 @@ const inLatinLetters = (word) =>
 
 /** The keys of the codes that these words may spell, likeliest first: بي is B or P. */
 export function codeKeysOf(words) {
-  if (!words.some(isArabic)) return [withoutLeadingZeros(words.join(''))];
   let keys = [''];
-  words.forEach((word) => {
-    const letters = LATIN_FOR.get(word);
-    keys = letters
-      ? keys.flatMap((key) => [...letters].map((letter) => key + letter)).slice(0, MAX_READINGS)
-      : keys.map((key) => key + inLatinLetters(word));
-  });
+  for (let i = 0; i < words.length; i++) {
+    const letters = LATIN_FOR.get(words[i]);
+    if (letters?.length > 1) {
+      keys = keys.flatMap((key) => [...letters].map((one) => key + one)).slice(0, MAX_READINGS);
+    } else {
+      const part = letters ?? inLatinLetters(words[i]);
+      for (let n = 0; n < keys.length; n++) keys[n] += part;
+    }
+  }
   return keys.map(withoutLeadingZeros);
 }
 

@@ -10,7 +10,10 @@ const DIRECTION_MARK = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/;
 const HAS_SILENT_MARKS = new RegExp(`[${SILENT}]`);
 const NONE = [];
 
-const isArabicLetter = (letter) => letter >= '\u0621' && letter <= '\u06D3' && letter !== '؟';
+function isArabicAt(text, at) {
+  const code = text.charCodeAt(at);
+  return code >= 0x621 && code <= 0x6d3;
+}
 
 /** A text's normalised letters, and where each is written; `places` is null if they line up. */
 const plainFormOf = remember(TEXTS_REMEMBERED, (text) => {
@@ -23,7 +26,8 @@ const plainFormOf = remember(TEXTS_REMEMBERED, (text) => {
   for (let at = 0; at < text.length; at++) {
     const letters = plainLetters(text[at]);
     // A mark goes with the letter before it if that is of its script, and else with the next.
-    const isOnLast = letters === '' && isArabic(text[at]) === isArabicLetter(form.plain.slice(-1));
+    const isOnLast =
+      letters === '' && isArabic(text[at]) === isArabicAt(form.plain, form.plain.length - 1);
     const goesOn = place !== null && (isOnLast || form.places[form.places.length - 1] !== place);
     if (DIRECTION_MARK.test(text[at])) place = null;
     else if (goesOn) place.end = at + 1;
@@ -38,14 +42,16 @@ const sharedTokensOf = remember(TEXTS_REMEMBERED, tokensOf);
 
 /** The words of a normalised text, each with its position and the keys that find it. */
 function wordsOfText(plain) {
+  const words = [];
   let end = 0;
-  return phrasesIn(plain)
-    .flatMap((phrase) => sharedTokensOf(phrase))
-    .map(({ word: { text }, forms, keys }) => {
+  phrasesIn(plain).forEach((phrase) =>
+    sharedTokensOf(phrase).forEach(({ word: { text }, forms, keys }) => {
       const start = plain.indexOf(text, end);
       end = start + text.length;
-      return { text, forms, keys, start };
-    });
+      words.push({ text, forms, keys, start });
+    }),
+  );
+  return words;
 }
 
 /** Where a text holds the typed stretch, at the start of a word if it can. */
@@ -60,9 +66,8 @@ function stretchIn(plain, { stretch, tier }) {
   if (start < 0) start = first;
   // Arabic letters join, so an Arabic word is marked whole.
   let end = start + stretch.length;
-  if (isArabicLetter(plain[start])) while (start > 0 && isArabicLetter(plain[start - 1])) start--;
-  if (isArabicLetter(plain[end - 1]))
-    while (end < plain.length && isArabicLetter(plain[end])) end++;
+  if (start > 0 && isArabicAt(plain, start)) while (isArabicAt(plain, start - 1)) start--;
+  if (isArabicAt(plain, end - 1)) while (isArabicAt(plain, end)) end++;
   return [[start, end]];
 }
 
@@ -71,9 +76,9 @@ function wordsIn(form, match) {
   const words = (form.words ??= wordsOfText(form.plain));
   const ranges = [];
   for (let i = 0, last; i < words.length; i++) {
-    const { text, start } = words[i];
     const letters = lettersCovered(match, words[i]);
     if (letters === 0) continue;
+    const { text, start } = words[i];
     const end = start + (isArabic(text) ? text.length : Math.min(letters, text.length));
     if (last && SEPARATOR.test(form.plain.slice(last[1], start))) last[1] = end;
     else ranges.push((last = [start, end]));
@@ -92,9 +97,11 @@ const asWritten = (ranges, { places }) =>
  */
 export function nameRanges(name, match) {
   const form = plainFormOf(name);
-  const ranges = match.stretch === undefined ? NONE : stretchIn(form.plain, match);
-  const hasWords = match.keys.length + match.beginnings.length > 0;
-  return asWritten(ranges === NONE && hasWords ? wordsIn(form, match) : ranges, form);
+  let ranges = match.stretch === undefined ? NONE : stretchIn(form.plain, match);
+  if (ranges === NONE && match.keys.length + match.beginnings.length > 0) {
+    ranges = wordsIn(form, match);
+  }
+  return asWritten(ranges, form);
 }
 
 /** Likewise for its code. */

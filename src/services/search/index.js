@@ -2,6 +2,7 @@ import { createCatalogue } from './catalogue/catalogue.js';
 import { gatherCandidates } from './gather/candidates.js';
 import { createEvidence } from './gather/evidence.js';
 import { listTiers } from './gather/tiers.js';
+import { KINDS, QUALITIES } from './glossary/kinds.js';
 import { cutToLimit } from './normalise.js';
 import { CATEGORY_MATCH } from './rank/match.js';
 import { Shortlist } from './rank/Shortlist.js';
@@ -15,7 +16,7 @@ import { readWords } from './read/readWords.js';
  * - `search` gives at most 50 places, best first.
  * - `find` gives `{ results, hasMore }`: the same places, each as `{ place, match }`, and whether more matched.
  *
- * `prepare()` indexes the names' words ahead of the first query that needs them.
+ * `prepare()` indexes the names' words and the kinds of place ahead of the first query that needs them.
  */
 export function createSearch(campus) {
   const catalogue = createCatalogue(campus);
@@ -37,5 +38,11 @@ export function createSearch(campus) {
 
   const search = (...asked) => find(...asked).results.map(({ place }) => place);
 
-  return { search, find, prepare: () => void catalogue.words() };
+  function prepare() {
+    catalogue.words();
+    KINDS.forEach(catalogue.ofKind);
+    QUALITIES.forEach(catalogue.ofQuality);
+  }
+
+  return { search, find, prepare };
 }

@@ -27,6 +27,7 @@ export const SILENT =
 
 const SILENT_MARKS = new RegExp(`[${SILENT}]`, 'g');
 const VARIANTS = new RegExp(`[${[...PLAIN_FORM.keys()].join('')}]`, 'g');
+const BEYOND_ARABIC = /[^ \u0621-\u063A\u0641-\u064A]/;
 const BEYOND_ASCII = /[^ -~]/;
 const UNUSUAL = /[^ -~\u060C\u0621-\u063A\u0641-\u064A\u0660-\u0669]/;
 // Most text has only these, and a short list is several times quicker to scan for.
@@ -41,6 +42,7 @@ const withoutMarks = (text) =>
 
 /** The letters of `normalise`, with the spaces as they were. */
 export function plainLetters(text) {
+  if (!BEYOND_ARABIC.test(text)) return text.replace(USUAL_VARIANTS, plainFormOf);
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
   if (!UNUSUAL.test(text)) return text.toLowerCase().replace(USUAL_VARIANTS, plainFormOf);
   return withoutMarks(text).toLowerCase().replace(VARIANTS, plainFormOf);
@@ -67,8 +69,12 @@ export const WORD =
 export const wordsOf = (plain) => plain.match(WORD) ?? [];
 
 // Digits sort before Latin letters, and those before Arabic ones. 7amam only begins with one.
-export const isDigits = (word) => word < 'a' && !/[a-z]/.test(word);
-export const isArabic = (word) => word >= '\u0621' && word < '\u0700';
+export const isDigits = (word) => !(word.charCodeAt(0) >= 0x61) && !/[a-z]/.test(word);
+
+export function isArabic(word) {
+  const code = word.charCodeAt(0);
+  return code >= 0x621 && code < 0x700;
+}
 
 const MAX_QUERY_LENGTH = 200;
 

@@ -57,31 +57,25 @@ export function stemOf(word) {
   return withoutArabicEnding(bare === word ? word : withoutArticle(bare));
 }
 
-const addNew = (forms, form) => !forms.includes(form) && forms.push(form);
+// These lists are kept for every word, and one that is pushed to holds room for many more.
+const withNew = (forms, form) => (!form || forms.includes(form) ? forms : forms.concat(form));
 
 /** The spellings under which a typed word is looked up. */
 export function formsOf(word, stem) {
-  const forms = [word];
-  if (stem !== word) {
-    forms.push(stem);
-    addNew(forms, withoutArticle(word));
-  }
-  const letter = latinLetterFor(word);
-  if (letter) forms.push(letter);
-  return forms;
+  const forms = stem === word ? [word] : withNew([word, stem], withoutArticle(word));
+  return withNew(forms, latinLetterFor(word));
 }
 
-/** The spellings under which a word of a name is filed: more than are looked up. */
-export function filedFormsOf(word, stem) {
-  const forms = formsOf(word, stem);
+/** The spellings under which a word of a name is filed, given its `forms`: more than are looked up. */
+export function filedFormsOf(word, forms = formsOf(word, stemOf(word))) {
   if (!isArabic(word) || !HAS_VARIANTS.test(word)) return forms;
   const variants = [withoutParticle(word)];
   // A seat is often typed without its hamza: الموايع, مسوول.
   if (/ء./.test(word)) variants.push(word.replace('ء', 'ي'), word.replace('ء', 'و'));
-  variants
+  return variants
     .filter((variant) => variant !== word)
-    .forEach((variant) => formsOf(variant, stemOf(variant)).forEach((form) => addNew(forms, form)));
-  return forms;
+    .flatMap((variant) => formsOf(variant, stemOf(variant)))
+    .reduce(withNew, forms);
 }
 
 /** What the word that is being typed may be the beginning of. */

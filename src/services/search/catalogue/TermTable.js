@@ -1,8 +1,8 @@
 import { blankSet, putAll, union } from '../bitSet.js';
 
-const LAST_CHARACTER = '\uFFFF';
 const WIDE = 8;
-const NOTHING = { whole: null, wholeWords: null, partWord: null };
+const SPACE = 0x20;
+const ZERO = 0x30;
 
 /** Adds `item` to the list that a map holds under `key`. */
 export function addTo(lists, key, item) {
@@ -26,9 +26,8 @@ export function lowerBound(sorted, value) {
 /** The texts of a sorted list that start with `beginning`. */
 export function startingWith(sorted, beginning) {
   const from = lowerBound(sorted, beginning);
-  const end = beginning + LAST_CHARACTER;
   let to = from;
-  while (to < sorted.length && sorted[to] < end) to++;
+  while (to < sorted.length && sorted[to].startsWith(beginning)) to++;
   return sorted.slice(from, to);
 }
 
@@ -40,7 +39,7 @@ export class TermTable {
     this.itemsByTerm = itemsByTerm;
     this.terms = Array.from(itemsByTerm.keys()).sort();
     this.itemLists = this.terms.map(itemsByTerm.get, itemsByTerm);
-    // The few beginnings that many terms share keep their sets, as the upper nodes of a trie would.
+    // The few beginnings that many items share keep their sets, as the upper nodes of a trie would.
     this.wideBeginnings = new Map();
   }
 
@@ -57,27 +56,16 @@ export class TermTable {
     const known = this.wideBeginnings.get(beginning);
     if (known !== undefined) return known;
     const { terms, itemLists, size } = this;
-    const end = beginning + LAST_CHARACTER;
-    const first = lowerBound(terms, beginning);
-    let position = first;
-    if (!(terms[position] < end)) return NOTHING;
-    const takeBelow = (bound) => {
-      if (!(terms[position] < bound)) return null;
-      const set = blankSet(size);
-      for (const last = terms.length; position < last && terms[position] < bound; position++) {
-        const items = itemLists[position];
-        if (items.length === 1) set[items[0] >> 5] |= 1 << items[0];
-        else putAll(set, items);
-      }
-      return set;
-    };
-    // The space and the punctuation that ends a word sort before the digits.
-    const sets = {
-      whole: takeBelow(`${beginning} `),
-      wholeWords: takeBelow(`${beginning}0`),
-      partWord: takeBelow(end),
-    };
-    if (position - first >= WIDE) this.wideBeginnings.set(beginning, sets);
+    const sets = { whole: null, wholeWords: null, partWord: null };
+    let count = 0;
+    for (let at = lowerBound(terms, beginning); terms[at]?.startsWith(beginning); at++) {
+      const next = terms[at].charCodeAt(beginning.length);
+      // The space and the punctuation that ends a word sort before the digits.
+      const how = next >= ZERO ? 'partWord' : next >= SPACE ? 'wholeWords' : 'whole';
+      putAll((sets[how] ??= blankSet(size)), itemLists[at]);
+      count += itemLists[at].length;
+    }
+    if (count >= WIDE) this.wideBeginnings.set(beginning, sets);
     return sets;
   }
 

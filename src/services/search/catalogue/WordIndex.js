@@ -2,8 +2,8 @@ import { blankSet, putAll, setOf, union, unionOf } from '../bitSet.js';
 import { isAdded, phrasesIn } from '../glossary/phrases.js';
 import { isDigits, wordsOf } from '../normalise.js';
 import { remember } from '../remember.js';
-import { filedFormsOf, stemOf, withoutArticle } from '../wordForms.js';
-import { addTo, lowerBound, startingWith } from './TermTable.js';
+import { filedFormsOf, withoutArticle } from '../wordForms.js';
+import { addTo, lowerBound } from './TermTable.js';
 
 /**
  * @typedef Token A word of a name. Names that have the word in the same phrase share one.
@@ -32,7 +32,7 @@ function weightOf({ kind, grammar }, isFirstWord) {
 /** The tokens of one phrase of a name. */
 export const tokensOf = ({ words, meaning, meaningKeys }, isFirstWord) =>
   words.map((word) => {
-    const forms = filedFormsOf(word.text, word.stem);
+    const forms = filedFormsOf(word.text, word.forms);
     const own = word.alone.meaning;
     // The طلبة of شؤون الطلبة still means طلاب, though the حمام of حمام السباحة is no toilet.
     const isInPhrase = words.length > 1;
@@ -54,6 +54,11 @@ export const tokensOf = ({ words, meaning, meaningKeys }, isFirstWord) =>
 const withoutCode = (name, code) =>
   code.length > 2 && name.includes(code) && /[a-z]\W?\d/.test(code) ? name.replace(code, '') : name;
 
+function putLists(set, lists) {
+  for (let i = 0; i < lists.length; i++) putAll(set, lists[i]);
+  return set;
+}
+
 /** Finds places, or buildings, by the words of their names and by what those words mean. */
 export class WordIndex {
   /** @param {string[][]} texts Each item's normalised code, then its names. */
@@ -70,9 +75,9 @@ export class WordIndex {
     /** @type {Name[][]} Each item's Arabic name, English name and aliases. */
     this.names = texts.map((own, item) => {
       wordsOf(own[0]).forEach((word) => codeListFor(word).push(item));
-      const names = [];
-      for (let i = 1; i < own.length; i++) {
-        const { tokens, size } = (names[i - 1] = nameFor(withoutCode(own[i], own[0])));
+      const names = own.slice(1).map((name) => nameFor(withoutCode(name, own[0])));
+      for (let i = 0; i < names.length; i++) {
+        const { tokens, size } = names[i];
         if (tokens.length > 0) (itemsBySize[size] ??= []).push(item);
         for (let at = 0; at < tokens.length; at++) tokens[at].items.push(item);
       }
@@ -81,13 +86,11 @@ export class WordIndex {
     this.tokensByPhrase = null;
     const keys = Array.from(this.listsByKey.keys()).sort();
     this.forms = keys.slice(lowerBound(keys, '0'));
+    this.listsOfForms = this.forms.map(this.listsByKey.get, this.listsByKey);
+    this.setsByKey = new Map();
 
-    /** The items filed under a key. */
-    this.withKey = remember(keys.length + 1, (key) => this.collect([key]));
     /** The items with a word that starts so. */
-    this.withStart = remember(BEGINNINGS_REMEMBERED, (start) =>
-      this.collect(startingWith(this.forms, start)),
-    );
+    this.withStart = remember(BEGINNINGS_REMEMBERED, (start) => this.collectStart(start));
     /** The items that have a name of at most this size. */
     this.withNameUpTo = remember(Infinity, (size) =>
       unionOf(itemsBySize.slice(0, size + 1), (items) => setOf(items ?? [], this.size)),
@@ -96,12 +99,12 @@ export class WordIndex {
 
   fileCodeWord(word) {
     const items = [];
-    filedFormsOf(word, stemOf(word)).forEach((form) => addTo(this.listsByKey, form, items));
+    filedFormsOf(word).forEach((form) => addTo(this.listsByKey, form, items));
     return items;
   }
 
   readName(text) {
-    const tokens = [];
+    let tokens = [];
     let size = 0;
     for (const phrase of phrasesIn(text)) {
       const { words, meaning } = phrase;
@@ -114,18 +117,17 @@ export class WordIndex {
         words.forEach((word) => this.words.add(word));
         own.forEach(({ keys, items }) => keys.forEach((key) => addTo(this.listsByKey, key, items)));
       }
-      tokens.push(...own);
+      tokens = tokens.concat(own);
       if (own.some(({ weight }) => weight === TELLING)) size++;
     }
     return { tokens, size };
   }
 
-  collect(keys) {
-    if (keys.length === 0 || !this.listsByKey.has(keys[0])) return null;
-    const set = blankSet(this.size);
-    for (let i = 0; i < keys.length; i++) {
-      const lists = this.listsByKey.get(keys[i]);
-      for (let at = 0; at < lists.length; at++) putAll(set, lists[at]);
+  collectStart(start) {
+    const { forms, listsOfForms } = this;
+    let set = null;
+    for (let at = lowerBound(forms, start); forms[at]?.startsWith(start); at++) {
+      putLists((set ??= blankSet(this.size)), listsOfForms[at]);
     }
     return set;
   }
@@ -134,12 +136,20 @@ export class WordIndex {
     return keys.some(this.listsByKey.has, this.listsByKey);
   }
 
+  /** The items filed under any of some keys. */
   withAnyKey(keys) {
-    let set = null;
+    const { setsByKey, listsByKey } = this;
+    let items = null;
     for (let i = 0; i < keys.length; i++) {
-      if (this.listsByKey.has(keys[i])) set = union(set, this.withKey(keys[i]));
+      let set = setsByKey.get(keys[i]);
+      if (set === undefined) {
+        const lists = listsByKey.get(keys[i]);
+        if (lists === undefined) continue;
+        setsByKey.set(keys[i], (set = putLists(blankSet(this.size), lists)));
+      }
+      items = items === null ? set : union(items, set);
     }
-    return set;
+    return items;
   }
 
   /** The items with a word that begins with the typed one. */

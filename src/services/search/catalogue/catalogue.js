@@ -1,6 +1,7 @@
 import { floorNumber } from '../../../i18n/names.js';
 import { membersOf, setOf, unionOf } from '../bitSet.js';
 import { codeKeysOf, latinLetterFor } from '../codes.js';
+import { isDefined } from '../glossary/lexicon.js';
 import { normalise, normaliseAll, wordsOf } from '../normalise.js';
 import { once } from '../remember.js';
 import { createKindIndex } from './kindIndex.js';
@@ -55,6 +56,7 @@ function groupBy(places, valueOf) {
  */
 export function createCatalogue({ places, buildings = [] }) {
   const texts = plainTextsOf(places);
+  const names = indexNames(texts);
   const buildingById = new Map(buildings.map((building) => [building.id, building]));
   const inBuilding = groupBy(places, (place) => place.buildingId);
   const signedFloorOf = ({ level, buildingId }) =>
@@ -71,19 +73,22 @@ export function createCatalogue({ places, buildings = [] }) {
     places,
     texts,
     everyPlace: setOf(Array.from(places.keys()), places.length),
-    names: indexNames(texts),
+    names,
     codes: once(() => indexCodes(texts)),
     /** Whether words without digits may spell a code, such as a building's letter. */
-    mayBeLetterCode: (words) =>
-      words.length > 0 &&
-      words.length <= longestLetterCode() &&
-      words.every((word) => word.length <= longestLetterCode() || latinLetterFor(word)),
-    placesHolding: createTextScan(texts),
+    mayBeLetterCode(words) {
+      const longest = longestLetterCode();
+      if (words.length === 0 || words.length > longest) return false;
+      return words.every((word) => word.length <= longest || latinLetterFor(word));
+    },
+    placesHolding: createTextScan(names, texts),
     words: once(() => new WordIndex(texts)),
     buildingWords: once(() => new WordIndex(plainTextsOf(buildings))),
     /** Whether the name of a place or a building has a word. */
     hasWord: ({ forms }) =>
       catalogue.words().hasAny(forms) || catalogue.buildingWords().hasAny(forms),
+    /** Whether a phrase means nothing and is in no name. Most keystrokes end in half a word. */
+    isUnknown: ({ meaning, words }) => !isDefined(meaning) && !catalogue.hasWord(words[0]),
     inBuildings: (set) => set && unionOf(membersOf(set), (item) => inBuilding(buildings[item].id)),
     inCategory: groupBy(places, (place) => place.category),
     ofType: groupBy(places, (place) => place.type),

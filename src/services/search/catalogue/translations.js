@@ -23,7 +23,7 @@ export function createTranslations({ texts, words, everyPlace }) {
     if (english === null || arabicOnly().set === null) return null;
     const englishCount = countOf(english);
     const agreementOf = (arabicStem) => {
-      const arabic = index.withKey(arabicStem);
+      const arabic = index.withAnyKey([arabicStem]);
       const bilingualCount = countOf(arabic) - countOf(intersection(arabic, arabicOnly().set));
       return (2 * countOf(intersection(arabic, english))) / (englishCount + bilingualCount);
     };

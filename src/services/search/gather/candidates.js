@@ -1,3 +1,4 @@
+import { intersection } from '../bitSet.js';
 import { completedReadings } from '../read/completions.js';
 import { guessedReadings, slipReadings } from '../read/guess/readings.js';
 import { rewritingsOf } from '../read/guess/rewritings.js';
@@ -5,6 +6,7 @@ import { readText } from '../read/readText.js';
 import { readWords } from '../read/readWords.js';
 import { lettersIn } from '../wordForms.js';
 import { fullAnswers } from './fullAnswers.js';
+import { isMarker } from './locationClues.js';
 import { partialAnswers } from './partialAnswers.js';
 
 // Less than a typo: with one slip to choose from, guesses that need two are not shown.
@@ -47,20 +49,25 @@ function plainSlips(catalogue, query, among) {
   return likeliest(fullAnswers(catalogue, query, evidenceWith(catalogue, query, slips), among));
 }
 
+/** What the words add to a list that the tiers have begun. Most often that is nothing. */
+function furtherAnswers(catalogue, query, unlisted) {
+  const { halfWord, hasDigits, readings } = query;
+  // Outside a code or a building's name, half a word is answered only by the words that it begins.
+  const among =
+    halfWord !== null && !hasDigits && !readings.some(isMarker)
+      ? intersection(catalogue.words().withBeginning(halfWord), unlisted)
+      : unlisted;
+  if (among === null) return [];
+  return fullAnswers(catalogue, query, catalogue.evidenceOf(query, readings, true), among);
+}
+
 /**
  * The places that a query's words find beyond the three tiers. Guesses are made only while nothing
  * is listed, and then they all compete: typos, sounds, the other layout and joined words.
  * @returns {Candidate[]}
  */
 export function gatherCandidates(catalogue, query, { unlisted, results }) {
-  if (results.length > 0) {
-    return fullAnswers(
-      catalogue,
-      query,
-      catalogue.evidenceOf(query, query.readings, true),
-      unlisted,
-    );
-  }
+  if (results.length > 0) return furtherAnswers(catalogue, query, unlisted);
   const evidence = evidenceWith(catalogue, query);
   const sure = fullAnswers(catalogue, query, evidence, unlisted);
   if (sure.length > 0) return sure;

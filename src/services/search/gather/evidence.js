@@ -12,6 +12,7 @@ import { begunInBuilding, begunInName, COST, senseOf, sensesOf } from './senses.
  * @typedef Clue Some words of a query, and one sense in which places answer them.
  * @property {Reading} reading
  * @property {Sense} sense
+ * @property {number} priority The lower, the sooner it is tried.
  *
  * @typedef Evidence All the senses of a reading.
  * @property {Reading} reading
@@ -19,6 +20,7 @@ import { begunInBuilding, begunInName, COST, senseOf, sensesOf } from './senses.
  * @property places The places of any of them.
  */
 
+const LAST = 1000;
 const MIN_ABBREVIATION = 3;
 const PHRASES_REMEMBERED = 3000;
 
@@ -106,7 +108,17 @@ export function cluesIn(evidence) {
   const clues = [];
   for (let i = 0; i < evidence.length; i++) {
     const { reading, senses } = evidence[i];
-    for (let n = 0; n < senses.length; n++) clues.push({ reading, sense: senses[n] });
+    const length = reading.end - reading.start;
+    for (let n = 0; n < senses.length; n++) {
+      const sense = senses[n];
+      // At equal cost the longer clue is tried first.
+      const costOfAWord = (reading.cost + sense.cost - 0.01 * length) / length;
+      clues.push({
+        reading,
+        sense,
+        priority: costOfAWord + (sense.role === 'unanswered' ? LAST : 0),
+      });
+    }
   }
   return clues;
 }

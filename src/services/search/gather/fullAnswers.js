@@ -1,5 +1,4 @@
-import { difference, intersection, membersOf, setOf } from '../bitSet.js';
-import { addTo } from '../catalogue/TermTable.js';
+import { blankSet, difference, intersection, membersOf, putAll } from '../bitSet.js';
 import { TELLING } from '../catalogue/WordIndex.js';
 import { matchOfClues } from '../rank/match.js';
 import { leastSpare, speaksOfName } from '../rank/nameFit.js';
@@ -21,25 +20,30 @@ const SHARE_OF_SLIGHT_SPARE = 0.05;
 const FEW = 16;
 const LONGEST_TOLD_APART = 3;
 
-/** Splits a set by `scoreOf(item)`, leaving out the members that score Infinity. */
-export function splitByScore(places, scoreOf) {
-  const itemsByScore = new Map();
-  for (const item of membersOf(places)) addTo(itemsByScore, scoreOf(item), item);
-  itemsByScore.delete(Infinity);
-  return Array.from(itemsByScore, ([score, items]) => [score, setOf(items, places.length * 32)]);
+/** Splits a set into `{ places, spare }` by `spareOf(item)`, without the members that give Infinity. */
+export function splitBySpare(set, spareOf) {
+  const parts = [];
+  membersOf(set).forEach((item) => {
+    const spare = spareOf(item);
+    if (spare === Infinity) return;
+    let part = parts.find((one) => one.spare === spare);
+    if (!part) parts.push((part = { places: blankSet(set.length * 32), spare }));
+    putAll(part.places, [item]);
+  });
+  return parts;
 }
 
 /** Splits a group by how much its names have to spare. In a large one, the names' lengths tell. */
-function splitBySpare(index, { places, clues }, match) {
+function splitByNames(index, { places, clues }, match) {
   if (membersOf(places, FEW + 1).length <= FEW) {
-    return splitByScore(places, (item) => leastSpare(index.names[item], match));
+    return splitBySpare(places, (item) => leastSpare(index.names[item], match));
   }
   const said = clues.filter(speaksOfName).length;
   const parts = [];
   for (let size = said, rest = places; rest !== null; size++) {
     const part =
       size < said + LONGEST_TOLD_APART ? intersection(rest, index.withNameUpTo(size)) : rest;
-    if (part !== null) parts.push([(size - said) * TELLING, part]);
+    if (part !== null) parts.push({ places: part, spare: (size - said) * TELLING });
     rest = difference(rest, part);
   }
   return parts;
@@ -61,23 +65,26 @@ export function fullAnswers(catalogue, query, evidence, among, rewriting) {
     answering,
     query,
     isSentence ? clues.filter((clue) => !isShortCodeNumber(clue)) : clues,
-  ).filter(({ answered }) => (query.required & ~answered) === 0);
+  );
   const handicap = rewriting?.cost ?? 0;
-  return groups.flatMap((group) => {
+  const candidates = [];
+  groups.forEach((group) => {
+    if ((query.required & ~group.answered) !== 0) return;
     const isGuess = rewriting?.isGuess || group.clues.some(({ reading }) => reading.isGuess);
     const match = matchOfClues(group.clues, isGuess);
     const doubt = handicap + doubtOf(group.clues);
     const score = handicap + costOf(group.clues);
     // Asked for by kind and whereabouts alone, places are equal however long their names are.
-    if (match.namesCode || !group.clues.some(speaksOfName))
-      return { places: group.places, match, score, doubt };
+    if (match.namesCode || !group.clues.some(speaksOfName)) {
+      candidates.push({ places: group.places, match, score, doubt });
+      return;
+    }
     // A place that has a word which others may lack stays ahead of them, however long its name.
     const isNamed = group.clues.some((clue) => speaksOfName(clue) && clue.sense.role !== 'slight');
-    return splitBySpare(catalogue.words(), group, match).map(([spare, places]) => ({
-      places,
-      match,
-      score: score + spare * (isNamed ? 1 : SHARE_OF_SLIGHT_SPARE),
-      doubt,
-    }));
+    const share = isNamed ? 1 : SHARE_OF_SLIGHT_SPARE;
+    splitByNames(catalogue.words(), group, match).forEach(({ places, spare }) =>
+      candidates.push({ places, match, score: score + spare * share, doubt }),
+    );
   });
+  return candidates;
 }

@@ -7,20 +7,12 @@ import { difference, intersection, union } from '../bitSet.js';
  * @property {number} answered A bit for each word that the clues cover.
  */
 
-const LAST = 1000;
-
 export const costOf = (clues) =>
   clues.reduce((sum, { reading, sense }) => sum + reading.cost + sense.cost, 0);
 
 export const saysSomething = ({ sense }) => sense.role !== 'unanswered';
 
-// What a clue costs for each of its words; at equal cost the longer one is tried first.
-function priorityOf({ reading, sense }) {
-  const length = reading.end - reading.start;
-  return (
-    (reading.cost + sense.cost - 0.01 * length) / length + (sense.role === 'unanswered' ? LAST : 0)
-  );
-}
+const byPriority = (a, b) => a.priority - b.priority;
 
 /** The members of `among` for which there is evidence at each required word. */
 export function placesAnsweringAll(among, { required }, evidence) {
@@ -32,7 +24,7 @@ export function placesAnsweringAll(among, { required }, evidence) {
     for (let i = 0; i < evidence.length; i++) {
       if ((evidence[i].reading.mask & word) !== 0) answering = union(answering, evidence[i].places);
     }
-    places = intersection(places, answering);
+    places = intersection(answering, places);
   }
   return places;
 }
@@ -45,11 +37,9 @@ export function placesAnsweringAll(among, { required }, evidence) {
 export function groupByClues(places, { required }, clues) {
   if (places === null) return [];
   const groups = [{ places, clues: [], answered: 0 }];
-  const inOrder = clues
-    .map((clue) => ({ clue, priority: priorityOf(clue) }))
-    .sort((a, b) => a.priority - b.priority);
+  const inOrder = clues.slice().sort(byPriority);
   for (let n = 0; n < inOrder.length; n++) {
-    const { clue } = inOrder[n];
+    const clue = inOrder[n];
     const { reading, sense } = clue;
     for (let i = 0, count = groups.length; i < count; i++) {
       const group = groups[i];

@@ -9,7 +9,7 @@ import { calledSo, COST, placesOnLevel, senseOf, withWordsOf } from './senses.js
 const HIGHEST_FLOOR = 60;
 const NOTHING_TAKEN = { clues: [], taken: 0 };
 
-const isMarker = ({ phrase: { meaning } }) =>
+export const isMarker = ({ phrase: { meaning } }) =>
   meaning.grammar === 'floor' || meaning.grammar === 'building';
 
 /** The places on the floor that a phrase names; undefined if it names no floor. */

@@ -9,7 +9,7 @@ import { statementsOf } from '../read/statements.js';
 import { lettersIn } from '../wordForms.js';
 import { countBits, demandOf, isTypeKind, maskOf, MIN_TELLING_LETTERS, tells } from './demands.js';
 import { cluesIn, isShortCodeNumber } from './evidence.js';
-import { doubtOf, splitByScore } from './fullAnswers.js';
+import { doubtOf, splitBySpare } from './fullAnswers.js';
 import { costOf, groupByClues } from './groups.js';
 
 // Places that only part of a query names: a name, a code or a need inside a sentence.
@@ -109,7 +109,7 @@ export function partialAnswers(catalogue, query, evidence, among) {
       }
       return !match.namesCode && own.some(speaksOfName) ? leastSpare(names[item], match) : 0;
     };
-    return splitByScore(group.places, spareOf).map(([spare, places]) => ({
+    return splitBySpare(group.places, spareOf).map(({ places, spare }) => ({
       places,
       match,
       score: cost + costOf(own) + spare,

@@ -1,5 +1,4 @@
 import { intersection, intersectionOf, union } from '../bitSet.js';
-import { isDefined } from '../glossary/lexicon.js';
 import { isGlue, phrasesIn } from '../glossary/phrases.js';
 import { isArabic } from '../normalise.js';
 
@@ -122,8 +121,7 @@ const servingSenses = (catalogue, { meaning }) =>
 /** Every way in which the campus answers a phrase. */
 export function sensesOf(catalogue, phrase) {
   const { meaning, words } = phrase;
-  // Most keystrokes end in half a word.
-  if (!isDefined(meaning) && !catalogue.hasWord(words[0])) return NONE;
+  if (catalogue.isUnknown(phrase)) return NONE;
   const senses = directSenses(catalogue, phrase);
   if (meaning.servedBy.length > 0) senses.push(...servingSenses(catalogue, phrase));
 

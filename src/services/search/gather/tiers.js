@@ -19,42 +19,48 @@ function addAll(shortlist, sets, tier, query, namesCode) {
   return false;
 }
 
+/** Where a code has several numbers, 3-14 is 3.14 before it is 31.4, and 2-1 is 2-001. */
+function groupedAlike(codes, texts, words) {
+  if (words.filter(isDigits).length < 2) return null;
+  const groups = groupsOf(words);
+  return subsetOf(
+    codes.startingWith(groups[0]),
+    (item) => groupsOf(wordsOf(texts[item][0])).join() === groups.join(),
+  );
+}
+
 /** The first tier: the code as typed, then the same code written another way. */
 function listExactCodes({ codes, texts }, query, shortlist) {
   const { typed, plainWords, codeKeys } = query;
-  if (codeKeys.length === 0) return false;
   const equals = codeKeys.map((key) => codes().equalTo(key));
-  const asTyped = subsetOf(equals[0], (item) => texts[item][0] === typed);
-  // Where a code has several numbers, 3-14 is 3.14 before it is 31.4, and 2-1 is 2-001.
-  const groups = plainWords.filter(isDigits).length > 1 ? groupsOf(plainWords) : null;
-  const groupedAlike = subsetOf(
-    groups && codes().startingWith(groups[0]),
-    (item) => groupsOf(wordsOf(texts[item][0])).join() === groups.join(),
-  );
-  return addAll(shortlist, [asTyped, groupedAlike, ...equals], 'code', query, true);
+  const asTyped = equals[0] && subsetOf(equals[0], (item) => texts[item][0] === typed);
+  const sets = [asTyped, query.hasDigits ? groupedAlike(codes(), texts, plainWords) : null];
+  return addAll(shortlist, sets.concat(equals), 'code', query, true);
 }
+
+const addOne = (shortlist, set, tier, query) =>
+  set !== null && shortlist.add(set, literalMatch(tier, query));
+
+const addKinds = (shortlist, kinds, { ofKind }, query) =>
+  kinds.length > 0 && shortlist.add(unionOf(kinds, ofKind), kindMatch(query, kinds));
 
 /** The second tier: a whole name or alias, then its first whole words, then any beginning. */
 function listNamePrefixes(catalogue, query, shortlist) {
   const { whole, wholeWords, partWord } = catalogue.names.splitBeginning(query.typed);
-  const addKinds = (beginning) => {
-    const kinds = kindsBeginning(beginning);
-    return (
-      kinds.length > 0 && shortlist.add(unionOf(kinds, catalogue.ofKind), kindMatch(query, kinds))
-    );
-  };
+  const kinds = kindsBeginning(query.typed);
   return (
     addAll(shortlist, wholeNameSets(catalogue, query, whole), 'name', query) ||
-    addAll(shortlist, [wholeWords], 'prefix', query) ||
-    addKinds(`${query.typed} `) ||
-    addAll(shortlist, [partWord], 'prefix', query) ||
-    addKinds(query.typed)
+    addOne(shortlist, wholeWords, 'prefix', query) ||
+    (kinds.length > 0 &&
+      addKinds(shortlist, kindsBeginning(`${query.typed} `), catalogue, query)) ||
+    addOne(shortlist, partWord, 'prefix', query) ||
+    addKinds(shortlist, kinds, catalogue, query)
   );
 }
 
 /** Lists the places that hold a query as it stands. */
 export const listTiers = (catalogue, query, shortlist) =>
-  listExactCodes(catalogue, query, shortlist) ||
+  (query.codeKeys.length > 0 && listExactCodes(catalogue, query, shortlist)) ||
   listNamePrefixes(catalogue, query, shortlist) ||
   // The third tier: whole words, then the beginning of a word, then anywhere.
   addAll(shortlist, catalogue.placesHolding(query.typed), 'substring', query) ||

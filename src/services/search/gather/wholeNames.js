@@ -1,7 +1,9 @@
-import { intersection, intersectionOf, subsetOf, union } from '../bitSet.js';
+import { difference, intersection, intersectionOf, subsetOf, union } from '../bitSet.js';
 import { lettersCovered, spareIn } from '../rank/nameFit.js';
 import { goesUnsaid } from '../read/readWords.js';
 import { calledSo, placesOfKind, withWordsOf } from './senses.js';
+
+const NONE = [];
 
 const isCategory = ({ meaning }) => meaning.kind?.category !== undefined;
 const isKindOrQuality = ({ meaning }) => (meaning.kind ?? meaning.quality) !== undefined;
@@ -10,15 +12,14 @@ const addsToSize = (phrase) => !isCategory(phrase) && phrase.meaning.grammar !==
 
 /** The members of `among` that have a name which says what the phrases say, and no more. */
 function wholeNamed(index, phrases, among) {
-  if (among === null) return null;
-  const wordCount = phrases.reduce(
-    (count, phrase) => count + (addsToSize(phrase) ? phrase.words.length : 0),
-    0,
-  );
+  let wordCount = 0;
+  for (let i = 0; i < phrases.length; i++) {
+    if (addsToSize(phrases[i])) wordCount += phrases[i].words.length;
+  }
   const short = intersection(among, index.withNameUpTo(wordCount));
   if (short === null) return null;
-  const each = phrases.map(({ keys }) => ({ keys, beginnings: [] }));
-  const all = { keys: each.flatMap(({ keys }) => keys), beginnings: [] };
+  const each = phrases.map(({ keys }) => ({ keys, beginnings: NONE }));
+  const all = { keys: each.reduce((keys, one) => keys.concat(one.keys), NONE), beginnings: NONE };
   const isWhole = (name) =>
     name.size <= wordCount &&
     spareIn(name, all) === 0 &&
@@ -48,11 +49,12 @@ function setsOfName(catalogue, phrases, asTyped) {
     phrase.meaning.number === undefined
       ? withWordsOf(index, phrase)
       : index.withAnyKey(phrase.meaningKeys);
-  // While the last word is half typed, this is all the work that is done.
-  if (placesWith(phrases[phrases.length - 1]) === null && !isCategory(phrases[phrases.length - 1]))
-    return [asTyped];
   const telling = phrases.filter((phrase) => !isCategory(phrase));
-  const whole = wholeNamed(index, telling, intersectionOf(telling, placesWith));
+  const whole = wholeNamed(
+    index,
+    telling,
+    difference(intersectionOf(telling, placesWith), asTyped),
+  );
   const kind = whole && phrases.filter(isCategory).pop();
   if (!kind) return [asTyped, whole];
   const ofKind = intersection(whole, catalogue.ofKind(kind.meaning.kind));
@@ -65,7 +67,8 @@ function setsOfName(catalogue, phrases, asTyped) {
 }
 
 /** The sets of places that a query names in full, best first. `asTyped` have it letter for letter. */
-export function wholeNameSets(catalogue, { readings }, asTyped) {
+export function wholeNameSets(catalogue, { readings, halfWord }, asTyped) {
+  if (halfWord !== null || readings.length === 0) return [asTyped];
   const phrases = [];
   for (let i = 0; i < readings.length; i++) {
     if (!goesUnsaid(readings[i].phrase)) phrases.push(readings[i].phrase);

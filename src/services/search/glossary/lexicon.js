@@ -140,10 +140,10 @@ export const qualityKeyOf = ({ value }) => `#${value}`;
 
 /** What a name that says the same as `meaning` is filed under. No typed word begins like these. */
 function keysOf({ kind, quality, number, topics }) {
-  const keys = topics.slice();
-  if (kind) keys.push(kindKeyOf(kind));
-  if (quality) keys.push(qualityKeyOf(quality));
-  if (number !== undefined) keys.push(`#=${number}`);
+  let keys = topics;
+  if (kind) keys = keys.concat(kindKeyOf(kind));
+  if (quality) keys = keys.concat(qualityKeyOf(quality));
+  if (number !== undefined) keys = keys.concat(`#=${number}`);
   return keys;
 }
 

@@ -42,6 +42,7 @@ export function longPhraseOf(words, meaning) {
 function phraseAt(words, start) {
   const first = words[start];
   let phrase = first.alone;
+  if (start === words.length - 1) return phrase;
   if (phrase.meaning.number !== undefined) {
     const compound = compoundNumber(first, words[start + 1]);
     if (compound) return compound;

@@ -28,8 +28,8 @@ export class Shortlist {
     const { clz32 } = Math;
     let count = results.length;
     for (let block = 0, blocks = set.length; block < blocks; block++) {
+      if (!set[block]) continue;
       let bits = set[block] & unlisted[block];
-      if (bits === 0) continue;
       unlisted[block] ^= bits;
       for (const last = block * 32 + 31; bits !== 0; bits &= bits - 1) {
         if (count === MAX_RESULTS) {
@@ -51,9 +51,10 @@ export class Shortlist {
 
   /** Lists scored candidates, each `{ places, match, score }`, the lowest score first. */
   addByScore(candidates) {
-    candidates
-      .sort((a, b) => a.score - b.score)
-      .some(({ places, match }) => this.add(places, match));
+    if (candidates.length > 1) candidates.sort((a, b) => a.score - b.score);
+    for (let i = 0; i < candidates.length && !this.hasMore; i++) {
+      this.add(candidates[i].places, candidates[i].match);
+    }
   }
 
   // Insertion into a short sorted list: most candidates fall at the first comparison.

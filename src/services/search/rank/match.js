@@ -40,7 +40,8 @@ export const kindMatch = ({ typed }, kinds) =>
 
 /** The match of a group's places. */
 export function matchOfClues(clues, isGuess) {
-  let [keys, beginnings] = [NONE, NONE];
+  let keys = NONE;
+  let beginnings = NONE;
   for (let i = 0; i < clues.length; i++) {
     keys = keys.concat(clues[i].sense.keys);
     beginnings = beginnings.concat(clues[i].sense.beginnings);

@@ -16,6 +16,7 @@ const NONE = [];
  * @property {Word[]} words Its words as they are said, without times and course codes.
  * @property {Reading[]} readings Those words, cut into phrases.
  * @property {number} required A bit for each word that wants an answer.
+ * @property {?Word} halfWord The last word, if it can only be the beginning of one.
  * @property {number[]} clauseStarts The positions of the words that follow punctuation.
  */
 
@@ -38,6 +39,7 @@ export function readText(catalogue, text) {
     words: NONE,
     readings: NONE,
     required: 0,
+    halfWord: null,
     clauseStarts: NONE,
   };
 }

@@ -85,14 +85,18 @@ export function readWords(catalogue, query) {
   for (let i = 0; i < phrases.length; i++) {
     let phrase = phrases[i];
     const end = start + phrase.words.length;
-    if (goesUnsaid(phrase) && end === start + 1 && mayBeMeant(words, start)) {
+    let isSaid = !goesUnsaid(phrase);
+    if (!isSaid && end === start + 1 && mayBeMeant(words, start)) {
       phrase = asPerhapsAName(phrase.words[0]);
+      isSaid = true;
     }
     const reading = readingOf(phrase, start, end);
     readings.push(reading);
-    if (!goesUnsaid(phrase)) required |= end === start + 1 ? reading.mask : saidIn(phrase) << start;
+    if (isSaid) required |= end === start + 1 ? reading.mask : saidIn(phrase) << start;
     start = end;
   }
+  const last = phrases[phrases.length - 1];
+  if (last !== undefined && catalogue.isUnknown(last)) query.halfWord = last.words[0];
   query.words = words;
   query.readings = readings;
   query.required = required;

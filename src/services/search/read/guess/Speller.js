@@ -1,5 +1,4 @@
 import { blankSet, union } from '../../bitSet.js';
-import { addTo } from '../../catalogue/TermTable.js';
 import { isArabic } from '../../normalise.js';
 import { remember } from '../../remember.js';
 import { skeletonKeysOf } from './sounds.js';
@@ -7,25 +6,36 @@ import { skeletonKeysOf } from './sounds.js';
 // Two slips move a letter two places at most.
 const DRIFT = 2;
 const PLACES_INDEXED = 12;
-const NONE = [];
+const END = -1;
 
 const cellOf = (letter, position) => letter * 16 + position;
+
+/** Makes `wordsWith(key)`. A key's words are a chain of positions, which is far lighter than a list. */
+function tableOf(words, keysOf) {
+  const keys = words.length > 0 ? keysOf(words.join('\n')).join('\n').split('\n') : [];
+  const first = new Map();
+  const next = new Int32Array(keys.length);
+  for (let at = keys.length - 1; at >= 0; at--) {
+    const key = keys[at];
+    // A word's second key is often its first again.
+    if (key === '' || (at >= words.length && key === keys[at - words.length])) continue;
+    next[at] = first.get(key) ?? END;
+    first.set(key, at);
+  }
+  return (key) => {
+    const found = [];
+    for (let at = first.get(key) ?? END; at !== END; at = next[at]) {
+      found.push(words[at % words.length]);
+    }
+    return found;
+  };
+}
 
 /** The words of one script, with the tables that find those like a typed one. Each is made on need. */
 class WordList {
   constructor(words) {
     this.words = words;
-    this.tableFor = remember(Infinity, (keysOf) => {
-      const wordsByKey = new Map();
-      const columns = keysOf(words.join('\n')).map((keys) => keys.split('\n'));
-      columns.forEach((keys, column) =>
-        words.forEach((word, i) => {
-          if (keys[i] !== '' && (column === 0 || keys[i] !== columns[0][i]))
-            addTo(wordsByKey, keys[i], word);
-        }),
-      );
-      return wordsByKey;
-    });
+    this.tableFor = remember(Infinity, (keysOf) => tableOf(words, keysOf));
     this.cells = null;
     this.near = remember(Infinity, (cell) => {
       let set = null;
@@ -79,15 +89,11 @@ class WordList {
 
 /** A vocabulary in which to look for what a word may have been meant as. */
 export class Speller {
-  /** @param {string[]} words Normalised, and without articles. */
+  /** @param {Set<string>} words Normalised, and without articles. */
   constructor(words) {
-    this.all = new Set(words);
-    this.arabic = new WordList([...this.all].filter(isArabic));
-    this.latin = new WordList([...this.all].filter((word) => !isArabic(word)));
-  }
-
-  has(word) {
-    return this.all.has(word);
+    const all = Array.from(words);
+    this.arabic = new WordList(all.filter(isArabic));
+    this.latin = new WordList(all.filter((word) => !isArabic(word)));
   }
 
   ofScript(text) {
@@ -96,12 +102,12 @@ export class Speller {
 
   /** The words of the script of `text` for which `keysOf` gives what it gives for `text`. */
   withKeyOf(text, keysOf) {
-    return this.ofScript(text).tableFor(keysOf).get(keysOf(text)[0]) ?? NONE;
+    return this.ofScript(text).tableFor(keysOf)(keysOf(text)[0]);
   }
 
   /** The words of the other script that have one of these consonant skeletons. */
   ofOtherScript(text, skeletons) {
-    const table = (isArabic(text) ? this.latin : this.arabic).tableFor(skeletonKeysOf);
-    return skeletons.flatMap((skeleton) => table.get(skeleton) ?? NONE);
+    const wordsWith = (isArabic(text) ? this.latin : this.arabic).tableFor(skeletonKeysOf);
+    return skeletons.flatMap(wordsWith);
   }
 }

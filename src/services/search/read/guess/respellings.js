@@ -39,13 +39,12 @@ const LONG_WORD = 7;
 const WORDS_REMEMBERED = 24;
 
 const glossarySpeller = once(() => {
-  const entries = Array.from(lexicon().bySpelling.keys());
-  return new Speller(
-    entries
-      .join(' ')
-      .split(' ')
-      .filter((word) => !isDigits(word)),
+  const words = new Set();
+  const add = (word) => isDigits(word) || words.add(word);
+  lexicon().bySpelling.forEach((_, entry) =>
+    entry.includes(' ') ? entry.split(' ').forEach(add) : add(entry),
   );
+  return new Speller(words);
 });
 
 /** Whether the glossary or the campus has a word. */
@@ -91,14 +90,15 @@ const asName = (word) => ({ ...word, alone: phraseOf([word], NO_MEANING) });
  * - `respellAsNamed(text, { isLast, isAlone })` by a close sound or its root, among the campus's words.
  */
 export function createRespeller(catalogue) {
-  const campusSpeller = once(
-    () => new Speller([...catalogue.words().spellings(), ...catalogue.buildingWords().spellings()]),
+  const campusWords = once(
+    () => new Set(catalogue.words().spellings().concat(catalogue.buildingWords().spellings())),
   );
+  const campusSpeller = once(() => new Speller(campusWords()));
   const spellers = () => [campusSpeller(), glossarySpeller()];
   const guessOf = (text, cost) => ({
     word: wordFor(text),
     cost,
-    isNamed: campusSpeller().has(text),
+    isNamed: campusWords().has(text),
   });
 
   function bySound(text, among, { isAlone = false, mostDistance = Infinity } = {}) {
