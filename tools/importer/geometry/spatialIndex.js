@@ -82,6 +82,13 @@ export function createWalls(segments) {
         .map((segment) => ({ segment, ...nearestOnSegment(point, ...segment) }))
         .filter((nearest) => nearest.distance <= limitM && distance(...nearest.segment) > 0),
 
+    /** The ends of walls that lie within `limitM` of a–b. */
+    cornersNear: (a, b, limitM) =>
+      index
+        .around([a, b], limitM)
+        .flat()
+        .filter((corner) => gapTo(corner, a, b) <= limitM),
+
     /** Whether the walls, which must form rings, surround a point. */
     surround([x, y]) {
       const crossed = index

@@ -52,7 +52,7 @@ export function addDoor(graph, interior, { at, sides }, options = {}) {
 function isUnusedExit({ tags, levels }, storey, inner) {
   const isAboveItself = levels.length > 1 && storey.level !== minBy(levels, Math.abs);
   const isRoomExit = tags.entrance === 'exit' && inner.space?.kind === 'room';
-  return isEmergencyExit(tags) || isAboveItself || isRoomExit;
+  return isEmergencyExit(tags) || tags.entrance === 'no' || isAboveItself || isRoomExit;
 }
 
 /** The door in a doorway, as a list that is empty where routes never use it. */

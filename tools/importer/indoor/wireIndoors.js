@@ -1,5 +1,8 @@
 import { groupBy } from '../../collections.js';
+import { narrowsOn } from '../obstacles/narrows.js';
+import { storeyOfEdge } from '../obstacles/obstacle.js';
 import { joinIndoorPoints } from '../places/indoorPoints.js';
+import { keepClosedLobbies } from './closedShafts.js';
 import { addGapCrossings } from './corridorGaps.js';
 import { findDoorlessRooms } from './doorlessRooms.js';
 import { addMappedDoors } from './doors.js';
@@ -15,7 +18,7 @@ import { lineEndTerminals, wireHallFloor } from './wireFloors.js';
 
 /**
  * @typedef {object} Indoors what the floors of all blocks hold
- * @property {object[]} interiors each storey's Interior, with its `lines`, `aislesOf`, `cuts` and `paths`
+ * @property {object[]} interiors each storey's Interior, with its `lines`, `aislesOf`, `cuts`, `narrows` and `paths`
  * @property {object[]} doors all still shut
  * @property {object[]} doorways each with its `storey`, for the plans
  * @property {object[][]} roomStacks the spaces of each place
@@ -36,7 +39,13 @@ function surveyStorey(graph, storey, pathsAround) {
   const spaces = findInterior(storey);
   const { corridors, aislesOf, cuts } = sortLines(spaces);
   const lines = addLines(graph, corridors, spaces);
-  return { ...spaces, lines, aislesOf, cuts, paths: pathsAround(storey) };
+  // The gaps in a hall are measured when it is wired.
+  const narrows = narrowsOn(
+    corridors.filter(({ space }) => !space),
+    [spaces.walls, storey.facades],
+    (edge) => storeyOfEdge(edge) === storey,
+  );
+  return { ...spaces, lines, aislesOf, cuts, narrows, paths: pathsAround(storey) };
 }
 
 function addStoreyDoors(graph, interior, notes) {
@@ -104,12 +113,17 @@ function wireBlock(graph, block, { obstacles, pathsAround, notes, onProgress }) 
       ...lineEnds,
       ...doors.flatMap(({ ends }) => ends),
       ...standing,
+      ...keepClosedLobbies(graph, block, interiorOf, [
+        ...drawn.doorways,
+        ...openings.doors.map(({ ends, storey }) => ({ sides: ends, storey })),
+      ]),
       ...doorless.flatMap(({ stops }) => stops),
     ],
     ({ space }) => space,
   );
 
-  const [gaps, stops] = [[], [...pointShafts.stops]];
+  const gaps = interiors.flatMap(({ narrows }) => narrows);
+  const stops = [...pointShafts.stops];
   for (const interior of interiors) {
     onProgress(`Tracing the corridors of ${id}, level ${interior.storey.level}`);
     for (const space of interior.spaces) {

@@ -7,6 +7,7 @@ import { groundKindOf, isSite } from '../tags/roles.js';
 import { isSet } from '../tags/values.js';
 import { createBuildingFinder, findOwnBuildings } from './buildings.js';
 import { buildingOver, houseSpaces } from './housing.js';
+import { findStepsInRooms } from './stepsInRooms.js';
 import { sortWays } from './ways.js';
 
 /**
@@ -73,13 +74,17 @@ export function layOut(features, plane, notes) {
   const liftAreas = areas.filter(
     (lift) => lift.role === 'lift' && standsOutdoors(lift, buildingAt, areas),
   );
-  const spaces = [
+  const drawnSpaces = [
     ...areas.filter((area) => !liftAreas.includes(area)),
     ...['stairwell', 'hall'].flatMap((role) =>
       (ground.get(role) ?? []).map((area) => ({ ...area, role })),
     ),
     ...ways.indoors,
   ];
+  const stepsInRooms = findStepsInRooms(drawnSpaces);
+  const spaces = drawnSpaces.map((space) =>
+    stepsInRooms.has(space) ? { ...space, role: 'steps' } : space,
+  );
   const { buildingOf, annexes, madeUp, madeUpAboveGround } = houseSpaces(spaces, buildingAt);
   const mapped = new Set([...buildingOf.values()].filter(Boolean));
   const mappedAt = createBuildingFinder([...mapped]);

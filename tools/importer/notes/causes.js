@@ -14,6 +14,10 @@ export const CAUSES = {
     'Its door, or the corridor outside it, is closed, so no route leads to it',
     'Tag the door access=private if people do go there.',
   ),
+  closedBuilding: lack(
+    'The building is closed or being built, so no route leads to it',
+    'Remove that tag when it opens.',
+  ),
   guessedOpening: guess(
     'It has no door on this floor, so the way into it is a guess',
     'Add a door node on its wall, with level or repeat_on.',

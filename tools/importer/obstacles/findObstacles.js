@@ -1,22 +1,36 @@
 import { memoize } from 'es-toolkit';
-import { partsWiderThan, polygonsOf, subtract } from '../geometry/polygons.js';
-import { createIndex } from '../geometry/spatialIndex.js';
+import { partsWiderThan, polygonsOf, segmentsOf, subtract } from '../geometry/polygons.js';
+import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { createBuildingFinder } from '../layout/buildings.js';
 import { pointsOf } from '../read/features.js';
 import { floorOf, standsOn } from '../tags/levels.js';
-import { barrierKindOf, isOutOfUse, isPrayerHall } from '../tags/passage.js';
+import {
+  barrierKindOf,
+  isOutOfUse,
+  isPrayerHall,
+  isSolidBarrier,
+  passageOf,
+} from '../tags/passage.js';
 import { groundKindOf } from '../tags/roles.js';
 import { isSet } from '../tags/values.js';
-import { isRamp } from '../tags/wayTraits.js';
+import { heightOf, isRamp } from '../tags/wayTraits.js';
 import { obstaclesOfArea, obstaclesOfWay, restrictsGround } from './areas.js';
 import { obstaclesOfBarriers } from './barriers.js';
 import { createGateReader, obstaclesOfPoints } from './checkpoints.js';
-import { indexObstacles } from './obstacle.js';
+import { narrowsOn } from './narrows.js';
+import { indexObstacles, levelWith } from './obstacle.js';
 
 const STEP_DEPTH_M = 0.7;
 const INDOORS = { indoors: true };
 const OUTDOORS = { outdoors: true };
 
+/** Whether a way that is not marked as indoors stops wheelchairs on a floor that is drawn over it. */
+const runsOverFloor = (way, mappedAt) =>
+  ![way.tags.bridge, way.tags.tunnel, way.tags.layer].some(isSet) &&
+  [way.at, ...way.line].some((at) => mappedAt(at)) &&
+  !passageOf(way.tags).stepFree;
+
+/** @param {object[]} indoors with the outdoor ways that run over their floors */
 function indoorObstacles(indoors, ofArea) {
   const halls = indoors.filter(
     ({ role, ownLevels }) => role === 'hall' || (role === 'slope' && ownLevels.length < 2),
@@ -35,7 +49,8 @@ function indoorObstacles(indoors, ofArea) {
     ...indoors
       .filter(
         ({ role, polygon }) =>
-          role === 'stairwell' && !partsWiderThan([polygon], STEP_DEPTH_M).length,
+          role === 'steps' ||
+          (role === 'stairwell' && !partsWiderThan([polygon], STEP_DEPTH_M).length),
       )
       .flatMap((step) => ofArea({ ...step, tags: { ...step.tags, highway: 'steps' } }, INDOORS)),
     ...indoors
@@ -91,12 +106,18 @@ export function findObstacles(features, { buildings, indoors, outdoors }) {
     ...outdoors.ways.flatMap((way) => obstaclesOfWay(way, squareIndex, OUTDOORS)),
     ...barriers.obstacles,
   ];
+  const fences = lines.filter(({ tags }) => isSolidBarrier(tags) && !heightOf(tags));
+  const isOnGround = levelWith({ tags: {} }, OUTDOORS);
   return indexObstacles([
-    ...indoorObstacles(indoors, ofArea),
+    ...indoorObstacles(
+      [...indoors, ...outdoors.ways.filter((way) => runsOverFloor(way, mappedAt))],
+      ofArea,
+    ),
     ...withRampsThrough(
       onGround,
       squares.filter(({ tags }) => isRamp(tags)),
     ),
+    ...narrowsOn(outdoors.ways, [createWalls(segmentsOf(fences))], isOnGround),
     ...obstaclesOfPoints(points, {
       ways: outdoors.ways,
       squares,

@@ -12,10 +12,10 @@ import { current, spreadFrom } from '../graph/Graph.js';
 import { NARROWEST_STEP_FREE_M } from '../tags/passage.js';
 import { GRAZE_M, indexObstacles, storeyOfEdge } from './obstacle.js';
 
-const NARROW = { access: 'public', stepFree: false };
+export const NARROW = { access: 'public', stepFree: false };
 const SMALLEST_GAP_M2 = 0.01;
 // Coordinates are rounded to about a centimetre.
-const ROUNDING_M = 0.03;
+export const ROUNDING_M = 0.03;
 
 /** The parts of a surface, besides its obstacles, that are too narrow for a wheelchair. */
 const gapsIn = (polygon, taken, storey) =>

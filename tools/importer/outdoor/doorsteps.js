@@ -1,5 +1,5 @@
 import { distance, moved } from '../geometry/vectors.js';
-import { passageOf } from '../tags/passage.js';
+import { isOutOfUse, passageOf } from '../tags/passage.js';
 import { inFrontOf } from './entrances.js';
 import { DOORSTEP_M } from './paths.js';
 
@@ -21,14 +21,19 @@ export const UNMAPPED = { stepFree: false, unmapped: true };
 
 /** Links an entrance to its doorstep, one way where it is only a way in or out. */
 function linked(graph, doorstep) {
-  const { node, feature, building } = doorstep.entrance;
+  const { node, feature, building, isDoubtful } = doorstep.entrance;
   // A building that takes no wheelchair says so for every entrance that does not say otherwise.
   const { stepFree } = passageOf({
     wheelchair: feature.tags.wheelchair ?? building.tags.wheelchair,
   });
+  const traits = {
+    stepFree,
+    ...(isDoubtful && UNMAPPED),
+    ...(isOutOfUse(building.tags) && { access: 'closed' }),
+  };
   if (feature.tags.entrance === 'entrance')
-    graph.link(doorstep.node, node, { stepFree, oneWay: true });
-  else graph.link(node, doorstep.node, { stepFree, oneWay: feature.tags.entrance === 'exit' });
+    graph.link(doorstep.node, node, { ...traits, oneWay: true });
+  else graph.link(node, doorstep.node, { ...traits, oneWay: feature.tags.entrance === 'exit' });
   return doorstep;
 }
 

@@ -22,10 +22,11 @@ import { DOORSTEP_M } from './paths.js';
  * @property {object} [door] where a floor is drawn behind it
  * @property {boolean} [isUndrawn] only a path shows that there is a door
  * @property {boolean} [isGuessed] nothing shows that there is
+ * @property {boolean} [isDoubtful] it is guessed, and the entrances that are drawn let nobody in
  * @property {object} [room] the doorless room that a guessed one serves
  */
 
-const ON_OUTLINE_M = 1;
+export const ON_OUTLINE_M = 1;
 
 export const inFrontOf = ({ at, outward }) => moved(at, outward, DOORSTEP_M);
 

@@ -2,13 +2,19 @@
 import { minBy } from 'es-toolkit';
 import { between, distance, segmentsOfRings } from '../geometry/vectors.js';
 import { createBuildingFinder, isKnownByName } from '../layout/buildings.js';
+import { isEmergencyExit, isOutOfUse, passageOf } from '../tags/passage.js';
 import { PATH_REACH_M } from './doorsteps.js';
-import { addBareEntrance, inFrontOf, outwardOf } from './entrances.js';
+import { addBareEntrance, inFrontOf, ON_OUTLINE_M, outwardOf } from './entrances.js';
 
 const WALL_STEP_M = 6;
 const FURTHEST_PATH_M = 300;
 // Of the spots that are about as near to a path, the one nearest the building's middle wins.
 const PULL_TO_MIDDLE = 0.1;
+
+const letsNobodyIn = (tags) =>
+  isEmergencyExit(tags) ||
+  ['exit', 'no'].includes(tags.entrance) ||
+  passageOf(tags).access === 'closed';
 
 const frontsOf = ({ polygon }) =>
   segmentsOfRings([polygon[0]]).flatMap((wall) => {
@@ -44,10 +50,10 @@ function bestFront(fronts, middle, paths, isInOpen) {
 
 /**
  * @param {object} needs `doorless` rooms that no corridor with an entrance serves, and the
- *   buildings that are `entered` already
+ *   buildings that are `entered` already, and the map's `features`
  * @returns {import('./entrances.js').Entrance[]}
  */
-export function guessEntrances(graph, buildings, { doorless, entered }, paths, notes) {
+export function guessEntrances(graph, buildings, { doorless, entered, features }, paths, notes) {
   const buildingAt = createBuildingFinder(buildings.enclosed);
   const guess = (fronts, middle, building) => {
     const front = bestFront(fronts, middle, paths, (at) => !buildingAt(at));
@@ -59,10 +65,16 @@ export function guessEntrances(graph, buildings, { doorless, entered }, paths, n
     guess(fronts, feature.at, feature.building),
   );
   const served = new Set([...entered, ...ofRooms.map(({ building }) => building)]);
+  const barred = new Set(
+    features
+      .filter(({ role, tags }) => role === 'door' && letsNobodyIn(tags))
+      .map(({ at }) => buildingAt(at, ON_OUTLINE_M)?.polygon),
+  );
   const ofBuildings = buildings.own
     .filter((building) => !served.has(building) && isKnownByName(building.tags))
-    .flatMap((building) => guess(frontsOf(building), building.at, building));
-  for (const { building, at } of ofBuildings)
+    .flatMap((building) => guess(frontsOf(building), building.at, building))
+    .map((entrance) => ({ ...entrance, isDoubtful: barred.has(entrance.building.polygon) }));
+  for (const { building, at } of ofBuildings.filter((each) => !isOutOfUse(each.building.tags)))
     notes.add('guessedEntrance', { ...building, at, building });
   return [...ofRooms, ...ofBuildings];
 }

@@ -65,7 +65,7 @@ export function wireOutdoors(graph, { features, layout, indoors, obstacles, note
 
   const { front, back } = sortOuterDoors(drawn, doorsteps, indoorPartOf, notes);
   noteExitsOnly(indoors.doorways, front, notes);
-  const needs = findNeeds(front, doorless, indoorPartOf);
+  const needs = { ...findNeeds(front, doorless, indoorPartOf), features };
   const waysIn = [...front, ...guessEntrances(graph, buildings, needs, paths, notes)];
   const onPaths = joinToPaths(graph, waysIn, doorsteps, paths);
   joinToPaths(graph, back, doorsteps, paths);

@@ -2,7 +2,7 @@ import { spreadFrom } from '../graph/Graph.js';
 import { createPathFinder } from '../outdoor/paths.js';
 import { findAnchors } from './anchors.js';
 import { pointDrafts } from './indoorPoints.js';
-import { buildingDrafts, outdoorDrafts } from './outdoorPlaces.js';
+import { buildingDrafts, closedBuildingDrafts, outdoorDrafts } from './outdoorPlaces.js';
 import { roomDrafts } from './rooms.js';
 
 const GATE_GAP_M = 1;
@@ -29,6 +29,7 @@ export function findPlaces(
       ...rooms,
       ...pointDrafts(graph, features, indoors.spots, notes),
       ...buildingDrafts(entrancesOf),
+      ...closedBuildingDrafts(graph, layout.buildings.own, entrancesOf),
       ...outdoorDrafts(graph, features, { layout, entrancesOf, stopNear, notes }),
     ],
     anchors: findAnchors(graph, features, { signs: indoors.signs, rooms, stopNear, notes }),

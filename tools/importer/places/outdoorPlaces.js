@@ -1,8 +1,8 @@
 import { minBy } from 'es-toolkit';
 import { groupBy } from '../../collections.js';
 import { neighboursOf } from '../graph/Graph.js';
-import { createBuildingFinder } from '../layout/buildings.js';
-import { passageOf } from '../tags/passage.js';
+import { createBuildingFinder, isKnownByName } from '../layout/buildings.js';
+import { isOutOfUse, passageOf } from '../tags/passage.js';
 import { isNamed, namesOf, typeOf } from '../tags/placeKinds.js';
 import { groundKindOf, isSite } from '../tags/roles.js';
 
@@ -31,6 +31,18 @@ export const buildingDrafts = (entrancesByBuilding) =>
       doors,
     };
   });
+
+/** A closed building is still found by its name, and no route leads to it. */
+export const closedBuildingDrafts = (graph, buildings, entrancesByBuilding) =>
+  buildings
+    .filter(({ tags }) => isOutOfUse(tags) && isKnownByName(tags))
+    .filter((building) => !entrancesByBuilding.has(building))
+    .map((building) => {
+      const { tags, at } = building;
+      const storey = { level: 0, floor: 0 };
+      const doors = [graph.pin(graph.addNode(at, { building, storey }))];
+      return { tags, type: 'building', at, building, storey, doors, lack: 'closedBuilding' };
+    });
 
 /** With no gate on the map, routes from outside start in front of the main entrances. */
 function entranceDrafts(graph, entrancesByBuilding) {

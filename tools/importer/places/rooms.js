@@ -2,6 +2,7 @@ import { minBy, uniq } from 'es-toolkit';
 import { groupBy } from '../../collections.js';
 import { current } from '../graph/Graph.js';
 import { farEnd } from '../indoor/doors.js';
+import { admitsWheelchairs } from '../tags/passage.js';
 import { isPassageRoom } from '../tags/spaceKinds.js';
 import { isPlace } from './indoorPoints.js';
 
@@ -16,7 +17,7 @@ import { isPlace } from './indoorPoints.js';
  * @property {number[][][]} [polygon]
  * @property {object[]} [spaces] a room's, one for each floor
  * @property {object[]} [pointsInside] the features that describe a room
- * @property {'doorless' | 'streetFront' | 'sealedRoom' | 'closedDoor'} [lack] the note that a room with no way in earns
+ * @property {string} [lack] the cause of the note that a place with no way in earns
  */
 
 function markDoor(graph, { node, facing }, building) {
@@ -66,6 +67,7 @@ function draftOf(graph, floors, access, spotsOf) {
   const { ways, lack } = arrivalsOf(graph, floors, access);
   const { feature, polygon } = ways[0].room;
   const doors = uniq(ways.map((way) => markDoor(graph, way, feature.building)));
+  if (!admitsWheelchairs(feature.tags)) for (const door of doors) door.stepped = true;
   const pointsInside = floors
     .flatMap((room) => spotsOf.get(room) ?? [])
     .map((spot) => spot.feature);

@@ -64,8 +64,15 @@ export const isSolidBarrier = (tags) =>
 
 export const isKerb = (tags) => barrierKindOf(tags) === 'kerb';
 
+/** What kind of way a thing is, or was before it was closed. */
+export const highwayOf = (tags) =>
+  tags.highway ?? OUT_OF_USE.map((state) => tags[`${state}:highway`]).find(Boolean);
+
+/** The brink of a slope, which is drawn as a line of its own. */
+export const isBank = (tags) => tags.man_made === 'embankment' && !tags.highway;
+
 export const isSteps = (tags) =>
-  [tags.highway, tags['area:highway'], tags.footway, tags.construction].some(
+  [highwayOf(tags), tags['area:highway'], tags.footway, tags.construction].some(
     (value) => value === 'steps' || value === 'escalator',
   );
 
@@ -94,8 +101,11 @@ function hasHighKerb(tags) {
   return Boolean(tags.kerb || isKerb(tags)) && !LOW_KERBS.includes(tags.kerb);
 }
 
-const isSteep = ({ incline }) =>
-  Math.abs(percentOf(incline)) > STEEPEST_PERCENT || /steep/.test(incline);
+const isSteep = (tags) =>
+  isBank(tags) ||
+  [tags.incline, tags['incline:value']].some(
+    (incline) => Math.abs(percentOf(incline)) > STEEPEST_PERCENT || /steep/.test(incline),
+  );
 
 const hasStep = (tags) =>
   STEP_COUNT_KEYS.some((key) => numberOf(tags[key]) > 0) ||
@@ -142,8 +152,8 @@ export function isOutOfUse(tags) {
     ) ||
     Object.keys(tags).some(isGone) ||
     tags.locked === 'yes' ||
-    tags.entrance === 'no' ||
     tags.proposed === 'yes' ||
+    tags.state === 'proposed' ||
     tags.smoothness === 'impassable' ||
     /^(24\/7 )?(closed|off)\b[^;]*$/.test(tags.opening_hours) ||
     /^(closed|broken|out_of_(order|service))$/.test(tags.operational_status)
@@ -193,6 +203,10 @@ export const crossingOf = (tags) =>
     passageOf(tags),
     isPrayerHall(tags) ? { access: 'private', stepFree: true } : OPEN_TO_ALL,
   ]);
+
+/** Whether a room can be entered step-free. On toilets, `wheelchair` tells of the fittings, and goes into the label. */
+export const admitsWheelchairs = (tags) =>
+  typeOf(tags) === 'toilets' || passageOf(pick(tags, ['wheelchair'])).stepFree;
 
 /** Whether one passage stops someone whom another lets through. */
 export const stopsMore = (passage, other) =>

@@ -1,6 +1,8 @@
 import {
   barrierKindOf,
   groundPassageOf,
+  highwayOf,
+  isBank,
   isSolidBarrier,
   isSteps,
   stopsSomeone,
@@ -33,6 +35,8 @@ export const isThing = (tags) => Object.keys(tags).some((key) => THING_KEYS.test
 
 const isWalked = (tags) => WALKED.test(tags.highway);
 
+const isFormerPath = (tags) => !tags.highway && WALKED.test(highwayOf(tags));
+
 export const isSite = (tags) =>
   ['university', 'college', 'school'].includes(tags.amenity) || tags.landuse === 'education';
 
@@ -55,6 +59,7 @@ export function isAreaWhenClosed(tags) {
   // Spiral stairs may be a loop, but then they rise.
   if (tags.highway === 'steps') return !tags.incline && !tags.conveying;
   if (tags.highway) return edgeKindOf(tags) === 'elevator';
+  if (isFormerPath(tags) || isBank(tags)) return false;
   return tags.indoor !== 'wall' && (!tags.barrier || Boolean(groundKindOf(tags)));
 }
 
@@ -92,11 +97,13 @@ function roleOfArea(tags) {
 
 function roleOfLine(tags) {
   if (isWalked(tags) || isRoad(tags) || edgeKindOf(tags) === 'elevator') return 'way';
-  if (tags.indoor === 'corridor') return 'way';
+  if (tags.indoor === 'corridor' || (isFormerPath(tags) && !tags.barrier)) return 'way';
   if (tags.indoor === 'wall') return 'wall';
   if (['room', 'area'].includes(tags.indoor) || isSet(tags.building)) return 'unclosed';
   const isStep = !tags.highway && (tags.kerb || tags.step_count) && isBareRestriction(tags);
-  return isSet(tags.barrier) || isSolidBarrier(tags) || isStep ? 'barrier' : undefined;
+  return isSet(tags.barrier) || isSolidBarrier(tags) || isBank(tags) || isStep
+    ? 'barrier'
+    : undefined;
 }
 
 function roleOfPoint(tags) {
@@ -109,7 +116,8 @@ function roleOfPoint(tags) {
   if (isSet(tags.barrier) || tags.kerb || isSteps(tags)) return 'gate';
   if (isRoom(tags) || typeOf(tags) || tags.office) return 'spot';
   if (isBareRestriction(tags)) return 'gate';
-  return isSet(tags.qr) ? 'sign' : undefined;
+  if (isSet(tags.qr)) return 'sign';
+  return tags.entrance === 'no' ? 'door' : undefined;
 }
 
 const ROLE_BY_SHAPE = { Point: roleOfPoint, LineString: roleOfLine, Polygon: roleOfArea };
