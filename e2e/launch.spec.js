@@ -55,3 +55,14 @@ test('a list that draws only what is in sight can be scrolled to its end, and st
   await app.type('lab');
   await expect(page.locator('[data-index="0"]')).toBeInViewport();
 });
+
+for (const [language, side] of Object.entries({ ar: 'right', en: 'left' })) {
+  test(`every line of a row starts at the ${side}, in ${language}`, async ({ app }) => {
+    await app.open({ language });
+    await app.tap('search-bar');
+    await app.type(SECOND_FLOOR_LAB);
+    const lines = app.el(`place-${app.place(SECOND_FLOOR_LAB).id}`).locator('[dir=rtl], [dir=ltr]');
+    await expect(lines.nth(2)).toBeVisible();
+    for (const line of await lines.all()) await expect(line).toHaveCSS('text-align', side);
+  });
+}

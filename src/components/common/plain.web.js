@@ -1,5 +1,6 @@
 // Elements for what every keystroke redraws. React Native for Web's own run the hooks for touch,
-// layout and locale whether or not they are used. These take only a style and the props named here.
+// layout and locale whether or not they are used. These take only the props named here, and need
+// `dir` if their style has a start or an end.
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 
@@ -18,7 +19,7 @@ const base = StyleSheet.create({
 
 function plain(Tag, baseStyle) {
   function Plain({ style, testID, dir, role, 'aria-label': label, children }) {
-    const [className, inline] = StyleSheet([baseStyle, style]);
+    const [className, inline] = StyleSheet([baseStyle, style], { writingDirection: dir });
     return (
       <Tag
         className={className}
