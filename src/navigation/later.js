@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { create } from 'zustand';
+import Loading from '../components/common/Loading.js';
 
 const useParts = create(() => null);
 
@@ -18,7 +19,7 @@ function later(name) {
     useEffect(() => {
       if (!Part) loadLaterParts().catch(showBoundary);
     }, [Part, showBoundary]);
-    return Part ? <Part {...props} /> : null;
+    return Part ? <Part {...props} /> : <Loading />;
   };
 }
 

@@ -44,7 +44,8 @@ export function SearchScreen({ navigation, route }) {
   const forStart = purpose === 'start';
   const { language, t } = useLocale();
   const campus = useCampus((state) => state.campus);
-  const listing = useCampus((state) => state.listing);
+  // What the listing found is found again with the campus, which can tell what is nearest.
+  const loaded = useCampus((state) => state.campus ?? state.listing);
   const locationProblem = useLocationProblem();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState();
@@ -55,10 +56,9 @@ export function SearchScreen({ navigation, route }) {
   }, [campus, isPainted]);
 
   const isBlank = query.trim() === '' && !category;
-  // Rows never move under a finger: a position that comes later counts from the next keystroke.
   const found = useMemo(
-    () => (listing && !isBlank ? findPlaces(query, category) : NOTHING_FOUND),
-    [listing, isBlank, query, category],
+    () => (loaded && !isBlank ? findPlaces(query, category) : NOTHING_FOUND),
+    [loaded, isBlank, query, category],
   );
   const sign = forStart && campus ? findAnchor(campus, query) : null;
 

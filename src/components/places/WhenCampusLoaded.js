@@ -1,10 +1,8 @@
 import PropTypes from 'prop-types';
-import { ActivityIndicator } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { ensureCampus, useCampus } from '../../store/campusStore.js';
-import { styles as layout } from '../../styles/layout.styles.js';
-import { colors } from '../../theme/colors.js';
 import Button from '../common/Button.js';
+import Loading from '../common/Loading.js';
 import Message from '../common/Message.js';
 
 /** Shows its children once the campus has loaded, or sooner if what they have `isEnough`. */
@@ -19,13 +17,7 @@ export default function WhenCampusLoaded({ isEnough = false, children }) {
       </Message>
     );
   }
-  return (
-    <ActivityIndicator
-      accessibilityLabel={t('common.loading')}
-      color={colors.primary}
-      style={layout.padded}
-    />
-  );
+  return <Loading />;
 }
 
 WhenCampusLoaded.propTypes = { isEnough: PropTypes.bool, children: PropTypes.node };
