@@ -249,3 +249,21 @@ describe('equal matches', () => {
     );
   });
 });
+
+describe('a query that ends in half a word', () => {
+  const search = searchIn([
+    place('A-101', 'مدخل مبنى العلوم', undefined, 'facility'),
+    place('A-102', 'معمل الضوء', undefined),
+    place('B-101', 'معمل الأجنة', undefined),
+    place('B-102', 'أمين معمل الأجنة', undefined, 'office'),
+    place('B-103', 'مختبر الأجهزة', undefined),
+  ]);
+
+  test('lists the names that begin with it, then that hold it, then that say it otherwise', () => {
+    expect(search('معمل الأج')).toEqual(['B-101', 'B-102', 'B-103']);
+  });
+
+  test('lists the building that it begins, after the names that hold it', () => {
+    expect(search('مبنى العل')).toEqual(['A-101', 'A-102']);
+  });
+});

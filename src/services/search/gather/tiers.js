@@ -33,7 +33,7 @@ function groupedAlike(codes, texts, words) {
 function listExactCodes({ codes, texts }, query, shortlist) {
   const { typed, plainWords, codeKeys } = query;
   const equals = codeKeys.map((key) => codes().equalTo(key));
-  const asTyped = equals[0] && subsetOf(equals[0], (item) => texts[item][0] === typed);
+  const asTyped = subsetOf(equals[0], (item) => texts[item][0] === typed);
   const sets = [asTyped, query.hasDigits ? groupedAlike(codes(), texts, plainWords) : null];
   return addAll(shortlist, sets.concat(equals), 'code', query, true);
 }
