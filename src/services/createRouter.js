@@ -47,17 +47,12 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
     const path = pathTo(start, place, stepFree, avoid);
     if (!path) return null;
 
-    const walk = traceWalk(surroundings, start, path.links);
-    const nodeIds = new Array(walk.length);
-    let crossesUnmappedGround = false;
-    for (let index = 0; index < walk.length; index++) {
-      const { node, edge } = walk[index];
-      nodeIds[index] = node.id;
-      if (edge?.unmapped) crossesUnmappedGround = true;
-    }
+    const { walk, nodeIds, breaks } = traceWalk(surroundings, start, path.links);
+    const crossesUnmappedGround = breaks.some(({ edge }) => edge.unmapped);
     const ownRooms = [place, surroundings.placeAt(start)];
     const trip = {
       walk,
+      breaks,
       place,
       ownRooms,
       stepFree,
@@ -66,6 +61,13 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
       surroundings,
     };
     const steps = buildSteps(trip, language);
+    let floorChanges = 0;
+    let hasStairs = false;
+    for (let i = 0; i < steps.length; i++) {
+      const { kind } = steps[i];
+      if (kind === 'takeStairs') hasStairs = true;
+      if ((kind === 'takeStairs' || kind === 'takeElevator') && steps[i].vertical) floorChanges++;
+    }
     return {
       id: randomId(),
       startNodeId,
@@ -75,8 +77,8 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
       totalM: walk[walk.length - 1].atM,
       cost: path.cost,
       etaMin: minutesFor(path.cost),
-      floorChanges: steps.filter((step) => step.vertical && !step.ramp).length,
-      hasStairs: steps.some((step) => step.kind === 'takeStairs'),
+      floorChanges,
+      hasStairs,
       crossesUnmappedGround,
       summary: summarise(steps, place, surroundings),
       steps,
@@ -97,7 +99,7 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
   function metresOfRoute(nodeId, place, stepFree = false) {
     const start = graph.indexOf(nodeId);
     const path = pathTo(start, place, stepFree);
-    return path && traceWalk(surroundings, start, path.links).pop().atM;
+    return path && traceWalk(surroundings, start, path.links).walk.pop().atM;
   }
 
   return { route, costsFrom, metresOfRoute };

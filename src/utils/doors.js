@@ -1,2 +1,3 @@
 /** The node ids of a place's doors, the main one first. */
-export const doorsOf = (place) => [place.doorNodeId].concat(place.otherDoorNodeIds ?? []);
+export const doorsOf = ({ doorNodeId, otherDoorNodeIds }) =>
+  otherDoorNodeIds ? [doorNodeId, ...otherDoorNodeIds] : [doorNodeId];

@@ -24,7 +24,8 @@ export function localPlane(originLng, originLat) {
 
 /** The compass direction, 0 to 360, of a move east by `dx` and north by `dy`. */
 export function compassDeg(dx, dy) {
-  return (Math.atan2(dx, dy) / RADIANS + 360) % 360;
+  const deg = Math.atan2(dx, dy) / RADIANS + 360;
+  return deg < 360 ? deg : deg - 360;
 }
 
 /** The turn from one compass direction to another, -180 to 180. Right is positive. */
@@ -66,7 +67,9 @@ export function segmentsCross(a, b, c, d) {
 /** The box `[minX, minY, maxX, maxY]` around points. */
 export function boxAround(points) {
   const box = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [x, y] of points) {
+  for (let i = 0; i < points.length; i++) {
+    const x = points[i][0];
+    const y = points[i][1];
     if (x < box[0]) box[0] = x;
     if (y < box[1]) box[1] = y;
     if (x > box[2]) box[2] = x;

@@ -1,8 +1,9 @@
 import { v4 as uuid } from 'uuid';
 
+const bytes = new Uint8Array(16);
+
 // Hermes has no secure random source, and these ids only have to differ from each other.
 function randomBytes() {
-  const bytes = new Uint8Array(16);
   for (let i = 0; i < bytes.length; i++) bytes[i] = Math.random() * 256;
   return bytes;
 }

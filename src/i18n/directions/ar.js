@@ -62,7 +62,7 @@ function towards({ towards: aim }) {
 }
 
 const compass = ({ compassDeg }) =>
-  compassDeg === undefined ? '' : ` ${compassPoint(compassDeg).arHeading}`;
+  compassDeg == null ? '' : ` ${compassPoint(compassDeg).arHeading}`;
 
 const crossing = (step) => nameGoal(step.across) + towards(step);
 
@@ -157,7 +157,7 @@ export function arrive(step) {
 
 export function findUndrawn(step) {
   const { place, placeLevel, floorRef } = step;
-  const onFloor = placeLevel === undefined ? '' : `${floor(placeLevel, floorRef)} من `;
+  const onFloor = placeLevel == null ? '' : `${floor(placeLevel, floorRef)} من `;
   return `تجد ${placeName(place)} في ${onFloor}${building(step)}`;
 }
 

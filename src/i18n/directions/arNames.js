@@ -1,6 +1,6 @@
 // What Arabic directions call things.
 import { arabicOrdinal } from '../names.js';
-import { inSentence, nameWithCode, signedFloorName } from './labels.js';
+import { inSentence, nameWithCode, perName, signedFloorName } from './labels.js';
 
 const SIDES = { left: ' على يسارك', right: ' على يمينك', ahead: ' أمامك مباشرة', behind: ' خلفك' };
 export const THINGS = {
@@ -29,6 +29,9 @@ const NAMES_A_ROOM =
 const NAMES_A_STOP = /^(?:موقف|محطة)/;
 const NUMBERED_ROOM = /^(?:غرفة|قاعة) [0-9A-Z]/;
 
+const namesARoom = perName((text) => NAMES_A_ROOM.test(text));
+const isNumberedRoom = perName((text) => NUMBERED_ROOM.test(text));
+
 const name = (label) => inSentence(label.nameAr, 'ar');
 
 export const building = (step) => (step.building ? name(step.building) : 'المبنى');
@@ -42,7 +45,7 @@ export const floor = (level, floorRef) => signedFloorName(level, floorRef, 'ar')
 /** In a sentence a room that has only a number takes the article: الغرفة 2096. */
 export const placeName = ({ label }) =>
   nameWithCode(
-    NUMBERED_ROOM.test(label.nameAr) ? { ...label, nameAr: `ال${label.nameAr}` } : label,
+    isNumberedRoom(label.nameAr) ? { ...label, nameAr: `ال${label.nameAr}` } : label,
     'ar',
   );
 
@@ -50,7 +53,7 @@ export const placeName = ({ label }) =>
  * A room may be named after its occupant, whom one does not walk past or into. So unless its name
  * says that it is a room, its door is named.
  */
-export const isNamedByDoor = ({ door, label }) => door && !NAMES_A_ROOM.test(label.nameAr);
+export const isNamedByDoor = ({ door, label }) => door && !namesARoom(label.nameAr);
 
 export function nameGoal(goal) {
   if (goal.doorCount) return countedDoor(goal);

@@ -54,8 +54,7 @@ function towards({ towards: aim }) {
   return `${aim.toThe ? `, aiming to the ${aim.toThe} of` : ' towards'} ${nameGoal(aim)}`;
 }
 
-const compass = ({ compassDeg }) =>
-  compassDeg === undefined ? '' : ` ${compassPoint(compassDeg).en}`;
+const compass = ({ compassDeg }) => (compassDeg == null ? '' : ` ${compassPoint(compassDeg).en}`);
 
 const crossing = (step) => nameGoal(step.across) + towards(step);
 
@@ -150,7 +149,7 @@ export function arrive(step) {
 
 export function findUndrawn(step) {
   const { place, placeLevel, floorRef } = step;
-  const where = placeLevel === undefined ? 'in' : `on ${theFloor(placeLevel, floorRef)} of`;
+  const where = placeLevel == null ? 'in' : `on ${theFloor(placeLevel, floorRef)} of`;
   return `${nameGoal(place)} is ${where} ${building(step)}`;
 }
 
@@ -191,7 +190,7 @@ export const walk = (step, tellsCrossing) => `Walk ${stretch(step, tellsCrossing
 export const thenWalk = (step) => `Then walk ${stretch(step, true)}`;
 
 export function thenHead(step) {
-  if (!step.towards && step.compassDeg === undefined)
+  if (!step.towards && step.compassDeg == null)
     return `Then, ${standing(step)}walk ${stretch(step, true)}`;
   return `Then${standing(step) && ','} ${head(step)} and walk ${stretch(step, false)}`;
 }

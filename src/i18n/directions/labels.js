@@ -1,14 +1,23 @@
 import { isolate } from '../bidi.js';
 import { floorName, nameOf } from '../names.js';
 
-const isolated = { ar: new Map(), en: new Map() };
-
-/** `isolate`, remembered: the same few names come up in every route, and patterns are slow with no JIT. */
-export function inSentence(name, language) {
-  let text = isolated[language].get(name);
-  if (text === undefined) isolated[language].set(name, (text = isolate(name, language)));
-  return text;
+/** Keeps what `read` makes of each name: the same few come up in every route, and patterns are slow with no JIT. */
+export function perName(read) {
+  const known = new Map();
+  return (name) => {
+    let value = known.get(name);
+    if (value === undefined) known.set(name, (value = read(name)));
+    return value;
+  };
 }
+
+const isolated = {
+  ar: perName((name) => isolate(name, 'ar')),
+  en: perName((name) => isolate(name, 'en')),
+};
+
+/** A name or code as it stands in a sentence of `language`. */
+export const inSentence = (name, language) => isolated[language](name);
 
 /** A room as a walker finds it on the door: its name, and its code unless the name holds that. */
 export function nameWithCode(label, language) {
@@ -20,4 +29,4 @@ export function nameWithCode(label, language) {
 
 /** A floor by the name on its building's signs, which a step keeps as `floorRef`. */
 export const signedFloorName = (level, floorRef, language) =>
-  floorName(level, language, floorRef === undefined ? null : { floorRefs: { [level]: floorRef } });
+  floorName(level, language, floorRef == null ? null : { floorRefs: { [level]: floorRef } });

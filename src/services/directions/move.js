@@ -1,6 +1,7 @@
 /**
  * @typedef {object} Trip What every pass may read.
  * @property {import('./walk.js').Point[]} walk the route's points
+ * @property {import('./walk.js').Point[]} breaks those of them that are not reached by a plain walk
  * @property {object} place the destination
  * @property {boolean} stepFree
  * @property {boolean} crossesUnmappedGround

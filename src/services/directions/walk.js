@@ -16,22 +16,33 @@ const TOO_NEAR_M = 0.3;
  * @property {number} branches 1 if anything but a door leads off the route there
  */
 
-/** The points along a path of graph links. */
+/**
+ * The points along a path of graph links, as `walk`, with their `nodeIds`. The `breaks` are those
+ * that no plain link leads to.
+ */
 export function traceWalk({ graph, areaOf, hasBranches }, start, links) {
-  const { nodes, edges, x, y, linkTo, linkEdge } = graph;
-  const walk = new Array(links.length + 1);
+  const { nodes, edges, ids, x, y, linkTo, linkEdge, linkCost, linkIsPlain } = graph;
+  const count = links.length;
+  const walk = new Array(count + 1);
+  const nodeIds = new Array(count + 1);
+  const breaks = [];
   let vertex = start;
   let edge = null;
+  let isPlain = true;
   let atM = 0;
   for (let index = 0; ; index++) {
     const node = nodes[vertex];
     const area = areaOf[vertex];
     const branches = hasBranches[vertex];
     walk[index] = { index, vertex, node, edge, x: x[vertex], y: y[vertex], atM, area, branches };
-    if (index === links.length) return walk;
-    vertex = linkTo[links[index]];
-    edge = edges[linkEdge[links[index]]];
-    atM += edge.lengthM;
+    nodeIds[index] = ids[vertex];
+    if (!isPlain) breaks.push(walk[index]);
+    if (index === count) return { walk, nodeIds, breaks };
+    const link = links[index];
+    vertex = linkTo[link];
+    edge = edges[linkEdge[link]];
+    isPlain = linkIsPlain[link];
+    atM += isPlain ? linkCost[link] : edge.lengthM;
   }
 }
 
@@ -71,10 +82,13 @@ export function spotFrom(walk, point, metres) {
   const step = metres > 0 ? 1 : -1;
   const wantedM = point.atM + metres;
   let near = point;
-  for (let far = walk[point.index + step]; far; far = walk[far.index + step]) {
-    if ((far.atM - wantedM) * step >= 0) {
-      const share = (wantedM - near.atM) / (far.atM - near.atM);
-      return { x: near.x + (far.x - near.x) * share, y: near.y + (far.y - near.y) * share };
+  for (let index = point.index + step; index >= 0 && index < walk.length; index += step) {
+    const far = walk[index];
+    const { atM } = far;
+    if (step > 0 ? atM >= wantedM : atM <= wantedM) {
+      const { x, y, atM: nearM } = near;
+      const share = (wantedM - nearM) / (atM - nearM);
+      return { x: x + (far.x - x) * share, y: y + (far.y - y) * share };
     }
     near = far;
   }

@@ -1,6 +1,7 @@
 import * as ar from '../../i18n/directions/ar.js';
 import * as en from '../../i18n/directions/en.js';
 import { turnsIntoCrossing } from '../../i18n/directions/parts.js';
+import { inOneShape } from './stepShape.js';
 
 const PHRASES = { ar, en };
 
@@ -18,7 +19,7 @@ const isTurn = ({ kind, keep }) => (kind === 'turnLeft' || kind === 'turnRight')
 
 /** Whether the walk after a passage begins by telling the walker which way to face. */
 const tellsHeading = ({ beside, across, towards, compassDeg }) =>
-  beside?.atStart || (!across && (towards || compassDeg !== undefined));
+  beside?.atStart || (!across && (towards || compassDeg != null));
 
 function titleOf(step, say) {
   if (step.keep) return say.fork(step);
@@ -73,8 +74,9 @@ export const wordComingStep = (step, language) =>
 export const wordSummary = (route, language) => phrasesOf(language).summary(route.summary);
 
 /** A step's title and detail as one text. */
-export function textOf(step, language) {
+export function textOf(fields, language) {
   const say = phrasesOf(language);
+  const step = inOneShape(fields);
   const title = titleOf(step, say);
   const detail = detailOf(step, say);
   return detail ? `${say.join(title, detail)}.` : `${title}.`;

@@ -23,7 +23,7 @@ export function aStar(graph, skeleton, hops, found, aim) {
   const { start, goals, access, closedEdges, regionOf, region } = aim;
   const { x, y, firstLink, linkBack, linkEdge } = graph;
   const { wayOut, firstArc } = skeleton;
-  const { arcsStart, firstShortcut, hopTo, hopCost, hopAccess } = hops;
+  const { arcsStart, firstShortcut, shortcutsEnd, hopTo, hopCost, hopAccess } = hops;
   const { best, cameBy, opened, waiting } = found;
   const { sqrt } = Math;
 
@@ -40,15 +40,18 @@ export function aStar(graph, skeleton, hops, found, aim) {
   const leastTotal = scale * (Math.hypot(x[start] - goalX, y[start] - goalY) - radius);
   const firstBand = leastTotal + scale * radius;
 
-  const bands = [[start]];
+  const bands = [];
+  bands[0] = [start];
   best[start] = 0;
   cameBy[start] = NONE;
   waiting[start] = 1;
   let goal = NONE;
   let goalCost = Infinity;
-  for (let band = 0; band < bands.length && leastTotal + band * BAND_M < goalCost; band++) {
+  for (let band = 0; band < bands.length; band++) {
     const queue = bands[band];
-    for (let i = 0; queue && i < queue.length; i++) {
+    if (!queue) continue;
+    if (leastTotal + band * BAND_M >= goalCost) break;
+    for (let i = 0; i < queue.length; i++) {
       const node = queue[i];
       if (!waiting[node]) continue;
       waiting[node] = 0;
@@ -59,13 +62,14 @@ export function aStar(graph, skeleton, hops, found, aim) {
         goalCost = costSoFar;
       }
 
-      let hop = firstShortcut[node];
-      let end = firstShortcut[node + 1];
-      if (detail || hop === end) {
+      // The longest kind of hop that is allowed here, of those that the node has.
+      let hop = detail ? 0 : firstShortcut[node];
+      let end = hop && shortcutsEnd(node);
+      if (hop === end && detail !== BY_LINKS) {
         hop = arcsStart + firstArc[node];
         end = arcsStart + firstArc[node + 1];
       }
-      if (detail === BY_LINKS || hop === end) {
+      if (hop === end) {
         hop = firstLink[node];
         end = firstLink[node + 1];
       }

@@ -2,58 +2,69 @@ import { NONE } from './skeleton.js';
 
 /**
  * Every move that a search can make, in one table: the graph's links, then the skeleton's arcs,
- * then the shortcuts. Node n's shortcuts run from `firstShortcut[n]` to `firstShortcut[n + 1]`.
+ * then room for each gate's shortcuts, which are filled in when they are first asked for. They
+ * begin at `firstShortcut[gate]`, which is 0 for any other node.
  */
-export function listHops(graph, skeleton, shortcutsFrom) {
+export function listHops(graph, skeleton, { gates, shortcutsFrom, mostShortcutsFrom }) {
   const { nodes, linkTo, linkBack } = graph;
   const { arcFrom, arcLink, onward } = skeleton;
   const arcsStart = linkTo.length;
   const shortcutsStart = arcsStart + arcLink.length;
 
-  const shortcuts = [];
-  const firstShortcut = new Int32Array(nodes.length + 1);
-  for (let node = 0; node <= nodes.length; node++) {
-    firstShortcut[node] = shortcutsStart + shortcuts.length;
-    if (shortcutsFrom.has(node)) shortcuts.push(...shortcutsFrom.get(node));
+  const firstShortcut = new Int32Array(nodes.length);
+  let hopCount = shortcutsStart;
+  for (const gate of gates) {
+    firstShortcut[gate] = hopCount;
+    hopCount += mostShortcutsFrom(gate);
   }
 
-  function column(ofLinks, ofArcs, field) {
-    const values = new ofLinks.constructor(shortcutsStart + shortcuts.length);
+  function column(ofLinks, ofArcs) {
+    const values = new ofLinks.constructor(hopCount);
     values.set(ofLinks);
     values.set(ofArcs, arcsStart);
-    values.set(
-      shortcuts.map((shortcut) => shortcut[field]),
-      shortcutsStart,
-    );
     return values;
   }
+  const hopTo = column(linkTo, skeleton.arcTo);
+  const hopCost = column(graph.linkCost, skeleton.arcCost);
+  const hopAccess = column(graph.linkAccess, skeleton.arcAccess);
+  const arcsOfShortcut = new Array(hopCount - shortcutsStart);
 
-  /** The node that a hop starts from. */
-  function originOf(hop) {
-    if (hop < arcsStart) return linkTo[linkBack[hop]];
-    return arcFrom[
-      hop < shortcutsStart ? hop - arcsStart : shortcuts[hop - shortcutsStart].arcs[0]
-    ];
+  const ends = new Int32Array(nodes.length);
+  /** Enters a gate's shortcuts in the table, and returns where they end. */
+  function enterShortcuts(gate) {
+    let hop = firstShortcut[gate];
+    for (const { to, cost, access, arcs } of shortcutsFrom(gate)) {
+      hopTo[hop] = to;
+      hopCost[hop] = cost;
+      hopAccess[hop] = access;
+      arcsOfShortcut[hop++ - shortcutsStart] = arcs;
+    }
+    return hop;
+  }
+  const shortcutsEnd = (gate) => (ends[gate] ||= enterShortcuts(gate));
+
+  /** The links by which a search came to `goal`, given the hop that it `cameBy` to each node. */
+  function linksTo(goal, cameBy) {
+    const arcsAndLinks = [];
+    for (let hop = cameBy[goal]; hop !== NONE;) {
+      if (hop >= shortcutsStart) {
+        const arcs = arcsOfShortcut[hop - shortcutsStart];
+        for (let i = arcs.length - 1; i > 0; i--) arcsAndLinks.push(arcsStart + arcs[i]);
+        hop = arcsStart + arcs[0];
+      }
+      arcsAndLinks.push(hop);
+      hop = cameBy[hop < arcsStart ? linkTo[linkBack[hop]] : arcFrom[hop - arcsStart]];
+    }
+    const links = [];
+    for (let i = arcsAndLinks.length - 1; i >= 0; i--) {
+      const hop = arcsAndLinks[i];
+      if (hop < arcsStart) links.push(hop);
+      else
+        for (let link = arcLink[hop - arcsStart]; link !== NONE; link = onward[link])
+          links.push(link);
+    }
+    return links;
   }
 
-  function addLinksOfArc(arc, links) {
-    for (let link = arcLink[arc]; link !== NONE; link = onward[link]) links[links.length] = link;
-  }
-
-  /** Adds to `links` those that a hop is made of. */
-  function addLinksOf(hop, links) {
-    if (hop < arcsStart) links.push(hop);
-    else if (hop < shortcutsStart) addLinksOfArc(hop - arcsStart, links);
-    else for (const arc of shortcuts[hop - shortcutsStart].arcs) addLinksOfArc(arc, links);
-  }
-
-  return {
-    arcsStart,
-    firstShortcut,
-    hopTo: column(linkTo, skeleton.arcTo, 'to'),
-    hopCost: column(graph.linkCost, skeleton.arcCost, 'cost'),
-    hopAccess: column(graph.linkAccess, skeleton.arcAccess, 'access'),
-    originOf,
-    addLinksOf,
-  };
+  return { arcsStart, firstShortcut, shortcutsEnd, hopTo, hopCost, hopAccess, linksTo };
 }

@@ -3,7 +3,7 @@ import { NONE } from './skeleton.js';
 const MESH_LINKS = 3;
 
 /** Marks the links that close a triangle on foot, and counts them at each junction. */
-function findMesh({ nodes, edges, firstLink, linkTo, linkEdge }, { firstArc }) {
+function findMesh({ nodes, edges, firstLink, linkTo, linkEdge }, { firstArc, wayOut }) {
   const inMesh = new Uint8Array(linkTo.length);
   const meshLinks = new Uint8Array(nodes.length);
   const besideOf = new Int32Array(nodes.length).fill(NONE);
@@ -13,9 +13,11 @@ function findMesh({ nodes, edges, firstLink, linkTo, linkEdge }, { firstArc }) {
     for (let link = firstLink[node]; link < end; link++) besideOf[linkTo[link]] = node;
     for (let link = firstLink[node]; link < end; link++) {
       const to = linkTo[link];
+      if (wayOut[to] !== NONE) continue;
+      const last = firstLink[to + 1];
       let onward = firstLink[to];
-      while (onward < firstLink[to + 1] && besideOf[linkTo[onward]] !== node) onward++;
-      if (onward === firstLink[to + 1] || edges[linkEdge[link]].kind !== 'walk') continue;
+      while (onward < last && besideOf[linkTo[onward]] !== node) onward++;
+      if (onward === last || edges[linkEdge[link]].kind !== 'walk') continue;
       inMesh[link] = 1;
       meshLinks[node] = Math.min(MESH_LINKS, meshLinks[node] + 1);
     }

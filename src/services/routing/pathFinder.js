@@ -1,15 +1,16 @@
 import { aStar, BY_ARCS, BY_LINKS } from './aStar.js';
 import { ANYONE, STEP_FREE } from './graph.js';
 import { listHops } from './hops.js';
-import { findShortcuts } from './shortcuts.js';
+import { createShortcuts } from './shortcuts.js';
 import { NONE } from './skeleton.js';
 
 /** Cheapest paths and costs over one graph. Every search starts afresh, in the same arrays. */
 export function createPathFinder(graph, skeleton, areaOf) {
   const { nodes, firstLink, linkTo, linkBack, linkCost, linkAccess } = graph;
   const { wayOut, deadEnds, firstArc, arcFrom, arcLink, onward } = skeleton;
-  const { shortcutsFrom, gatesAround, regionOf, detourTo } = findShortcuts(graph, skeleton, areaOf);
-  const hops = listHops(graph, skeleton, shortcutsFrom);
+  const shortcuts = createShortcuts(graph, skeleton, areaOf);
+  const { gatesAround, regionOf, detourTo } = shortcuts;
+  const hops = listHops(graph, skeleton, shortcuts);
 
   const best = new Float64Array(nodes.length);
   const cameBy = new Int32Array(nodes.length);
@@ -19,8 +20,9 @@ export function createPathFinder(graph, skeleton, areaOf) {
 
   function openJunction(junction, aim) {
     aim.region ??= regionOf[junction];
-    aim.detour = aim.region === regionOf[junction] ? Math.min(aim.detour, detourTo[junction]) : 0;
-    for (const gate of gatesAround(junction)) opened[gate] ||= BY_ARCS;
+    aim.detour = aim.region === regionOf[junction] ? Math.min(aim.detour, detourTo(junction)) : 0;
+    const gates = gatesAround(junction);
+    for (let i = 0; i < gates.length; i++) opened[gates[i]] ||= BY_ARCS;
     opened[junction] = BY_LINKS;
   }
 
@@ -51,18 +53,8 @@ export function createPathFinder(graph, skeleton, areaOf) {
       region: undefined,
       detour: Infinity,
     };
-    for (const goal of goals) openWayTo(goal, aim);
+    for (let i = 0; i < goals.length; i++) openWayTo(goals[i], aim);
     return aStar(graph, skeleton, hops, found, aim);
-  }
-
-  /** The links from the start to `goal`. */
-  function linksTo(goal) {
-    const taken = [];
-    for (let node = goal; cameBy[node] !== NONE; node = hops.originOf(cameBy[node]))
-      taken.push(cameBy[node]);
-    const links = [];
-    while (taken.length) hops.addLinksOf(taken.pop(), links);
-    return links;
   }
 
   /**
@@ -71,7 +63,7 @@ export function createPathFinder(graph, skeleton, areaOf) {
    */
   function cheapestPath(start, goals, stepFree, closedEdges) {
     const goal = search(start, goals, stepFree ? STEP_FREE : ANYONE, closedEdges);
-    return goal === NONE ? null : { links: linksTo(goal), cost: best[goal] };
+    return goal === NONE ? null : { links: hops.linksTo(goal, cameBy), cost: best[goal] };
   }
 
   /** The least cost from node `start` to every node. */

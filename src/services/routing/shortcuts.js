@@ -22,20 +22,16 @@ function findRegions({ nodes }, { firstArc }, areaOf) {
 /**
  * The cheapest ways through each building and square, between the junctions where it is entered:
  * its gates. A search that only passes through takes these, and never visits the upper floors of a
- * building or the mesh of a square.
- *
- * @returns {object} `shortcutsFrom`, which maps each gate to every way on from it, as
- *   `{ to, cost, access, arcs }`; and for a junction, `regionOf`, the `gatesAround` it, and
- *   `detourTo`: the least that the way to it from outside its region costs beyond the straight line
+ * building or the mesh of a square. A gate's ways, each `{ to, cost, access, arcs }`, are found
+ * when a search first needs them.
  */
-export function findShortcuts(graph, skeleton, areaOf) {
+export function createShortcuts(graph, skeleton, areaOf) {
   const { firstArc, arcFrom, arcTo, arcCost, arcAccess } = skeleton;
   const { regionOf, regions } = findRegions(graph, skeleton, areaOf);
   const best = new Float64Array(graph.nodes.length);
   const cameBy = new Int32Array(graph.nodes.length);
   const queued = new Uint8Array(graph.nodes.length);
-  const shortcutsFrom = new Map();
-  const detourTo = new Float64Array(graph.nodes.length);
+  const detours = new Float64Array(graph.nodes.length).fill(Infinity);
 
   /** Fills in the least cost from `gate` to each junction of its region, keeping within it. */
   function spread(gate, access) {
@@ -71,17 +67,19 @@ export function findShortcuts(graph, skeleton, areaOf) {
   const waysTo = (targets, gate) =>
     targets.filter((to) => to !== gate && best[to] < Infinity).map((to) => wayTo(to, gate));
 
-  /** Lowers each junction's detour to what the last spread cost beyond the straight line. */
+  /** Lowers each junction's detour to what the way from `gate` costs beyond the straight line. */
   function noteDetours(gate) {
     const { x, y, leastCostPerMetre } = graph;
+    spread(gate, ANYONE);
     for (const node of regions[regionOf[gate]]) {
       const dx = x[node] - x[gate];
       const dy = y[node] - y[gate];
       const detour = best[node] - leastCostPerMetre * Math.sqrt(dx * dx + dy * dy);
-      if (detour < detourTo[node]) detourTo[node] = detour;
+      if (detour < detours[node]) detours[node] = detour;
     }
   }
 
+  /** The arcs that leave a gate's region. */
   function waysOut(node) {
     const ways = [];
     for (let arc = firstArc[node]; arc < firstArc[node + 1]; arc++) {
@@ -92,22 +90,42 @@ export function findShortcuts(graph, skeleton, areaOf) {
     return ways;
   }
 
-  function waysOn(gate, gates) {
+  /** Every way on from a gate: out of its region, and to the other gates. */
+  function shortcutsFrom(gate) {
     spread(gate, ANYONE);
-    noteDetours(gate);
-    const ways = waysTo(gates, gate);
+    const ways = waysTo(gatesAround(gate), gate);
     const withSteps = ways.filter(({ access }) => !(access & STEP_FREE)).map(({ to }) => to);
     if (withSteps.length) spread(gate, STEP_FREE);
-    return [...waysOut(gate), ...ways, ...waysTo(withSteps, gate)];
+    return waysOut(gate).concat(ways, waysTo(withSteps, gate));
+  }
+
+  function isGate(node) {
+    for (let arc = firstArc[node], end = firstArc[node + 1]; arc < end; arc++) {
+      if (regionOf[arcTo[arc]] !== regionOf[node]) return true;
+    }
+    return false;
   }
 
   const gatesOf = regions.map((junctions) => {
-    const gates = junctions.filter((node) => waysOut(node).length);
-    if (junctions.length < LEAST_JUNCTIONS_A_GATE * gates.length) return [];
-    for (const node of junctions) detourTo[node] = Infinity;
-    for (const gate of gates) shortcutsFrom.set(gate, waysOn(gate, gates));
-    return gates;
+    const gates = junctions.filter(isGate);
+    return junctions.length < LEAST_JUNCTIONS_A_GATE * gates.length ? [] : gates;
   });
   const gatesAround = (node) => gatesOf[regionOf[node]] ?? [];
-  return { shortcutsFrom, gatesAround, regionOf, detourTo };
+
+  /** A gate has at most its own arcs, and a way with steps and one without to each other gate. */
+  const mostShortcutsFrom = (gate) =>
+    firstArc[gate + 1] - firstArc[gate] + 2 * (gatesAround(gate).length - 1);
+
+  const hasDetours = new Uint8Array(regions.length);
+  /** The least that the way to a junction from outside its region costs beyond the straight line. */
+  function detourTo(node) {
+    const gates = gatesAround(node);
+    if (!gates.length) return 0;
+    if (!hasDetours[regionOf[node]]) gates.forEach(noteDetours);
+    hasDetours[regionOf[node]] = 1;
+    return detours[node];
+  }
+
+  const gates = gatesOf.flat();
+  return { regionOf, gates, gatesAround, shortcutsFrom, mostShortcutsFrom, detourTo };
 }

@@ -1,5 +1,5 @@
-import { turnDeg } from '../../../utils/geo.js';
-import { bearing, frameAt, metresBetween } from '../walk.js';
+import { compassDeg, turnDeg } from '../../../utils/geo.js';
+import { frameAt, metresBetween } from '../walk.js';
 import { straighten } from './straighten.js';
 
 const WOBBLE_M = 1;
@@ -44,22 +44,27 @@ export function turnFields({ angle, apexDeg, second }) {
 
 /** A line without the points that it runs straight through, as it does past most doors. */
 function withoutStraights(points) {
+  if (points.length < 3) return points;
   const kept = [points[0]];
-  let { x, y } = points[0];
-  for (let i = 1; i < points.length - 1; i++) {
-    const point = points[i];
-    const next = points[i + 1];
-    const inX = point.x - x;
-    const inY = point.y - y;
-    const outX = next.x - point.x;
-    const outY = next.y - point.y;
+  let { x: keptX, y: keptY } = points[0];
+  let point = points[1];
+  for (let i = 2, count = points.length; i < count; i++) {
+    const next = points[i];
+    const { x, y } = point;
+    const inX = x - keptX;
+    const inY = y - keptY;
+    const outX = next.x - x;
+    const outY = next.y - y;
     const aside = inX * outY - inY * outX;
     const slack = DEAD_STRAIGHT * (inX * outX + inY * outY);
-    if (aside < slack && -aside < slack) continue;
-    kept.push(point);
-    ({ x, y } = point);
+    if (!(aside < slack && -aside < slack)) {
+      kept.push(point);
+      keptX = x;
+      keptY = y;
+    }
+    point = next;
   }
-  if (points.length > 1) kept.push(points[points.length - 1]);
+  kept.push(point);
   return kept;
 }
 
@@ -73,8 +78,10 @@ export function findBends(points, facingDeg) {
   let inDeg = facingDeg;
   for (let i = 1; i < line.length; i++) {
     const point = line[i - 1];
-    if (point.x === line[i].x && point.y === line[i].y) continue;
-    const outDeg = bearing(point, line[i]);
+    const dx = line[i].x - point.x;
+    const dy = line[i].y - point.y;
+    if (dx === 0 && dy === 0) continue;
+    const outDeg = compassDeg(dx, dy);
     if (inDeg !== undefined) {
       const angle = turnDeg(inDeg, outDeg);
       bends.push({
@@ -92,6 +99,13 @@ export function findBends(points, facingDeg) {
   return { bends, lastDeg: inDeg };
 }
 
+/** Whether the corners after the one at `first`, and then `bend`, stay near the line walked before it. */
+function staysInLine(corners, first, bend) {
+  const { right } = frameAt(corners[first].point, corners[first].inDeg);
+  const staysNear = ({ apex }, at) => at <= first || Math.abs(right(apex)) < WIDEST_SWERVE_M;
+  return Math.abs(right(bend.point)) < JOG_M && corners.every(staysNear);
+}
+
 /**
  * The index of the first of the `corners` that, with those after it and `bend`, only swerve or
  * jog the walker sideways by a pace or two; -1 if there is none.
@@ -104,9 +118,7 @@ function swerveStart(corners, bend, firstLoose) {
     if (bend.point.atM - first.point.atM > LONGEST_SWERVE_M) break;
     angle += first.angle;
     if (Math.abs(angle) >= STRAIGHT_DEG) continue;
-    const { right } = frameAt(first.point, first.inDeg);
-    const staysNear = ({ apex }, at) => at <= i || Math.abs(right(apex)) < WIDEST_SWERVE_M;
-    if (Math.abs(right(bend.point)) < JOG_M && corners.every(staysNear)) found = i;
+    if (staysInLine(corners, i, bend)) found = i;
   }
   return found;
 }

@@ -58,7 +58,8 @@ export function decisionsAmong(corners, { start, aim, departure }, walk, surroun
 /** Makes one step of two corners that follow at once: "Turn right, then left". */
 export function pairCloseCorners(corners, { start, departure }) {
   const paired = [];
-  for (const corner of corners) {
+  for (let i = 0; i < corners.length; i++) {
+    const corner = corners[i];
     const last = paired[paired.length - 1];
     // The turn away from a sign is made on the spot, so it stays a step of its own.
     const canPair = last && !last.second && !(last.point === start && departure.from === 'sign');

@@ -32,13 +32,14 @@ export function acrossSquares({ start, aim }, trip) {
   if (start.node.buildingId != null && aim.node.buildingId != null) {
     return walk.slice(start.index, aim.index + 1);
   }
-  let points = [];
-  for (let index = start.index; index <= aim.index; index++) {
-    const { area } = walk[index];
+  const points = [];
+  for (let index = start.index, end = aim.index; index <= end; index++) {
+    const point = walk[index];
+    const { area } = point;
     let last = index;
-    if (area >= 0) while (last < aim.index && walk[last + 1].area === area) last++;
-    if (last === index) points.push(walk[index]);
-    else points = points.concat(straightAcross(walk.slice(index, last + 1), trip));
+    if (area >= 0) while (last < end && walk[last + 1].area === area) last++;
+    if (last === index) points.push(point);
+    else points.push(...straightAcross(walk.slice(index, last + 1), trip));
     index = last;
   }
   return points;

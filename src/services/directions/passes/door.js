@@ -25,6 +25,9 @@ function lane(walk, from, door, outFromWall) {
   return { least, most };
 }
 
+const isNewDoorway = (aheadM, passedM) =>
+  passedM.every((metres) => Math.abs(metres - aheadM) > SAME_DOORWAY_M);
+
 /**
  * Which door of its wall `door` is for someone who walks straight to it from `from`: 1 for the
  * first. Undefined where counting would not help, or a curved wall could make it wrong.
@@ -61,7 +64,7 @@ function countDoors(walk, from, door, side, alongDeg, surroundings) {
       (inTheWay ? surroundings.towardsRoomDeg(surroundings.pointAt(vertex)) : wallDeg + sign * 90);
     if (opensDeg === undefined) return undefined;
     if (Math.abs(turnDeg(wallDeg + sign * 90, opensDeg)) > SAME_FACING_DEG) continue;
-    if (passedM.every((metres) => Math.abs(metres - aheadM) > SAME_DOORWAY_M)) passedM.push(aheadM);
+    if (isNewDoorway(aheadM, passedM)) passedM.push(aheadM);
   }
   return passedM.length < MOST_DOORS_WORTH_COUNTING ? passedM.length + 1 : undefined;
 }

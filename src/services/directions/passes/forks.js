@@ -49,8 +49,9 @@ function addForksUntil({ straightTo: to, step: { side } }, moves, trip) {
   const clearToM = to.atM - (side ? LAST_TURN_M : CLEAR_OF_A_STEP_M);
   const { straightFrom: from, leg } = moves[moves.length - 1];
   let clearFromM = from.atM + (from.index ? CLEAR_OF_A_STEP_M : FIRST_PACES_M);
-  for (let index = from.index + 1; index < to.index; index++) {
-    const point = trip.walk[index];
+  const { walk } = trip;
+  for (let index = from.index + 1, end = to.index; index < end; index++) {
+    const point = walk[index];
     if (!point.branches || point.atM < clearFromM || point.atM > clearToM) continue;
     const step = forkAt(point, trip);
     if (!step || isAFewPacesInSight(point, leg, trip)) continue;

@@ -24,7 +24,15 @@ const namesOf = ({ goal, towards, landmark, beside, past, building }) => [
   building?.nameAr,
 ];
 
-/** Something beside the walk that the step does not name already. */
+/** The names that a walk would only repeat: its step's own, and those of the steps around it. */
+function namesNear(before, step, next, lengthM) {
+  const named = namesOf(step);
+  named.push((next.past ?? next.landmark)?.label?.nameAr);
+  if (lengthM < VERY_LONG_WALK_M) named.push((before?.passing ?? before?.beside)?.label?.nameAr);
+  return named;
+}
+
+/** Something beside the walk that is not `named` already. */
 function sightPassed(from, lengthM, named, { walk, surroundings }) {
   for (let i = 0; i < (lengthM < VERY_LONG_WALK_M ? 1 : LOOKS.length); i++) {
     const { share, withinM } = LOOKS[i];
@@ -43,11 +51,10 @@ function describeWalk(before, { step, goesOnFrom, squareExit }, { point: to, ste
   const from = squareExit ?? goesOnFrom;
   const lengthM = to.atM - from.atM;
   if (lengthM < LONG_WALK_M || step.passing) return;
-  const named = namesOf(step);
-  const needsMore = !named.some(Boolean) || (lengthM >= VERY_LONG_WALK_M && !step.goal?.past);
-  named.push((next.past ?? next.landmark)?.label?.nameAr);
-  if (lengthM < VERY_LONG_WALK_M) named.push((before?.passing ?? before?.beside)?.label?.nameAr);
-  const passed = needsMore && sightPassed(from, lengthM, named, trip);
+  const needsMore =
+    (lengthM >= VERY_LONG_WALK_M && !step.goal?.past) || !namesOf(step).some(Boolean);
+  const passed =
+    needsMore && sightPassed(from, lengthM, namesNear(before, step, next, lengthM), trip);
   if (passed) {
     step[step.beside ? 'passing' : 'beside'] = besideOf(passed);
   } else if (step.compassDeg === undefined || step.towards || step.beside) {

@@ -8,8 +8,10 @@ const AT_ONCE_M = 4.5;
 const ABOUT_TURN_DEG = 150;
 
 /** Puts first the move that gets a walker going. */
-export const addOpening = (moves, { walk }) =>
-  [createMove(walk[0], { kind: 'walk' })].concat(moves);
+export function addOpening(moves, { walk }) {
+  moves.unshift(createMove(walk[0], { kind: 'walk' }));
+  return moves;
+}
 
 function tellWhatWasLeft(step, { from, room, facingDeg }) {
   if (!from) return;

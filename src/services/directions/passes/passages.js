@@ -13,14 +13,10 @@ function addCrossing(moves, crossing, walk) {
 }
 
 /** Adds a move for each climb, ride and ramp, and for each wall that the route goes through. */
-export function addPassages(moves, { walk, surroundings }) {
+export function addPassages(moves, { walk, breaks, surroundings }) {
   let runEnd = 0;
-  let { buildingId } = walk[0].node;
-  for (let index = 1, count = walk.length; index < count; index++) {
-    const { edge, node } = walk[index];
-    if (edge.kind === 'walk' && node.buildingId === buildingId) continue;
-    buildingId = node.buildingId;
-
+  for (let i = 0; i < breaks.length; i++) {
+    const { edge, index } = breaks[i];
     const earliest = Math.max(runEnd, moves[moves.length - 1]?.goesOnFrom.index ?? 0);
     const crossing =
       buildingAt(walk[index]) !== buildingAt(walk[index - 1]) &&

@@ -62,10 +62,11 @@ function tellCrossing(move, entry, exit, { surroundings }) {
 function addCrossingsUntil(to, moves, trip) {
   const { walk, crossesUnmappedGround } = trip;
   const move = moves[moves.length - 1];
-  for (let index = move.straightFrom.index; index < to.index; index++) {
+  const end = to.index;
+  for (let index = move.straightFrom.index; index < end; index++) {
     const entry = walk[index];
     if (entry.area < 0 && !crossesUnmappedGround) continue;
-    while (index < to.index && staysInTheOpen(walk[index], walk[index + 1])) index++;
+    while (index < end && staysInTheOpen(walk[index], walk[index + 1])) index++;
     const exit = walk[index];
     if (exit === entry || metresBetween(entry, exit) < NARROWEST_SQUARE_M) continue;
     const isAtOnce = !move.squareExit && entry.atM - move.straightFrom.atM <= AT_ONCE_M;
@@ -74,6 +75,9 @@ function addCrossingsUntil(to, moves, trip) {
   }
 }
 
+const hasPillarBetween = ({ pillars }, from, to) =>
+  pillars.some(({ index }) => index > from.index && index < to.index);
+
 /** Says what to make for across each square, where no path shows the way. */
 export function crossSquares(moves, trip) {
   const withCrossings = [moves[0]];
@@ -81,7 +85,7 @@ export function crossSquares(moves, trip) {
     const { step, corner, endsAt, straightFrom, leg } = moves[i - 1];
     const to = moves[i].straightTo;
     if (endsAt.buildingId == null) addCrossingsUntil(to, withCrossings, trip);
-    else if (leg.pillars?.some(({ index }) => index > straightFrom.index && index < to.index)) {
+    else if (leg.pillars && hasPillarBetween(leg, straightFrom, to)) {
       step.across = { type: 'hall' };
       const turnedDeg = Math.abs(corner?.angle ?? 0);
       if (turnedDeg > DIAGONAL_DEGS[0] && turnedDeg < DIAGONAL_DEGS[1])

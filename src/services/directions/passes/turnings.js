@@ -13,6 +13,9 @@ const RIVAL_M = 12;
 const BESIDE_M = 35;
 const SIDES = Object.entries({ left: -90, right: 90 });
 
+const hasTurning = (ways, inDeg, hand) =>
+  ways.some(({ deg }) => turnDeg(inDeg, deg) * hand > TURNS_OFF_DEG);
+
 /**
  * The points between two moves where a way that the walker could take leaves on one `hand`, and the
  * last point of any `square` that they skirt, which has no turnings that two people would agree on.
@@ -28,7 +31,7 @@ function turningsPassed(before, { straightTo }, hand, { walk, stepFree, surround
     if (!ways.length) continue;
     const backM = Math.min(LOOK_BACK_M, point.atM - from.atM);
     const inDeg = bearing(spotFrom(walk, point, -backM), point);
-    if (!ways.some(({ deg }) => turnDeg(inDeg, deg) * hand > TURNS_OFF_DEG)) continue;
+    if (!hasTurning(ways, inDeg, hand)) continue;
     passed.push(point);
     if (point.area >= 0) square = point;
   }

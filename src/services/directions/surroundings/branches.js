@@ -4,6 +4,9 @@ import { createWays } from './ways.js';
 const FOYER_M = 20;
 const MOST_HOPS = 20;
 
+const verticesAfter = (walk, { index }) =>
+  walk.slice(index + 1, index + MOST_HOPS).map(({ vertex }) => vertex);
+
 /** What leads off a walk: every branch of the graph, and those of them that a walker sees as ways. */
 export function createBranches(graph, areas, pointAt) {
   const { nodes, edges, firstLink, linkTo, linkEdge } = graph;
@@ -59,7 +62,7 @@ export function createBranches(graph, areas, pointAt) {
 
   /** Whether a branch soon leads back to a walk, as the lines across a foyer or round an island do. */
   function rejoins(walk, point, branch) {
-    const onRoute = walk.slice(point.index + 1, point.index + MOST_HOPS).map((at) => at.vertex);
+    const onRoute = verticesAfter(walk, point);
     const seen = new Set([point.vertex, branch]);
     const reached = [branch];
     for (let i = 0; i < reached.length && i < MOST_HOPS; i++) {
@@ -76,12 +79,14 @@ export function createBranches(graph, areas, pointAt) {
   /** Whether someone who takes a branch by mistake, and keeps straight on, is soon back on a walk. */
   function leadsBack(walk, point, branch) {
     if (point.node.buildingId != null) return rejoins(walk, point, branch);
-    const onRoute = walk.slice(point.index + 1, point.index + MOST_HOPS);
+    const onRoute = verticesAfter(walk, point);
     let from = point.vertex;
     for (let at = branch, hops = 0; at !== undefined && hops < MOST_HOPS; hops++) {
-      if (onRoute.some(({ vertex }) => vertex === at)) return true;
+      if (onRoute.includes(at)) return true;
       if (metresBetween(point, pointAt(at)) > FOYER_M) break;
-      [from, at] = [at, straightOn(from, at)];
+      const next = straightOn(from, at);
+      from = at;
+      at = next;
     }
     return false;
   }

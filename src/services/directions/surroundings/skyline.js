@@ -1,11 +1,15 @@
 // What stands outdoors, and so what can be seen from where.
 import { boxAround } from '../../../utils/geo.js';
 import { straighten } from '../line/straighten.js';
+import { createGrid } from './grid.js';
 
 export const FARTHEST_SIGHT_M = 110;
-const CELL_M = 80;
-const CELLS_A_COLUMN = 0x8000;
+// Across the 180th meridian the flat frame makes a look, or a building, as long as the equator.
+const LONGEST_M = 2000;
+const STRIDE_M = 28;
+const PLACE_CELL_M = 80;
 const LOOK_DEG = 3;
+const NOTCHES = 360 / LOOK_DEG;
 const WALL_DETAIL_M = 1;
 // A look starts this far out, so that one can look away from a wall while touching it.
 const OFF_THE_WALL_M = 0.7;
@@ -15,7 +19,8 @@ const OFF_THE_WALL_M = 0.7;
  * @property {object} [named] its record; a neighbour's building only hides things
  * @property {number} x its middle
  * @property {number} y
- * @property {number} radiusM 0 for a place, which is a point
+ * @property {number} halfWidthM 0 for a place, which is a point
+ * @property {number} halfHeightM
  * @property {object} [outline]
  */
 
@@ -28,7 +33,7 @@ function metresToRing(ring, fromX, fromY, east, north) {
   let nearestM = Infinity;
   let isWithin = false;
   let wasRight = ring[0] * north - ring[1] * east > offset;
-  for (let i = 2; i < ring.length; i += 2) {
+  for (let i = 2, count = ring.length; i < count; i += 2) {
     if (ring[i] * north - ring[i + 1] * east > offset === wasRight) continue;
     wasRight = !wasRight;
     const wallX = ring[i] - ring[i - 2];
@@ -57,23 +62,24 @@ export function createSkyline(campus, toPoint) {
     const [west, south, east, north] = boxAround(outline.coordinates[0]);
     const low = toPoint([west, south]);
     const high = toPoint([east, north]);
-    const radiusM = Math.hypot(high.x - low.x, high.y - low.y) / 2;
     return {
       named,
       x: (low.x + high.x) / 2,
       y: (low.y + high.y) / 2,
-      radiusM,
+      halfWidthM: (high.x - low.x) / 2,
+      halfHeightM: (high.y - low.y) / 2,
       outline,
       ring: null,
+      lastLook: 0,
     };
   }
 
   function placeSight(named) {
     const { x, y } = toPoint(named.centroid);
-    return { named, x, y, radiusM: 0, outline: undefined, ring: null };
+    return { named, x, y, halfWidthM: 0, halfHeightM: 0 };
   }
 
-  const all = [
+  const buildings = [
     ...campus.buildings.flatMap((each) => (each.outline ? buildingSight(each.outline, each) : [])),
     ...(campus.ground?.features ?? [])
       .filter(
@@ -81,75 +87,67 @@ export function createSkyline(campus, toPoint) {
           properties.kind === 'otherBuilding' && geometry.type === 'Polygon',
       )
       .map(({ geometry }) => buildingSight(geometry)),
-    ...outdoorPlaces(campus).map(placeSight),
-  ];
-
-  const cells = new Map();
-  /** The `places` around a spot, and its `buildings` by the least that each can be `awayM`. */
-  function around({ x, y }) {
-    const column = Math.round(x / CELL_M);
-    const row = Math.round(y / CELL_M);
-    const key = column * CELLS_A_COLUMN + row;
-    let near = cells.get(key);
-    if (near) return near;
-    near = { buildings: [], places: [] };
-    for (let i = 0; i < all.length; i++) {
-      const sight = all[i];
-      const dx = sight.x - column * CELL_M;
-      const dy = sight.y - row * CELL_M;
-      const awayM = Math.sqrt(dx * dx + dy * dy) - sight.radiusM - CELL_M * Math.SQRT1_2;
-      if (awayM > FARTHEST_SIGHT_M) continue;
-      if (sight.outline) near.buildings.push({ sight, awayM });
-      else near.places.push(sight);
-    }
-    near.buildings.sort((a, b) => a.awayM - b.awayM);
-    cells.set(key, near);
-    return near;
-  }
+  ].filter(({ halfWidthM }) => halfWidthM < LONGEST_M);
+  const buildingsAt = createGrid(buildings, STRIDE_M, STRIDE_M / 2);
+  const placesAt = createGrid(
+    outdoorPlaces(campus).map(placeSight),
+    PLACE_CELL_M,
+    FARTHEST_SIGHT_M,
+  );
 
   const ringOf = (sight) =>
     (sight.ring ??= straighten(sight.outline.coordinates[0].map(toPoint), WALL_DETAIL_M).flatMap(
       ({ x, y }) => [x, y],
     ));
 
-  /** The first building within `withinM` of a look along a unit vector, as `{ sight, metres }`. */
+  let lookCount = 0;
+  /**
+   * The first building within `withinM` of a look along a unit vector, as `{ sight, metres }`. It
+   * strides along the look, and tries each building that is near once.
+   */
   function firstWall(from, east, north, withinM) {
     const { x, y } = from;
-    const near = around(from).buildings;
-    let metres = withinM;
+    const { abs } = Math;
+    const northward = abs(north);
+    const eastward = abs(east);
+    const look = ++lookCount;
+    let metres = withinM < LONGEST_M ? withinM : LONGEST_M;
     let found;
-    for (let i = 0; i < near.length; i++) {
-      const { sight, awayM } = near[i];
-      if (awayM >= metres) break;
-      const { radiusM } = sight;
-      const dx = sight.x - x;
-      const dy = sight.y - y;
-      const asideM = dx * north - dy * east;
-      if (asideM >= radiusM || -asideM >= radiusM) continue;
-      const aheadM = dx * east + dy * north;
-      if (aheadM < -radiusM || aheadM > metres + radiusM) continue;
-      const wallM = metresToRing(ringOf(sight), x, y, east, north);
-      if (wallM >= metres) continue;
-      metres = wallM;
-      found = sight;
+    for (let outM = STRIDE_M / 2; outM - STRIDE_M / 2 < metres; outM += STRIDE_M) {
+      const near = buildingsAt(x + east * outM, y + north * outM);
+      for (let i = 0, count = near.length; i < count; i++) {
+        const sight = near[i];
+        if (sight.lastLook === look) continue;
+        sight.lastLook = look;
+        const { halfWidthM, halfHeightM } = sight;
+        const dx = sight.x - x;
+        const dy = sight.y - y;
+        if (abs(dx * north - dy * east) > halfWidthM * northward + halfHeightM * eastward) continue;
+        const aheadM = dx * east + dy * north;
+        const depthM = halfWidthM * eastward + halfHeightM * northward;
+        if (aheadM + depthM < 0 || aheadM - depthM > metres) continue;
+        const wallM = metresToRing(ringOf(sight), x, y, east, north);
+        if (wallM >= metres) continue;
+        metres = wallM;
+        found = sight;
+      }
     }
     return found && { sight: found, metres };
   }
 
-  const looksByVertex = new Map();
+  const views = new Map();
   /** The same in a compass direction. What is seen from a node is kept, to the nearest few degrees. */
   function wallAlong(from, deg, withinM) {
-    const notch = Math.round((deg + 360) / LOOK_DEG) % (360 / LOOK_DEG);
-    let looks = looksByVertex.get(from.vertex);
-    if (!looks && from.vertex !== undefined) looksByVertex.set(from.vertex, (looks = new Map()));
-    let look = looks?.get(notch);
+    const notch = Math.round((deg + 360) / LOOK_DEG) % NOTCHES;
+    const { vertex } = from;
+    let look = vertex !== undefined && views.get(vertex * NOTCHES + notch);
     if (!look || (!look.wall && look.withinM < withinM)) {
       const radians = (notch * LOOK_DEG * Math.PI) / 180;
       look = { withinM, wall: firstWall(from, Math.sin(radians), Math.cos(radians), withinM) };
-      looks?.set(notch, look);
+      if (vertex !== undefined) views.set(vertex * NOTCHES + notch, look);
     }
     return look.wall?.metres < withinM ? look.wall : undefined;
   }
 
-  return { placesAround: (from) => around(from).places, firstWall, wallAlong };
+  return { placesAround: (from) => placesAt(from.x, from.y), firstWall, wallAlong };
 }
