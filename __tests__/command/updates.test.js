@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { blockMap, footway, point, retag } from './helpers.js';
+import { blockMap, footway, point, retag, toLngLat } from './helpers.js';
 import { quickWorkspace as workspace } from './quickWorkspace.js';
 
 const movedAway = (map) => JSON.stringify(map).replace(/\[31\./g, '[35.');
@@ -18,7 +18,7 @@ describe('QR codes', () => {
     const anchors = () => space.readJson('built/campus.json').qrAnchors;
     const print = () => space.run('signs', '--campus', 'built');
     // Many tests start from the same campus, which is built once.
-    const start = JSON.stringify([map, source, isPrinted]);
+    const start = JSON.stringify([blockMap(map), source, isPrinted]);
     if (!starts.has(start)) {
       await update(map);
       if (isPrinted) await print();
@@ -73,25 +73,34 @@ describe('QR codes', () => {
     expect(codes()).toEqual(expect.arrayContaining(proposed));
   });
 
-  test('that were proposed stay while their stairs are closed for works', async () => {
-    const { space, update, anchors } = await campusWith();
+  test.each([
+    ['stairs', ({ stairs }) => stairs],
+    ['elevator', ({ highway }) => highway === 'elevator'],
+  ])('that were proposed stay while their %s shaft is closed for works', async (shaft, isShaft) => {
+    // With no door near it, the corridor in front of the lift is a dead end.
+    const withoutEastDoors = (each) =>
+      each.properties.ref?.endsWith('03') || `${each.geometry.coordinates}` === `${toLngLat(25, 9)}`
+        ? null
+        : each;
+    const open = { edit: withoutEastDoors };
+    const { space, update, anchors } = await campusWith(open);
     const labels = () =>
       anchors()
         .map(({ code, labelEn }) => [code, labelEn])
         .sort();
-    const hasStairs = () =>
-      space.readJson('built/campus.json').edges.some(({ kind }) => kind === 'stairs');
+    const isUsed = () =>
+      space.readJson('built/campus.json').edges.some(({ kind }) => kind === shaft);
     const before = labels();
     const close = (each) =>
-      each.properties.stairs
+      isShaft(each.properties)
         ? { ...each, properties: { ...each.properties, construction: 'yes' } }
-        : each;
-    expect([(await update({ edit: close })).status, hasStairs(), labels()]).toEqual([
+        : withoutEastDoors(each);
+    expect([(await update({ edit: close })).status, isUsed(), labels()]).toEqual([
       0,
       false,
       before,
     ]);
-    expect([(await update()).status, hasStairs(), labels()]).toEqual([0, true, before]);
+    expect([(await update(open)).status, isUsed(), labels()]).toEqual([0, true, before]);
   });
 
   test('that were proposed do not stay behind when their stairs are drawn elsewhere', async () => {
