@@ -11,24 +11,14 @@ import {
   line,
   point,
   room,
-  turned,
+  segment,
+  whoReaches,
 } from '../support/drawnMap.js';
 import { causesOf, MIDDLE, whoPasses } from '../support/shortCut.js';
 
-const segment = (x1, y1, x2, y2) => [
-  [x1, y1],
-  [x2, y2],
-];
 const [outline, entrance, path, gate] = approach();
 const [, ...room001] = floor(0);
 const corridorLine = line(segment(0, 6.5, 40, 6.5), { highway: 'corridor', level: '0' });
-
-/** Who reaches a place by its only way, on a map that is not square to the compass. */
-async function whoReaches(code, shapes) {
-  const { route } = await importShapes(turned(shapes, 37));
-  if (route(code, { stepFree: true })) return 'all';
-  return route(code) ? 'walkers' : 'nobody';
-}
 
 test.each([
   ['inside a corridor', segment(7, 6.5, 9, 6.5), {}, 'walkers'],

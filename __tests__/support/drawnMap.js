@@ -21,6 +21,10 @@ export const corners = (west, south, east, north) => [
   [east, north],
   [west, north],
 ];
+export const segment = (x1, y1, x2, y2) => [
+  [x1, y1],
+  [x2, y2],
+];
 export const box = (bounds, tags) => area([corners(...bounds)], tags);
 
 export const building = (bounds, tags) =>
@@ -140,6 +144,13 @@ export async function importShapes(shapes) {
   }
   const messages = notes.map(({ message }) => message);
   return { campus, drawings, notes, messages, place, at, route, node: (id) => nodeById.get(id) };
+}
+
+/** Who reaches a place, on a map that is not square to the compass: 'all', 'walkers' or 'nobody'. */
+export async function whoReaches(code, shapes) {
+  const { route } = await importShapes(turned(shapes, 37));
+  if (route(code, { stepFree: true })) return 'all';
+  return route(code) ? 'walkers' : 'nobody';
 }
 
 /** The points at which a route changes direction, with its two ends. */

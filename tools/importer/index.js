@@ -4,6 +4,7 @@ import { tidy } from './graph/tidy.js';
 import { findBlocks } from './indoor/blocks.js';
 import { wireIndoors } from './indoor/wireIndoors.js';
 import { layOut } from './layout/layOut.js';
+import { mendFeatures } from './mending/mendFeatures.js';
 import { noteFeatures, notePlaces, noteFenceCrossings } from './notes/findings.js';
 import { createNotes } from './notes/notes.js';
 import { findObstacles } from './obstacles/findObstacles.js';
@@ -29,8 +30,9 @@ const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
  */
 export async function importMaps(files, { onProgress = () => {}, ...options } = {}) {
   onProgress('Reading the map');
-  const { features, plane, isFromOsm, warnings } = readMaps(files, options);
+  const { features: drawn, plane, isFromOsm, warnings } = readMaps(files, options);
   const notes = createNotes();
+  const features = mendFeatures(drawn, notes);
   const layout = layOut(features, plane, notes);
   noteFeatures(features, layout, notes);
   const obstacles = findObstacles(features, layout);

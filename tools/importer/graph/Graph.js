@@ -7,6 +7,7 @@ import { OPEN_TO_ALL } from '../tags/passage.js';
  * @property {'path' | 'door' | 'stair' | 'elevator' | 'entrance'} kind
  * @property {object} [storey] absent outdoors
  * @property {object} [building] where its position alone would not tell
+ * @property {number} [height] of a doorstep on a terrace
  * @property {number[]} [facing] the direction of stepping in at a door
  * @property {boolean} [stepped] whether it stops wheelchairs
  * @property {boolean} [pinned] whether it outlives tidying

@@ -11,7 +11,7 @@ import {
 import { isSet } from '../tags/values.js';
 import { planLineSpur, spaceBeyond } from './joining.js';
 
-const OFF_WALL_M = 0.75;
+export const OFF_WALL_M = 0.75;
 const JAMB_M = 0.3;
 const LINE_AT_DOOR_M = 0.6;
 const PATH_AT_DOOR_M = 4;

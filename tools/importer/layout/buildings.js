@@ -29,9 +29,11 @@ export function createBuildingFinder(buildings) {
 
 export const isKnownByName = (tags) => isNamed(tags) || Boolean(buildingCodeOf(tags));
 
+export const isTeachingBuilding = ({ building }) => TEACHING.includes(building);
+
 function isOnCampus({ tags, at }, sites) {
   if (!isKnownByName(tags)) return false;
-  if (TEACHING.includes(tags.building) || isSite(tags)) return true;
+  if (isTeachingBuilding(tags) || isSite(tags)) return true;
   if (sites.length) return sites.some(({ polygon }) => contains(polygon, at));
   return !NEIGHBOURS.test(tags.building) && !tags.shop && (!tags.amenity || Boolean(typeOf(tags)));
 }

@@ -116,6 +116,10 @@ export const CAUSES = {
     'This QR anchor is near no path on its floor, and is left out',
     'Move it into a corridor or beside a path, and check its level.',
   ),
+  strayLabel: lack(
+    'This code labels no room of its own on its floor, and is left out',
+    'Move it into its room and check its level, or tag it indoor=room.',
+  ),
   strayPlace: lack(
     'This place is near no corridor or path, and is left out',
     'Move it beside one or draw one to it, and check its level.',

@@ -7,6 +7,8 @@ export const PATH_REACH_M = 40;
 const UPPER_PATH_REACH_M = 10;
 // A road is drawn down its middle, so a door on its pavement stands this far from it.
 const FORECOURT_M = 10;
+const GALLERY_REACH_M = 3;
+const SHALLOW_RECESS_M = 3;
 const RECESS_DEPTHS_M = [DOORSTEP_M, 2, 3, 5, 8];
 
 export const UNMAPPED = { stepFree: false, unmapped: true };
@@ -37,10 +39,40 @@ function linked(graph, doorstep) {
   return doorstep;
 }
 
-/** Joins the ground in front of an entrance to the nearest path in sight; undefined where there is none. */
-function stepToPath(graph, entrance, paths) {
+/** The open ground in front of an entrance, which may stand back from its outline. */
+const outsideOf = ({ at, outward }, buildingAt) =>
+  RECESS_DEPTHS_M.map((metres) => moved(at, outward, metres)).find((spot) => !buildingAt(spot));
+
+/** The spot on a gallery or a sunken path that runs past an entrance at its own level. */
+export const spotAtLevel = (entrance, paths) =>
+  entrance.level
+    ? paths.spotAtHeight(inFrontOf(entrance), GALLERY_REACH_M, entrance.level)
+    : undefined;
+
+/** @returns {{ ahead: number[], spot: object } | undefined} the nearest path in sight, and whence it is seen */
+function findPathInSight(entrance, paths, buildingAt) {
+  const { level, isAtGround } = entrance;
+  const reachM = isAtGround ? PATH_REACH_M : UPPER_PATH_REACH_M;
+  // A gallery overhead is no path for the ground floor.
+  const mayJoin = ({ traits }) => !isAtGround || !(traits.level > Math.max(0, level));
+  const seenFrom = (ahead) => {
+    const spot = ahead && paths.spotNear(ahead, reachM, 0, mayJoin);
+    return spot && { ahead, spot };
+  };
   const ahead = inFrontOf(entrance);
-  const spot = paths.spotNear(ahead, entrance.isAtGround ? PATH_REACH_M : UPPER_PATH_REACH_M);
+  const spot = spotAtLevel(entrance, paths);
+  if (spot) return { ahead, spot };
+  const isInRecess =
+    entrance.door &&
+    isAtGround &&
+    buildingAt(ahead) &&
+    !buildingAt(moved(entrance.at, entrance.outward, SHALLOW_RECESS_M));
+  return seenFrom(ahead) ?? (isInRecess ? seenFrom(outsideOf(entrance, buildingAt)) : undefined);
+}
+
+/** Joins the ground in front of an entrance to the nearest path in sight; undefined where there is none. */
+function stepToPath(graph, entrance, paths, buildingAt) {
+  const { ahead, spot } = findPathInSight(entrance, paths, buildingAt) ?? {};
   if (!spot) return undefined;
   const path = paths.nodeAt(spot);
   const isLevel = entrance.isAtGround || spot.edge.traits.height === entrance.level;
@@ -59,17 +91,16 @@ function stepOffPaving(graph, node, paths) {
 }
 
 /** @returns {Doorstep[]} for the entrances that a path or square meets (`drawn`), or that have one in sight */
-export const joinToPaths = (graph, entrances, drawn, paths) =>
+export const joinToPaths = (graph, entrances, drawn, { paths, buildingAt }) =>
   entrances.flatMap((entrance) => {
     const step = drawn.has(entrance)
       ? stepOffPaving(graph, drawn.get(entrance), paths)
-      : stepToPath(graph, entrance, paths);
+      : stepToPath(graph, entrance, paths, buildingAt);
     return step ? linked(graph, { entrance, ...step, isOnPath: true }) : [];
   });
 
-/** @returns {Doorstep} in the open in front of an entrance, which may stand back from its outline */
+/** @returns {Doorstep} in the open in front of an entrance */
 export function addLoneDoorstep(graph, entrance, buildingAt) {
-  const spots = RECESS_DEPTHS_M.map((metres) => moved(entrance.at, entrance.outward, metres));
-  const node = graph.addNode(spots.find((at) => !buildingAt(at)) ?? spots[0]);
+  const node = graph.addNode(outsideOf(entrance, buildingAt) ?? inFrontOf(entrance));
   return linked(graph, { entrance, node, isOnPath: false });
 }

@@ -25,11 +25,14 @@ export function addDrawnGround(
   addOutdoorLifts(graph, lifts, paths.nodes);
   const pathNodes = [...graph.nodes].filter(({ storey, edges }) => !storey && edges.size);
   const squares = findSquares(layout.outdoors, blockersOn);
-  const isOnSquare = (at) =>
-    squares.some(({ polygon, height }) => !height && contains(polygon, at));
+  const isOnSquare = (at, level = 0) =>
+    squares.some(({ polygon, height }) => height === level && contains(polygon, at));
   const onSquares = entrances
-    .filter((each) => !paths.doorsteps.has(each) && each.isAtGround && isOnSquare(inFrontOf(each)))
-    .map((entrance) => [entrance, graph.addNode(inFrontOf(entrance))]);
+    .filter((each) => !paths.doorsteps.has(each))
+    .flatMap((entrance) => {
+      const [at, height] = [inFrontOf(entrance), entrance.isAtGround ? 0 : entrance.level];
+      return isOnSquare(at, height) ? [[entrance, graph.addNode(at, { height })]] : [];
+    });
   const doorsteps = new Map([...paths.doorsteps, ...onSquares]);
 
   const isLoose = ({ edges }) =>

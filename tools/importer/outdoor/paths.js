@@ -65,10 +65,12 @@ function findDoorstepPoints(ways, entrances) {
     pointKey(at),
   );
   const index = createIndex([...leaving.values()], ([[at]]) => [at]);
+  const leavingAt = (point) =>
+    minBy(index.around([point], TOUCHING_M), ([[at]]) => distance(at, point));
   const [moves, pointOf] = [new Map(), new Map()];
   for (const entrance of entrances) {
-    const drawnAt = entrance.feature.at;
-    const touching = minBy(index.around([drawnAt], TOUCHING_M), ([[at]]) => distance(at, drawnAt));
+    const { at: inWall, drawnAt = inWall } = entrance.feature;
+    const touching = leavingAt(inWall) ?? leavingAt(drawnAt);
     if (!touching) continue;
     const [[vertex, next]] = touching;
     const doorstep =
@@ -121,14 +123,24 @@ export function createPathFinder(graph, walls) {
     isOnMain: (node) => main.has(node),
 
     /** The nearest spot in sight. Walls within `slackM` of the point do not count. */
-    spotNear(at, reachM, slackM = 0) {
-      const isSeen = ({ point, distance: metres }) =>
-        metres <= slackM || walls.isClear(moved(at, directionTo(at, point), slackM), point);
+    spotNear(at, reachM, slackM = 0, mayJoin = () => true) {
+      const isSeen = ({ edge, point, distance: metres }) =>
+        mayJoin(edge) &&
+        (metres <= slackM || walls.isClear(moved(at, directionTo(at, point), slackM), point));
       const isBest = (near) => main.has(near.edge.from) && isOpen(near.edge) && isSeen(near);
       const willDo = (near) =>
         (!near.edge.traits.isOffGround || near.distance < slackM) && isSeen(near);
       return tracks.nearest(at, reachM, isBest) ?? tracks.nearest(at, reachM, willDo);
     },
+
+    /** The nearest spot in sight on a level path at some height. */
+    spotAtHeight: (at, reachM, height) =>
+      tracks.nearest(
+        at,
+        reachM,
+        ({ edge: { traits }, point }) =>
+          traits.height === height && traits.kind === 'walk' && walls.isClear(at, point),
+      ),
 
     /** For a node on paving that no path meets, the nearest spot in sight on a path. */
     spotOffPaving: (node, reachM) =>

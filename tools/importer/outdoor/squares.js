@@ -53,18 +53,19 @@ function withSlipsMended(polygons, steps) {
   return [...polygons, ...slips.filter((slip) => !steps.some(({ at }) => contains(slip, at)))];
 }
 
-/** The open paving of the map's squares, less what stands on them, as `{ polygon, height }`. */
+/** The open paving of the map's squares, less what stands on them, as `{ polygon, height, level? }`. */
 export function findSquares({ areas, ways }, blockersOn) {
   const steps = ways.filter(({ tags }) => isSteps(tags));
   const byHeight = groupBy(areas.filter(isPaving), ({ tags }) => heightOf(tags));
   return [...byHeight].flatMap(([height, drawn]) => {
+    const level = drawn.some(({ tags }) => tags.level) ? height : undefined;
     const paving = grow(withSlipsMended(polygonsOf(drawn), steps), MARGIN_M);
     const open = height
       ? paving
       : subtract(paving, blockersOn(polygonsOf(drawn), ['water', 'green']));
     return partsWiderThan(open, NARROWEST_PASSAGE_M)
       .filter((polygon) => areaOf(polygon) > SMALLEST_SQUARE_M2)
-      .map((polygon) => ({ polygon, height }));
+      .map((polygon) => ({ polygon, height, level }));
   });
 }
 
@@ -86,7 +87,7 @@ function steppedOnto(graph, { polygon }, node, walls, traits) {
  * @returns {object[]} its narrow gaps, as obstacles
  */
 export function crossSquare(graph, square, { tracks, looseNodes, walls, obstacles }) {
-  const { polygon, height } = square;
+  const { polygon, height, level } = square;
   const isLevel = ({ traits }) => traits.height === height || (!height && !traits.isOffGround);
   const entering = grow([polygon], -MARGIN_M / 2)
     .flatMap(segmentsOfRings)
@@ -95,9 +96,9 @@ export function crossSquare(graph, square, { tracks, looseNodes, walls, obstacle
     .map((spot) => tracks.nodeAt(spot, MARGIN_M / 3));
   const mayMeet = (node) =>
     !node.edges.size
-      ? !height
+      ? (node.height ?? 0) === height
       : [...node.edges].some((edge) => isLevel(edge) || edge.traits.kind !== 'walk');
-  const traits = { isOnSquare: true, height };
+  const traits = { isOnSquare: true, height, level };
   const stopping = uniq(looseNodes.around(polygon[0], DRAWING_SLIP_M).map(current))
     .filter(mayMeet)
     .flatMap((node) => steppedOnto(graph, square, node, walls, traits));

@@ -1,16 +1,17 @@
 import { partition } from 'es-toolkit';
 import { isEmergencyExit } from '../tags/passage.js';
 import { isSet } from '../tags/values.js';
+import { spotAtLevel } from './doorsteps.js';
 import { isMarkedWayIn } from './entrances.js';
 
 /**
  * Sorts the doors to the outdoors. One that the map does not show to be an entrance, by a tag or by
  * a path to it, is a way in only where its floors have no other.
  * @param {Map<object, object>} doorsteps by entrance, for those that a path or square meets
- * @param {(node: object) => object} partOf tells which nodes are joined indoors
+ * @param {(node: object) => object} context.partOf tells which nodes are joined indoors
  * @returns {{ front: object[], back: object[] }} `back` doors may be fire doors, and are a last resort
  */
-export function sortOuterDoors(entrances, doorsteps, partOf, notes) {
+export function sortOuterDoors(entrances, doorsteps, { partOf, paths, notes }) {
   const isTagged = ({ feature }) => isSet(feature.tags.entrance);
   const isShown = (each) => isTagged(each) || (doorsteps.has(each) && !each.isUndrawn);
   const [shown, doubtful] = partition(entrances, isShown);
@@ -19,8 +20,9 @@ export function sortOuterDoors(entrances, doorsteps, partOf, notes) {
   const hasWayIn = new Set(shown.filter(isWayIn).map(({ building }) => building));
   // A corridor line that only stops at the outer wall shows no door in a building that has one.
   const mayBeDoor = ({ feature, building }) => feature.levels || !hasWayIn.has(building);
+  const opensOnWay = (each) => each.isAtGround || spotAtLevel(each, paths);
   const [needed, back] = partition(
-    doubtful.filter((each) => (each.isAtGround && mayBeDoor(each)) || doorsteps.has(each)),
+    doubtful.filter((each) => (opensOnWay(each) && mayBeDoor(each)) || doorsteps.has(each)),
     ({ node }) => !entered.has(partOf(node)),
   );
   for (const { feature, level, isUndrawn } of needed) {

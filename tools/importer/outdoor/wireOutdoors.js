@@ -1,7 +1,8 @@
-import { uniq } from 'es-toolkit';
+import { difference, partition, uniq } from 'es-toolkit';
 import { groupBy } from '../../collections.js';
 import { findParts } from '../doors/parts.js';
 import { createBuildingFinder } from '../layout/buildings.js';
+import { ontoSameCourts } from './courts.js';
 import { addLoneDoorstep, joinToPaths } from './doorsteps.js';
 import { addDrawnGround } from './drawnGround.js';
 import { findEntrances, isMarkedWayIn } from './entrances.js';
@@ -30,15 +31,22 @@ function findPartsWithBareBuildings(graph, doors, entrances) {
   );
 }
 
+const withoutPath = (entrances, doorsteps) =>
+  difference(
+    entrances,
+    doorsteps.map(({ entrance }) => entrance),
+  );
+
 /** Joins over open ground what paths leave apart. Returns the entrances that still have no way to them. */
-function joinOverGround(graph, entrances, onPaths, { doors, buildings, ...context }) {
-  const partOf = findPartsWithBareBuildings(graph, doors, entrances);
+function joinOverGround(graph, pathless, onPaths, context) {
+  const { doors, waysIn, pathlessBack, buildings, buildingAt } = context;
+  const partOf = findPartsWithBareBuildings(graph, doors, waysIn);
   const served = new Set(onPaths.map(({ node }) => partOf(node)));
-  const pathless = entrances.filter((each) => !onPaths.some(({ entrance }) => entrance === each));
-  const buildingAt = createBuildingFinder(buildings.enclosed);
-  const lone = pathless
-    .filter(({ node }) => !served.has(partOf(node)))
-    .map((entrance) => addLoneDoorstep(graph, entrance, buildingAt));
+  const [entered, cutOff] = partition(pathless, ({ node }) => served.has(partOf(node)));
+  const toCourts = ontoSameCourts([...entered, ...pathlessBack], cutOff, buildings.enclosed);
+  const lone = [...cutOff, ...toCourts].map((entrance) =>
+    addLoneDoorstep(graph, entrance, buildingAt),
+  );
   const doorsteps = [...onPaths, ...lone]
     .filter(({ entrance }) => entrance.isAtGround)
     .map((doorstep) => ({ ...doorstep, part: partOf(doorstep.entrance.node) }));
@@ -63,13 +71,18 @@ export function wireOutdoors(graph, { features, layout, indoors, obstacles, note
   const { doorsteps, gaps } = addDrawnGround(graph, { ...context, entrances: drawn });
   const paths = createPathFinder(graph, walls);
 
-  const { front, back } = sortOuterDoors(drawn, doorsteps, indoorPartOf, notes);
+  const { front, back } = sortOuterDoors(drawn, doorsteps, { partOf: indoorPartOf, paths, notes });
   noteExitsOnly(indoors.doorways, front, notes);
   const needs = { ...findNeeds(front, doorless, indoorPartOf), features };
   const waysIn = [...front, ...guessEntrances(graph, buildings, needs, paths, notes)];
-  const onPaths = joinToPaths(graph, waysIn, doorsteps, paths);
-  joinToPaths(graph, back, doorsteps, paths);
-  const stranded = joinOverGround(graph, waysIn, onPaths, {
+  const buildingAt = createBuildingFinder(buildings.enclosed);
+  const [onPaths, backOnPaths] = [waysIn, back].map((some) =>
+    joinToPaths(graph, some, doorsteps, { paths, buildingAt }),
+  );
+  const stranded = joinOverGround(graph, withoutPath(waysIn, onPaths), onPaths, {
+    waysIn,
+    pathlessBack: withoutPath(back, backOnPaths),
+    buildingAt,
     doors,
     buildings,
     paths,

@@ -44,6 +44,10 @@ export function toGeometry({ type, coordinates }, tags) {
 // `assertLevelsRead` has refused the odd levels that matter.
 const levelsIn = (text) => (text && attempt(() => parseLevels(text))[1]) || [];
 
+// On a building, these keys tell how many floors it has.
+const shaftRangeOf = ({ role, tags: { min_level: low, max_level: high } }) =>
+  ['lift', 'stairwell'].includes(role) && low && high ? `${low}-${high}` : undefined;
+
 /**
  * A shape in metres: `{ role, tags, sourceId?, at, line?, polygon?, areaM2?, ownLevels, repeats, levels }`.
  * `at` is a point on or in it, and `levels` joins its own levels with those that it repeats on.
@@ -61,7 +65,7 @@ export function toFeature({ id, tags, type, coordinates }, plane) {
     feature.areaM2 = areaOf(feature.polygon);
     feature.at = middleOf(feature.polygon);
   }
-  feature.ownLevels = levelsIn(tags.level);
+  feature.ownLevels = levelsIn(tags.level ?? shaftRangeOf(feature));
   feature.repeats = levelsIn(tags.repeat_on);
   feature.levels = uniq([...feature.ownLevels, ...feature.repeats]).sort(ascending);
   return feature;

@@ -7,7 +7,7 @@ import {
   isSteps,
   stopsSomeone,
 } from './passage.js';
-import { typeOf } from './placeKinds.js';
+import { isNamed, typeOf } from './placeKinds.js';
 import { isPlainRoom, kindNamed, shaftKindTagged } from './spaceKinds.js';
 import { isSet } from './values.js';
 import { edgeKindOf, isRamp, isRoad } from './wayTraits.js';
@@ -74,6 +74,23 @@ function shaftRoleOf(tags) {
   return shaftKindTagged(tags) ?? (isIndoorSteps ? 'stairwell' : named);
 }
 
+/** door=no is an opening with no leaf. */
+const isDoor = (tags) =>
+  Boolean(tags.barrier ? tags.barrier === 'door' : tags.door || tags.indoor === 'door') ||
+  isSet(tags.entrance);
+
+/** On a line or an area, door=no is only a table's column that does not apply. */
+const isDrawnDoor = (tags) =>
+  isDoor({ ...tags, door: isSet(tags.door) }) &&
+  !isThing(tags) &&
+  (tags.barrier ?? 'door') === 'door';
+
+/** A point that says nothing but what the room or the building around it is called. */
+function isLabel(tags) {
+  const isOnFloor = tags.level && !isThing(tags) && !tags.highway && !tags.place && !tags.indoor;
+  return (isOnFloor || isSet(tags.building) || isSite(tags)) && (tags.ref || isNamed(tags));
+}
+
 function roleOfArea(tags) {
   // A table of rooms may name each one's building in a column called `building`.
   const isBuilding =
@@ -90,6 +107,7 @@ function roleOfArea(tags) {
   if (isRoom(tags)) return 'room';
   if (isSet(tags.indoor) && isWalked(tags)) return isRamp(tags) ? 'slope' : 'hall';
   if (groundKindOf(tags) || typeOf(tags)) return 'ground';
+  if (isDrawnDoor(tags)) return 'door';
   if (!groundPassageOf(tags).stepFree || tags.landuse === 'construction') return 'restriction';
   if (isSet(tags.barrier)) return 'barrier';
   return isBareRestriction(tags) ? 'restriction' : undefined;
@@ -100,6 +118,7 @@ function roleOfLine(tags) {
   if (tags.indoor === 'corridor' || (isFormerPath(tags) && !tags.barrier)) return 'way';
   if (tags.indoor === 'wall') return 'wall';
   if (['room', 'area'].includes(tags.indoor) || isSet(tags.building)) return 'unclosed';
+  if (isDrawnDoor(tags)) return 'door';
   const isStep = !tags.highway && (tags.kerb || tags.step_count) && isBareRestriction(tags);
   return isSet(tags.barrier) || isSolidBarrier(tags) || isBank(tags) || isStep
     ? 'barrier'
@@ -109,14 +128,13 @@ function roleOfLine(tags) {
 function roleOfPoint(tags) {
   const shaft = shaftKindTagged(tags);
   if (shaft === 'lift' && !tags.door) return 'lift';
-  // door=no is an opening with no leaf.
-  const isDoor = tags.barrier ? tags.barrier === 'door' : tags.door || tags.indoor === 'door';
-  if (isDoor || isSet(tags.entrance)) return 'door';
+  if (isDoor(tags)) return 'door';
   if (shaft) return 'stairwell';
   if (isSet(tags.barrier) || tags.kerb || isSteps(tags)) return 'gate';
   if (isRoom(tags) || typeOf(tags) || tags.office) return 'spot';
   if (isBareRestriction(tags)) return 'gate';
   if (isSet(tags.qr)) return 'sign';
+  if (isLabel(tags)) return 'label';
   return tags.entrance === 'no' ? 'door' : undefined;
 }
 

@@ -61,6 +61,7 @@ export function edgeTraitsOf(tags) {
     hasOwnSurface: Boolean(tags.surface) || isRoad(tags),
     isOffGround: isSet(tags.bridge) || tags.tunnel === 'yes',
     height: heightOf(tags),
+    level: numberOf(tags.level),
   };
 }
 
