@@ -1,5 +1,8 @@
 import { NONE } from './skeleton.js';
 
+// With more gates than this, route after route would stop to find shortcuts, so set-up finds them all.
+const MOST_GATES_PUT_OFF = 100;
+
 /**
  * Every move that a search can make, in one table: the graph's links, then the skeleton's arcs,
  * then room for each gate's shortcuts, which are filled in when they are first asked for. They
@@ -42,6 +45,7 @@ export function listHops(graph, skeleton, { gates, shortcutsFrom, mostShortcutsF
     return hop;
   }
   const shortcutsEnd = (gate) => (ends[gate] ||= enterShortcuts(gate));
+  if (gates.length > MOST_GATES_PUT_OFF) gates.forEach(shortcutsEnd);
 
   /** The links by which a search came to `goal`, given the hop that it `cameBy` to each node. */
   function linksTo(goal, cameBy) {

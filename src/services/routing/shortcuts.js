@@ -23,7 +23,7 @@ function findRegions({ nodes }, { firstArc }, areaOf) {
  * The cheapest ways through each building and square, between the junctions where it is entered:
  * its gates. A search that only passes through takes these, and never visits the upper floors of a
  * building or the mesh of a square. A gate's ways, each `{ to, cost, access, arcs }`, are found
- * when a search first needs them.
+ * when they are asked for.
  */
 export function createShortcuts(graph, skeleton, areaOf) {
   const { firstArc, arcFrom, arcTo, arcCost, arcAccess } = skeleton;
@@ -31,6 +31,7 @@ export function createShortcuts(graph, skeleton, areaOf) {
   const best = new Float64Array(graph.nodes.length);
   const cameBy = new Int32Array(graph.nodes.length);
   const queued = new Uint8Array(graph.nodes.length);
+  const isSurveyed = new Uint8Array(graph.nodes.length);
   const detours = new Float64Array(graph.nodes.length).fill(Infinity);
 
   /** Fills in the least cost from `gate` to each junction of its region, keeping within it. */
@@ -67,10 +68,11 @@ export function createShortcuts(graph, skeleton, areaOf) {
   const waysTo = (targets, gate) =>
     targets.filter((to) => to !== gate && best[to] < Infinity).map((to) => wayTo(to, gate));
 
-  /** Lowers each junction's detour to what the way from `gate` costs beyond the straight line. */
-  function noteDetours(gate) {
+  /** Spreads from `gate`, and lowers each junction's detour to its cost beyond the straight line. */
+  function survey(gate) {
     const { x, y, leastCostPerMetre } = graph;
     spread(gate, ANYONE);
+    isSurveyed[gate] = 1;
     for (const node of regions[regionOf[gate]]) {
       const dx = x[node] - x[gate];
       const dy = y[node] - y[gate];
@@ -92,7 +94,7 @@ export function createShortcuts(graph, skeleton, areaOf) {
 
   /** Every way on from a gate: out of its region, and to the other gates. */
   function shortcutsFrom(gate) {
-    spread(gate, ANYONE);
+    survey(gate);
     const ways = waysTo(gatesAround(gate), gate);
     const withSteps = ways.filter(({ access }) => !(access & STEP_FREE)).map(({ to }) => to);
     if (withSteps.length) spread(gate, STEP_FREE);
@@ -116,13 +118,11 @@ export function createShortcuts(graph, skeleton, areaOf) {
   const mostShortcutsFrom = (gate) =>
     firstArc[gate + 1] - firstArc[gate] + 2 * (gatesAround(gate).length - 1);
 
-  const hasDetours = new Uint8Array(regions.length);
   /** The least that the way to a junction from outside its region costs beyond the straight line. */
   function detourTo(node) {
     const gates = gatesAround(node);
     if (!gates.length) return 0;
-    if (!hasDetours[regionOf[node]]) gates.forEach(noteDetours);
-    hasDetours[regionOf[node]] = 1;
+    for (let i = 0; i < gates.length; i++) if (!isSurveyed[gates[i]]) survey(gates[i]);
     return detours[node];
   }
 
