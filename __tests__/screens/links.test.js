@@ -41,9 +41,34 @@ test('links reach a running app, on any screen and in mid-route', async () => {
     navState: 'navigating',
     route: { startNodeId: upstairs.nodeId, destPlaceId: lab.id },
   });
+});
 
-  await open(`place/${placeWith('H-003').id}`);
+test('a place’s link ends a running route only if the walker agrees', async () => {
+  links.startWith('campuswayfinding://qr/GATE1');
+  const app = await launchWith();
+  const hall = placeWith('H-003');
+  const open = ({ id }) => app.perform(() => links.open(`campuswayfinding://place/${id}`));
+  const startRoute = async () => {
+    await app.previewRouteTo(lab.code);
+    await app.tap('start-navigation');
+    await app.tap('next-step');
+  };
+  const asItWas = { navState: 'navigating', destPlaceId: lab.id, stepIndex: 1 };
+  await startRoute();
+
+  await open(lab);
+  expect(app.screen.queryByTestId('dialog')).toBeNull();
+  await open(hall);
+  expect(app.screen.getByTestId('dialog')).toHaveTextContent(hall.nameEn, { exact: false });
+  await app.tap('dialog-cancel');
+  expect(app.journey()).toMatchObject(asItWas);
+
+  await open(hall);
+  await app.tap('dialog-confirm');
   expect(app.screen.getByTestId('place-detail')).toHaveTextContent(/H-003/);
+  await app.tap('place-close');
+  await startRoute();
+  expect(app.screen.queryByTestId('dialog')).toBeNull();
 });
 
 test('a place’s link starts the app on that place, and sets no position', async () => {

@@ -4,8 +4,8 @@ import { onLink, readFirstLink } from '../device/links';
 import { returnToMap } from '../navigation/navigationRef.js';
 import { readLink } from '../services/guidance/links.js';
 import { ensureCampus, useCampus } from '../store/campusStore.js';
-import { endJourney, scanCode } from '../store/journeyStore.js';
-import { selectPlace } from '../store/mapViewStore.js';
+import { scanCode } from '../store/journeyStore.js';
+import { offerLinkedPlace } from '../store/linkedPlace.js';
 import { completeOnboarding, useSettings } from '../store/settingsStore.js';
 import { showToast } from '../store/toastStore.js';
 
@@ -13,9 +13,8 @@ async function openPlace(id) {
   await ensureCampus();
   const place = useCampus.getState().placeById.get(id);
   if (!place) return showToast('unknownPlace');
-  endJourney();
   returnToMap();
-  selectPlace(place);
+  offerLinkedPlace(place);
 }
 
 function follow(url) {

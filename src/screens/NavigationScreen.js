@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/common/AppText.js';
 import Button from '../components/common/Button.js';
-import ConfirmDialog from '../components/common/ConfirmDialog.js';
 import IconButton from '../components/common/IconButton.js';
 import ClosedWays from '../components/route/ClosedWays.js';
+import EndQuestion from '../components/route/EndQuestion.js';
 import InstructionCard from '../components/route/InstructionCard.js';
 import MapLimits from '../components/route/MapLimits.js';
 import RouteLayout from '../components/route/RouteLayout.js';
 import StepActions from '../components/route/StepActions.js';
 import LanguageChoice from '../components/settings/LanguageChoice.js';
-import { useBackButton } from '../hooks/useBackButton.js';
 import { useFollowWalker } from '../hooks/useFollowWalker.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { usePlaceText } from '../hooks/usePlaceText.js';
@@ -31,15 +29,12 @@ export function NavigationScreen() {
   const { navState, route, stepIndex, remainingM, remainingMin, setback } = useJourney();
   const destination = usePlaceText(useCampus((state) => state.placeById.get(route.destPlaceId)));
   const movedByUser = useMapView((view) => view.movedByUser);
-  const [askingToEnd, setAskingToEnd] = useState(false);
-  const askToEnd = useCallback(() => setAskingToEnd(true), []);
   const hasArrived = navState === 'arrived';
   const isLastStep = stepIndex === route.steps.length - 1;
   // With no way there, the old route's time and distance mean nothing.
   const showsDestination = isLastStep || setback?.holdsUp;
   useKeepAwake(undefined, QUIETLY);
   useFollowWalker();
-  useBackButton(hasArrived ? endJourney : askToEnd);
 
   const remaining = [formatMinutes(remainingMin, language), formatDistance(remainingM, language)];
   return (
@@ -105,16 +100,7 @@ export function NavigationScreen() {
         }
         actions={<StepActions />}
       />
-      {askingToEnd && (
-        <ConfirmDialog
-          title={t('navigation.endQuestion')}
-          body={t('navigation.endBody')}
-          confirm={t('navigation.end')}
-          cancel={t('navigation.keepGoing')}
-          onConfirm={() => endJourney()}
-          onCancel={() => setAskingToEnd(false)}
-        />
-      )}
+      <EndQuestion />
     </>
   );
 }

@@ -77,6 +77,7 @@ export const ar = {
     atBuilding: 'وصلت إلى المبنى',
     endQuestion: 'هل تريد إنهاء المسار؟',
     endBody: 'ستتوقف الإرشادات.',
+    endForLink: 'فتحت رابطًا إلى: {{name}}. إن عرضته فستتوقف الإرشادات.',
     keepGoing: 'تابع السير',
   },
   toast: {
@@ -176,6 +177,7 @@ export const en = {
     atBuilding: 'You have reached the building',
     endQuestion: 'End this route?',
     endBody: 'Directions will stop.',
+    endForLink: 'You opened a link to {{name}}. Showing it stops these directions.',
     keepGoing: 'Keep going',
   },
   toast: {
