@@ -46,7 +46,8 @@ for (const hasTouch of [false, true]) {
       await app.tap(`language-${language}`);
       await app.doubleTap('onboarding-next');
       await app.doubleTap('onboarding-next');
-      await app.el('onboarding-screen').getByRole('switch').click();
+      await app.doubleTap('step-free-default');
+      await expect(app.el('onboarding-screen').getByRole('switch')).toBeChecked();
       await app.tap('skip-location');
 
       await app.doubleTap('search-bar');

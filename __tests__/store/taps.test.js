@@ -23,12 +23,29 @@ test.each([
 });
 
 test('a switch or the map is shielded where the finger came down, and a key nowhere', () => {
-  taps.noteTouch({ pageX: 30, pageY: 40 });
+  taps.noteTouch(touch(0, 30));
   taps.shielded(pressed)('b/b-201');
   expect(pressed).toHaveBeenCalledWith('b/b-201');
-  expect(taps.useTaps.getState().shield).toEqual({ x: 30, y: 40 });
+  expect(taps.useTaps.getState().shield).toMatchObject({ x: 30, y: 200 });
 
   taps.lowerShield();
   taps.shielded(pressed)(key(0));
   expect(taps.useTaps.getState().shield).toBeNull();
+});
+
+test('a double tap turns a switch once, though no shield is drawn in time, and a key again', () => {
+  for (const [event, value] of [
+    [touch(0), true],
+    [touch(150), false],
+    [key(200), 'by key'],
+  ]) {
+    taps.noteTouch(event);
+    taps.shielded(pressed)(value);
+  }
+  expect(pressed.mock.calls).toEqual([[true], ['by key']]);
+});
+
+test('a shield that was slow to draw is lowered sooner, but never at once', () => {
+  const leftAfter = (drawingMs) => taps.shieldTimeLeft({ raisedAt: 1000 }, 1000 + drawingMs);
+  expect([0, 200, 900, -5000].map(leftAfter)).toEqual([350, 150, 100, 350]);
 });

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 
 /** How soon, and how far from the first tap, the second half of a double tap lands. */
-export const DOUBLE_TAP_MS = 350;
+const DOUBLE_TAP_MS = 350;
 export const DOUBLE_TAP_RADIUS = 32;
+const LEAST_SHIELD_MS = 100;
 
 /** `shield` is the point of the screen that takes no touch for the moment, or null. */
 export const useTaps = create(() => ({ shield: null }));
@@ -10,15 +11,15 @@ export const useTaps = create(() => ({ shield: null }));
 let lastTouch = null;
 let lastTap = null;
 
-/** Notes where a finger came down, since a switch and the map do not say where they were tapped. */
-export function noteTouch({ pageX: x, pageY: y }) {
-  lastTouch = { x, y };
-}
-
 /** Where and when a button was pressed, or null if a key or a screen reader pressed it. */
 function tapOf(event) {
   const { pageX: x, pageY: y, detail, timestamp, timeStamp } = event?.nativeEvent ?? {};
   return x === undefined || detail === 0 ? null : { x, y, at: timestamp ?? timeStamp };
+}
+
+/** Notes where and when a finger came down, since a switch and the map do not say. */
+export function noteTouch(event) {
+  lastTouch = tapOf(event);
 }
 
 const isSecondHalf = (first, second) =>
@@ -31,14 +32,20 @@ const isSecondHalf = (first, second) =>
  */
 export const shielded = (action) => (eventOrValue) => {
   // A busy phone can let the second tap slip past the shield, but the taps' own times still tell.
-  const tap = tapOf(eventOrValue);
+  const tap = eventOrValue?.nativeEvent ? tapOf(eventOrValue) : lastTouch;
+  lastTouch = null;
   if (tap && lastTap && isSecondHalf(lastTap, tap)) return;
   lastTap = tap;
 
-  const shield = tap ?? lastTouch;
-  lastTouch = null;
-  if (shield) useTaps.setState({ shield });
+  if (tap) useTaps.setState({ shield: { x: tap.x, y: tap.y, raisedAt: Date.now() } });
   action(eventOrValue);
 };
+
+/**
+ * How long a shield that has just been drawn stays. The time that drawing took counts, or a slow
+ * phone would swallow brisk, deliberate taps; but a tap that queued up meanwhile must still meet it.
+ */
+export const shieldTimeLeft = ({ raisedAt }, now) =>
+  Math.max(LEAST_SHIELD_MS, DOUBLE_TAP_MS - Math.max(0, now - raisedAt));
 
 export const lowerShield = () => useTaps.setState({ shield: null });

@@ -2,17 +2,17 @@ import PropTypes from 'prop-types';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import {
-  DOUBLE_TAP_MS,
   DOUBLE_TAP_RADIUS,
   lowerShield,
   noteTouch,
+  shieldTimeLeft,
   useTaps,
 } from '../../store/tapStore.js';
 import { styles as layout } from '../../styles/layout.styles.js';
 import DirectionRoot from './DirectionRoot.js';
 
-function watchTouch({ nativeEvent }) {
-  noteTouch(nativeEvent);
+function watchTouch(event) {
+  noteTouch(event);
   return false;
 }
 
@@ -21,10 +21,9 @@ const keepFocus = (event) => event.preventDefault();
 
 function Shield() {
   const shield = useTaps((taps) => taps.shield);
-  // The time runs from when the tap's result is drawn, however slow the phone.
   useEffect(() => {
     if (!shield) return undefined;
-    const timer = setTimeout(lowerShield, DOUBLE_TAP_MS);
+    const timer = setTimeout(lowerShield, shieldTimeLeft(shield, Date.now()));
     return () => clearTimeout(timer);
   }, [shield]);
 
