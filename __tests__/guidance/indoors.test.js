@@ -34,6 +34,16 @@ describe('the floor shown', () => {
     expect(walker.view().position.level).toBe(0);
   });
 
+  test('stays while the card says to leave the building', () => {
+    walker = walkerOn(widerCampus());
+    walker.scan('A0');
+    walker.go('gate');
+    walker.nextUntil((step) => step.exit);
+    expect(walker.view().shownFloor).toEqual({ buildingId: 'A', level: 0 });
+    walker.send('next');
+    expect(walker.view().shownFloor).toBeNull();
+  });
+
   test('switches at a ramp', () => {
     const campus = widerCampus();
     campus.edges = campus.edges.filter(({ kind }) => kind !== 'elevator');

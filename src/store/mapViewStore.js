@@ -3,7 +3,7 @@ import { NOTHING_COVERED } from '../utils/covered.js';
 import { floorOf } from '../utils/floors.js';
 import { buildingById, useCampus } from './campusStore.js';
 
-export const ZOOM = { outdoors: 18.5, indoors: 19.5 };
+export const ZOOM = { surroundings: 16.8, outdoors: 18.5, indoors: 19.5 };
 
 /** What the user is looking at on the map. */
 export const useMapView = create(() => ({

@@ -1,4 +1,4 @@
-import { stepView } from '../services/guidance/stepView.js';
+import { floorOfStep, stepView } from '../services/guidance/stepView.js';
 import { isRunning } from '../services/guidance/whereabouts.js';
 import { floorOf } from '../utils/floors.js';
 import { haversineM } from '../utils/geo.js';
@@ -26,9 +26,9 @@ function pointsOf(nodeIds) {
   return nodeIds.map((id) => nodeById.get(id)).map(({ lng, lat }) => [lng, lat]);
 }
 
-function show(floor, points) {
+function show(floor, points, outdoorZoom = ZOOM.outdoors) {
   showFloor(floor);
-  framePoints(points, floor ? ZOOM.indoors : ZOOM.outdoors);
+  framePoints(points, floor ? ZOOM.indoors : outdoorZoom);
 }
 
 /** The whole route, on the destination's floor; or the destination alone while there is none. */
@@ -54,7 +54,7 @@ export function lookAway() {
 
 /** One step and the walk after it. */
 export function showStep(index) {
-  frameStep(floorOf(useJourney.getState().route.steps[index]), index);
+  frameStep(floorOfStep(useJourney.getState().route, useCampus.getState().nodeById, index), index);
   lookAway();
 }
 
@@ -65,14 +65,14 @@ export function followWalker() {
   else frameStep(shownFloor, stepIndex, liveDistanceM !== null && { position, liveDistanceM });
 }
 
-/** Where the walker is, unless that is off the map. */
+/** Where the walker is, outdoors with the buildings around them, unless that is off the map. */
 export function showPosition() {
   const { position } = useJourney.getState();
   const isNearby = [...buildingById.values()]
     .flatMap(({ outline }) => outline.coordinates[0])
     .some(([lng, lat]) => haversineM(lng, lat, position.lng, position.lat) < NEARBY_M);
   if (isNearby || position.source !== 'gps')
-    show(floorOf(position), [[position.lng, position.lat]]);
+    show(floorOf(position), [[position.lng, position.lat]], ZOOM.surroundings);
   else showToast('farFromCampus');
 }
 

@@ -2,6 +2,7 @@ import { floorOf } from '../../utils/floors.js';
 import { lacksStart } from './planner.js';
 import { canSwap } from './preview.js';
 import { isHeldUp } from './progress.js';
+import { floorOfStep } from './stepView.js';
 import { isRunning } from './whereabouts.js';
 
 const sourceOf = (spot) => (spot.how === 'scanned' ? 'qr' : 'manual');
@@ -77,6 +78,8 @@ export function journeyView(world, state) {
     liveDistanceM: state.liveDistanceM,
     ...remainingOf(state),
     shownFloor:
-      route && floorOf(isRunning(state) && state.setback ? position : route.steps[stepIndex]),
+      isRunning(state) && state.setback
+        ? floorOf(position)
+        : route && floorOfStep(route, world.nodeById, stepIndex),
   };
 }

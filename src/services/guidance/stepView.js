@@ -1,4 +1,6 @@
+import { floorOf } from '../../utils/floors.js';
 import { compassDeg, localPlane } from '../../utils/geo.js';
+import { lastNodeInside } from './leaving.js';
 
 const FEW_PACES_M = 5;
 // A direction is taken over this far, so that a kink in the path does not swing the map.
@@ -38,6 +40,12 @@ function lastStretch(nodes, metres) {
   return nodes.slice(from);
 }
 
+/** The floor that a step is read on. One that leaves a building ends outdoors, but is read inside. */
+export function floorOfStep(route, nodeById, index) {
+  const step = route.steps[index];
+  return floorOf(step.exit ? lastNodeInside(route, nodeById, step) : step);
+}
+
 /**
  * What the map shows for a step: the `points` to keep in view, and the compass direction `wayDeg`
  * to put at the top, where the step gives one. Where its words say left or right, that is the way
@@ -60,6 +68,12 @@ export function stepView({ steps, nodeIds }, nodeById, index, coming) {
   );
   const outDeg = directionOf(walk);
 
+  if (step.exit && !coming) {
+    // All of the walk after it would leave the plan too small to find the door on.
+    const wayDeg = step.facingDeg ?? inDeg ?? outDeg;
+    const around = [spotFrom(node, reversed(wayDeg), AFTER_M), spotFrom(node, outDeg, AFTER_M)];
+    return { points: [lngLatOf(node), ...around.flat()], wayDeg };
+  }
   if (!coming) {
     return {
       points: [...after.map(lngLatOf), ...spotFrom(node, reversed(step.facingDeg), BEFORE_M)],
