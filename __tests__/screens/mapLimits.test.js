@@ -40,6 +40,16 @@ test('a room that nobody has drawn is step-free, and reached, only as far as its
   expect(app.el('map-limits')).toHaveTextContent(/Step-free only as far as the map goes/);
 });
 
+test('a route from a room that nobody has drawn claims no count of floor changes', async () => {
+  const app = await previewFromGate(ROOM.code, { places: [...campus.places, ROOM] });
+  await app.tap('start-field');
+  await app.pick('H-003');
+  await app.tap('swap');
+  expect(app.journey().start.placeId).toBe(ROOM.id);
+  expect(app.el('route-distance')).toBeOnTheScreen();
+  expect(app.screen.queryByTestId('route-floor-changes')).toBeNull();
+});
+
 test('the offer of a route over open ground says that the way is unmapped, not that it has stairs', async () => {
   const { nodeId } = campus.qrAnchors.find(({ code }) => code === 'GATE1');
   const guessed = (edge) =>

@@ -13,6 +13,7 @@ import RouteEnds from '../components/route/RouteEnds.js';
 import RouteLayout from '../components/route/RouteLayout.js';
 import { LIVE_REGION, useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useBackButton } from '../hooks/useBackButton.js';
+import { useHasUndrawnEnd } from '../hooks/useHasUndrawnEnd.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { formatDistance, formatFloorChanges, formatMinutes } from '../i18n/quantities.js';
 import { wordSummary } from '../services/directions/wording.js';
@@ -35,6 +36,7 @@ export function RoutePreviewScreen() {
   const { route, problem, setback, stepFree, stairsWarning, destPlaceId } = useJourney(
     useShallow(previewFields),
   );
+  const hasUndrawnEnd = useHasUndrawnEnd();
   const headline = route ? wordSummary(route, language) : t(`preview.${problem}.title`);
   const minutes = route && formatMinutes(route.etaMin, language);
   useAnnouncement([headline, minutes].filter(Boolean).join(t('separator')));
@@ -72,8 +74,8 @@ export function RoutePreviewScreen() {
                 {minutes}
               </AppText>
               <Tag testID="route-distance" text={formatDistance(route.totalM, language)} />
-              {/* The floors on the way to a room that nobody has drawn are not counted. */}
-              {!route.steps[route.steps.length - 1].undrawn && (
+              {/* The floors to or from a room that nobody has drawn are not counted. */}
+              {!hasUndrawnEnd && (
                 <Tag
                   testID="route-floor-changes"
                   text={formatFloorChanges(route.floorChanges, language)}

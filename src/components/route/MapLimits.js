@@ -1,7 +1,6 @@
 import PropTypes from 'prop-types';
+import { useHasUndrawnEnd } from '../../hooks/useHasUndrawnEnd.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useCampus } from '../../store/campusStore.js';
-import { useJourney } from '../../store/journeyStore.js';
 import Notice from '../common/Notice.js';
 
 /** Whether a route may be step-free after all, for want of anything known against it. */
@@ -10,10 +9,7 @@ export const isOnlyUnmapped = (route) => route.crossesUnmappedGround && !route.h
 /** Says what a route takes on trust: open ground with no path, and a room that nobody has drawn. */
 export default function MapLimits({ route }) {
   const { t } = useLocale();
-  const startPlaceId = useJourney((journey) => journey.start?.placeId);
-  const hasUndrawnEnd = useCampus(({ placeById }) =>
-    [startPlaceId, route.destPlaceId].some((id) => placeById.get(id)?.undrawn),
-  );
+  const hasUndrawnEnd = useHasUndrawnEnd();
   const limits = [
     route.crossesUnmappedGround && t('mapLimits.openGround'),
     hasUndrawnEnd && route.stepFree && t('mapLimits.stepFree'),
@@ -24,7 +20,6 @@ export default function MapLimits({ route }) {
 
 MapLimits.propTypes = {
   route: PropTypes.shape({
-    destPlaceId: PropTypes.string.isRequired,
     stepFree: PropTypes.bool.isRequired,
     crossesUnmappedGround: PropTypes.bool,
   }).isRequired,
