@@ -16,10 +16,7 @@ for (const language of ['ar', 'en']) {
     await app.previewRouteTo(SECOND_FLOOR_LAB);
     await app.tap('start-navigation');
     await app.goToStep(6);
-    // A plain click: to reach a sheet that slides, Playwright would scroll the frame round it.
-    await app.settle();
-    const toggle = await app.centreOf('toggle-steps');
-    await page.mouse.click(toggle.x, toggle.y);
+    await app.tap('toggle-steps');
     await expect(page.locator('[aria-current=step]')).toBeInViewport(WHOLLY);
     await app.tap('next-step');
     await app.settle();
@@ -36,6 +33,47 @@ for (const language of ['ar', 'en']) {
     await page.mouse.wheel(0, 400);
     await app.settle();
     await expect(app.el('end')).toBeInViewport(WHOLLY);
+  });
+
+  test(`long names leave a preview its map and both codes, in ${language}`, async ({ app }) => {
+    await app.open({ language });
+    await app.openPlace('C-120');
+    await app.tap('set-as-start');
+    await app.previewRouteTo('A-104');
+    await app.settle();
+    expect((await app.el('map-controls').boundingBox()).height).toBeGreaterThan(150);
+    await expect(app.el('start-field').getByText('C-120').last()).toBeInViewport(WHOLLY);
+    await expect(app.el('destination-field').getByText('A-104').last()).toBeInViewport(WHOLLY);
+  });
+
+  test(`a cut-off control moves no sheet, and Tab opens it, in ${language}`, async ({
+    app,
+    page,
+  }) => {
+    await app.doubleTextSize();
+    await app.open({ language });
+    await app.scanSign('GATE1');
+    await app.previewRouteTo(SECOND_FLOOR_LAB);
+    await app.settle();
+    const stepFree = app.el('preview-screen').getByRole('switch');
+    const shut = await app.el('route-sheet').boundingBox();
+    await stepFree.evaluate((control) => control.scrollIntoView());
+    expect(await app.el('route-sheet').boundingBox()).toEqual(shut);
+
+    await app.el('toggle-steps').focus();
+    await page.keyboard.press('Tab');
+    await expect(app.el('toggle-steps')).toHaveAttribute('aria-expanded', 'true');
+    await app.settle();
+    await expect(stepFree).toBeInViewport(WHOLLY);
+  });
+
+  test(`a gate's sign shows the buildings around it, in ${language}`, async ({ app }) => {
+    await app.open({ language });
+    await app.scanSign('GATE1');
+    await app.settle();
+    const { coordinates } = app.campus.buildings.find(({ id }) => id === 'a').outline;
+    const isInView = (map, corners) => corners.every((corner) => map.getBounds().contains(corner));
+    expect(await app.onMap(isInView, coordinates[0])).toBe(true);
   });
 
   test(`a toast leaves the floor switcher clear, in ${language}`, async ({ app, page }) => {

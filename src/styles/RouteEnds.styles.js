@@ -13,4 +13,6 @@ export const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.surface,
   },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  label: { flex: 1 },
 });

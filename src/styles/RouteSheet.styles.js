@@ -2,6 +2,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { colors } from '../theme/colors.js';
 import { radius, space } from '../theme/metrics.js';
 
+// A browser scrolls even a hidden overflow to show a control, which would push the handle out of
+// sight. This is no StyleSheet entry, since it has to win over the sheet's own inline style.
+export const UNSCROLLABLE = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } });
+
 export const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {

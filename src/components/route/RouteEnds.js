@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { isolate } from '../../i18n/bidi.js';
 import { labelOf, nameOf } from '../../i18n/names.js';
@@ -19,8 +19,14 @@ import HeaderScroll from './HeaderScroll.js';
 
 const SOURCE_ICONS = { gps: 'locate', qr: 'qr', manual: 'start' };
 
-function EndField({ icon, label, value, purpose }) {
+// On a shorter screen a name takes one line, or the two fields would leave little of the map.
+const SHORT_WINDOW = 640;
+const MOST_LINES = 3;
+
+function EndField({ icon, label, name, code, purpose }) {
   const navigation = useNavigation();
+  const { language } = useLocale();
+  const { height } = useWindowDimensions();
   return (
     <Touchable
       testID={`${purpose}-field`}
@@ -29,10 +35,15 @@ function EndField({ icon, label, value, purpose }) {
     >
       <Icon name={icon} size={20} />
       <View style={layout.fill}>
-        <AppText variant="caption" color="textMuted">
-          {label}
+        <View style={styles.caption}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.label}>
+            {label}
+          </AppText>
+          {!!code && <AppText variant="label">{isolate(code, language)}</AppText>}
+        </View>
+        <AppText variant="label" numberOfLines={height < SHORT_WINDOW ? 1 : MOST_LINES}>
+          {name}
         </AppText>
-        <AppText variant="label">{value}</AppText>
       </View>
     </Touchable>
   );
@@ -41,7 +52,8 @@ function EndField({ icon, label, value, purpose }) {
 EndField.propTypes = {
   icon: PropTypes.string.isRequired,
   label: PropTypes.string.isRequired,
-  value: PropTypes.string.isRequired,
+  name: PropTypes.string.isRequired,
+  code: PropTypes.string,
   purpose: PropTypes.string.isRequired,
 };
 
@@ -54,18 +66,17 @@ export default function RouteEnds() {
   const canSwap = useJourney((journey) => journey.canSwap);
   const fields = useRef(null);
 
-  const placeName = (placeId) => {
+  const placeText = (placeId) => {
     const place = placeById.get(placeId);
-    const name = nameOf(place, language);
-    const parts = name.includes(place.code) ? [name] : [name, place.code];
-    return parts.map((part) => isolate(part, language)).join(t('separator'));
+    return { name: isolate(nameOf(place, language), language), code: place.code };
   };
-  const startName = () => {
-    if (!start) return t('preview.chooseStart');
-    if (start.placeId) return placeName(start.placeId);
-    if (start.anchorCode)
-      return isolate(labelOf(findAnchor(campus, start.anchorCode), language), language);
-    return t(start.source === 'gps' ? 'preview.myLocation' : 'preview.lastStep');
+  const startText = () => {
+    if (!start) return { name: t('preview.chooseStart') };
+    if (start.placeId) return placeText(start.placeId);
+    if (start.anchorCode) {
+      return { name: isolate(labelOf(findAnchor(campus, start.anchorCode), language), language) };
+    }
+    return { name: t(start.source === 'gps' ? 'preview.myLocation' : 'preview.lastStep') };
   };
 
   return (
@@ -87,13 +98,13 @@ export default function RouteEnds() {
                   })
                 : t('preview.from')
             }
-            value={startName()}
+            {...startText()}
           />
           <EndField
             purpose="destination"
             icon="pin"
             label={t('preview.to')}
-            value={placeName(destPlaceId)}
+            {...placeText(destPlaceId)}
           />
         </HeaderScroll>
       </View>

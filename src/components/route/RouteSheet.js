@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useHeight } from '../../hooks/useHeight.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { showStep } from '../../store/routeView.js';
-import { styles } from '../../styles/RouteSheet.styles.js';
+import { styles, UNSCROLLABLE } from '../../styles/RouteSheet.styles.js';
 import { styles as layout } from '../../styles/layout.styles.js';
 import Button from '../common/Button.js';
 import Sheet, { HANDLE_HEIGHT } from '../common/Sheet.js';
@@ -55,6 +55,10 @@ export default function RouteSheet({
     setRestsOpen(index === OPEN);
   };
   const close = useCallback(() => sheet.current.collapse(), []);
+  // The Tab key also reaches the controls that the shut sheet cuts off.
+  const showKeyboardFocus = ({ target }) => {
+    if (peekHeight < wholePeek && target.matches?.(':focus-visible')) sheet.current.expand();
+  };
   const pressStep = useCallback(
     (index) => {
       showStep(index);
@@ -67,6 +71,7 @@ export default function RouteSheet({
     <View style={styles.stage} onLayout={measureStage}>
       <Sheet
         ref={sheet}
+        containerStyle={UNSCROLLABLE}
         animateOnMount={false}
         enableDynamicSizing={false}
         snapPoints={[peekHeight, '100%']}
@@ -94,7 +99,7 @@ export default function RouteSheet({
               )}
             </View>
           </View>
-          <View style={styles.summary} onLayout={measureSummary}>
+          <View style={styles.summary} onLayout={measureSummary} onFocus={showKeyboardFocus}>
             {summary}
           </View>
           <View ref={stepList} aria-hidden={!isOpen} style={!isOpen && styles.shutSteps}>
