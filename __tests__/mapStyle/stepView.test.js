@@ -33,6 +33,16 @@ describe('on a path that runs north, then east, and turns right at its end', () 
     expect(viewOf(1).metres.flat()).toEqual([60, 80, 60, 30, 52, 80]);
   });
 
+  it('shows only the surroundings of an exit, and faces the walk after it', () => {
+    const leaving = {
+      ...route,
+      steps: route.steps.with(1, { pathIndex: 1, walkM: 110, exit: true }),
+    };
+    const { points, wayDeg } = stepView(leaving, nodeById, 1);
+    const metres = points.flatMap((point) => toMetres(...point).map((m) => Math.round(m) + 0));
+    expect([metres, Math.round(wayDeg)]).toEqual([[0, 80, 12, 80, 0, 72], 90]);
+  });
+
   it('faces along the path where GPS has the walker, wherever the fix strays', () => {
     const wayAt = (position, liveDistanceM) => viewOf(1, { position, liveDistanceM }).wayDeg;
     expect([wayAt(at(-9, 20), 120), wayAt(at(9, 20), 120)]).toEqual([0, 0]);

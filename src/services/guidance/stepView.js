@@ -68,17 +68,12 @@ export function stepView({ steps, nodeIds }, nodeById, index, coming) {
   );
   const outDeg = directionOf(walk);
 
-  if (step.exit && !coming) {
-    // All of the walk after it would leave the plan too small to find the door on.
-    const wayDeg = step.facingDeg ?? inDeg ?? outDeg;
-    const around = [spotFrom(node, reversed(wayDeg), AFTER_M), spotFrom(node, outDeg, AFTER_M)];
-    return { points: [lngLatOf(node), ...around.flat()], wayDeg };
-  }
   if (!coming) {
-    return {
-      points: [...after.map(lngLatOf), ...spotFrom(node, reversed(step.facingDeg), BEFORE_M)],
-      wayDeg: step.facingDeg ?? outDeg ?? inDeg,
-    };
+    const wayDeg = step.facingDeg ?? outDeg ?? inDeg;
+    // All of the walk after an exit would leave the plan too small to find the door on.
+    const ahead = step.exit ? spotFrom(node, outDeg, AFTER_M) : after.slice(1).map(lngLatOf);
+    const behind = spotFrom(node, reversed(step.exit ? inDeg : step.facingDeg), BEFORE_M);
+    return { points: [lngLatOf(node), ...ahead, ...behind], wayDeg };
   }
   const toWalk = lastStretch(before, coming.liveDistanceM);
   const farDeg = coming.liveDistanceM > LOOK_M ? directionOf(toWalk) : undefined;
