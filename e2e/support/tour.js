@@ -57,9 +57,13 @@ export async function tour(app, language, visit) {
   await app.goToStep(kinds.findLastIndex((kind) => kind.startsWith('take')));
   await see('navigation-stairs', 'blocked');
   await app.pointCameraAt(await qrImage('not a sign'));
+  // Large text cuts the shut sheet's controls off.
+  await app.tap('toggle-steps');
+  await app.settle();
   await app.tap('rescan');
   await see('qr-unknown', 'unknown-code');
   await app.tap('back');
+  await app.tap('toggle-steps');
   await app.goToStep(kinds.length - 1);
   await app.tap('next-step');
   await see('arrived', 'end');
@@ -69,6 +73,7 @@ export async function tour(app, language, visit) {
   await app.openPlace(STAIRS_ONLY_ROOM);
   await app.tap('favourite-toggle');
   await app.tap('directions');
+  await app.tap('toggle-steps');
   await app.el('preview-screen').getByRole('switch').click();
   await see('preview-no-step-free', 'show-normal-route');
   await app.tap('back');

@@ -13,6 +13,5 @@ export const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.surface,
   },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  label: { flex: 1 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
 });

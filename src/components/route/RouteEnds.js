@@ -19,14 +19,14 @@ import HeaderScroll from './HeaderScroll.js';
 
 const SOURCE_ICONS = { gps: 'locate', qr: 'qr', manual: 'start' };
 
-// On a shorter screen a name takes one line, or the two fields would leave little of the map.
+// On a shorter screen a name takes one line and its code stands above, or little map would be left.
 const SHORT_WINDOW = 640;
-const MOST_LINES = 3;
 
 function EndField({ icon, label, name, code, purpose }) {
   const navigation = useNavigation();
-  const { language } = useLocale();
-  const { height } = useWindowDimensions();
+  const { language, t } = useLocale();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const parts = isShort || !code || name.includes(code) ? [name] : [name, code];
   return (
     <Touchable
       testID={`${purpose}-field`}
@@ -36,13 +36,13 @@ function EndField({ icon, label, name, code, purpose }) {
       <Icon name={icon} size={20} />
       <View style={layout.fill}>
         <View style={styles.caption}>
-          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.label}>
+          <AppText variant="caption" color="textMuted" style={layout.grow}>
             {label}
           </AppText>
-          {!!code && <AppText variant="label">{isolate(code, language)}</AppText>}
+          {isShort && !!code && <AppText variant="label">{isolate(code, language)}</AppText>}
         </View>
-        <AppText variant="label" numberOfLines={height < SHORT_WINDOW ? 1 : MOST_LINES}>
-          {name}
+        <AppText variant="label" numberOfLines={isShort ? 1 : undefined}>
+          {parts.map((part) => isolate(part, language)).join(t('separator'))}
         </AppText>
       </View>
     </Touchable>
@@ -68,13 +68,13 @@ export default function RouteEnds() {
 
   const placeText = (placeId) => {
     const place = placeById.get(placeId);
-    return { name: isolate(nameOf(place, language), language), code: place.code };
+    return { name: nameOf(place, language), code: place.code };
   };
   const startText = () => {
     if (!start) return { name: t('preview.chooseStart') };
     if (start.placeId) return placeText(start.placeId);
     if (start.anchorCode) {
-      return { name: isolate(labelOf(findAnchor(campus, start.anchorCode), language), language) };
+      return { name: labelOf(findAnchor(campus, start.anchorCode), language) };
     }
     return { name: t(start.source === 'gps' ? 'preview.myLocation' : 'preview.lastStep') };
   };
