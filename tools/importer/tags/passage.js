@@ -1,5 +1,5 @@
 // The one place that decides who may pass a thing, whether it is a point, a line, an area or a shaft.
-import { pick } from 'es-toolkit';
+import { memoize, pick } from 'es-toolkit';
 import { namesOf, typeOf } from './placeKinds.js';
 import { isSet, metresOf, numberOf, percentOf } from './values.js';
 
@@ -66,7 +66,10 @@ export const isKerb = (tags) => barrierKindOf(tags) === 'kerb';
 
 /** What kind of way a thing is, or was before it was closed. */
 export const highwayOf = (tags) =>
-  tags.highway ?? OUT_OF_USE.map((state) => tags[`${state}:highway`]).find(Boolean);
+  tags.highway ??
+  tags['disused:highway'] ??
+  tags['abandoned:highway'] ??
+  tags['construction:highway'];
 
 /** The brink of a slope, which is drawn as a line of its own. */
 export const isBank = (tags) => tags.man_made === 'embankment' && !tags.highway;
@@ -104,7 +107,8 @@ function hasHighKerb(tags) {
 const isSteep = (tags) =>
   isBank(tags) ||
   [tags.incline, tags['incline:value']].some(
-    (incline) => Math.abs(percentOf(incline)) > STEEPEST_PERCENT || /steep/.test(incline),
+    (incline) =>
+      incline && (Math.abs(percentOf(incline)) > STEEPEST_PERCENT || /steep/.test(incline)),
   );
 
 const hasStep = (tags) =>
@@ -181,10 +185,13 @@ function readingsOf(tags) {
 }
 
 /** @returns {Passage} who may pass a thing with these tags. Of a list of values, the strictest counts. */
-export const passageOf = (tags) =>
-  strictestOf(
-    readingsOf(tags).map((each) => ({ access: accessOf(each), stepFree: isStepFree(each) })),
-  );
+export const passageOf = memoize(
+  (tags) =>
+    strictestOf(
+      readingsOf(tags).map((each) => ({ access: accessOf(each), stepFree: isStepFree(each) })),
+    ),
+  { cache: new WeakMap() },
+);
 
 /** @returns {Passage} what the ground under a thing allows, whatever the thing is */
 export const groundPassageOf = (tags) => passageOf(pick(tags, GROUND_KEYS));
