@@ -8,8 +8,8 @@ import { planColors } from './planColors.js';
 import { planSvg } from './planSvg.js';
 import { placeKey } from './sketches.js';
 
-// The highest compression level takes half as long again, and saves only 4%.
-const PNG = { palette: true, colours: 128, dither: 0, effort: 1, compressionLevel: 8 };
+// Compression at level 8 takes a quarter as long again, and saves only 6%.
+const PNG = { palette: true, colours: 128, dither: 0, effort: 1, compressionLevel: 6 };
 
 // Plans are drawn side by side, so more threads for each would only compete.
 sharp.concurrency(1);
