@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { fileError, holds, readJson, writeTogether } from '../files.js';
 import { isRecordName } from '../issued/recordFiles.js';
 import { APP_CAMPUS_DIR } from '../paths.js';

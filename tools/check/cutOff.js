@@ -1,5 +1,5 @@
 // Why places have no route, or no step-free one, told once for each cause.
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { isStepFree } from '../../src/services/routing/costs.js';
 import { groupBy } from '../collections.js';
 import { floorKey } from '../describe.js';

@@ -1,4 +1,6 @@
-import { maxBy, once, orderBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { once } from 'es-toolkit/function/once';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { isStepFree } from '../../src/services/routing/costs.js';
 import { doorsOf } from '../../src/utils/doors.js';
 import { localPlane, ringsContain } from '../../src/utils/geo.js';

@@ -1,4 +1,5 @@
-import { memoize, partition } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { partition } from 'es-toolkit/array/partition';
 import { groupBy, mapById } from '../collections.js';
 import { hasOwnEnglishName } from '../roomList/ownNames.js';
 import { formerNamesAdder, formerNamesOf } from './formerNames.js';

@@ -1,6 +1,8 @@
 // A building that is realigned to an aerial photo, or whose levels are counted anew, takes its
 // rooms and signs along. Their old spots are moved likewise before any spot is compared.
-import { maxBy, minBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { groupBy } from '../collections.js';
 import { claimsByKey, spotIndex } from './pairing.js';
 import { isNamedAfterCode } from './placeClaims.js';

@@ -1,4 +1,5 @@
-import { orderBy, sumBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { groupBy } from '../collections.js';
 import { isError } from '../findings.js';
 import { counted } from '../terminal.js';

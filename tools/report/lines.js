@@ -1,4 +1,6 @@
-import { clamp, partition, uniq } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
 import { headlineOf } from '../check/tally.js';
 import { findingLine, isError } from '../findings.js';
 import { byCause, costOf, countsText } from './causes.js';

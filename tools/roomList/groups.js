@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 /** Whether each value is written once, at the top of its rows, as CSV saves merged cells. */
 function isGrouped(values) {

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { getOrAdd, mapById } from '../collections.js';
 import { describer } from '../describe.js';
 import { error, warning } from '../findings.js';

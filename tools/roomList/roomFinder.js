@@ -1,4 +1,5 @@
-import { memoize, uniq } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { uniq } from 'es-toolkit/array/uniq';
 import { groupBy } from '../collections.js';
 import { placeFinder } from '../placeFinder.js';
 import { wordKey } from './vocabulary.js';

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { error, warning } from '../findings.js';
 import { hasArabic } from '../text.js';
 import { clean, isBlank, isDitto, isFormulaError } from './cells.js';

@@ -1,4 +1,5 @@
-import { memoize, uniq } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { uniq } from 'es-toolkit/array/uniq';
 import { BUILDING_WORD, buildingFinder } from './buildingFinder.js';
 import { levelCalled } from './floorWords.js';
 import { phrasesIn } from './headings.js';

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 import { protectCodes } from '../../src/i18n/bidi.js';
 import { hasArabic } from '../text.js';
 import { visualRuns } from './visualRuns.js';

@@ -1,4 +1,5 @@
-import { difference, partition } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { partition } from 'es-toolkit/array/partition';
 import { compassPoint } from '../../src/i18n/compass.js';
 import { isStepFree } from '../../src/services/routing/costs.js';
 import { boxAround, compassDeg, haversineM, localPlane } from '../../src/utils/geo.js';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { groupBy } from '../../collections.js';
 import { distance } from '../geometry/vectors.js';
 import { current } from '../graph/Graph.js';

@@ -1,7 +1,7 @@
 // A polygon is a list of unclosed rings: the outer one anticlockwise, then its holes clockwise.
 import { Clipper, ClipType, EndType, FillRule, JoinType, PolyTree64 } from 'clipper2-ts';
 import polylabel from 'polylabel';
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { nearestOnSegment, ringsContain } from '../../../src/utils/geo.js';
 import { signedArea } from '../../../src/utils/rings.js';
 import { directionTo, leftOf, moved, segmentsOfLine, segmentsOfRings } from './vectors.js';

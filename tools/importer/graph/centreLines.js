@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { nearestOnSegment } from '../../../src/utils/geo.js';
 import { ascending, getOrAdd } from '../../collections.js';
 import { between, directionTo, distance, dot, leftOf, minus, moved } from '../geometry/vectors.js';

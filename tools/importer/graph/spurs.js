@@ -1,6 +1,6 @@
 // A terminal is `{ node, inside, direction? }`: a node that a space's paths must reach, a point
 // just inside the space, and for a door the direction of stepping in.
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { directionTo, distance, dot, moved } from '../geometry/vectors.js';
 import { current } from './Graph.js';
 

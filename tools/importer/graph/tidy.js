@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { connectedGroups } from '../../../src/utils/groups.js';
 import { nearestOnSegment } from '../../../src/utils/geo.js';
 import { between, directionTo, distance, moved } from '../geometry/vectors.js';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { nearestOnSegment } from '../../../src/utils/geo.js';
 import { getOrAdd } from '../../collections.js';
 import { createIndex } from '../geometry/spatialIndex.js';

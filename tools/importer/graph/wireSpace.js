@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { getOrAdd, groupBy } from '../../collections.js';
 import { areaOf, contains, grow, middleOf, straighten } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';

@@ -1,4 +1,5 @@
-import { minBy, uniq } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { connectedGroups } from '../../../src/utils/groups.js';
 import { boxAround } from '../../../src/utils/geo.js';
 import { ascending, groupBy } from '../../collections.js';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { connectedGroups } from '../../../src/utils/groups.js';
 import { groupBy } from '../../collections.js';
 import { between, directionTo, distance, leftOf, moved, reversed } from '../geometry/vectors.js';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { contains, segmentsOf } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { isEmergencyExit, isKerb, passageOf, strictestOf } from '../tags/passage.js';

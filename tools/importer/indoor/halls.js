@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { groupBy } from '../../collections.js';
 import {
   distanceToPolygon,

@@ -1,5 +1,5 @@
 // Doors that are not drawn, where a line that is drawn shows the way through.
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { segmentsOf } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { directionTo, distance, moved, reversed } from '../geometry/vectors.js';

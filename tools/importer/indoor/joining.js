@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { nearestOnOutline } from '../geometry/polygons.js';
 import {
   between,

@@ -1,5 +1,5 @@
 // Joins a shaft's floors, with the passage of whatever is drawn in it.
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { contains, middleOf } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import { distance, segmentsOfLine, segmentsOfRings } from '../geometry/vectors.js';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { contains, segmentsOf, straighten } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {

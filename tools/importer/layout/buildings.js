@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { contains, distanceToPolygon } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
 import { slugOf, slugOfName, slugOfPosition, withIds } from '../ids.js';

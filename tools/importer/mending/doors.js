@@ -1,4 +1,6 @@
-import { maxBy, memoize, minBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { memoize } from 'es-toolkit/function/memoize';
+import { minBy } from 'es-toolkit/array/minBy';
 import { segmentsOf } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { between, distance, endsOfLine, skewOf } from '../geometry/vectors.js';

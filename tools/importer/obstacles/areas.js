@@ -1,5 +1,5 @@
 // Obstacles from ground that stops someone: areas, and the ground that steps and other ways cover.
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { contains, polygonsOf, segmentsOf, stripAlong } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import {

@@ -1,5 +1,5 @@
 // Obstacles from gates, turnstiles and kerbs that are drawn as points outdoors.
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { contains, nearestOnOutline, segmentsOf, squareAround } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';
 import { directionTo, distance, leftOf, reversed } from '../geometry/vectors.js';

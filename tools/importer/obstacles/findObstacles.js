@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import { partsWiderThan, polygonsOf, segmentsOf, subtract } from '../geometry/polygons.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { createBuildingFinder } from '../layout/buildings.js';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { groupBy } from '../../collections.js';
 import { segmentsOf } from '../geometry/polygons.js';
 import { createWalls } from '../geometry/spatialIndex.js';

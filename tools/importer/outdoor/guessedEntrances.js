@@ -1,5 +1,5 @@
 // Where a route ends for a building with no entrance, or a street-front room with no door.
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { between, distance, segmentsOfRings } from '../geometry/vectors.js';
 import { createBuildingFinder, isKnownByName } from '../layout/buildings.js';
 import { isEmergencyExit, isOutOfUse, passageOf } from '../tags/passage.js';

@@ -1,4 +1,5 @@
-import { minBy, uniq } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { boxAround, compassDeg } from '../../../src/utils/geo.js';
 import { createIndex, createWalls } from '../geometry/spatialIndex.js';
 import { distance, minus, segmentsOfRings } from '../geometry/vectors.js';

@@ -1,5 +1,6 @@
 // Ways over ground that the map leaves blank, for the entrances that no path joins to the rest.
-import { minBy, uniq } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { groupBy } from '../../collections.js';
 import {
   contains,

@@ -1,4 +1,5 @@
-import { maxBy, minBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
 import { connectedGroups } from '../../../src/utils/groups.js';
 import { groupBy } from '../../collections.js';
 import { grow, polygonsOf } from '../geometry/polygons.js';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { isEmergencyExit } from '../tags/passage.js';
 import { isSet } from '../tags/values.js';
 import { spotAtLevel } from './doorsteps.js';

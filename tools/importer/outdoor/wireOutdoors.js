@@ -1,4 +1,6 @@
-import { difference, partition, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
 import { groupBy } from '../../collections.js';
 import { findParts } from '../doors/parts.js';
 import { createBuildingFinder } from '../layout/buildings.js';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { groupBy } from '../../collections.js';
 import { neighboursOf } from '../graph/Graph.js';
 import { createBuildingFinder, isKnownByName } from '../layout/buildings.js';

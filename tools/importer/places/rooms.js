@@ -1,4 +1,5 @@
-import { minBy, uniq } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { groupBy } from '../../collections.js';
 import { current } from '../graph/Graph.js';
 import { farEnd } from '../indoor/doors.js';

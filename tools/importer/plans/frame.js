@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { boxAround, localPlane } from '../../../src/utils/geo.js';
 import { directionTo, dot, leftOf, moved, segmentsOfRings } from '../geometry/vectors.js';
 

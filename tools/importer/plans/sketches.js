@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { getOrAdd, groupBy } from '../../collections.js';
 import { squareAround } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';

@@ -1,5 +1,6 @@
 import { signedArea } from '../../../src/utils/rings.js';
-import { attempt, uniq } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
+import { uniq } from 'es-toolkit/array/uniq';
 import { ascending } from '../../collections.js';
 import { areaOf, middleOf } from '../geometry/polygons.js';
 import { between, comparePoints } from '../geometry/vectors.js';

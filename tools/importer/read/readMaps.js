@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
 import { localPlane } from '../../../src/utils/geo.js';
 import { fileError } from '../../files.js';
 import { inputErrorOf } from '../../findings.js';

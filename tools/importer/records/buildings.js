@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { ascending, groupBy } from '../../collections.js';
 import { byId } from '../ids.js';
 import { generatedNames } from '../labels.js';

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { groupBy } from '../../collections.js';
 import { toPlainSigns } from '../tags/values.js';
 

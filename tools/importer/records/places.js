@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { byId, slugOf, slugOfName, slugOfPosition, withIds } from '../ids.js';
 import { withLabels } from '../labels.js';
 import { buildingCodeOf } from '../layout/buildings.js';

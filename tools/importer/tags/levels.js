@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { ascending } from '../../collections.js';
 import { InputError } from '../../InputError.js';
 import { toPlainSigns } from './values.js';

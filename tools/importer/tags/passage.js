@@ -1,5 +1,6 @@
 // The one place that decides who may pass a thing, whether it is a point, a line, an area or a shaft.
-import { memoize, pick } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { pick } from 'es-toolkit/object/pick';
 import { namesOf, typeOf } from './placeKinds.js';
 import { isSet, metresOf, numberOf, percentOf } from './values.js';
 

@@ -1,6 +1,7 @@
 // Tells the keeper of a layer that is not understood what to add to settings.json.
 import path from 'node:path';
-import { countBy, maxBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { PLACE_CATEGORIES, PLACE_TYPES } from '../../../../src/services/campus/placeKinds.js';
 import { warning } from '../../../findings.js';
 import { columnTitled, kindCalled } from '../../../roomList/vocabulary.js';

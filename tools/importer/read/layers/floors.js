@@ -1,6 +1,6 @@
 // A floor that is misread puts rooms in a heap, so these say what to add to settings.json.
 import path from 'node:path';
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { groupBy } from '../../../collections.js';
 import { fileError } from '../../../files.js';
 import { warning } from '../../../findings.js';

@@ -1,6 +1,8 @@
 // The `layers` of settings.json, which say what a GIS layer's own columns, values and name mean.
 import path from 'node:path';
-import { escapeRegExp, union, uniq } from 'es-toolkit';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
+import { union } from 'es-toolkit/array/union';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { warning } from '../../../findings.js';
 import { columnKey } from '../cleanTags.js';

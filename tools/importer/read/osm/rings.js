@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { ringsContain } from '../../../../src/utils/geo.js';
 import { getOrAdd } from '../../../collections.js';
 import { createIndex } from '../../geometry/spatialIndex.js';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { roleOf } from '../../tags/roles.js';
 import { cleanTags } from '../cleanTags.js';
 import { partCounter } from '../limits.js';
