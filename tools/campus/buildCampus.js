@@ -4,11 +4,13 @@ import { mapById } from '../collections.js';
 import { describer } from '../describe.js';
 import { error, isError, warning } from '../findings.js';
 import { drawPlans, importMaps } from '../importer/index.js';
+import { findRecord } from '../issued/findRecord.js';
 import { recordText } from '../issued/record.js';
 import { settlePlaces } from '../issued/settlePlaces.js';
 import { shownPath } from '../paths.js';
 import { importLines } from '../report/lines.js';
 import { reportPage } from '../report/page.js';
+import { applyRoomList } from '../roomList/applyRoomList.js';
 import { readRoomLists } from '../roomList/readRoomList.js';
 import { hashOf } from '../hash.js';
 import { readOwnPlans, withOwnPlans } from './ownPlans.js';
@@ -69,7 +71,7 @@ function dataVersionOf(campus, previous, sources) {
  * @param {(message: string) => void} options.onProgress
  */
 export async function buildCampus(sources, { encoding, allowRemovals, recordHomes, onProgress }) {
-  const settings = readSettings(filesOfKind(sources, 'settings')[0]);
+  const settings = await readSettings(filesOfKind(sources, 'settings')[0]);
   const listEntries = sources.entries.filter(({ kind }) => kind === 'roomList');
   const list = await readRoomLists(listEntries, encoding ?? settings.encoding);
   const mapped = await importMaps(filesOfKind(sources, 'map').map(shownPath), {
@@ -77,21 +79,23 @@ export async function buildCampus(sources, { encoding, allowRemovals, recordHome
     onProgress,
   });
   const ownPlans = await readOwnPlans(settings, mapped.campus);
+  const planless = { ...mapped.campus, ...settings.campusFields, floors: [] };
+  const issued = await findRecord(recordHomes, planless);
+  const listed = applyRoomList(planless, list.rows);
 
-  onProgress('Checking the campus');
-  const settled = settlePlaces(
-    { ...mapped.campus, ...settings.campusFields, floors: [] },
-    { rows: list.rows, recordHomes, allowRemovals },
-  );
-  const { campus, record, changes } = settled;
-  const review = reviewOf(settled, mapped, [
-    ...unreadFiles(sources),
-    ...list.findings,
-    ...settled.findings,
+  async function settleAndReview() {
+    onProgress('Checking the campus');
+    const settled = settlePlaces(planless, { listed, issued, allowRemovals });
+    const findings = [...unreadFiles(sources), ...list.findings, ...settled.findings];
+    return { ...settled, review: reviewOf(settled, mapped, findings) };
+  }
+  // The plans are drawn on other threads meanwhile.
+  const [drawn, { campus, record, changes, review }] = await Promise.all([
+    drawPlans(listed, mapped.drawings, { onProgress }),
+    settleAndReview(),
   ]);
   if (review.errors.length) return { review };
 
-  const drawn = await drawPlans(campus, mapped.drawings, { onProgress });
   const { floors, images } = withOwnPlans(drawn, ownPlans);
   const dataVersion = dataVersionOf({ ...campus, floors }, record.dataVersion, sources);
   return {

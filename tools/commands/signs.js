@@ -49,7 +49,10 @@ export async function run(options) {
   }
 
   const hangingOf = hangingDescriber(campus);
-  const records = recordsToWrite(path.dirname(path.resolve(campusFileIn(options.campus))), campus);
+  const records = await recordsToWrite(
+    path.dirname(path.resolve(campusFileIn(options.campus))),
+    campus,
+  );
   const pdf = await signsPdf(campus, anchors, hangingOf, progressPrinter());
   const recordNotice = noticeOf(records);
   writeTogether([...(records ?? []), [options.out, pdf]]);

@@ -4,9 +4,9 @@ import { isAbout, isPrinted, NOTHING_ISSUED, readRecord, readRecordFor } from '.
 import { freeRecordFileIn, recordFilesIn } from './recordFiles.js';
 
 /** The file in `folder` that holds this campus's record, or that is free for it. */
-export function recordIn(folder, campus) {
+export async function recordIn(folder, campus) {
   for (const file of recordFilesIn(folder)) {
-    const record = readRecord(file);
+    const record = await readRecord(file);
     if (isAbout(record, campus)) return { file, record };
   }
   return { file: freeRecordFileIn(folder) };
@@ -29,18 +29,18 @@ function mergedRecord(copies) {
 /**
  * What was issued for a campus so far, and the file that an import keeps it in.
  * @param {object} homes from `recordHomes`
- * @returns {{ file: string, record: object }}
+ * @returns {Promise<{ file: string, record: object }>}
  */
-export function findRecord({ ownFile, builtFolder, besideFolders }, campus) {
+export async function findRecord({ ownFile, builtFolder, besideFolders }, campus) {
   if (ownFile && fs.existsSync(ownFile)) {
-    return { file: ownFile, record: readRecordFor(ownFile, campus) };
+    return { file: ownFile, record: await readRecordFor(ownFile, campus) };
   }
-  const kept = recordIn(builtFolder, campus);
+  const kept = await recordIn(builtFolder, campus);
   if (ownFile) {
     // Loose files whose signs were printed have since been moved into a folder.
     const hasPrinted = kept.record?.qrAnchors.some(isPrinted);
     return { file: ownFile, record: hasPrinted ? kept.record : NOTHING_ISSUED };
   }
-  const beside = besideFolders.map((folder) => recordIn(folder, campus).record);
-  return { file: kept.file, record: mergedRecord([kept.record, ...beside]) };
+  const beside = await Promise.all(besideFolders.map((folder) => recordIn(folder, campus)));
+  return { file: kept.file, record: mergedRecord([kept, ...beside].map(({ record }) => record)) };
 }

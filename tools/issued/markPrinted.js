@@ -6,10 +6,10 @@ import { isPrinted, recordText } from './record.js';
 /**
  * The record files to write so that the campus's QR codes count as printed.
  * @param {object} homes from `recordHomes`
- * @returns {[string, string][] | null} their texts by path, or null where there is no record
+ * @returns {Promise<[string, string][] | null>} their texts by path, or null where there is no record
  */
-export function markPrinted(homes, campus) {
-  const { file, record } = findRecord(homes, campus);
+export async function markPrinted(homes, campus) {
+  const { file, record } = await findRecord(homes, campus);
   if (!fs.existsSync(file)) return null;
 
   const signByCode = new Map(record.qrAnchors.map((sign) => [sign.code, sign]));
@@ -22,6 +22,6 @@ export function markPrinted(homes, campus) {
     signByCode.set(code, { ...sign, unprinted: undefined });
   }
   const text = recordText({ ...record, qrAnchors: [...signByCode.values()] });
-  const copies = homes.besideFolders.map((folder) => recordIn(folder, campus).file);
-  return [file, ...copies].map((each) => [each, text]);
+  const copies = await Promise.all(homes.besideFolders.map((folder) => recordIn(folder, campus)));
+  return [{ file }, ...copies].map((each) => [each.file, text]);
 }

@@ -1,39 +1,6 @@
-import { z } from 'zod';
 import { boxAround } from '../../src/utils/geo.js';
-import { lngLat } from '../check/campusShape.js';
 import { compareText } from '../collections.js';
 import { fileError } from '../files.js';
-import { readValidJson } from '../validJson.js';
-
-const spot = {
-  name: z.string().optional(),
-  nameEn: z.string().optional(),
-  building: z.string().optional(),
-  level: z.int().optional(),
-  at: lngLat,
-  removed: z.boolean().optional(),
-};
-
-const sign = z.object({
-  code: z.string(),
-  proposed: z.string().optional(),
-  unprinted: z.boolean().optional(),
-  ...spot,
-});
-
-const place = z.object({
-  id: z.string(),
-  code: z.string().optional(),
-  formerly: z.array(z.string()).optional(),
-  undrawn: z.boolean().optional(),
-  ...spot,
-});
-
-const recordShape = z.object({
-  dataVersion: z.object({ version: z.string(), builtAt: z.string() }).optional(),
-  qrAnchors: z.array(sign),
-  places: z.array(place),
-});
 
 const FIELD_ORDER =
   'id code building level at undrawn proposed unprinted removed name nameEn formerly'.split(' ');
@@ -47,7 +14,7 @@ export const isUp = (sign) => isPrinted(sign) && !sign.removed;
 export const NOTHING_ISSUED = { qrAnchors: [], places: [] };
 
 /** Reads issued.json: the place ids and QR codes that a campus has given out, and where. */
-export const readRecord = (file) => readValidJson(file, recordShape);
+export const readRecord = async (file) => (await import('./validRecord.js')).readValidRecord(file);
 
 /** One entry a line, in a fixed order, so that a change is easy to review. */
 export function recordText({ dataVersion, qrAnchors, places }) {
@@ -82,8 +49,8 @@ export function isAbout(record, campus) {
 }
 
 /** Reads a campus's own record, which shows whether its map was exported the other way round. */
-export function readRecordFor(file, campus) {
-  const record = readRecord(file);
+export async function readRecordFor(file, campus) {
+  const record = await readRecord(file);
   const swapped = { nodes: campus.nodes.map(({ lng, lat }) => ({ lng: lat, lat: lng })) };
   if (isAbout(record, campus) || !isAbout(record, swapped)) return record;
   throw fileError(

@@ -1,21 +1,17 @@
-import { applyRoomList } from '../roomList/applyRoomList.js';
-import { findRecord } from './findRecord.js';
 import { reissue } from './reissue.js';
 
 /**
- * Joins the room lists to a campus as the map gives it, and gives its places and signs their
- * lasting ids and codes. The map's places keep their order, and undrawn rooms follow them.
+ * Gives the places and signs of a campus, as the map gives it, their lasting ids and codes.
  * @param {object} options
- * @param {object[]} options.rows of the room lists
- * @param {object} options.recordHomes from `recordHomes`
+ * @param {object} options.listed from `applyRoomList`: the map's places in order, then undrawn rooms
+ * @param {object} options.issued from `findRecord`
  * @param {boolean} [options.allowRemovals] whether printed QR codes may be dropped
  * @returns the `campus`, `findings`, `changes` (a line for each thing that was removed or moved),
  *   `currentIdOf` (a place's id from the one that the map gave it), and the `record`: its `file`,
  *   its `entries` and the `dataVersion` that it last held
  */
-export function settlePlaces(mapped, { rows, recordHomes, allowRemovals }) {
-  const { file, record } = findRecord(recordHomes, mapped);
-  const listed = applyRoomList(mapped, rows);
+export function settlePlaces(mapped, { listed, issued, allowRemovals }) {
+  const { file, record } = issued;
   const { campus, entries, changes, findings } = reissue(
     { ...mapped, places: listed.places },
     record,

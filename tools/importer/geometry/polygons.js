@@ -12,7 +12,7 @@ const ARC_TOLERANCE_UNITS = 50;
 const SMALLEST_PART_M2 = 0.3;
 
 const toPath = (ring) =>
-  ring.map(([x, y]) => ({ x: Math.round(x * UNITS_PER_M), y: Math.round(y * UNITS_PER_M) }));
+  ring.map((at) => ({ x: Math.round(at[0] * UNITS_PER_M), y: Math.round(at[1] * UNITS_PER_M) }));
 const toRing = (path) => path.map(({ x, y }) => [x / UNITS_PER_M, y / UNITS_PER_M]);
 const toPaths = (polygons) => polygons.flat().map(toPath);
 const childrenOf = (branch) => Array.from({ length: branch.count }, (_, i) => branch.child(i));
@@ -59,7 +59,7 @@ export const straighten = (polygon, toleranceM) =>
 
 export const areaOf = (polygon) => polygon.reduce((sum, ring) => sum + signedArea(ring), 0);
 
-export const contains = (polygon, [x, y]) => ringsContain(polygon, x, y);
+export const contains = (polygon, at) => ringsContain(polygon, at[0], at[1]);
 
 export const nearestOnOutline = (polygon, point) =>
   minBy(

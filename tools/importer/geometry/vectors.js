@@ -1,11 +1,13 @@
-// Points and directions are [x, y] in metres, x east and y north.
+// Points and directions are [x, y] in metres, x east and y north. The busiest functions take them
+// apart by index and avoid flatMap, which are several times as quick in a process this short.
+import { flatten } from 'es-toolkit/array/flatten';
 
 export const minus = (a, b) => [a[0] - b[0], a[1] - b[1]];
 export const dot = (a, b) => a[0] * b[0] + a[1] * b[1];
 export const cross = (a, b) => a[0] * b[1] - a[1] * b[0];
 export const distance = (a, b) => Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2);
-export const reversed = ([x, y]) => [-x, -y];
-export const leftOf = ([x, y]) => [-y, x];
+export const reversed = (direction) => [-direction[0], -direction[1]];
+export const leftOf = (direction) => [-direction[1], direction[0]];
 
 export const moved = (point, direction, metres) => [
   point[0] + direction[0] * metres,
@@ -23,7 +25,7 @@ export function directionTo(a, b) {
 export const segmentsOfLine = (points) => points.slice(1).map((point, i) => [points[i], point]);
 
 export const segmentsOfRings = (rings) =>
-  rings.flatMap((ring) => segmentsOfLine([...ring, ring[0]]));
+  flatten(rings.map((ring) => ring.map((point, i) => [point, ring[(i + 1) % ring.length]])));
 
 const isWithin = (fraction) => fraction >= -1e-9 && fraction <= 1 + 1e-9;
 
@@ -39,7 +41,7 @@ export function meetingFraction(a, b, c, d) {
 }
 
 /** Equal for points that the map file gives the same coordinates. */
-export const pointKey = ([x, y]) => `${Math.round(x * 1000)},${Math.round(y * 1000)}`;
+export const pointKey = (at) => `${Math.round(at[0] * 1000)},${Math.round(at[1] * 1000)}`;
 
 export const comparePoints = (a, b) => a[0] - b[0] || a[1] - b[1];
 

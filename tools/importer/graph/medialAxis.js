@@ -1,8 +1,7 @@
 import { Delaunay } from 'd3-delaunay';
 import FlatQueue from 'flatqueue';
 import { boxAround } from '../../../src/utils/geo.js';
-import { getOrAdd } from '../../collections.js';
-import { between, distance, segmentsOfRings } from '../geometry/vectors.js';
+import { between, cross, distance, minus, segmentsOfRings } from '../geometry/vectors.js';
 
 const SAMPLE_M = 0.3;
 const NARROWEST_M = 0.36;
@@ -19,7 +18,7 @@ const sampleOutline = (polygon) =>
     }));
   });
 
-const isLeftOf = ([a, b], at) => (b[0] - a[0]) * (at[1] - a[1]) > (b[1] - a[1]) * (at[0] - a[0]);
+const isLeftOf = (wall, at) => cross(minus(wall[1], wall[0]), minus(at, wall[0])) > 0;
 
 /** Whether a point is inside. The walls nearest to it mostly tell, which saves casting a ray. */
 function isInside(at, nearest, walls) {
@@ -54,15 +53,16 @@ export function medialAxis(polygon, walls) {
   const delaunay = Delaunay.from(samples);
   const { triangles, halfedges } = delaunay;
   const { circumcenters } = delaunay.voronoi(boxAround(samples));
-  const byTriangle = new Map();
+  const byTriangle = new Array(triangles.length / 3);
   const pointOf = (halfedge) => {
     const triangle = Math.floor(halfedge / 3);
-    return getOrAdd(byTriangle, triangle, () => {
+    if (byTriangle[triangle] === undefined) {
       const at = [circumcenters[2 * triangle], circumcenters[2 * triangle + 1]];
       const radius = distance(at, samples[triangles[halfedge]]);
       const nearest = [0, 1, 2].map((corner) => outline[triangles[3 * triangle + corner]]);
-      return isInside(at, nearest, walls) ? { at, radius, links: new Map() } : null;
-    });
+      byTriangle[triangle] = isInside(at, nearest, walls) && { at, radius, links: new Map() };
+    }
+    return byTriangle[triangle];
   };
 
   const points = new Set();

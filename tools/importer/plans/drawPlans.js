@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-import PQueue from 'p-queue';
 import sharp from 'sharp';
 import { compareText } from '../../collections.js';
 import { slugOfName } from '../ids.js';
@@ -30,12 +28,12 @@ function fileNameOf({ buildingId, level }) {
 }
 
 /**
- * Draws a plan of each floor, with rooms filled by what `campus` now says that they are.
+ * Draws a plan of each floor, with rooms filled by what `places` now say that they are.
  * @returns {Promise<{ floors: object[], images: Map<string, Buffer> }>} images are by `planImage`
  */
-export async function drawPlans(campus, { sketches, plane }, { onProgress = () => {} } = {}) {
+export async function drawPlans({ places }, { sketches, plane }, { onProgress = () => {} } = {}) {
   const placeByKey = new Map(
-    campus.places.filter(({ outline }) => outline).map((place) => [placeKey(place), place]),
+    places.filter(({ outline }) => outline).map((place) => [placeKey(place), place]),
   );
   const fillOf = (room) => {
     const place = placeByKey.get(room.placeKey);
@@ -44,12 +42,13 @@ export async function drawPlans(campus, { sketches, plane }, { onProgress = () =
       planColors.byCategory[place.category] ?? planColors.byType[place.type] ?? planColors.room
     );
   };
-  async function draw(sketch, i) {
-    onProgress(`Drawing plan ${i + 1} of ${sketches.length}`);
+  let drawnCount = 0;
+  async function draw(sketch) {
     const frame = frameAround(pointsIn(sketch), sketch.outline, plane);
     const image = await sharp(Buffer.from(planSvg(sketch, frame, fillOf)), { unlimited: true })
       .png(PNG)
       .toBuffer();
+    onProgress(`Drawing plan ${++drawnCount} of ${sketches.length}`);
     const { buildingId, level } = sketch;
     const { bounds, rotation } = frame;
     return { floor: { buildingId, level, planImage: fileNameOf(sketch), bounds, rotation }, image };
@@ -58,8 +57,8 @@ export async function drawPlans(campus, { sketches, plane }, { onProgress = () =
   const ordered = sketches.toSorted(
     (a, b) => compareText(a.buildingId, b.buildingId) || a.level - b.level,
   );
-  const queue = new PQueue({ concurrency: Math.min(4, availableParallelism()) });
-  const plans = await queue.addAll(ordered.map((sketch, i) => () => draw(sketch, i)));
+  // Node's four pool threads take them in turn, and go on while the main thread is busy.
+  const plans = await Promise.all(ordered.map(draw));
   return {
     floors: plans.map(({ floor }) => floor),
     images: new Map(plans.map(({ floor, image }) => [floor.planImage, image])),

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { compareText } from '../../collections.js';
 import { tidyText } from '../../text.js';
 
@@ -48,11 +49,15 @@ function cleanValue(key, value) {
 /** Equal for columns or values that differ in letter case or stray spaces. */
 export const columnKey = (text) => tidyText(text).toLowerCase();
 
+const tagKeyOf = memoize((rawKey) => {
+  const column = columnKey(rawKey);
+  return CUT_KEYS.get(column) ?? column.replace(COLON_KEY, '$1:');
+});
+
 /** Turns `[key, value]` pairs, as editors and GIS tables write them, into plain OSM tags. */
 export function cleanTags(pairs) {
   const cleaned = pairs.map(([rawKey, value]) => {
-    const column = columnKey(rawKey);
-    const key = CUT_KEYS.get(column) ?? column.replace(COLON_KEY, '$1:');
+    const key = tagKeyOf(rawKey);
     return [key, cleanValue(key, value)];
   });
   return Object.fromEntries(

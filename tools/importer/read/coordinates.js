@@ -1,19 +1,21 @@
+import { flatten } from 'es-toolkit/array/flatten';
 import { haversineM } from '../../../src/utils/geo.js';
-import { ascending } from '../../collections.js';
 import { InputError } from '../../InputError.js';
 import { directionTo, distance, dot, segmentsOfRings } from '../geometry/vectors.js';
 
 const MAX_SPREAD_KM = 50;
+const SQUARER_BY = 3;
 const DEGREE_SYSTEMS = /CRS:?84|\b4326$/i;
 const EXPORT_ADVICE = 'Export it in WGS 84 (EPSG:4326).';
 const SWAP_ADVICE = 'Longitude comes first in GeoJSON; in QGIS, run "Swap X and Y coordinates".';
 
 export const positionsOf = ({ type, coordinates }) =>
-  ({ Point: [coordinates], LineString: coordinates })[type] ?? coordinates.flat();
+  type === 'Polygon' ? flatten(coordinates) : type === 'Point' ? [coordinates] : coordinates;
 
 /** The median position, which a few strays do not move. */
 export function centreOf(positions) {
-  const median = (axis) => positions.map((p) => p[axis]).sort(ascending)[positions.length >> 1];
+  const median = (axis) =>
+    new Float64Array(positions.map((p) => p[axis])).sort()[positions.length >> 1];
   return [median(0), median(1)];
 }
 
@@ -39,14 +41,15 @@ function looksSwapped(rings, [lng, lat]) {
   if (Math.abs(lng) > 85) return false;
   const cosine = (degrees) => Math.cos((degrees * Math.PI) / 180);
   const asGiven = squareness(rings, cosine(lat));
+  if (asGiven.share >= 1 / SQUARER_BY) return false;
   const swapped = squareness(rings, 1 / cosine(lng));
   // A GIS that works in degrees draws corners that are square only in degrees.
   const inDegrees = squareness(rings, 1);
   const rival = Math.max(asGiven.share, inDegrees.share);
-  return swapped.corners >= 8 && swapped.share > 0.5 && rival < swapped.share / 3;
+  return swapped.corners >= 8 && swapped.share > 0.5 && rival < swapped.share / SQUARER_BY;
 }
 
-const kmBetween = (a, b) => haversineM(...a, ...b) / 1000;
+const kmBetween = (a, b) => haversineM(a[0], a[1], b[0], b[1]) / 1000;
 
 export const isNear = (position, centre) => kmBetween(position, centre) <= MAX_SPREAD_KM;
 

@@ -5,7 +5,7 @@ import { ascending } from '../../collections.js';
 import { areaOf, middleOf } from '../geometry/polygons.js';
 import { between, comparePoints } from '../geometry/vectors.js';
 import { parseLevels } from '../tags/levels.js';
-import { isAreaWhenClosed, roleOf } from '../tags/roles.js';
+import { isAreaWhenClosed } from '../tags/roles.js';
 
 // OpenStreetMap's own precision, about a centimetre.
 export const roundPosition = (position) =>
@@ -53,9 +53,9 @@ const shaftRangeOf = ({ role, tags: { min_level: low, max_level: high } }) =>
  * A shape in metres: `{ role, tags, sourceId?, at, line?, polygon?, areaM2?, ownLevels, repeats, levels }`.
  * `at` is a point on or in it, and `levels` joins its own levels with those that it repeats on.
  */
-export function toFeature({ id, tags, type, coordinates }, plane) {
+export function toFeature({ id, role, tags, type, coordinates }, plane) {
   const project = (positions) => positions.map((position) => plane.toMetres(...position));
-  const feature = { role: roleOf(tags, type), tags, sourceId: id };
+  const feature = { role, tags, sourceId: id };
   if (type === 'Point') feature.at = plane.toMetres(...coordinates);
   else if (type === 'LineString') {
     feature.line = project(coordinates);

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { uniq } from 'es-toolkit/array/uniq';
 import { ascending } from '../../collections.js';
 import { InputError } from '../../InputError.js';
@@ -20,7 +21,7 @@ function expand(part) {
 }
 
 /** The levels that a `level` or `repeat_on` value names, lowest first. Half levels stay. */
-export function parseLevels(text) {
+export const parseLevels = memoize((text) => {
   const plain = toPlainSigns(text);
   if (/^-?\d+,5$/.test(plain)) {
     throw new InputError(
@@ -34,8 +35,8 @@ export function parseLevels(text) {
   if (levels.length > MAX_LEVELS) {
     throw new InputError(`that is ${levels.length} levels; the limit is ${MAX_LEVELS}.`);
   }
-  return levels;
-}
+  return Object.freeze(levels);
+});
 
 /** The floor that a level belongs to: a half level counts as the floor below it. */
 export const floorOf = Math.floor;

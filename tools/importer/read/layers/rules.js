@@ -3,27 +3,11 @@ import path from 'node:path';
 import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 import { union } from 'es-toolkit/array/union';
 import { uniq } from 'es-toolkit/array/uniq';
-import { z } from 'zod';
 import { warning } from '../../../findings.js';
 import { columnKey } from '../cleanTags.js';
 
 const ANY_VALUE = '*';
 const MOST_SHOWN = 8;
-const namePattern = z.string().trim().min(1);
-const tagKey = z
-  .string()
-  .trim()
-  .regex(/^[a-z][\w:-]*$/i, 'name a tag of docs/map-tags.md, such as level');
-const tags = z.record(tagKey, z.union([z.string(), z.number(), z.boolean(), z.null()]), {
-  error: 'give tags, such as { "indoor": "room" }',
-});
-
-export const layerRuleShape = z.strictObject({
-  files: z.union([namePattern, z.array(namePattern)]).optional(),
-  tags: tags.optional(),
-  columns: z.record(z.string(), tagKey.nullable()).optional(),
-  values: z.record(z.string(), z.record(z.string(), tags)).optional(),
-});
 
 /** A rule as it is written in settings.json, on one line. */
 export const ruleText = (rule) =>
