@@ -80,9 +80,11 @@ function useJourneySources({ language, route, stepNodeId, position }, floor, sel
   const { lng, lat, accuracyM, level, headingDeg } = position ?? {};
   const nodes = useMemo(() => nodeIds?.map((id) => nodeById.get(id)) ?? NONE, [nodeIds, nodeById]);
   const door = nodes[nodes.length - 1] ?? nodeById.get(selectedPlace?.doorNodeId);
+  const lines = useMemo(() => routeLines(nodes, approach, floor), [nodes, approach, floor]);
 
   const sources = {
-    route: useMemo(() => routeLines(nodes, approach, floor), [nodes, approach, floor]),
+    route: lines,
+    routeArrows: lines,
     markers: useMemo(() => {
       const start = approach ? { lng: approach[0], lat: approach[1] } : nodes[0];
       const isNamed = selectedPlace && !isNameMisplaced(selectedPlace, floor);

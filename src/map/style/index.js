@@ -5,7 +5,8 @@ import { routeLayers } from './routeLayers.js';
 
 const layers = [...groundLayers, ...routeLayers, ...labelLayers, ...markerLayers];
 
-// Labels have sources of their own: a font that is slow to load holds back all of its source.
+// Labels and the route's arrows have sources of their own: a wait for a font or an image holds back
+// all of its source.
 const sourceIds = new Set(layers.flatMap((layer) => layer.source ?? []));
 
 /**

@@ -69,7 +69,7 @@ export const routeLayers = [
   {
     id: 'route-arrows',
     type: 'symbol',
-    source: 'route',
+    source: 'routeArrows',
     filter: HERE,
     minzoom: 17,
     layout: {
