@@ -62,6 +62,18 @@ for (const hasTouch of [false, true]) {
       await app.doubleTap('next-step');
       expect(await app.shownStep()).toBe(1);
     });
+
+    test('brisk taps all count, however late a busy app gets them', async ({ app }) => {
+      await app.open({ language });
+      await app.scanSign('BGIN');
+      await app.previewRouteTo(SECOND_FLOOR_LAB);
+      await app.tap('start-navigation');
+      await app.shieldLowered();
+      await app.tapAt('next-step', [0, 400, 550, 950], { isBehind: true });
+      await expect.poll(app.shownStep).toBe(3);
+      await app.tapAt('previous-step', [0, 400], { isBehind: true });
+      await expect.poll(app.shownStep).toBe(1);
+    });
   });
 }
 
@@ -104,6 +116,25 @@ test('the Tab key goes through a long list in the order that it is shown', async
   }
   expect([...visited].filter((id) => id?.startsWith('place-'))).toHaveLength(30);
   expect(await readingOrder(app, 'search-results')).toEqual(await app.rowsOf('search-results'));
+});
+
+test('results fill the screen, scroll to their end, and start again from the top', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tap('search-bar');
+  await app.type('B');
+  const list = app.el('search-results');
+  const lastRow = await list.getByRole('button').last().boundingBox();
+  expect(lastRow.y + lastRow.height).toBeGreaterThanOrEqual(app.page.viewportSize().height);
+
+  await expect(async () => {
+    await list.evaluate((scroller) => scroller.scrollBy(0, 2000));
+    await expect(app.el('cut-short')).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  expect(await app.rowsOf('search-results')).toHaveLength(50);
+  await app.type('A');
+  await expect(list.getByRole('button').first()).toBeInViewport({ ratio: 1 });
 });
 
 test('a dragged favourite lands where it is dropped, among rows of any height', async ({

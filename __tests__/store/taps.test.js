@@ -45,6 +45,15 @@ test('a double tap turns a switch once, though no shield is drawn in time, and a
   expect(pressed.mock.calls).toEqual([[true], ['by key']]);
 });
 
+test('a shield left up over a button that repeats passes on a later tap, but no double tap', () => {
+  taps.shielded(pressed, true)(touch(0));
+  for (const at of [150, 400]) taps.useTaps.getState().shield.repeat(touch(at));
+  expect(pressed).toHaveBeenCalledTimes(2);
+
+  taps.shielded(pressed)(touch(800));
+  expect(taps.useTaps.getState().shield.repeat).toBeUndefined();
+});
+
 test('a shield that was slow to draw is lowered sooner, but never at once', () => {
   const leftAfter = (drawingMs) => taps.shieldTimeLeft({ raisedAt: 1000 }, 1000 + drawingMs);
   expect([0, 200, 900, -5000].map(leftAfter)).toEqual([350, 150, 100, 350]);

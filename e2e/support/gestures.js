@@ -13,8 +13,11 @@ export function gestures({ page, el }) {
     return { x: x + width / 2, y: y + height / 2 };
   }
 
-  /** Two taps on one spot. The second is sent without waiting for the app, as a finger's is. */
-  async function doubleTap(testID) {
+  /**
+   * Taps one spot at each of `times`, in ms, without waiting for the app, as a finger does. An app
+   * that `isBehind` gets them all at once, when the last has been made.
+   */
+  async function tapAt(testID, times, { isBehind = false } = {}) {
     await el(testID).click({ trial: true });
     const point = await centreOf(testID);
     const input = await page.context().newCDPSession(page);
@@ -29,13 +32,15 @@ export function gestures({ page, el }) {
     const firstAt = Date.now();
     // The times are the hand's, so that a busy machine cannot part the two.
     const tap = async (afterMs) => {
-      await delay(afterMs);
+      await delay(isBehind ? times.at(-1) : afterMs);
       const timestamp = (firstAt + afterMs) / 1000;
       await Promise.all(events.map(([name, event]) => input.send(name, { ...event, timestamp })));
     };
-    await Promise.all([tap(0), tap(DOUBLE_TAP_GAP_MS)]);
+    await Promise.all(times.map(tap));
     await shieldLowered();
   }
+
+  const doubleTap = (testID) => tapAt(testID, [0, DOUBLE_TAP_GAP_MS]);
 
   /** Drags between two points with the mouse, setting off once `whenHeld` has resolved. */
   async function drag(from, to, whenHeld) {
@@ -53,5 +58,5 @@ export function gestures({ page, el }) {
     await drag(from, { ...from, y }, () => expect(cell).toHaveCSS('z-index', '1'));
   }
 
-  return { shieldLowered, centreOf, doubleTap, drag, dragFavourite };
+  return { shieldLowered, centreOf, tapAt, doubleTap, drag, dragFavourite };
 }

@@ -5,7 +5,10 @@ const DOUBLE_TAP_MS = 350;
 export const DOUBLE_TAP_RADIUS = 32;
 const LEAST_SHIELD_MS = 100;
 
-/** `shield` is the point of the screen that takes no touch for the moment, or null. */
+/**
+ * `shield` is the point of the screen that takes no touch for the moment, or null. Over a button that
+ * is tapped in runs, its `repeat` takes the taps in the button's place.
+ */
 export const useTaps = create(() => ({ shield: null }));
 
 let lastTouch = null;
@@ -29,17 +32,20 @@ const isSecondHalf = (first, second) =>
 /**
  * Wraps what a tap does, so that a second tap cannot act on whatever this brings under the finger.
  * Keys and screen readers touch nothing, and so are never held up.
+ * An action that `repeats` is also done for a later tap on a shield that a busy phone has left up.
  */
-export const shielded = (action) => (eventOrValue) => {
-  // A busy phone can let the second tap slip past the shield, but the taps' own times still tell.
-  const tap = eventOrValue?.nativeEvent ? tapOf(eventOrValue) : lastTouch;
-  lastTouch = null;
-  if (tap && lastTap && isSecondHalf(lastTap, tap)) return;
-  lastTap = tap;
+export const shielded = (action, repeats = false) =>
+  function guarded(eventOrValue) {
+    // A busy phone can let the second tap slip past the shield, but the taps' own times still tell.
+    const tap = eventOrValue?.nativeEvent ? tapOf(eventOrValue) : lastTouch;
+    lastTouch = null;
+    if (tap && lastTap && isSecondHalf(lastTap, tap)) return;
+    lastTap = tap;
 
-  if (tap) useTaps.setState({ shield: { x: tap.x, y: tap.y, raisedAt: Date.now() } });
-  action(eventOrValue);
-};
+    const repeat = repeats ? guarded : undefined;
+    if (tap) useTaps.setState({ shield: { x: tap.x, y: tap.y, raisedAt: Date.now(), repeat } });
+    action(eventOrValue);
+  };
 
 /**
  * How long a shield that has just been drawn stays. The time that drawing took counts, or a slow

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Pressable, View } from 'react-native';
 import {
   DOUBLE_TAP_RADIUS,
   lowerShield,
@@ -21,22 +21,28 @@ const keepFocus = (event) => event.preventDefault();
 
 function Shield() {
   const shield = useTaps((taps) => taps.shield);
+  // A tap is lost if what it came down on has gone by the time that it lifts.
+  const [isHeld, setHeld] = useState(false);
   useEffect(() => {
-    if (!shield) return undefined;
+    if (!shield || isHeld) return undefined;
     const timer = setTimeout(lowerShield, shieldTimeLeft(shield, Date.now()));
     return () => clearTimeout(timer);
-  }, [shield]);
+  }, [shield, isHeld]);
 
   if (!shield) return null;
   const size = 2 * DOUBLE_TAP_RADIUS;
   const place = { start: shield.x - DOUBLE_TAP_RADIUS, top: shield.y - DOUBLE_TAP_RADIUS };
   return (
     <DirectionRoot forced="ltr" aria-hidden style={[layout.overlay, layout.clipped]}>
-      <View
+      <Pressable
         testID="tap-shield"
-        collapsable={false}
+        tabIndex={-1}
         style={{ position: 'absolute', width: size, height: size, ...place }}
         onMouseDown={keepFocus}
+        delayPressIn={0}
+        onPressIn={() => setHeld(true)}
+        onPressOut={() => setHeld(false)}
+        onPress={shield.repeat}
       />
     </DirectionRoot>
   );

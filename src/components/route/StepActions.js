@@ -27,9 +27,10 @@ function mainAction({ navState, route, stepIndex, setback }, navigation) {
     const act = () => navigation.navigate('Search', { purpose: 'start' });
     return { testID: 'pick-start', title: 'navigation.pickPlace', icon: 'pin', act };
   }
+  const next = { testID: 'next-step', act: nextStep, repeats: true };
   return stepIndex === route.steps.length - 1
-    ? { testID: 'next-step', title: 'navigation.confirmArrival', endIcon: 'check', act: nextStep }
-    : { testID: 'next-step', title: 'navigation.next', endIcon: 'next', act: nextStep };
+    ? { ...next, title: 'navigation.confirmArrival', endIcon: 'check' }
+    : { ...next, title: 'navigation.next', endIcon: 'next' };
 }
 
 /** Previous, and the way forward: Next, End, or what gets a route again where there is none. */
@@ -45,6 +46,7 @@ export default function StepActions() {
         icon="previous"
         label={t('navigation.previous')}
         disabled={journey.stepIndex === 0 || journey.setback?.holdsUp}
+        repeats
         onPress={() => previousStep()}
       />
       <Button {...look} title={t(title)} style={layout.fill} onPress={() => act()} />
