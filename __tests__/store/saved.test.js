@@ -107,6 +107,19 @@ describe('favourites', () => {
     expect((await launchLoaded({ campus })).favourites().slice(-1)).toEqual(['extra100']);
   });
 
+  test('removed in a row are put back one by one, each where it stood', async () => {
+    const app = await launchLoaded({ campus: crowdedCampus(4) });
+    for (let i = 0; i < 4; i += 1) app.toggleFavourite(`extra${i}`);
+    const { favourites } = app.useSaved.getState();
+    for (const i of [1, 0, 3]) app.toggleFavourite(`extra${i}`);
+    for (const i of [3, 0, 1]) {
+      const { placeId, undo } = app.useToast.getState().toast;
+      expect(placeId).toBe(`extra${i}`);
+      await undo();
+    }
+    expect(app.useSaved.getState().favourites).toEqual(favourites);
+  });
+
   test('stop at 100 with a message, before loading too, and none is dropped', async () => {
     const campus = crowdedCampus(100);
     const hundred = Array.from({ length: 100 }, (_, i) => `extra${i}`);

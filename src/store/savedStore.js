@@ -13,7 +13,7 @@ import {
 } from '../services/saved/lists.js';
 import { randomId } from '../utils/randomId.js';
 import { openRecord, save } from './records.js';
-import { showToast } from './toastStore.js';
+import { showToast, useToast } from './toastStore.js';
 
 export const useSaved = create(() => ({ favourites: FAVOURITES.empty, recents: RECENTS.empty }));
 
@@ -40,12 +40,23 @@ async function addFavourite(placeId) {
   await saveAddition(placeId, (list) => withFavourite(list, favourite));
 }
 
+/** Offers to put back the last of the `removed` favourites, and after that the one before it. */
+function offerUndo(removed) {
+  const favourite = removed.at(-1);
+  const { placeId } = favourite;
+  const undo = () => {
+    if (removed.length > 1) offerUndo(removed.slice(0, -1));
+    return saveAddition(placeId, (list) => withFavouriteRestored(list, favourite));
+  };
+  showToast('favouriteRemoved', { placeId, undo, removed });
+}
+
 export function removeFavourite(placeId) {
-  const favourite = useSaved.getState().favourites.find((entry) => entry.placeId === placeId);
-  if (favourite) {
-    const undo = () => saveAddition(placeId, (list) => withFavouriteRestored(list, favourite));
-    showToast('favouriteRemoved', { placeId, undo });
-  }
+  const { favourites } = useSaved.getState();
+  const favourite = favourites.find((entry) => entry.placeId === placeId);
+  const earlier = useToast.getState().toast?.removed ?? [];
+  if (favourite)
+    offerUndo([...earlier.filter((entry) => !holdsPlace(favourites, entry.placeId)), favourite]);
   return save(favouritesRecord, (list) => favouritesWhere(list, (id) => id !== placeId));
 }
 
