@@ -76,17 +76,25 @@ for (const language of ['ar', 'en']) {
     expect(await app.onMap(isInView, coordinates[0])).toBe(true);
   });
 
-  test(`a toast leaves the floor switcher clear, in ${language}`, async ({ app, page }) => {
+  test(`a toast leaves the map's controls clear, in ${language}`, async ({ app, page }) => {
+    const expectClear = async (...controls) => {
+      await expect(app.el('toast')).toBeVisible();
+      const toast = await app.el('toast').boundingBox();
+      for (const control of controls) {
+        const { x, y, width, height } = await app.el(control).boundingBox();
+        const across = Math.min(toast.x + toast.width, x + width) - Math.max(toast.x, x);
+        const down = Math.min(toast.y + toast.height, y + height) - Math.max(toast.y, y);
+        expect(Math.min(across, down), control).toBeLessThanOrEqual(0);
+      }
+    };
     await app.open({ language });
     await app.scanSign('B2L');
-    const [toast, floors] = await Promise.all([
-      app.el('toast').boundingBox(),
-      app.el('floor-switcher').boundingBox(),
-    ]);
+    await expectClear('floor-switcher', 'saved-button', 'qr-button', 'find-me');
+    await app.previewRouteTo('B-001');
+    await app.tap('start-navigation');
+    await app.scanSign('B2L', 'rescan');
+    await expectClear('floor-switcher', 'compass');
     await page.screenshot({ path: `build/screenshots/small-${language}-toast.png` });
-    const shared =
-      Math.min(toast.x + toast.width, floors.x + floors.width) - Math.max(toast.x, floors.x);
-    expect(shared).toBeLessThanOrEqual(0);
   });
 
   test(`200% text hides no choice and no destination's code, in ${language}`, async ({

@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../theme/colors.js';
-import { floating, radius, space, TOUCH_SIZE } from '../theme/metrics.js';
+import { floating, radius, space } from '../theme/metrics.js';
 
 export const styles = StyleSheet.create({
-  place: { position: 'absolute', start: space.lg, end: space.lg, pointerEvents: 'box-none' },
-  besideFloors: { end: space.md + TOUCH_SIZE + space.md },
+  place: { position: 'absolute', pointerEvents: 'box-none' },
   untappable: { pointerEvents: 'none' },
   toast: {
     ...floating,

@@ -27,12 +27,17 @@ function subjectOf({ anchorCode, placeId }, language) {
 
 /** Shows the latest passing message above every screen. */
 export default function Toast() {
-  const { language, t } = useLocale();
+  const { language, direction, t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const sheetTop = useMapView((view) => view.covered.bottom + view.logoHeight + space.sm);
-  const lift = Math.max(bottom + ABOVE_BUTTONS, Math.min(sheetTop, height / 2));
-  const hasFloorSwitcher = useMapView((view) => view.floor !== null);
+  const covered = useMapView((view) => view.covered);
+  const mapFoot = covered.bottom + covered.logoHeight;
+  const lift = Math.max(bottom + ABOVE_BUTTONS, Math.min(mapFoot + space.sm, height / 2));
+  // It stands between whichever of the map's controls reach as high as it does.
+  const insets = [covered.left, covered.right].map((controls) =>
+    controls.height > 0 && mapFoot + controls.height > lift ? controls.width + space.sm : space.lg,
+  );
+  const [start, end] = direction === 'rtl' ? insets.reverse() : insets;
   const toast = useToast((state) => state.toast);
   const text =
     toast &&
@@ -56,10 +61,7 @@ export default function Toast() {
   };
 
   return (
-    <View
-      style={[styles.place, hasFloorSwitcher && styles.besideFloors, { bottom: lift }]}
-      {...LIVE_REGION}
-    >
+    <View style={[styles.place, { start, end, bottom: lift }]} {...LIVE_REGION}>
       {toast && (
         <View style={[styles.toast, !toast.undo && styles.untappable]} testID="toast">
           <AppText color="onPrimary" style={layout.grow}>
