@@ -146,3 +146,35 @@ test("the dot's cone shows a scanned sign's facing, and then the compass", async
   );
   await expect.poll(async () => turnDeg(await coneOf(app), 270)).toBe(0);
 });
+
+test("Safari's compass is asked for by a tap, and trusted once it is calibrated", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    DeviceOrientationEvent.requestPermission = async () => {
+      window.wasAskedInTap = window.event?.type === 'click';
+      return 'granted';
+    };
+  });
+  const send = (reading) =>
+    page.evaluate(
+      (fields) =>
+        dispatchEvent(
+          Object.assign(new DeviceOrientationEvent('deviceorientation', { alpha: 10 }), fields),
+        ),
+      reading,
+    );
+  await app.moveTo(COURTYARD);
+  await app.open();
+  await expect.poll(() => app.drawn('position')).toBe(1);
+  await app.tap('find-me');
+  expect(await page.evaluate(() => window.wasAskedInTap)).toBe(true);
+
+  await send({ webkitCompassHeading: 120, webkitCompassAccuracy: 15 });
+  // Other browsers send this event too, with no north in it.
+  await send({});
+  await expect.poll(() => coneOf(app)).toBe(120);
+  await send({ webkitCompassHeading: 0, webkitCompassAccuracy: -1 });
+  await expect.poll(() => coneOf(app)).toBeUndefined();
+});

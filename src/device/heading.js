@@ -28,3 +28,6 @@ export function watchHeading(onHeading) {
     subscription.then((started) => started?.remove());
   };
 }
+
+/** A phone's compass has no permission of its own. */
+export function askForCompass() {}

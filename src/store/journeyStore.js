@@ -3,6 +3,7 @@ import { shallow } from 'zustand/shallow';
 
 import { onForegroundChange } from '../device/appState.js';
 import { feelArrival, feelOffRoute, feelStep } from '../device/haptics.js';
+import { askForCompass } from '../device/heading';
 import { guide } from '../services/guidance/guide.js';
 import { journeyView } from '../services/guidance/journeyView.js';
 import { findAnchor } from '../services/guidance/signs.js';
@@ -112,8 +113,14 @@ export function scanCode(text, { quiet = false } = {}) {
 
 /** Hands the position to GPS, after asking for the permission if it is missing. */
 export async function startFromMyLocation() {
+  askForCompass();
   await requestLocation();
   send({ type: 'myLocation' });
+}
+
+export function startNavigation() {
+  if (lastReading.getState()) askForCompass();
+  send({ type: 'start' });
 }
 
 export const setStepFree = (on) => send({ type: 'stepFree', on });
@@ -121,7 +128,6 @@ export const showNormalRoute = () => send({ type: 'normalRoute' });
 export const chooseStartPlace = (placeId) => send({ type: 'chooseStart', placeId });
 export const confirmOutside = () => send({ type: 'outside' });
 export const swapEnds = () => send({ type: 'swap' });
-export const startNavigation = () => send({ type: 'start' });
 export const nextStep = () => send({ type: 'next' });
 export const previousStep = () => send({ type: 'previous' });
 export const reportBlocked = () => send({ type: 'blocked' });
