@@ -1,27 +1,26 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import glyphs from '../../../build/icons/glyphs.json';
 import { useLocale } from '../../hooks/useLocale.js';
+import { inks } from '../../styles/AppText.styles.js';
+import { styles } from '../../styles/Icon.styles.js';
 import { colors } from '../../theme/colors.js';
-import { fontFiles } from '../../theme/fontFiles.js';
 import { ICONS, MIRRORED_ICONS } from '../../theme/icons.js';
-import { fonts } from '../../theme/typography.js';
+import { PlainText } from './plain';
 
-const Ionicons = createIconSet(glyphs, fonts.icons, fontFiles[fonts.icons]);
-const MIRRORED = { transform: [{ scaleX: -1 }] };
-
+/** A glyph of the icon font, which is loaded with the others at launch. */
 function Icon({ name, size = 22, color = 'primary' }) {
   const { direction } = useLocale();
+  const isMirrored = direction === 'rtl' && MIRRORED_ICONS.includes(name);
   return (
-    <Ionicons
+    <PlainText
       aria-hidden
       testID={`icon-${name}`}
-      name={name}
-      size={size}
-      color={colors[color]}
-      style={direction === 'rtl' && MIRRORED_ICONS.includes(name) ? MIRRORED : undefined}
-    />
+      allowFontScaling={false}
+      style={[styles.icon, inks[color], isMirrored && styles.mirrored, { fontSize: size }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </PlainText>
   );
 }
 

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { styles } from '../../styles/IconButton.styles.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
@@ -13,7 +14,7 @@ const INK = {
   square: 'onPrimary',
 };
 
-export default function IconButton({ icon, label, look = 'plain', ...props }) {
+function IconButton({ icon, label, look = 'plain', ...props }) {
   return (
     <Touchable aria-label={label} style={[styles.button, styles[look]]} {...props}>
       <Icon name={icon} size={24} color={INK[look]} />
@@ -26,3 +27,5 @@ IconButton.propTypes = {
   label: PropTypes.string.isRequired,
   look: PropTypes.oneOf(Object.keys(INK)),
 };
+
+export default memo(IconButton);

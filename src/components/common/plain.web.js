@@ -2,6 +2,7 @@
 // layout and locale whether or not they are used. These take only the props named here, and need
 // `dir` if their style has a start or an end.
 import PropTypes from 'prop-types';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 const base = StyleSheet.create({
@@ -18,8 +19,19 @@ const base = StyleSheet.create({
 });
 
 function plain(Tag, baseStyle) {
-  function Plain({ style, testID, dir, role, 'aria-label': label, children }) {
-    const [className, inline] = StyleSheet([baseStyle, style], { writingDirection: dir });
+  function Plain({
+    style,
+    testID,
+    dir,
+    role,
+    'aria-label': label,
+    'aria-hidden': isHidden,
+    children,
+  }) {
+    const [className, inline] = useMemo(
+      () => StyleSheet([baseStyle, style], { writingDirection: dir }),
+      [style, dir],
+    );
     return (
       <Tag
         className={className}
@@ -28,6 +40,7 @@ function plain(Tag, baseStyle) {
         dir={dir}
         role={role}
         aria-label={label}
+        aria-hidden={isHidden}
       >
         {children}
       </Tag>
@@ -39,6 +52,7 @@ function plain(Tag, baseStyle) {
     dir: PropTypes.string,
     role: PropTypes.string,
     'aria-label': PropTypes.string,
+    'aria-hidden': PropTypes.bool,
     children: PropTypes.node,
   };
   return Plain;

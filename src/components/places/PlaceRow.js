@@ -12,13 +12,14 @@ import Touchable from '../common/Touchable.js';
 import { placeShape } from '../shapes.js';
 import PlaceIcon from './PlaceIcon.js';
 
-const LOOKS = {
-  name: { variant: 'strong' },
-  code: { variant: 'label', color: 'primary' },
-  secondLine: { variant: 'small', color: 'textSoft' },
-  where: { variant: 'caption', color: 'textMuted', style: layout.fill },
-  distance: { variant: 'caption', color: 'textSoft' },
-};
+const looksIn = (direction) => ({
+  name: textProps(direction, { variant: 'strong' }),
+  code: textProps(direction, { variant: 'label', color: 'primary' }),
+  secondLine: textProps(direction, { variant: 'small', color: 'textSoft' }),
+  where: textProps(direction, { variant: 'caption', color: 'textMuted', style: layout.fill }),
+  distance: textProps(direction, { variant: 'caption', color: 'textSoft' }),
+});
+const LOOKS = { ltr: looksIn('ltr'), rtl: looksIn('rtl') };
 
 /** Marks what a query matched. Only the ground changes: another font would break the joining. */
 function withMarks(text, ranges) {
@@ -43,7 +44,7 @@ function PlaceRow({ place, match, metres, showsBothNames = false, onPress }) {
   // English always shows the Arabic label. Arabic shows the English one to those who type it.
   const secondLine =
     language === 'en' ? otherName || (where && category) : showsBothNames && otherName;
-  const look = (ofPart) => textProps(direction, ofPart);
+  const looks = LOOKS[direction];
   const marked = (text, rangesOf) => (match ? withMarks(text, rangesOf(text, match)) : text);
   return (
     <Touchable testID={`place-${place.id}`} style={styles.row} onPress={() => onPress(place)}>
@@ -52,18 +53,18 @@ function PlaceRow({ place, match, metres, showsBothNames = false, onPress }) {
       </PlainView>
       <PlainView style={layout.fill}>
         <PlainView style={styles.titleLine}>
-          <PlainText {...look(LOOKS.name)} testID="place-name">
+          <PlainText {...looks.name} testID="place-name">
             {marked(name, nameRanges)}
           </PlainText>
-          {!!code && <PlainText {...look(LOOKS.code)}>{marked(code, codeRanges)}</PlainText>}
+          {!!code && <PlainText {...looks.code}>{marked(code, codeRanges)}</PlainText>}
         </PlainView>
         {!!secondLine && (
-          <PlainText {...look(LOOKS.secondLine)}>{marked(secondLine, nameRanges)}</PlainText>
+          <PlainText {...looks.secondLine}>{marked(secondLine, nameRanges)}</PlainText>
         )}
         <PlainView style={styles.lastLine}>
-          <PlainText {...look(LOOKS.where)}>{withWholeCodes(where || category)}</PlainText>
+          <PlainText {...looks.where}>{withWholeCodes(where || category)}</PlainText>
           {metres >= 1 && (
-            <PlainText {...look(LOOKS.distance)} testID="distance">
+            <PlainText {...looks.distance} testID="distance">
               {formatDistance(metres, language)}
             </PlainText>
           )}

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { TextInput, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { styles } from '../../styles/SearchField.styles.js';
@@ -10,10 +10,10 @@ import IconButton from '../common/IconButton.js';
 export default function SearchField({ value, placeholder, onChange, onSubmit }) {
   const { direction, t } = useLocale();
   const input = useRef(null);
-  const clear = () => {
+  const clear = useCallback(() => {
     onChange('');
     input.current.focus();
-  };
+  }, [onChange]);
   return (
     <View style={styles.field}>
       <Icon name="search" size={20} color="textMuted" />

@@ -1,5 +1,4 @@
 import PropTypes from 'prop-types';
-import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -9,15 +8,14 @@ import Button from '../common/Button.js';
 import Message from '../common/Message.js';
 import SectionTitle from '../common/SectionTitle.js';
 import { placeShape } from '../shapes.js';
-import PlaceList from './PlaceList.js';
 import PlaceRow from './PlaceRow.js';
+import SearchList from './SearchList';
 
 const LATIN_WORD = /[a-z]{2}/i;
 
 export default function SearchResults({ found, query, onPick, onShowAll }) {
   const { results, hasMore, hidesMatches, metresTo } = found;
   const { t } = useLocale();
-  const list = useRef(null);
   const total = results.length;
   // Guesses are listed only when there is nothing else, so the first speaks for all.
   const areGuesses = results[0]?.match.tier === 'guess';
@@ -26,10 +24,6 @@ export default function SearchResults({ found, query, onPick, onShowAll }) {
   useAnnouncement(
     total === 0 ? noMatch : areGuesses ? t('search.closest') + t('separator') + count : count,
   );
-  useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset() > 0)
-      list.current.scrollToTop({ animated: false });
-  }, [results]);
 
   const showAll = { testID: 'show-all', title: t('search.showAll'), onPress: onShowAll };
   if (total === 0) {
@@ -51,8 +45,8 @@ export default function SearchResults({ found, query, onPick, onShowAll }) {
         </View>
       )}
       {areGuesses && <SectionTitle title={t('search.closest')} style={styles.section} />}
-      <PlaceList
-        ref={list}
+      <SearchList
+        subject={results}
         testID="search-results"
         data={results}
         renderItem={({ item: { place, match } }) => (

@@ -5,8 +5,8 @@ import { useSavedPlaces } from '../../hooks/useSavedPlaces.js';
 import { styles } from '../../styles/PlaceRow.styles.js';
 import Message from '../common/Message.js';
 import SectionTitle from '../common/SectionTitle.js';
-import PlaceList from './PlaceList.js';
 import PlaceRow from './PlaceRow.js';
+import SearchList from './SearchList';
 
 const isTitle = (item) => typeof item === 'string';
 const section = (title, places) => (places.length ? [title, ...places] : []);
@@ -31,7 +31,7 @@ export default function Suggestions({ forStart, onPick }) {
     );
   }
   return (
-    <PlaceList
+    <SearchList
       testID="suggestions"
       data={items}
       getItemType={(item) => (isTitle(item) ? 'title' : 'place')}
