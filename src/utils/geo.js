@@ -38,23 +38,24 @@ export function ringsContain(rings, x, y) {
   let inside = false;
   for (const ring of rings) {
     for (let i = 0, j = ring.length - 1; i < ring.length; j = i++) {
-      const [xi, yi] = ring[i];
-      const [xj, yj] = ring[j];
-      if (yi > y !== yj > y && x < ((xj - xi) * (y - yi)) / (yj - yi) + xi) inside = !inside;
+      const a = ring[i];
+      const b = ring[j];
+      if (a[1] > y === b[1] > y) continue;
+      if (x < ((b[0] - a[0]) * (y - a[1])) / (b[1] - a[1]) + a[0]) inside = !inside;
     }
   }
   return inside;
 }
 
 /** The point of segment a–b nearest to p, how far along it lies (0 to 1), and its distance. */
-export function nearestOnSegment([px, py], [ax, ay], [bx, by]) {
-  const dx = bx - ax;
-  const dy = by - ay;
+export function nearestOnSegment(p, a, b) {
+  const dx = b[0] - a[0];
+  const dy = b[1] - a[1];
   const lengthSquared = dx * dx + dy * dy;
-  const along = lengthSquared ? ((px - ax) * dx + (py - ay) * dy) / lengthSquared : 0;
+  const along = lengthSquared ? ((p[0] - a[0]) * dx + (p[1] - a[1]) * dy) / lengthSquared : 0;
   const fraction = Math.max(0, Math.min(1, along));
-  const point = [ax + fraction * dx, ay + fraction * dy];
-  return { point, fraction, distance: Math.hypot(px - point[0], py - point[1]) };
+  const point = [a[0] + fraction * dx, a[1] + fraction * dy];
+  return { point, fraction, distance: Math.hypot(p[0] - point[0], p[1] - point[1]) };
 }
 
 const sideOf = ([ax, ay], [bx, by], [px, py]) => (bx - ax) * (py - ay) - (by - ay) * (px - ax);
