@@ -7,8 +7,10 @@ import { cutToLimit } from './normalise.js';
 import { CATEGORY_MATCH } from './rank/match.js';
 import { Shortlist } from './rank/Shortlist.js';
 import { createRespeller } from './read/guess/respellings.js';
-import { isWordless, readText } from './read/readText.js';
+import { createTextReader, isWordless } from './read/readText.js';
 import { readWords } from './read/readWords.js';
+
+const byScore = (a, b) => a.score - b.score;
 
 /**
  * Indexes a campus's places for search. Both functions take `(query, category, { costTo })`. Equal
@@ -20,18 +22,22 @@ import { readWords } from './read/readWords.js';
  */
 export function createSearch(campus) {
   const catalogue = createCatalogue(campus);
-  Object.assign(catalogue, createRespeller(catalogue), { evidenceOf: createEvidence(catalogue) });
+  Object.assign(catalogue, createRespeller(catalogue), {
+    readText: createTextReader(catalogue),
+    evidenceOf: createEvidence(catalogue),
+  });
 
   function find(text, category, options) {
     const allowed = category ? catalogue.inCategory(category) : catalogue.everyPlace;
     const shortlist = new Shortlist(catalogue.places, allowed, options?.costTo);
-    const query = readText(catalogue, cutToLimit(text));
+    const query = catalogue.readText(cutToLimit(text));
     if (!isWordless(query)) readWords(catalogue, query);
 
     if (query.typed === '') {
-      if (category) shortlist.add(allowed, CATEGORY_MATCH);
+      if (category) shortlist.addEach([{ places: allowed, match: CATEGORY_MATCH }]);
     } else if (!listTiers(catalogue, query, shortlist) && query.required !== 0) {
-      shortlist.addByScore(gatherCandidates(catalogue, query, shortlist));
+      const candidates = gatherCandidates(catalogue, query, shortlist);
+      if (candidates.length > 0) shortlist.addEach(candidates.sort(byScore));
     }
     return { results: shortlist.results, hasMore: shortlist.hasMore };
   }

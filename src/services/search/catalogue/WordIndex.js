@@ -3,7 +3,8 @@ import { isAdded, phrasesIn } from '../glossary/phrases.js';
 import { isDigits, wordsOf } from '../normalise.js';
 import { remember } from '../remember.js';
 import { filedFormsOf, withoutArticle } from '../wordForms.js';
-import { addTo, lowerBound } from './TermTable.js';
+import { SortedTexts } from './SortedTexts.js';
+import { addTo } from './TermTable.js';
 
 /**
  * @typedef Token A word of a name. Names that have the word in the same phrase share one.
@@ -84,9 +85,10 @@ export class WordIndex {
       return names;
     });
     this.tokensByPhrase = null;
-    const keys = Array.from(this.listsByKey.keys()).sort();
-    this.forms = keys.slice(lowerBound(keys, '0'));
-    this.listsOfForms = this.forms.map(this.listsByKey.get, this.listsByKey);
+    this.forms = new SortedTexts(
+      Array.from(this.listsByKey.keys()).filter((key) => key[0] !== '#'),
+    );
+    this.listsOfForms = this.forms.texts.map(this.listsByKey.get, this.listsByKey);
     this.setsByKey = new Map();
 
     /** The items with a word that starts so. */
@@ -124,16 +126,15 @@ export class WordIndex {
   }
 
   collectStart(start) {
-    const { forms, listsOfForms } = this;
-    let set = null;
-    for (let at = lowerBound(forms, start); forms[at]?.startsWith(start); at++) {
-      putLists((set ??= blankSet(this.size)), listsOfForms[at]);
-    }
+    const { from, to } = this.forms.rangeOf(start);
+    const set = from < to ? blankSet(this.size) : null;
+    for (let at = from; at < to; at++) putLists(set, this.listsOfForms[at]);
     return set;
   }
 
   hasAny(keys) {
-    return keys.some(this.listsByKey.has, this.listsByKey);
+    for (let i = 0; i < keys.length; i++) if (this.listsByKey.has(keys[i])) return true;
+    return false;
   }
 
   /** The items filed under any of some keys. */
@@ -154,7 +155,8 @@ export class WordIndex {
 
   /** The items with a word that begins with the typed one. */
   withBeginning({ beginnings }) {
-    return unionOf(beginnings, this.withStart);
+    const set = this.withStart(beginnings[0]);
+    return beginnings.length > 1 ? union(set, this.withStart(beginnings[1])) : set;
   }
 
   /** Every word of the names, without its article. */

@@ -2,13 +2,15 @@ import { floorNumber } from '../../../i18n/names.js';
 import { membersOf, setOf, unionOf } from '../bitSet.js';
 import { codeKeysOf, latinLetterFor } from '../codes.js';
 import { isDefined } from '../glossary/lexicon.js';
-import { normalise, normaliseAll, wordsOf } from '../normalise.js';
-import { once } from '../remember.js';
+import { isDigits, normalise, normaliseAll, wordsOf } from '../normalise.js';
+import { once, remember } from '../remember.js';
 import { createKindIndex } from './kindIndex.js';
 import { addTo, TermTable } from './TermTable.js';
 import { createTextScan } from './textScan.js';
 import { createTranslations } from './translations.js';
 import { WordIndex } from './WordIndex.js';
+
+const WORDS_REMEMBERED = 2000;
 
 /** For each place or building, its normalised code, Arabic name, English name and aliases. */
 function plainTextsOf(records) {
@@ -78,10 +80,16 @@ export function createCatalogue({ places, buildings = [] }) {
     /** Whether words without digits may spell a code, such as a building's letter. */
     mayBeLetterCode(words) {
       const longest = longestLetterCode();
-      if (words.length === 0 || words.length > longest) return false;
+      if (words.length > longest) return false;
       return words.every((word) => word.length <= longest || latinLetterFor(word));
     },
-    placesHolding: createTextScan(names, texts),
+    /** Whether a word may be the first part of a code. */
+    mayBeginCode: remember(
+      WORDS_REMEMBERED,
+      (word) =>
+        isDigits(word) || codeKeysOf([word]).some((key) => catalogue.codes().startingWith(key)),
+    ),
+    scan: createTextScan(names, texts),
     words: once(() => new WordIndex(texts)),
     buildingWords: once(() => new WordIndex(plainTextsOf(buildings))),
     /** Whether the name of a place or a building has a word. */

@@ -1,12 +1,10 @@
-import { intersection } from '../bitSet.js';
 import { completedReadings } from '../read/completions.js';
 import { guessedReadings, slipReadings } from '../read/guess/readings.js';
 import { rewritingsOf } from '../read/guess/rewritings.js';
-import { readText } from '../read/readText.js';
 import { readWords } from '../read/readWords.js';
 import { lettersIn } from '../wordForms.js';
 import { fullAnswers } from './fullAnswers.js';
-import { isMarker } from './locationClues.js';
+import { narrowed } from './narrowing.js';
 import { partialAnswers } from './partialAnswers.js';
 
 // Less than a typo: with one slip to choose from, guesses that need two are not shown.
@@ -27,8 +25,10 @@ function likeliest(candidates) {
 const decides = ({ role, need }) => role === 'code' || need === 'action';
 
 /** The evidence of a query's words, of what its last word may become, and of any `guesses`. */
-const evidenceWith = (catalogue, query, guesses = []) =>
-  catalogue.evidenceOf(query, query.readings.concat(completedReadings(query), guesses));
+function evidenceWith(catalogue, query, guesses = []) {
+  query.completions ??= completedReadings(query);
+  return catalogue.evidenceOf(query, query.readings.concat(query.completions, guesses));
+}
 
 const withGuesses = (catalogue, query) =>
   evidenceWith(catalogue, query, guessedReadings(catalogue, query));
@@ -51,14 +51,9 @@ function plainSlips(catalogue, query, among) {
 
 /** What the words add to a list that the tiers have begun. Most often that is nothing. */
 function furtherAnswers(catalogue, query, unlisted) {
-  const { halfWord, hasDigits, readings } = query;
-  // Outside a code or a building's name, half a word is answered only by the words that it begins.
-  const among =
-    halfWord !== null && !hasDigits && !readings.some(isMarker)
-      ? intersection(catalogue.words().withBeginning(halfWord), unlisted)
-      : unlisted;
+  const among = narrowed(catalogue, query, unlisted);
   if (among === null) return [];
-  return fullAnswers(catalogue, query, catalogue.evidenceOf(query, readings, true), among);
+  return fullAnswers(catalogue, query, catalogue.evidenceOf(query, query.readings, true), among);
 }
 
 /**
@@ -84,7 +79,7 @@ export function gatherCandidates(catalogue, query, { unlisted, results }) {
   const guessed = withGuesses(catalogue, query);
   const rewritten = rewritingsOf(catalogue, query).map((rewriting) => ({
     rewriting,
-    other: readWords(catalogue, readText(catalogue, rewriting.text)),
+    other: readWords(catalogue, catalogue.readText(rewriting.text)),
   }));
   const guesses = fullAnswers(catalogue, query, guessed, unlisted).concat(
     ...rewritten.map(({ rewriting, other }) =>

@@ -10,10 +10,11 @@ const MOST_PARTS = 4;
 const MIN_LONE_DIGITS = 3;
 
 /** The clues of the whole codes that stand anywhere in a query. */
-export function codeClues({ codes }, { words }) {
+export function codeClues({ codes, mayBeginCode }, { words }) {
   const texts = words.map(({ text }) => text);
   const clues = [];
   for (let start = 0; start < words.length; start++) {
+    if (!mayBeginCode(texts[start])) continue;
     for (let end = start + 1; end <= Math.min(words.length, start + MOST_PARTS); end++) {
       const parts = texts.slice(start, end);
       const last = texts[end - 1];

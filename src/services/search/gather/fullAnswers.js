@@ -60,7 +60,7 @@ export function fullAnswers(catalogue, query, evidence, among, rewriting) {
   const answering = placesAnsweringAll(among, query, evidence);
   if (answering === null) return [];
   const clues = cluesIn(evidence);
-  const isSentence = query.clauseStarts.length > 1 || query.words.length > LONGEST_NAME;
+  const isSentence = query.clauseStarts.length > 0 || query.words.length > LONGEST_NAME;
   const groups = groupByClues(
     answering,
     query,

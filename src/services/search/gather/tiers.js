@@ -5,18 +5,20 @@ import { isDigits, wordsOf } from '../normalise.js';
 import { kindMatch, literalMatch } from '../rank/match.js';
 import { wholeNameSets } from './wholeNames.js';
 
-// The three tiers that lead every result list. Each function adds its sets of equal matches, best
-// first, and returns true as soon as the list is full, so later sets are often never worked out.
+// The three tiers that lead every result list. Each gives its sets of equal matches, best first, as
+// `{ places, match }`. Once the list is full, the later tiers are not worked out.
+
+const NONE = [];
 
 const groupsOf = (words) => words.map((word) => codeKeysOf([word])[0]);
 
-function addAll(shortlist, sets, tier, query, namesCode) {
+function withSets(found, sets, tier, query, namesCode) {
   let match;
   for (let i = 0; i < sets.length; i++) {
     if (sets[i] === null) continue;
-    if (shortlist.add(sets[i], (match ??= literalMatch(tier, query, namesCode)))) return true;
+    found.push({ places: sets[i], match: (match ??= literalMatch(tier, query, namesCode)) });
   }
-  return false;
+  return found;
 }
 
 /** Where a code has several numbers, 3-14 is 3.14 before it is 31.4, and 2-1 is 2-001. */
@@ -30,38 +32,67 @@ function groupedAlike(codes, texts, words) {
 }
 
 /** The first tier: the code as typed, then the same code written another way. */
-function listExactCodes({ codes, texts }, query, shortlist) {
-  const { typed, plainWords, codeKeys } = query;
-  const equals = codeKeys.map((key) => codes().equalTo(key));
+function exactCodes({ codes, texts }, query) {
+  const { typed, code } = query;
+  const equals = code.keys.map((key) => codes().equalTo(key));
   const asTyped = subsetOf(equals[0], (item) => texts[item][0] === typed);
-  const sets = [asTyped, query.hasDigits ? groupedAlike(codes(), texts, plainWords) : null];
-  return addAll(shortlist, sets.concat(equals), 'code', query, true);
+  const sets = [asTyped, query.hasDigits ? groupedAlike(codes(), texts, code.parts) : null];
+  return withSets([], sets.concat(equals), 'code', query, true);
 }
 
-const addOne = (shortlist, set, tier, query) =>
-  set !== null && shortlist.add(set, literalMatch(tier, query));
-
-const addKinds = (shortlist, kinds, { ofKind }, query) =>
-  kinds.length > 0 && shortlist.add(unionOf(kinds, ofKind), kindMatch(query, kinds));
+const ofKinds = ({ ofKind }, kinds, query) => ({
+  places: unionOf(kinds, ofKind),
+  match: kindMatch(query, kinds),
+});
 
 /** The second tier: a whole name or alias, then its first whole words, then any beginning. */
-function listNamePrefixes(catalogue, query, shortlist) {
-  const { whole, wholeWords, partWord } = catalogue.names.splitBeginning(query.typed);
-  const kinds = kindsBeginning(query.typed);
-  return (
-    addAll(shortlist, wholeNameSets(catalogue, query, whole), 'name', query) ||
-    addOne(shortlist, wholeWords, 'prefix', query) ||
-    (kinds.length > 0 &&
-      addKinds(shortlist, kindsBeginning(`${query.typed} `), catalogue, query)) ||
-    addOne(shortlist, partWord, 'prefix', query) ||
-    addKinds(shortlist, kinds, catalogue, query)
-  );
+function namePrefixes(catalogue, query, { range, beginsKind }) {
+  const { typed } = query;
+  const { whole, wholeWords, partWord } = catalogue.names.splitBeginning(typed, range);
+  const kinds = beginsKind ? kindsBeginning(typed) : NONE;
+  const wholeKinds = kinds.length > 0 ? kindsBeginning(`${typed} `) : NONE;
+  const match = (wholeWords ?? partWord) && literalMatch('prefix', query);
+  const found = [];
+  if (whole !== null || query.halfWord === null) {
+    withSets(found, wholeNameSets(catalogue, query, whole), 'name', query);
+  }
+  if (wholeWords !== null) found.push({ places: wholeWords, match });
+  if (wholeKinds.length > 0) found.push(ofKinds(catalogue, wholeKinds, query));
+  if (partWord !== null) found.push({ places: partWord, match });
+  if (kinds.length > 0) found.push(ofKinds(catalogue, kinds, query));
+  return found;
 }
 
-/** Lists the places that hold a query as it stands. */
-export const listTiers = (catalogue, query, shortlist) =>
-  (query.codeKeys.length > 0 && listExactCodes(catalogue, query, shortlist)) ||
-  listNamePrefixes(catalogue, query, shortlist) ||
-  // The third tier: whole words, then the beginning of a word, then anywhere.
-  addAll(shortlist, catalogue.placesHolding(query.typed), 'substring', query) ||
-  addAll(shortlist, query.begunCodes, 'words', query, true);
+/** The third tier: whole words, then the beginning of a word, then anywhere. */
+const substrings = (catalogue, query, positions) =>
+  withSets([], catalogue.scan.placesHolding(query.typed, positions), 'substring', query);
+
+/** A query can stand only where its opening does, and most openings only begin a few names. */
+function whereOpeningStands({ names, scan }, { typed }) {
+  const opening = `${typed} `;
+  return {
+    range: names.sorted.rangeOf(opening),
+    beginsKind: kindsBeginning(opening).length > 0,
+    positions: scan.positionsOf(opening),
+  };
+}
+
+const ANYWHERE = { range: undefined, beginsKind: true, positions: undefined };
+
+/** Lists the places that hold a query as it stands. Returns whether that filled the list. */
+export function listTiers(catalogue, query, shortlist) {
+  const { opening, ending, code } = query;
+  if (code !== null && shortlist.addEach(exactCodes(catalogue, query))) return true;
+  if (opening === null) {
+    if (shortlist.addEach((ending.prefixes ??= namePrefixes(catalogue, query, ANYWHERE))))
+      return true;
+    if (shortlist.addEach((ending.substrings ??= substrings(catalogue, query)))) return true;
+  } else {
+    const where = (opening.inNames ??= whereOpeningStands(catalogue, opening));
+    if (shortlist.addEach(namePrefixes(catalogue, query, where))) return true;
+    const { positions } = where;
+    if (positions.length > 0 && shortlist.addEach(substrings(catalogue, query, positions)))
+      return true;
+  }
+  return code !== null && shortlist.addEach(withSets([], code.begun, 'words', query, true));
+}

@@ -57,6 +57,7 @@ const linesIn = (text) =>
 function compile() {
   const byStems = new Map();
   const bySpelling = new Map();
+  const laterStems = new Set();
   const glue = new Set(entriesIn(GRAMMAR.glue));
 
   function meaningAt(key) {
@@ -72,7 +73,9 @@ function compile() {
     for (let i = 1; i < words.length; i++) {
       if (glue.has(words[i]) && i < words.length - 1) continue;
       meaningAt(key).beginsPhrase = true;
-      key += ` ${stemOf(withoutAnd(words[i]))}`;
+      const stem = stemOf(withoutAnd(words[i]));
+      laterStems.add(stem);
+      key += ` ${stem}`;
     }
     const meaning = meaningAt(key);
     bySpelling.set(
@@ -112,7 +115,7 @@ function compile() {
   defineLines(NEEDS, (meaning) => (meaning.need = 'action'));
   defineLines(WANTED_THINGS, (meaning) => (meaning.need ??= 'thing'));
   const smallWords = new Set(SMALL_WORDS.flatMap((part) => entriesIn(GRAMMAR[part])));
-  return { byStems, bySpelling, smallWords };
+  return { byStems, bySpelling, laterStems, smallWords };
 }
 
 // قبول وتسجيل is القبول والتسجيل. A word that only begins with و loses it on both sides alike.
@@ -121,7 +124,7 @@ export const withoutAnd = (word) =>
 
 /**
  * The glossary, compiled on first use: `byStems` maps a phrase's stems to its Meaning, and
- * `bySpelling` does so for each entry as written, without articles.
+ * `bySpelling` does so for each entry as written, without articles. `laterStems` continue a phrase.
  */
 export const lexicon = once(compile);
 
@@ -165,7 +168,9 @@ function keysOf({ kind, quality, number, topics }) {
 export function phraseOf(words, meaning) {
   const meaningKeys = meaning === NO_MEANING ? NONE : keysOf(meaning);
   let keys = meaningKeys;
-  for (let i = 0; i < words.length; i++) keys = keys.concat(words[i].forms);
+  for (let i = 0; i < words.length; i++) {
+    keys = keys === NONE ? words[i].forms : keys.concat(words[i].forms);
+  }
   return { words, meaning, meaningKeys, keys };
 }
 

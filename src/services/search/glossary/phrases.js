@@ -9,9 +9,17 @@ export const isGlue = (word) => word.alone.meaning.grammar === 'glue';
 /** What follows "and" adds to a name, and does not change it. */
 export const isAdded = ({ text }) => text.startsWith('وال') || text === 'and';
 
+const isLetterNumeral = ({ text }) => text.length === 1 && text in LETTER_NUMERALS;
+
+const stemInPhrase = ({ text, stem }) => (text[0] === 'و' ? stemOf(withoutAnd(text)) : stem);
+
 /** The key of a phrase that goes on with `word`. */
-export const extendedKey = (key, { text, stem }) =>
-  `${key} ${text[0] === 'و' ? stemOf(withoutAnd(text)) : stem}`;
+export const extendedKey = (key, word) => `${key} ${stemInPhrase(word)}`;
+
+/** Whether a last word may be read otherwise after some words than by itself. */
+export const mayJoinEarlierWords = (word) =>
+  lexicon().laterStems.has(stemInPhrase(word)) ||
+  (word.alone.meaning.number === undefined ? isLetterNumeral(word) : !isDigits(word.text));
 
 /** ثلاثة عشر and الحادي والعشرون put the units first; twenty-one puts them last. */
 function compoundNumber(first, second) {
@@ -70,11 +78,10 @@ export function phrasesOf(words) {
     start += phrase.words.length;
   }
   const last = phrases[phrases.length - 1];
-  const numeral = phrases.length > 1 && last.words[0].text;
-  if (numeral.length === 1 && numeral in LETTER_NUMERALS && last.words.length === 1) {
+  if (phrases.length > 1 && last.words.length === 1 && isLetterNumeral(last.words[0])) {
     const isName = phrases[phrases.length - 2].meaning.grammar !== 'chat';
-    if (isName)
-      phrases.splice(-1, 1, phraseOf(last.words, numberMeaning(LETTER_NUMERALS[numeral])));
+    const number = LETTER_NUMERALS[last.words[0].text];
+    if (isName) phrases.splice(-1, 1, phraseOf(last.words, numberMeaning(number)));
   }
   return phrases;
 }

@@ -14,11 +14,15 @@ export class Shortlist {
     this.hasMore = false;
   }
 
-  /** Lists the members of `set`, which matched alike. Returns `hasMore`. */
-  add(set, match) {
-    if (set === null || this.unlisted === null) return this.hasMore;
-    if (this.costTo) this.addNearestFirst(set, match);
-    else this.addInOrder(set, match);
+  /** Lists sets of equal matches, each `{ places, match }`, until it is full. Returns `hasMore`. */
+  addEach(found) {
+    if (this.unlisted === null) return false;
+    for (let i = 0; i < found.length && !this.hasMore; i++) {
+      const { places, match } = found[i];
+      if (places === null) continue;
+      if (this.costTo) this.addNearestFirst(places, match);
+      else this.addInOrder(places, match);
+    }
     return this.hasMore;
   }
 
@@ -47,14 +51,6 @@ export class Shortlist {
     chosen.slice(0, room).forEach((item) => this.results.push({ place: this.places[item], match }));
     this.hasMore = chosen.length > room;
     this.unlisted = difference(this.unlisted, set);
-  }
-
-  /** Lists scored candidates, each `{ places, match, score }`, the lowest score first. */
-  addByScore(candidates) {
-    if (candidates.length > 1) candidates.sort((a, b) => a.score - b.score);
-    for (let i = 0; i < candidates.length && !this.hasMore; i++) {
-      this.add(candidates[i].places, candidates[i].match);
-    }
   }
 
   // Insertion into a short sorted list: most candidates fall at the first comparison.

@@ -25,14 +25,10 @@ const matchOf = (tier, stretch, namesCode, keys, beginnings) => ({
 export const CATEGORY_MATCH = matchOf('name', undefined, false, NONE, NONE);
 
 /** The match of a query that was found as it stands. */
-export function literalMatch(tier, { typed, readings, words, required }, namesCode = false) {
-  if (namesCode || words.length === 0) return matchOf(tier, typed, namesCode, NONE, NONE);
-  let keys = NONE;
-  for (let i = 0; i < readings.length; i++) {
-    if ((readings[i].mask & required) !== 0) keys = keys.concat(readings[i].phrase.keys);
-  }
-  return matchOf(tier, typed, false, keys, words[words.length - 1].beginnings);
-}
+export const literalMatch = (tier, { typed, words, keys }, namesCode = false) =>
+  namesCode || words.length === 0
+    ? matchOf(tier, typed, namesCode, NONE, NONE)
+    : matchOf(tier, typed, false, keys, words[words.length - 1].beginnings);
 
 /** The match of a query that begins a word for some kinds of place. */
 export const kindMatch = ({ typed }, kinds) =>

@@ -28,6 +28,13 @@ const NOT_A_PLACE = new RegExp(
 );
 const PUNCTUATION = /[,،;؛:|()[\]!?؟]| -+ |\. /;
 
+// What a time, a date, a course code or punctuation may go on from.
+const OPEN_END = /(?:^|[^a-zء-ي]|\bat|يوم|ساعه)$/;
+const COURSE_LETTERS = /\b[A-Z]{2,4}$/;
+
+/** Whether the word after a stretch can change how the stretch is cut into clauses. */
+export const mayRunOn = ({ text, typed }) => OPEN_END.test(typed) || COURSE_LETTERS.test(text);
+
 function withoutCourseCodes({ codes }, text) {
   return text.replace(COURSE_CODE, (code, joined, spaced) => {
     const letters = (joined ?? spaced).toLowerCase();

@@ -1,8 +1,8 @@
-import { startingWith } from '../catalogue/TermTable.js';
+import { SortedTexts } from '../catalogue/SortedTexts.js';
 import { isDefined, lexicon } from '../glossary/lexicon.js';
 import { longPhraseOf } from '../glossary/phrases.js';
 import { isDigits } from '../normalise.js';
-import { once } from '../remember.js';
+import { once, remember } from '../remember.js';
 import { beginningsOf, withoutArticle } from '../wordForms.js';
 import { readingOf } from './readWords.js';
 
@@ -13,11 +13,15 @@ const LONGEST_PHRASE = 3;
 // Fewer letters begin too many topics to say anything.
 const MIN_LETTERS_OF_A_TOPIC = 3;
 const MIN_LETTERS_OF_A_NEED = 4;
+const BEGINNINGS_REMEMBERED = 2000;
 
-const entries = once(() => Array.from(lexicon().bySpelling.keys()).sort());
+const entries = once(() => new SortedTexts(Array.from(lexicon().bySpelling.keys())));
 
-const meaningsBeginning = (beginning) =>
-  startingWith(entries(), beginning).map((entry) => lexicon().bySpelling.get(entry));
+const meaningsBeginning = remember(BEGINNINGS_REMEMBERED, (beginning) => {
+  const { from, to } = entries().rangeOf(beginning);
+  const spellings = entries().texts.slice(from, to);
+  return Array.from(new Set(spellings.map((entry) => lexicon().bySpelling.get(entry))));
+});
 
 const bareBeginningOf = (text) => (text === 'ال' ? '' : beginningsOf(text).pop());
 
@@ -33,11 +37,13 @@ export function completedReadings({ words, readings: typed }) {
   const beginning = bareBeginningOf(text);
   const readings = [];
   for (let start = Math.max(0, words.length - LONGEST_PHRASE); start < words.length; start++) {
-    const opening = words.slice(start, -1).map((word) => withoutArticle(word.text));
-    const isAlone = opening.length === 0;
-    if (isAlone && (beginning === '' || isDefined(typed[typed.length - 1].phrase.meaning)))
-      continue;
-    for (const meaning of new Set(meaningsBeginning([...opening, beginning].join(' ')))) {
+    const isAlone = start === words.length - 1;
+    const mayBegin = isAlone
+      ? beginning !== '' && !isDefined(typed[typed.length - 1].phrase.meaning)
+      : lexicon().byStems.get(words[start].stem)?.beginsPhrase;
+    if (!mayBegin) continue;
+    const opening = words.slice(start, -1).map((word) => `${withoutArticle(word.text)} `);
+    for (const meaning of meaningsBeginning(opening.join('') + beginning)) {
       const isTelling =
         !meaning.grammar &&
         (!isAlone ||

@@ -1,46 +1,82 @@
 import { codeKeysOf } from '../codes.js';
-import { isDigits, normalise, wordsOf } from '../normalise.js';
+import { remember } from '../remember.js';
+import { mayRunOn } from './clauses.js';
+import { stretchOf } from './stretches.js';
 
-const ONE_SCRIPT = /^ *(?:[A-Za-z][A-Za-z ]*|[ء-غف-ي][ء-غف-ي ]*)$/;
+const STRETCHES_REMEMBERED = 3000;
 const NONE = [];
 
 /**
+ * @typedef Code What a query is if it is taken for a code.
+ * @property {string[]} parts
+ * @property {string[]} keys The keys of the codes that it may spell.
+ * @property {Array} begun For each of those, the places whose code it begins: b20 for B-204.
+ *
  * @typedef Query
  * @property {string} text As it was typed.
  * @property {string} typed Normalised.
- * @property {string[]} plainWords That text, cut at every change of script.
- * @property {boolean} isPlain Whether it is only letters of one script, and spaces.
+ * @property {?Stretch} opening All before the last word.
+ * @property {Stretch} ending The last word, or the whole query if it cannot be cut there.
  * @property {boolean} hasDigits
- * @property {string[]} codeKeys The keys of the codes that it may spell.
- * @property {Array} begunCodes For each of those, the places whose code it begins: b20 for B-204.
- * @property {Word[]} words Its words as they are said, without times and course codes.
- * @property {Reading[]} readings Those words, cut into phrases.
+ * @property {?Code} code
+ * @property {Word[]} words Those of both stretches.
+ * @property {number[]} clauseStarts Likewise.
+ * @property {Reading[]} readings Its words, cut into phrases.
  * @property {number} required A bit for each word that wants an answer.
+ * @property {string[]} keys The keys of those words.
  * @property {?Word} halfWord The last word, if it can only be the beginning of one.
- * @property {number[]} clauseStarts The positions of the words that follow punctuation.
+ * @property {boolean} endsApart Whether the ending is one word that leaves the opening as it is.
+ * @property {?Reading[]} completions What its last word may become, once that is asked.
  */
 
-/** @returns {Query} A query as letters alone, with no words read yet. */
-export function readText(catalogue, text) {
-  const typed = normalise(text);
-  const isPlain = ONE_SCRIPT.test(text);
-  const plainWords = isPlain ? typed.split(' ') : wordsOf(typed);
-  const hasDigits = !isPlain && plainWords.some(isDigits);
-  const codeKeys =
-    hasDigits || catalogue.mayBeLetterCode(plainWords) ? codeKeysOf(plainWords) : NONE;
-  return {
-    text,
-    typed,
-    plainWords,
-    isPlain,
-    hasDigits,
-    codeKeys,
-    begunCodes: hasDigits ? codeKeys.map((key) => catalogue.codes().startingWith(key)) : NONE,
-    words: NONE,
-    readings: NONE,
-    required: 0,
-    halfWord: null,
-    clauseStarts: NONE,
+function codeOf(catalogue, opening, ending, hasDigits) {
+  if (hasDigits && !catalogue.mayBeginCode((opening ?? ending).plainWords[0])) return null;
+  const parts = opening ? opening.plainWords.concat(ending.plainWords) : ending.plainWords;
+  if (parts.length === 0) return null;
+  const keys = codeKeysOf(parts);
+  const begun = hasDigits ? keys.map((key) => catalogue.codes().startingWith(key)) : NONE;
+  return { parts, keys, begun };
+}
+
+/** Makes `readText(text)`, which gives a Query as letters alone, with no words read yet. */
+export function createTextReader(catalogue) {
+  const lastWordFor = remember(STRETCHES_REMEMBERED, (text) => stretchOf(catalogue, text));
+  const openingFor = remember(STRETCHES_REMEMBERED, (text) => {
+    const opening = stretchOf(catalogue, text);
+    return mayRunOn(opening) ? null : opening;
+  });
+
+  return (text) => {
+    const trimmed = text.trim();
+    const cut = trimmed.lastIndexOf(' ');
+    let opening = cut < 0 ? null : openingFor(trimmed.slice(0, cut));
+    let ending = lastWordFor(trimmed.slice(cut + 1));
+    if (cut >= 0 && (opening === null || ending.typed === '')) {
+      opening = null;
+      ending = stretchOf(catalogue, trimmed);
+    }
+    let { typed, hasDigits, mayBeLetterCode } = ending;
+    if (opening) {
+      typed = `${opening.typed} ${typed}`;
+      hasDigits ||= opening.hasDigits;
+      mayBeLetterCode &&= opening.mayBeLetterCode;
+    }
+    return {
+      text,
+      typed,
+      opening,
+      ending,
+      hasDigits,
+      code: hasDigits || mayBeLetterCode ? codeOf(catalogue, opening, ending, hasDigits) : null,
+      words: NONE,
+      clauseStarts: NONE,
+      readings: NONE,
+      required: 0,
+      keys: NONE,
+      halfWord: null,
+      endsApart: false,
+      completions: null,
+    };
   };
 }
 
@@ -48,5 +84,5 @@ export function readText(catalogue, text) {
  * One letter, or the beginning of a code, has no words to read. So a first keystroke needs neither
  * the glossary nor an index of words.
  */
-export const isWordless = ({ typed, plainWords, hasDigits, begunCodes }) =>
-  hasDigits ? plainWords.length > 1 && begunCodes.some(Boolean) : typed.length < 2;
+export const isWordless = ({ typed, hasDigits, code }) =>
+  hasDigits ? code !== null && code.parts.length > 1 && code.begun.some(Boolean) : typed.length < 2;

@@ -1,9 +1,8 @@
-import { NO_MEANING, phraseOf, wordFor } from '../glossary/lexicon.js';
-import { phrasesOf } from '../glossary/phrases.js';
+import { NO_MEANING, phraseOf } from '../glossary/lexicon.js';
+import { mayJoinEarlierWords, phrasesOf } from '../glossary/phrases.js';
 import { isDigits } from '../normalise.js';
 import { remember } from '../remember.js';
-import { JOINED_NAME, spokenWordsOf } from '../wordForms.js';
-import { clausesOf, BEGINS_A_TIME } from './clauses.js';
+import { wordsIn } from './stretches.js';
 
 /**
  * @typedef Reading One way to understand some neighbouring words of a query.
@@ -18,14 +17,8 @@ import { clausesOf, BEGINS_A_TIME } from './clauses.js';
 // One bit each.
 const MOST_WORDS = 30;
 const UNSAID = ['glue', 'destination', 'location', 'landmark'];
-const NEEDS_CUTTING = new RegExp(`${JOINED_NAME.source}|${BEGINS_A_TIME}`);
 const WORDS_REMEMBERED = 5000;
 const NONE = [];
-
-/** Null for a word that is two, or may belong to a time. */
-const plainWordFor = remember(WORDS_REMEMBERED, (text) =>
-  NEEDS_CUTTING.test(text) ? null : wordFor(text),
-);
 
 const asPerhapsAName = remember(WORDS_REMEMBERED, (word) =>
   phraseOf([word], { ...NO_MEANING, grammar: 'chat' }),
@@ -49,24 +42,6 @@ export const goesUnsaid = ({ meaning }) =>
 const saidIn = ({ words }) =>
   words.reduce((bits, word, at) => (goesUnsaid(word.alone) ? bits : bits | (1 << at)), 0);
 
-function wordsIn(clauses) {
-  const all = clauses.map((clause) => spokenWordsOf(clause).map(wordFor));
-  const isTooLong = all.flat().length > MOST_WORDS;
-  const words = [];
-  const clauseStarts = [];
-  for (const own of all) {
-    clauseStarts.push(words.length);
-    words.push(...(isTooLong ? own.filter(({ alone }) => !alone.meaning.grammar) : own));
-  }
-  return { words: words.slice(0, MOST_WORDS), clauseStarts };
-}
-
-function cutIntoWords(catalogue, { text, plainWords, isPlain }) {
-  // Most queries are a few plain words.
-  const words = isPlain && plainWords.length <= MOST_WORDS ? plainWords.map(plainWordFor) : [null];
-  return words.includes(null) ? wordsIn(clausesOf(catalogue, text)) : { words, clauseStarts: NONE };
-}
-
 /** The a of "101 a" may be a code's letter, and a last "the" the beginning of "theatre". */
 function mayBeMeant(words, position) {
   const isBesideDigits = [words[position - 1], words[position + 1]].some(
@@ -75,31 +50,86 @@ function mayBeMeant(words, position) {
   return position === words.length - 1 || (words[position].text.length === 1 && isBesideDigits);
 }
 
-/** Fills in the words and readings of a query whose text has been read, and returns it. */
-export function readWords(catalogue, query) {
-  const { words, clauseStarts } = cutIntoWords(catalogue, query);
+/** The `readings` of some words, the bits of those that are `required`, and their `keys`. */
+function read(words, phrases) {
   const readings = [];
   let required = 0;
-  let start = 0;
-  const phrases = phrasesOf(words);
-  for (let i = 0; i < phrases.length; i++) {
+  let keys = NONE;
+  for (let i = 0, start = 0; i < phrases.length; i++) {
     let phrase = phrases[i];
     const end = start + phrase.words.length;
-    let isSaid = !goesUnsaid(phrase);
-    if (!isSaid && end === start + 1 && mayBeMeant(words, start)) {
+    const isAlone = end === start + 1;
+    if (isAlone && goesUnsaid(phrase) && mayBeMeant(words, start)) {
       phrase = asPerhapsAName(phrase.words[0]);
-      isSaid = true;
     }
-    const reading = readingOf(phrase, start, end);
-    readings.push(reading);
-    if (isSaid) required |= end === start + 1 ? reading.mask : saidIn(phrase) << start;
+    readings.push(readingOf(phrase, start, end));
+    const said = goesUnsaid(phrase) ? 0 : isAlone ? 1 : saidIn(phrase);
+    if (said !== 0) keys = keys === NONE ? phrase.keys : keys.concat(phrase.keys);
+    required |= said << start;
     start = end;
   }
+  return { readings, required, keys };
+}
+
+/** Of too many words, those that only hold a sentence together go first. */
+function keepWithinLimit(query) {
+  const telling = (words) => words.filter(({ alone }) => !alone.meaning.grammar);
+  query.clauseStarts = query.clauseStarts.map((at) => telling(query.words.slice(0, at)).length);
+  query.words = telling(query.words).slice(0, MOST_WORDS);
+}
+
+function readTogether(catalogue, query, earlier) {
+  const { opening, ending } = query;
+  query.words = earlier.concat(ending.words);
+  query.clauseStarts = (opening?.clauseStarts ?? NONE).concat(
+    ending.clauseStarts.map((at) => earlier.length + at),
+  );
+  if (query.words.length > MOST_WORDS) keepWithinLimit(query);
+  const phrases = phrasesOf(query.words);
+  Object.assign(query, read(query.words, phrases));
   const last = phrases[phrases.length - 1];
   if (last !== undefined && catalogue.isUnknown(last)) query.halfWord = last.words[0];
+  return query;
+}
+
+/** What an ending is by itself. It stands apart if it is one word that joins no earlier one. */
+function readEnding(catalogue, ending) {
+  const words = wordsIn(catalogue, ending);
+  if (words.length !== 1 || ending.clauseStarts.length > 0) return { phrase: null };
+  const [word] = words;
+  return {
+    phrase: goesUnsaid(word.alone) ? asPerhapsAName(word) : word.alone,
+    mayJoin: mayJoinEarlierWords(word),
+    halfWord: catalogue.isUnknown(word.alone) ? word : null,
+  };
+}
+
+const NOTHING_READ = { readings: NONE, required: 0, keys: NONE };
+
+/** Fills in the words and readings of a query whose text has been read, and returns it. */
+export function readWords(catalogue, query) {
+  const { opening, ending } = query;
+  const earlier = opening ? (opening.words ?? wordsIn(catalogue, opening)) : NONE;
+  const { phrase, mayJoin, halfWord } = (ending.read ??= readEnding(catalogue, ending));
+  const at = earlier.length;
+  const isApart =
+    phrase !== null &&
+    (at === 0 || (at < MOST_WORDS && !mayJoin && earlier[at - 1].text.length > 1));
+  if (!isApart) return readTogether(catalogue, query, earlier);
+
+  const words = earlier.slice();
+  words.push(phrase.words[0]);
+  const before = opening
+    ? (opening.read ??= read(words, phrasesOf(words).slice(0, -1)))
+    : NOTHING_READ;
   query.words = words;
-  query.readings = readings;
-  query.required = required;
-  query.clauseStarts = clauseStarts;
+  query.clauseStarts = opening ? opening.clauseStarts : NONE;
+  query.readings = before.readings.slice();
+  query.readings.push(readingOf(phrase, at, at + 1));
+  query.required = before.required | (1 << at);
+  // No name has half a word.
+  query.keys = halfWord ? before.keys : at === 0 ? phrase.keys : before.keys.concat(phrase.keys);
+  query.halfWord = halfWord;
+  query.endsApart = true;
   return query;
 }

@@ -100,9 +100,9 @@ export class Speller {
     return isArabic(text) ? this.arabic : this.latin;
   }
 
-  /** The words of the script of `text` for which `keysOf` gives what it gives for `text`. */
-  withKeyOf(text, keysOf) {
-    return this.ofScript(text).tableFor(keysOf)(keysOf(text)[0]);
+  /** The words of the script of `text` for which `keysOf` gives `key`, as it does for `text`. */
+  withKeyOf(text, keysOf, key = keysOf(text)[0]) {
+    return this.ofScript(text).tableFor(keysOf)(key);
   }
 
   /** The words of the other script that have one of these consonant skeletons. */

@@ -36,7 +36,7 @@ const MOST_RESPELLINGS = 8;
 // So long a word is not near to another by chance.
 const LONG_WORD = 7;
 // The earlier words of a query are guessed at again on each keystroke.
-const WORDS_REMEMBERED = 24;
+const WORDS_REMEMBERED = 500;
 
 const glossarySpeller = once(() => {
   const words = new Set();
@@ -127,9 +127,12 @@ export function createRespeller(catalogue) {
 
   function inOwnScript(text, where, among, mostEdits) {
     const bare = withoutArticle(text);
+    const [[ear], [family]] = [earKeysOf(bare), familyKeysOf(bare)];
     const alike = among.flatMap((speller) => [
-      ...speller.withKeyOf(bare, earKeysOf).map((one) => guessOf(one, GUESS_COST.ear)),
-      ...speller.withKeyOf(bare, familyKeysOf).map((one) => guessOf(one, GUESS_COST.family)),
+      ...speller.withKeyOf(bare, earKeysOf, ear).map((one) => guessOf(one, GUESS_COST.ear)),
+      ...speller
+        .withKeyOf(bare, familyKeysOf, family)
+        .map((one) => guessOf(one, GUESS_COST.family)),
       ...typosOf(text, where, speller, mostEdits).flatMap(({ spelling, edits, isWhole }) => {
         const guess = guessOf(spelling, edits * GUESS_COST.typo + (isWhole ? 0 : 1));
         // The glossary is large, and some word in it is near to any other.

@@ -1,0 +1,29 @@
+import { seededRandom } from '../../bench/random.js';
+import { readQueries } from '../../bench/searchQuality/labelledQueries.js';
+import { createSearch } from '../../src/services/search/index.js';
+import { loadDemoCampus } from '../support/demoCampus.js';
+
+const campus = loadDemoCampus();
+
+const keystrokesOf = (query) => Array.from(query, (_, at) => query.slice(0, at + 1));
+
+const answersTo = (queries) => {
+  const { find } = createSearch(campus);
+  const idsOf = (query) => find(query).results.map(({ place, match }) => place.id + match.tier);
+  return Object.fromEntries(queries.map((query) => [query, idsOf(query).join()]));
+};
+
+test('what a keystroke finds does not depend on what was typed before it', () => {
+  const typed = readQueries('tuned').flatMap(({ query }) => keystrokesOf(query));
+  expect(answersTo(seededRandom(7).shuffled(typed))).toEqual(answersTo(typed));
+});
+
+test.each([
+  ['spaces around it', '  معمل   الشبكات ', 'معمل الشبكات'],
+  ['a direction mark after a space', '\u200F lab \u200F', 'lab'],
+  ['a line break at its end', 'hall 2\n', 'hall 2'],
+])('a query with %s finds what the bare one does', (_, query, bare) => {
+  const answers = answersTo([query, bare]);
+  expect(answers[bare]).not.toBe('');
+  expect(answers[query]).toBe(answers[bare]);
+});
