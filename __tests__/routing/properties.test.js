@@ -56,6 +56,16 @@ test('costsFrom agrees with Dijkstra', () => {
   });
 });
 
+test('a walk has the metres of its route, where that takes no lift or stairs', () => {
+  forRandomTrips(({ router, start, place, stepFree, route }) => {
+    const walk = router.reachFrom(start, stepFree).walkTo(place);
+    expect(walk === undefined).toBe(route === null);
+    // Two ways of one cost can differ in length only if one of them costs more than its length.
+    const isLevel = route?.cost === route?.totalM && walk?.by === undefined;
+    if (route && isLevel) expect(walk.metres).toBeCloseTo(route.totalM, 6);
+  });
+});
+
 test('no step-free route holds a stair, even one flagged as step-free or met on a detour', () => {
   forRandomTrips(({ router, start, place, stepFree, moves, route }) => {
     if (!stepFree || !route) return;

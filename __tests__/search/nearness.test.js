@@ -33,7 +33,7 @@ test('a fix inside a building puts that building’s toilets first, and gives no
     const nearness = nearnessFor(withFixIn(room), false, NOW);
     const [first] = search('toilet', null, nearness);
     expect([room.code, first.buildingId]).toEqual([room.code, room.buildingId]);
-    expect(nearness.metresTo(first)).toBeUndefined();
+    expect(nearness.walkTo(first)).toBeUndefined();
   }
 });
 
@@ -42,9 +42,10 @@ test('costs and metres are those of the route, step-free where that is asked for
   const [from, upstairs] = ['B-001', 'B-204'].map(placeWith);
   const routes = [false, true].map((stepFree) => {
     const route = world.router().route(from.doorNodeId, upstairs.id, stepFree);
-    const { costTo, metresTo } = nearnessFor(atDoorOf(from), stepFree, NOW);
+    const { costTo, walkTo } = nearnessFor(atDoorOf(from), stepFree, NOW);
     expect(costTo(upstairs)).toBeCloseTo(route.cost);
-    expect(metresTo(upstairs)).toBe(route.totalM);
+    expect(walkTo(upstairs)).toEqual({ metres: route.totalM, by: stepFree ? 'lift' : 'stairs' });
+    expect(walkTo(placeWith('B-002')).by).toBeUndefined();
     return route;
   });
   expect(routes[1].cost).toBeGreaterThan(routes[0].cost);

@@ -9,6 +9,7 @@ import { minutesFor } from './routing/costs.js';
 import { buildGraph } from './routing/graph.js';
 import { findOpenAreas } from './routing/openAreas.js';
 import { createPathFinder } from './routing/pathFinder.js';
+import { createReach } from './routing/reach.js';
 import { buildSkeleton } from './routing/skeleton.js';
 
 /**
@@ -20,14 +21,11 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
   const graph = buildGraph(campus);
   const skeleton = buildSkeleton(graph);
   const areas = findOpenAreas(graph, skeleton);
-  const { cheapestPath, costsToAll } = createPathFinder(graph, skeleton, areas.areaOf);
+  const { cheapestPath, pathsToAll } = createPathFinder(graph, skeleton, areas.areaOf);
   const placeById = new Map();
   for (const place of campus.places) placeById.set(place.id, place);
 
   const surroundings = createSurroundings(campus, graph, areas);
-
-  const pathTo = (start, place, stepFree, avoid) =>
-    cheapestPath(start, doorsOf(place).map(graph.indexOf), stepFree, closedEdges(graph, avoid));
 
   /**
    * The cheapest route to a place, or null where there is none. An unknown id throws.
@@ -44,7 +42,8 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
     const start = graph.indexOf(startNodeId);
     const place = placeById.get(destPlaceId);
     if (!place) throw new Error(`Unknown place: ${destPlaceId}`);
-    const path = pathTo(start, place, stepFree, avoid);
+    const doors = doorsOf(place).map(graph.indexOf);
+    const path = cheapestPath(start, doors, stepFree, closedEdges(graph, avoid));
     if (!path) return null;
 
     const { walk, nodeIds, breaks } = traceWalk(surroundings, start, path.links);
@@ -85,22 +84,12 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
     };
   }
 
+  /** How far each place is from a node, as `{ costTo(place), walkTo(place) }`. */
+  const reachFrom = (nodeId, stepFree = false) =>
+    createReach(graph, pathsToAll(graph.indexOf(nodeId), stepFree));
+
   /** Returns `costTo(place)`: the cost of the route from a node, or Infinity where there is none. */
-  function costsFrom(nodeId, stepFree = false) {
-    const costs = costsToAll(graph.indexOf(nodeId), stepFree);
-    return (place) => {
-      let least = Infinity;
-      for (const door of doorsOf(place)) least = Math.min(least, costs[graph.indexOf(door)]);
-      return least;
-    };
-  }
+  const costsFrom = (nodeId, stepFree) => reachFrom(nodeId, stepFree).costTo;
 
-  /** The `totalM` of the route from a node to a place, with no directions made; null if there is none. */
-  function metresOfRoute(nodeId, place, stepFree = false) {
-    const start = graph.indexOf(nodeId);
-    const path = pathTo(start, place, stepFree);
-    return path && traceWalk(surroundings, start, path.links).walk.pop().atM;
-  }
-
-  return { route, costsFrom, metresOfRoute };
+  return { route, costsFrom, reachFrom };
 }

@@ -92,6 +92,6 @@ export function findPlaces(query, category) {
   return {
     ...find(query, category, nearness),
     hidesMatches: Boolean(category) && find(query).results.some(isHidden),
-    metresTo: nearness?.metresTo,
+    metresTo: nearness && ((place) => nearness.walkTo(place)?.metres),
   };
 }

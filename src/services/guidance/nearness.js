@@ -31,21 +31,17 @@ function fromInside(world, nodeId, buildingId, stepFree) {
   return {
     costTo: (place) =>
       costTo(place) + (place.buildingId === buildingId ? 0 : COST_OF_ANOTHER_BUILDING),
-    metresTo: () => undefined,
+    walkTo: () => undefined,
   };
 }
 
 function fromNode(world, nodeId, stepFree) {
-  const { costsFrom, metresOfRoute } = world.router();
-  return {
-    costTo: costsFrom(nodeId, stepFree),
-    // A cost also counts the wait for a lift, so the metres are those of the route itself.
-    metresTo: remember(Infinity, (place) => metresOfRoute(nodeId, place, stepFree) ?? undefined),
-  };
+  const { costTo, walkTo } = world.router().reachFrom(nodeId, stepFree);
+  return { costTo, walkTo: remember(Infinity, walkTo) };
 }
 
 /**
- * Makes a function that gives `{ costTo(place), metresTo(place) }` for a guidance state, or undefined
+ * Makes a function that gives `{ costTo(place), walkTo(place) }` for a guidance state, or undefined
  * where the walker's position is unknown. With a fix inside a building, that building's places come
  * first and no distance is given.
  */

@@ -66,12 +66,13 @@ export function createPathFinder(graph, skeleton, areaOf) {
     return goal === NONE ? null : { links: hops.linksTo(goal, cameBy), cost: best[goal] };
   }
 
-  /** The least cost from node `start` to every node. */
-  function costsToAll(start, stepFree) {
+  /** The least `costs` from node `start` to every node, and `linksTo(node)` for one that is reached. */
+  function pathsToAll(start, stepFree) {
     const access = stepFree ? STEP_FREE : ANYONE;
     search(start, [], access);
     // The junctions are settled. What lies between and behind them needs no queue.
     const costs = best.slice();
+    const lastHops = cameBy.slice();
     for (let arc = 0; arc < arcLink.length; arc++) {
       let link = arcLink[arc];
       let cost = costs[arcFrom[arc]];
@@ -79,16 +80,19 @@ export function createPathFinder(graph, skeleton, areaOf) {
         cost += linkCost[link];
         if (cost >= costs[linkTo[link]]) break;
         costs[linkTo[link]] = cost;
+        lastHops[linkTo[link]] = link;
       }
     }
     for (let i = deadEnds.length - 1; i >= 0; i--) {
       const node = deadEnds[i];
       const out = wayOut[node];
       const cost = costs[linkTo[out]] + linkCost[out];
-      if (cost < costs[node] && linkAccess[linkBack[out]] & access) costs[node] = cost;
+      if (cost >= costs[node] || !(linkAccess[linkBack[out]] & access)) continue;
+      costs[node] = cost;
+      lastHops[node] = linkBack[out];
     }
-    return costs;
+    return { costs, linksTo: (node) => hops.linksTo(node, lastHops) };
   }
 
-  return { cheapestPath, costsToAll };
+  return { cheapestPath, pathsToAll };
 }
