@@ -89,26 +89,43 @@ describe('rooms that are named after their codes', () => {
   });
 });
 
-test('buildings that exchange names and refs keep their drawn rooms, and not their listed ones', () => {
+describe('buildings that exchange names and refs', () => {
   const outline = { coordinates: [] };
-  const block = (id, x) => [
+  const block = (id, x, { codeOf = (_, n) => `${n}`, nameOf = () => undefined }) => [
     room(id, `مبنى ${id}`, x, { id, buildingId: id }),
-    ...[1, 2].map((n) => room(`${n}`, undefined, x + n * 5, { id: `${id}/${n}`, buildingId: id })),
+    ...[1, 2].map((n) =>
+      room(codeOf(x, n, id), nameOf(x, n, id), x + n * 5, { id: `${id}/${n}`, buildingId: id }),
+    ),
     listed('9', undefined, { id: `${id}/9`, buildingId: id }),
   ];
   const buildings = [
     { id: 'a', outline },
     { id: 'b', outline },
   ];
-  const { entries } = keepPlaceIds(
-    { places: [...block('a', 0), ...block('b', 100)], buildings },
-    [],
-  );
-  const { places } = keepPlaceIds(
-    { places: [...block('b', 0), ...block('a', 100)], buildings },
-    entries,
-  );
-  expect(places.map(({ id }) => id)).toEqual(['b', 'a/1', 'a/2', 'b/9', 'a', 'b/1', 'b/2', 'a/9']);
+  const importOf = ([west, east], form, { entries = [] } = {}) =>
+    keepPlaceIds(
+      { places: [...block(west, 0, form), ...block(east, 100, form)], buildings },
+      entries,
+    );
+  const idsOf = ({ places }) => places.map(({ id }) => id).join(' ');
+
+  test.each([
+    ['names', { nameOf: (x, n) => `معمل ${x + n + 50}ن` }],
+    ['codes', { codeOf: (x, n) => `${x + n}` }],
+  ])('keep the drawn rooms whose %s stay, and not their listed ones', (_, form) => {
+    expect(idsOf(importOf('ba', form, importOf('ab', form)))).toBe('b a/1 a/2 b/9 a b/1 b/2 a/9');
+  });
+
+  test.each([
+    ['the same codes', {}],
+    ['codes that go with the name', { codeOf: (_, n, id) => `${id}-${n}` }],
+  ])('and are alike, with %s, retire their rooms until that is undone', (_, form) => {
+    const first = importOf('ab', form);
+    const swapped = importOf('ba', form, first);
+    expect(idsOf(swapped)).toBe('b b/1~2 b/2~2 b/9 a a/1~2 a/2~2 a/9');
+    expect(swapped.retired.map(({ isInDoubt }) => isInDoubt)).toEqual([true, true, true, true]);
+    expect(idsOf(importOf('ab', form, swapped))).toBe(idsOf(first));
+  });
 });
 
 test('a list that is renumbered before anything is drawn passes no id on', () => {

@@ -4,7 +4,7 @@ import { groupBy, mapById } from '../collections.js';
 import { hasOwnEnglishName } from '../roomList/ownNames.js';
 import { formerNamesAdder, formerNamesOf } from './formerNames.js';
 import { pairPlaces } from './pairPlaces.js';
-import { spotIndex } from './pairing.js';
+import { claimsByKey, spotIndex } from './pairing.js';
 import { spotOf } from './record.js';
 import {
   bestShift,
@@ -47,11 +47,15 @@ function pairBuildings(olds, news) {
   };
 }
 
+const codesKeptBy = (news, olds) => claimsByKey(olds, news, ({ code }) => code).length;
+
 /**
  * What became of each building since the last import, by its id then. `building` is where its drawn
  * rooms and its signs are now, and `listedIn` the one that has its name, which lists go by. They
- * differ where two buildings that stand still have had their names and refs exchanged.
- * @returns {(id?: string) => { building?: string, listedIn?: string, shift: object, centreShift: object }}
+ * differ where two buildings that stand still have had their names and refs exchanged. Where the two
+ * are alike inside, it `isInDoubt` whether their names or their drawings changed places.
+ * @returns {(id?: string) => { building?: string, listedIn?: string, shift: object, centreShift: object,
+ *   isInDoubt?: boolean }}
  */
 function buildingMoves(oldRooms, newRooms, buildingPairs, newBuildings) {
   const drawnByBuilding = (rooms) =>
@@ -73,13 +77,13 @@ function buildingMoves(oldRooms, newRooms, buildingPairs, newBuildings) {
       lowestLevelShift(olds, news),
     ]);
     const there = pair && standingAt({ at: pair.old.at }, LANDS_WITHIN_M)[0]?.found.source.building;
-    const hasStayed =
-      there &&
-      there !== building &&
-      fitOf(olds, newsIn.get(there) ?? [], NO_SHIFT) >= fitOf(olds, news, shift);
-    return hasStayed
-      ? { building: there, listedIn: building, shift: NO_SHIFT, centreShift: NO_SHIFT }
-      : { building, listedIn: building, shift, centreShift };
+    const moved = { building, listedIn: building, shift, centreShift };
+    if (!there || there === building) return moved;
+    const standing = newsIn.get(there) ?? [];
+    const lead = fitOf(olds, standing, NO_SHIFT) - fitOf(olds, news, shift);
+    if (lead < 0) return moved;
+    const isInDoubt = lead === 0 && codesKeptBy(news, olds) >= codesKeptBy(standing, olds);
+    return { ...moved, building: there, shift: NO_SHIFT, centreShift: NO_SHIFT, isInDoubt };
   });
 }
 
@@ -113,7 +117,15 @@ export function keepPlaceIds({ places, buildings }, issued) {
     const { building, listedIn, shift } = moveOf(old.building);
     return { ...shifted(old, shift), building: old.undrawn ? listedIn : building };
   });
-  const ofRooms = pairPlaces(movedRooms, newRooms);
+  const inTwins = new Set(
+    movedRooms.filter(
+      (old, i) => !old.undrawn && !old.removed && moveOf(oldRooms[i].building).isInDoubt,
+    ),
+  );
+  const ofRooms = pairPlaces(
+    movedRooms.filter((old) => !inTwins.has(old)),
+    newRooms,
+  );
 
   const oldOf = new Map([...ofBuildings.oldOf, ...ofRooms.oldOf]);
   const unusedId = idIssuer(issued, current);
@@ -138,7 +150,9 @@ export function keepPlaceIds({ places, buildings }, issued) {
       .filter(({ removed }) => !removed)
       .map((old) => ({
         ...old,
-        isInDoubt: ofRooms.inDoubt.has(old) || ofBuildings.inDoubt.has(old),
+        isInDoubt: [ofRooms.inDoubt, ofBuildings.inDoubt, inTwins].some((doubts) =>
+          doubts.has(old),
+        ),
       })),
     moveOf,
   };
