@@ -11,10 +11,10 @@ const ABANDONED_AFTER_MS = 60_000;
 export const fileError = (file, cause) => new InputError(`${shownPath(file)}: ${cause}`);
 
 /** Refuses a file that is missing, empty or too large, without reading it. */
-export function assertReadable(file) {
+export function assertReadable(file, { mayBeEmpty = false } = {}) {
   const stats = fs.statSync(file);
   if (!stats.isFile()) throw fileError(file, 'this is not a file.');
-  if (stats.size === 0) throw fileError(file, 'the file is empty.');
+  if (stats.size === 0 && !mayBeEmpty) throw fileError(file, 'the file is empty.');
   if (stats.size > MAX_INPUT_MB * 1e6) {
     throw fileError(file, `the file is larger than the limit of ${MAX_INPUT_MB} MB.`);
   }

@@ -71,7 +71,7 @@ export const cornersOf = (west, south, east, north) => [
   toLngLat(west, south),
 ];
 
-function area(box, tags) {
+export function area(box, tags) {
   const corners = cornersOf(...box);
   return feature('Polygon', [[...corners, corners[0]]], tags);
 }

@@ -122,9 +122,19 @@ test('files in a campus folder that are not read are listed', () => {
   ]);
 });
 
+test('an empty layer is reported among others, and refused alone', () => {
+  const space = campusFolder({ 'mine/steps.geojson': '' });
+  const told = /steps\.geojson: It is not read, because the file is empty/;
+  expect(importMine(space)).toMatchObject({ status: 0, stdout: expect.stringMatching(told) });
+  expect(space.run('import', 'mine/steps.geojson', '--out', 'alone')).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(told),
+  });
+});
+
 describe('a bad file', () => {
   const space = campusFolder({
-    'empty.osm': '',
+    'empty.csv': '',
     'cut.geojson': JSON.stringify(blockMap()).slice(0, 900),
     'cut.osm': '<?xml version="1.0"?><osm version="0.6"><node id="1" lat="30" lon="31"><tag k="na',
     'page.osm': '<html><body>Not found</body></html>',
@@ -145,7 +155,7 @@ describe('a bad file', () => {
 
   test.each([
     ['missing.osm', /missing\.osm: no such file/],
-    ['empty.osm', /empty\.osm: the file is empty/],
+    ['empty.csv', /empty\.csv: the file is empty/],
     ['cut.geojson', /cut\.geojson.*cut short/],
     ['cut.osm', /cut\.osm.*cut short/],
     ['page.osm', /page\.osm.* not /],

@@ -1,8 +1,16 @@
 import fs from 'node:fs';
-import { blockMap, footway, point, retag, toLngLat } from './helpers.js';
+import { segment } from '../support/drawnMap.js';
+import { area, blockMap, footway, point, retag, toLngLat } from './helpers.js';
 import { quickWorkspace as workspace } from './quickWorkspace.js';
 
 const movedAway = (map) => JSON.stringify(map).replace(/\[31\./g, '[35.');
+
+// A room that is still reached when the block is not.
+const ANNEX = [
+  area([-10, 20, 0, 30], { building: 'university', ref: 'C', name: 'الملحق' }),
+  area([-10, 20, 0, 30], { indoor: 'room', ref: 'C-1', level: '0' }),
+  point(-10, 25, { entrance: 'main', level: '0' }),
+];
 
 describe('QR codes', () => {
   const anchor = (qr, x) => point(x, 7.5, { qr, level: '0', 'name:ar': 'البهو' });
@@ -63,10 +71,10 @@ describe('QR codes', () => {
     const { update, codes } = await campusWith();
     const proposed = codes();
     const road = footway([
-      [-42, -200],
-      [-42, 200],
+      [-45, -200],
+      [-45, 200],
     ]);
-    const gate = point(-42, 200, { barrier: 'gate', name: 'البوابة' });
+    const gate = point(-45, 200, { barrier: 'gate', name: 'البوابة' });
     expect((await update({ extra: [road, gate] })).stdout).toMatch(
       /stops short of the rest.*Cuts off 1 place/,
     );
@@ -101,6 +109,51 @@ describe('QR codes', () => {
       before,
     ]);
     expect([(await update(open)).status, isUsed(), labels()]).toEqual([0, true, before]);
+  });
+
+  describe.each([
+    ['proposed', []],
+    ['drawn', [anchor('yes', 5), point(-20, 8, { qr: 'yes' }), point(-30, 7, { qr: 'PATH' })]],
+  ])('that were %s keep their codes and spots', (_, signs) => {
+    const extra = [
+      ...signs,
+      point(-40, 7.5, { barrier: 'gate', name: 'البوابة' }),
+      footway(segment(-40, 25, -10, 25), { name: 'Other' }),
+    ];
+
+    test.each([
+      ['path', ({ highway, name }) => highway === 'footway' && !name],
+      ['gate', ({ barrier }) => barrier],
+      ['entrance', ({ entrance }) => entrance],
+      ['ground corridor', ({ indoor, level }) => indoor === 'corridor' && level === '0'],
+      ['upper corridor', ({ indoor, level }) => indoor === 'corridor' && level === '1'],
+      ['building', ({ building }) => building],
+    ])('while a %s is closed for works', async (__, isClosed) => {
+      const { space, update, anchors } = await campusWith({ extra: [...extra, ...ANNEX] });
+      const before = anchors();
+      const spots = () =>
+        space.readJson('mine/issued.json').qrAnchors.filter(({ unprinted }) => !unprinted);
+      const spotsBefore = spots();
+      const edit = (each) =>
+        isClosed(each.properties) && !ANNEX.includes(each)
+          ? { ...each, properties: { ...each.properties, construction: 'yes' } }
+          : each;
+
+      const closed = await update({ extra: [...extra, ...ANNEX], edit });
+      expect(closed.stderr).toBe('');
+      expect(closed.stdout).not.toMatch(/(Moved|Removed) QR/);
+      expect(
+        anchors()
+          .map(({ code }) => code)
+          .sort(),
+      ).toEqual(before.map(({ code }) => code).sort());
+      expect(space.readJson('built/campus.json').nodes.map(({ id }) => id)).toEqual(
+        expect.arrayContaining(anchors().map(({ nodeId }) => nodeId)),
+      );
+
+      await update({ extra: [...extra, ...ANNEX] });
+      expect([anchors(), spots()]).toEqual([before, spotsBefore]);
+    });
   });
 
   test('that were proposed do not stay behind when their stairs are drawn elsewhere', async () => {

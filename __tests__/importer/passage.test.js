@@ -37,6 +37,15 @@ describe('step-free', () => {
 
   test.each([
     'door=revolving',
+    'door=turnstile',
+    'barrier=gate, gate:type=turnstile',
+    'barrier=cycle_barrier, spacing=0.5',
+    'entrance:width=0.6',
+    'door:step_count=1',
+    'incline:across=20%',
+    'surface=loose_gravel',
+    'highway=track, tracktype=grade4',
+    'obstacle:wheelchair=yes',
     'barrier=turnstile',
     'barrier=full-height_turnstile',
     'barrier=chain',
@@ -105,6 +114,7 @@ test.each([
   ['indoor=room, disused:highway=elevator', 'closed'],
   ['indoor=room, disused:shop=books', 'public'],
   ['opening_hours=closed', 'closed'],
+  ['highway=footway, closed=yes', 'closed'],
   ['opening_hours=mo-fr 08:00-18:00; sa off', 'public'],
   ['barrier=wall', 'closed'],
   ['highway=pedestrian, barrier=fence', 'public'],

@@ -85,7 +85,12 @@ export async function buildCampus(sources, { encoding, allowRemovals, recordHome
 
   async function settleAndReview() {
     onProgress('Checking the campus');
-    const settled = settlePlaces(planless, { listed, issued, allowRemovals });
+    const settled = settlePlaces(planless, {
+      listed,
+      issued,
+      allowRemovals,
+      isClosedAt: mapped.isClosedAt,
+    });
     const findings = [...unreadFiles(sources), ...list.findings, ...settled.findings];
     return { ...settled, review: reviewOf(settled, mapped, findings) };
   }

@@ -113,7 +113,9 @@ export function findSources(named) {
   const found = named.flatMap((file) => (isFolder(file) ? filesInFolder(file) : namedFile(file)));
   const entries = [...new Map(found.map((entry) => [entry.file, entry])).values()];
   entries.sort((a, b) => compareText(a.file, b.file));
-  for (const { file, kind, mayBeOther } of entries) if (kind && !mayBeOther) assertReadable(file);
+  for (const { file, kind, mayBeOther } of entries) {
+    if (kind && !mayBeOther) assertReadable(file, { mayBeEmpty: kind === 'map' });
+  }
 
   const sources = { folder: named.length === 1 && isFolder(named[0]) ? named[0] : null, entries };
   if (filesOfKind(sources, 'map').length === 0) {

@@ -7,6 +7,7 @@ import { layOut } from './layout/layOut.js';
 import { mendFeatures } from './mending/mendFeatures.js';
 import { noteFeatures, notePlaces, noteFenceCrossings } from './notes/findings.js';
 import { createNotes } from './notes/notes.js';
+import { createClosureFinder } from './obstacles/closures.js';
 import { findObstacles } from './obstacles/findObstacles.js';
 import { indexObstacles } from './obstacles/obstacle.js';
 import { restrictEdges } from './obstacles/restrict.js';
@@ -19,13 +20,15 @@ import { writeCampus } from './records/writeCampus.js';
 export { drawPlans } from './plans/drawPlans.js';
 
 const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
+const BESIDE_M = 1;
 
 /**
  * Turns OpenStreetMap XML and GeoJSON files into a campus, less its plans and its version. Each
  * stage returns what it made; only `graph` and `notes` are added to. See docs/importer.md.
  * @param {string[]} files
  * @param {{ onProgress?: (message: string) => void }} [options] and those of `readMaps`
- * @returns {Promise<{ campus: object, drawings: object, notes: object[] }>} `drawings` is for `drawPlans`
+ * @returns {Promise<{ campus: object, drawings: object, isClosedAt: Function, notes: object[] }>}
+ *   `drawings` is for `drawPlans`, and `isClosedAt` tells whether a recorded spot is on something closed
  * @throws {InputError} where a file cannot be read as a map
  */
 export async function importMaps(files, { onProgress = () => {}, ...options } = {}) {
@@ -48,11 +51,22 @@ export async function importMaps(files, { onProgress = () => {}, ...options } = 
   const { entriesOf, opened } = openDoors(graph, indoors, { ...outdoors, obstacles, notes });
   const entrancesOf = settleEntrances(graph, outdoors.entrances, opened);
 
-  const context = { features, layout, indoors, outdoors, entriesOf, entrancesOf, notes };
+  const closuresNear = createClosureFinder(features);
+  const context = {
+    features,
+    layout,
+    indoors,
+    outdoors,
+    entriesOf,
+    entrancesOf,
+    closuresNear,
+    notes,
+  };
   const { drafts, anchors } = findPlaces(graph, context);
   tidy(graph);
 
   const { campus, sketches, named } = writeCampus(graph, {
+    features,
     layout,
     indoors,
     drafts,
@@ -63,6 +77,7 @@ export async function importMaps(files, { onProgress = () => {}, ...options } = 
   return {
     campus: { ...(isFromOsm && { attribution: OSM_ATTRIBUTION }), ...campus },
     drawings: { sketches, plane },
+    isClosedAt: ({ at, level }) => closuresNear(plane.toMetres(...at), BESIDE_M, level).length > 0,
     notes: [...warnings, ...notes.toFindings(plane, layout.buildings.own)],
   };
 }

@@ -38,12 +38,13 @@ function isOnAnotherSign({ sign, old }, printed) {
  * has no anchors; once issued they stay, since their signs may be on the walls, even where a slip
  * in the map cuts them off.
  * @param {{ usable: object[], spare: object[] }} proposals
- * @param {Function} moveOf what became of each building, from `keepPlaceIds`
+ * @param {Function} changes.moveOf what became of each building, from `keepPlaceIds`
+ * @param {Function} changes.isClosedAt whether a sign's spot is on something closed
  * @returns {{ qrAnchors: object[], entries: object[], dropped: object[], moved: object[],
- *   misused: object[] }} `entries` are for the record. The rest concern printed signs alone, and
+ *   stranded: object[], misused: object[] }} `entries` are for the record. The rest concern printed signs alone, and
  *   `moved` and `misused` hold each new `sign` with the `old` one that had its code
  */
-export function issueQrCodes(campus, proposals, issued, moveOf) {
+export function issueQrCodes(campus, proposals, issued, { moveOf, isClosedAt }) {
   const nodeById = mapById(campus.nodes);
   const entryFor = (anchor) => {
     const node = nodeById.get(anchor.nodeId);
@@ -55,7 +56,7 @@ export function issueQrCodes(campus, proposals, issued, moveOf) {
   const [usable, spare] = [proposals.usable, proposals.spare].map((group) => group.map(entryFor));
   const olds = followBuildings(issued, [...drawn, ...usable], moveOf);
   const { oldOf, unpaired, accept } = pairSigns(olds, drawn, [usable, spare]);
-  const leftBehind = signsLeftBehind(campus, unpaired(olds), unpaired(usable));
+  const leftBehind = signsLeftBehind(campus, unpaired(olds), unpaired(usable), isClosedAt);
   accept(leftBehind);
 
   // A node that was drawn to keep a proposed sign is no choice to place all the signs by hand.
@@ -88,6 +89,7 @@ export function issueQrCodes(campus, proposals, issued, moveOf) {
   return {
     qrAnchors: current.map(({ anchor, code }) => ({ ...anchor, code })),
     entries: [...current, ...gone.map((old) => ({ ...old, removed: true }))],
+    stranded: current.filter(({ loneNode }) => loneNode),
     dropped: gone.filter(isUp),
     moved: coded.filter(({ sign, old }) => !isAt(sign, old)),
     misused: coded.filter((pair) => isOnAnotherSign(pair, up)),

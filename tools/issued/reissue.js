@@ -1,5 +1,5 @@
 import { describer } from '../describe.js';
-import { error, subjectText } from '../findings.js';
+import { error, subjectText, warning } from '../findings.js';
 import { proposeAnchors } from '../signs/proposeAnchors.js';
 import { keepPlaceIds } from './placeIds.js';
 import { issueQrCodes } from './qrCodes.js';
@@ -18,18 +18,29 @@ const misusedCodeError = (sign, old) =>
     `That one is ${subjectText(old)}. Give this anchor its own code, or qr=yes.`,
   );
 
+const strandedCodeWarning = (sign) =>
+  warning(
+    sign,
+    'This QR sign hangs on something closed, so it keeps its code and no route starts there',
+    'It works again when the way opens.',
+  );
+
 const IN_DOUBT =
   ' Its code, name and spot no longer point to one room, so favourites lose it. To keep it, undo the edit, see that the room has a name, and change one of the three in each import.';
 
 /**
  * Gives a freshly imported campus the place ids and QR codes that were issued before.
- * @param {{ allowRemovals?: boolean }} [options] whether printed QR codes may be dropped
+ * @param {{ allowRemovals?: boolean, isClosedAt?: Function }} [options] whether printed QR codes may
+ *   be dropped, and the importer's test of a spot
  * @returns the campus, the entries of its new record, a line for each thing that was removed or
  *   moved, and an error for each printed QR code that is gone or is on another sign
  */
-export function reissue(campus, issued, { allowRemovals } = {}) {
+export function reissue(campus, issued, { allowRemovals, isClosedAt = () => false } = {}) {
   const ids = keepPlaceIds(campus, issued.places);
-  const codes = issueQrCodes(campus, proposeAnchors(campus), issued.qrAnchors, ids.moveOf);
+  const codes = issueQrCodes(campus, proposeAnchors(campus), issued.qrAnchors, {
+    moveOf: ids.moveOf,
+    isClosedAt,
+  });
 
   const describe = describer(campus);
   const subjectOf = ({ id, code, name, building, level, at }) => ({
@@ -39,7 +50,12 @@ export function reissue(campus, issued, { allowRemovals } = {}) {
   });
   const textOf = (entry) => subjectText(subjectOf(entry));
   return {
-    campus: { ...campus, places: ids.places, qrAnchors: codes.qrAnchors },
+    campus: {
+      ...campus,
+      nodes: [...campus.nodes, ...codes.stranded.map(({ loneNode }) => loneNode)],
+      places: ids.places,
+      qrAnchors: codes.qrAnchors,
+    },
     entries: { places: ids.entries, qrAnchors: codes.entries },
     changes: [
       ...ids.retired.map((old) => `Removed place ${textOf(old)}.${old.isInDoubt ? IN_DOUBT : ''}`),
@@ -50,6 +66,7 @@ export function reissue(campus, issued, { allowRemovals } = {}) {
       ),
     ],
     findings: [
+      ...codes.stranded.map(subjectOf).map(strandedCodeWarning),
       ...(allowRemovals ? [] : codes.dropped.map(subjectOf).map(droppedCodeError)),
       ...codes.misused.map(({ sign, old }) => misusedCodeError(subjectOf(sign), subjectOf(old))),
     ],

@@ -2,20 +2,19 @@ import { reissue } from './reissue.js';
 
 /**
  * Gives the places and signs of a campus, as the map gives it, their lasting ids and codes.
- * @param {object} options
+ * @param {object} options with those of `reissue`
  * @param {object} options.listed from `applyRoomList`: the map's places in order, then undrawn rooms
  * @param {object} options.issued from `findRecord`
- * @param {boolean} [options.allowRemovals] whether printed QR codes may be dropped
  * @returns the `campus`, `findings`, `changes` (a line for each thing that was removed or moved),
  *   `currentIdOf` (a place's id from the one that the map gave it), and the `record`: its `file`,
  *   its `entries` and the `dataVersion` that it last held
  */
-export function settlePlaces(mapped, { listed, issued, allowRemovals }) {
+export function settlePlaces(mapped, { listed, issued, ...options }) {
   const { file, record } = issued;
   const { campus, entries, changes, findings } = reissue(
     { ...mapped, places: listed.places },
     record,
-    { allowRemovals },
+    options,
   );
   const currentIds = new Map(mapped.places.map(({ id }, i) => [id, campus.places[i].id]));
   return {

@@ -39,7 +39,7 @@ import { ON_WALL_M, wallLinesOf } from './wallLines.js';
  * @property {object} borders the outlines of all spaces
  */
 
-const WALL_THICKNESS_M = 0.1;
+export const WALL_THICKNESS_M = 0.1;
 const STRAIGHT_WITHIN_M = 0.02;
 
 const createSpace = (storey, kind, polygon, fields) => ({

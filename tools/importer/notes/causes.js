@@ -18,6 +18,10 @@ export const CAUSES = {
     'The building is closed or being built, so no route leads to it',
     'Remove that tag when it opens.',
   ),
+  enclosedBuilding: lack(
+    'Neither a path nor open ground leads to this building',
+    'Draw the path to its entrance, with the gate or archway that it goes through.',
+  ),
   guessedOpening: guess(
     'It has no door on this floor, so the way into it is a guess',
     'Add a door node on its wall, with level or repeat_on.',
@@ -58,6 +62,10 @@ export const CAUSES = {
   openGround: guess(
     'The map has no paths outdoors here, so routes cross the open ground, which is not step-free',
     'Draw the footways, steps and gates.',
+  ),
+  pathGap: guess(
+    'This path stops just short of another, so routes cross the gap, which is not step-free',
+    'Make them share a node, or draw the fence or wall between them.',
   ),
   pathThroughFence: guess(
     'A path goes through this fence or wall with no gate, so it is a last resort and not step-free',
@@ -115,6 +123,10 @@ export const CAUSES = {
   straySign: lack(
     'This QR anchor is near no path on its floor, and is left out',
     'Move it into a corridor or beside a path, and check its level.',
+  ),
+  closedSign: lack(
+    'This QR anchor is on a way that is closed, so it is left out unless its sign is printed',
+    'Open the way again, or move the anchor.',
   ),
   strayLabel: lack(
     'This code labels no room of its own on its floor, and is left out',

@@ -24,9 +24,12 @@ const ALONGSIDE_SKEW = Math.sin(Math.PI / 90);
 // The map does not say whether the gate or the path is the slip.
 const THROUGH_FENCE = { access: 'private', stepFree: false };
 
-/** The outline of a fenced lawn or square has the barrier's tags alone. */
-const ownTagsOf = ({ role, tags }) =>
-  role === 'barrier' ? tags : { barrier: tags.barrier, kerb: tags.kerb };
+function ownTagsOf({ role, tags, polygon }) {
+  // One walks between a row of these, but not over one that is drawn to size.
+  if (polygon && ['planter', 'block'].includes(tags.barrier)) return { barrier: 'wall' };
+  // The outline of a fenced lawn or square has the barrier's tags alone.
+  return role === 'barrier' ? tags : { barrier: tags.barrier, kerb: tags.kerb };
+}
 
 /** Whether a point is a way through a barrier. A bollard on a kerb does not lower it. */
 function opens(gate, barrier) {

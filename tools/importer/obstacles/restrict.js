@@ -11,10 +11,12 @@ const STEP_FREE_FIRST_M = 1000;
 /** Where to cut an edge, as fractions, so that each crossing lies within pieces of its own. */
 function cutsFor(crossings, lengthM) {
   const least = SHORTEST_PIECE_M / lengthM;
+  const piece = least * 1.1;
   const cuts = [0];
   const wanted = crossings.flatMap(({ start, end }) => {
-    const padding = Math.max(0, least * 1.1 - (end - start)) / 2;
-    return [start - padding, end + padding];
+    const padding = Math.max(0, piece - (end - start)) / 2;
+    // One at an end of the edge gets its whole piece on one side.
+    return [Math.min(start - padding, 1 - piece), Math.max(end + padding, piece)];
   });
   for (const cut of wanted.sort(ascending)) {
     if (cut - cuts.at(-1) >= least && 1 - cut >= least) cuts.push(cut);

@@ -5,8 +5,7 @@ import { DOORSTEP_M } from './paths.js';
 
 export const PATH_REACH_M = 40;
 const UPPER_PATH_REACH_M = 10;
-// A road is drawn down its middle, so a door on its pavement stands this far from it.
-const FORECOURT_M = 10;
+const BESIDE_M = 10;
 const GALLERY_REACH_M = 3;
 const SHALLOW_RECESS_M = 3;
 const RECESS_DEPTHS_M = [DOORSTEP_M, 2, 3, 5, 8];
@@ -70,6 +69,9 @@ function findPathInSight(entrance, paths, buildingAt) {
   return seenFrom(ahead) ?? (isInRecess ? seenFrom(outsideOf(entrance, buildingAt)) : undefined);
 }
 
+/** Whether the ground from a doorstep to a spot on a path is blank, and not that path's own paving. */
+const isBeyondPaving = ({ distance: offM, edge }) => offM > (edge.traits.halfWidthM ?? DOORSTEP_M);
+
 /** Joins the ground in front of an entrance to the nearest path in sight; undefined where there is none. */
 function stepToPath(graph, entrance, paths, buildingAt) {
   const { ahead, spot } = findPathInSight(entrance, paths, buildingAt) ?? {};
@@ -77,7 +79,9 @@ function stepToPath(graph, entrance, paths, buildingAt) {
   const path = paths.nodeAt(spot);
   const isLevel = entrance.isAtGround || spot.edge.traits.height === entrance.level;
   if (isLevel && distance(path.at, ahead) < DOORSTEP_M) return { node: path };
-  const isFar = !isLevel || spot.distance > FORECOURT_M;
+  // With no entrance known, a route only leads to beside the building, and crosses to no door.
+  const endsBeside = entrance.isGuessed && !entrance.room;
+  const isFar = !isLevel || (endsBeside ? spot.distance > BESIDE_M : isBeyondPaving(spot));
   const node = graph.addNode(ahead);
   graph.link(node, path, isFar ? UNMAPPED : {});
   return { node, isFar };
@@ -85,9 +89,10 @@ function stepToPath(graph, entrance, paths, buildingAt) {
 
 /** A porch or an area of steps may stop short of the path that leads to it. */
 function stepOffPaving(graph, node, paths) {
-  const spot = paths.spotOffPaving(node, FORECOURT_M);
-  if (spot) graph.link(node, paths.nodeAt(spot));
-  return { node };
+  const spot = paths.spotOffPaving(node, BESIDE_M);
+  const isFar = spot && isBeyondPaving(spot);
+  if (spot) graph.link(node, paths.nodeAt(spot), isFar ? UNMAPPED : {});
+  return { node, isFar };
 }
 
 /** @returns {Doorstep[]} for the entrances that a path or square meets (`drawn`), or that have one in sight */

@@ -6,6 +6,7 @@ import { distance, minus, segmentsOfRings } from '../geometry/vectors.js';
 import { edgeBetween } from '../graph/Graph.js';
 import { addSightLines, turningPoints } from '../graph/sightLines.js';
 import { LONGEST_OUTDOOR_EDGE_M, subdivide } from '../graph/tidy.js';
+import { wireHall } from '../graph/wireSpace.js';
 
 const FILLER_PITCH_M = 12;
 const SECTORS = 10;
@@ -47,7 +48,10 @@ function linkNeighbours(graph, nodes, walls, traits) {
 export function wireOpenArea(graph, polygon, ends, traits) {
   if (!ends.length) return;
   const walls = createWalls(segmentsOfRings(polygon));
-  const { edges } = addSightLines(graph, ends, turningPoints(polygon), walls, traits);
+  const { edges, isWhole } = addSightLines(graph, ends, turningPoints(polygon), walls, traits);
+  // Sight lines find no way through a neck that has no room to turn in.
+  const terminals = ends.map((node) => ({ node, inside: node.at }));
+  if (!isWhole) wireHall(graph, polygon, terminals, traits);
   // A line may fall on a drawn path, which others are still to join.
   const own = edges.filter((edge) => !edge.traits.isDrawn);
   const onLines = uniq([

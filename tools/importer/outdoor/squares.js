@@ -22,6 +22,7 @@ import { groundKindOf } from '../tags/roles.js';
 import { isSet } from '../tags/values.js';
 import { heightOf } from '../tags/wayTraits.js';
 import { wireOpenArea } from './openArea.js';
+import { WIDEST_GAP_M } from './pathGaps.js';
 
 // A path that is drawn along a square's side runs just inside it.
 const MARGIN_M = 0.06;
@@ -69,15 +70,20 @@ export function findSquares({ areas, ways }, blockersOn) {
   });
 }
 
-/** The node by which a path that stops just short of a square steps onto it. */
+/**
+ * The node by which a path that stops short of a square steps onto it. Where the gap is more than a
+ * slip, it is for `bridgePathGaps` to join the two.
+ */
 function steppedOnto(graph, { polygon }, node, walls, traits) {
   if (contains(polygon, node.at)) return [node];
   const { point, distance: gapM } = nearestOnOutline(polygon, node.at);
-  if (gapM > DRAWING_SLIP_M || !walls.isClear(node.at, point)) return [];
+  const isPathEnd = node.edges.size === 1 && [...node.edges][0].traits.isDrawn;
+  if (gapM > (isPathEnd ? WIDEST_GAP_M : DRAWING_SLIP_M) || !walls.isClear(node.at, point))
+    return [];
   const inside = moved(point, directionTo(node.at, point), 0.1);
   if (!contains(polygon, inside)) return [];
   const stepped = graph.addNode(inside);
-  graph.link(node, stepped, traits);
+  if (gapM <= DRAWING_SLIP_M) graph.link(node, stepped, traits);
   return [stepped];
 }
 
@@ -99,7 +105,7 @@ export function crossSquare(graph, square, { tracks, looseNodes, walls, obstacle
       ? (node.height ?? 0) === height
       : [...node.edges].some((edge) => isLevel(edge) || edge.traits.kind !== 'walk');
   const traits = { isOnSquare: true, height, level };
-  const stopping = uniq(looseNodes.around(polygon[0], DRAWING_SLIP_M).map(current))
+  const stopping = uniq(looseNodes.around(polygon[0], WIDEST_GAP_M).map(current))
     .filter(mayMeet)
     .flatMap((node) => steppedOnto(graph, square, node, walls, traits));
   const terminals = uniq([...entering.map(current), ...stopping])

@@ -10,6 +10,7 @@ import { addDrawnGround } from './drawnGround.js';
 import { findEntrances, isMarkedWayIn } from './entrances.js';
 import { guessEntrances } from './guessedEntrances.js';
 import { crossOpenGround } from './openGround.js';
+import { bridgePathGaps } from './pathGaps.js';
 import { createPathFinder, outdoorWalls } from './paths.js';
 import { createBlockerFinder } from './squares.js';
 import { findNeeds, noteExitsOnly, sortOuterDoors } from './waysIn.js';
@@ -71,6 +72,7 @@ export function wireOutdoors(graph, { features, layout, indoors, obstacles, note
   const blockersOn = createBlockerFinder(layout, obstacles);
   const context = { features, layout, interiors, obstacles, walls, blockersOn };
   const { doorsteps, gaps } = addDrawnGround(graph, { ...context, entrances: drawn });
+  bridgePathGaps(graph, walls, notes);
   const paths = createPathFinder(graph, walls);
 
   const { front, back } = sortOuterDoors(drawn, doorsteps, { partOf: indoorPartOf, paths, notes });
@@ -97,6 +99,10 @@ export function wireOutdoors(graph, { features, layout, indoors, obstacles, note
     notes.add('farFromPath', entrance.feature, { level: entrance.level });
   for (const { feature, level } of stranded.filter((each) => each.door && isMarkedWayIn(each))) {
     notes.add('pathlessEntrance', feature, { level });
+  }
+  for (const [building, own] of groupBy(waysIn, (entrance) => entrance.building)) {
+    if (own.every((entrance) => !entrance.door && stranded.includes(entrance)))
+      notes.add('enclosedBuilding', { ...building, building });
   }
   const backDoors = new Set(back.map(({ door }) => door));
   return { entrances: uniq([...drawn, ...waysIn]), backDoors, gaps, walls };

@@ -1,5 +1,8 @@
 import { floorName } from '../../../src/i18n/names.js';
+import { contains } from '../geometry/polygons.js';
+import { distance } from '../geometry/vectors.js';
 import { current, lengthOf, otherEnd } from '../graph/Graph.js';
+import { floorOf } from '../tags/levels.js';
 import { isSet } from '../tags/values.js';
 import { namesOf } from '../tags/placeKinds.js';
 
@@ -20,16 +23,34 @@ function standingPlace(node) {
   return next?.kind === 'path' && lengthOf(edge) <= ON_THE_PATH_M ? next : node;
 }
 
+/** Whether a sign is nearer to a closed way than to the `node` at which it would put its reader. */
+function hangsOnClosedWay({ at, ownLevels: [level = 0] }, node, closuresNear) {
+  const openM = node ? distance(at, node.at) : ON_THE_PATH_M;
+  return (
+    openM >= ON_THE_PATH_M &&
+    closuresNear(at, openM, floorOf(level)).some(
+      ({ line, polygon }) => line || (polygon && contains(polygon, at)),
+    )
+  );
+}
+
 /** The map's QR anchors, each as `{ tags, node }`. */
-export function findAnchors(graph, features, { signs, rooms, stopNear, notes }) {
+export function findAnchors(
+  graph,
+  features,
+  { signs, rooms, paths, stopNear, closuresNear, notes },
+) {
   const indoors = new Set(signs.map(({ feature }) => feature.at));
+  // A sign stays on its own path when works cut that off from the main network.
+  const stopOf = ({ at }) =>
+    stopNear(at, ON_THE_PATH_M, paths.isOpen) ?? stopNear(at, OUTDOOR_REACH_M);
   const outside = features
     .filter(
       ({ polygon, line, tags, at }) => !polygon && !line && isSet(tags.qr) && !indoors.has(at),
     )
     .map((feature) => ({
       feature,
-      stop: feature.ownLevels.some(Boolean) ? undefined : stopNear(feature.at, OUTDOOR_REACH_M),
+      stop: feature.ownLevels.some(Boolean) ? undefined : stopOf(feature),
     }));
   const doorOf = (room) => {
     const draft = rooms.find(({ spaces }) => spaces.includes(room));
@@ -37,8 +58,11 @@ export function findAnchors(graph, features, { signs, rooms, stopNear, notes }) 
   };
   return [...signs, ...outside].flatMap(({ feature, node, room, stop }) => {
     const found = node ? standingPlace(current(node)) : (stop ?? doorOf(room));
-    if (!found) notes.add('straySign', feature, { level: feature.ownLevels[0] });
-    return found ? [{ tags: feature.tags, node: graph.pin(found) }] : [];
+    const [level] = feature.ownLevels;
+    const isClosed = hangsOnClosedWay(feature, found, closuresNear);
+    if (found && !isClosed) return { tags: feature.tags, node: graph.pin(found) };
+    notes.add(isClosed ? 'closedSign' : 'straySign', feature, { level });
+    return [];
   });
 }
 

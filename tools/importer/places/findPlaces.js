@@ -14,11 +14,11 @@ const GATE_GAP_M = 1;
  */
 export function findPlaces(
   graph,
-  { features, layout, indoors, outdoors, entriesOf, entrancesOf, notes },
+  { features, layout, indoors, outdoors, entriesOf, entrancesOf, closuresNear, notes },
 ) {
   const paths = createPathFinder(graph, outdoors.walls);
-  const stopNear = (at, reachM) => {
-    const spot = paths.spotNear(at, reachM, GATE_GAP_M);
+  const stopNear = (at, reachM, mayJoin) => {
+    const spot = paths.spotNear(at, reachM, GATE_GAP_M, mayJoin);
     return spot && graph.pin(paths.nodeAt(spot));
   };
   const reached = spreadFrom([...graph.nodes].filter(({ storey, edges }) => !storey && edges.size));
@@ -32,6 +32,13 @@ export function findPlaces(
       ...closedBuildingDrafts(graph, layout.buildings.own, entrancesOf),
       ...outdoorDrafts(graph, features, { layout, entrancesOf, stopNear, notes }),
     ],
-    anchors: findAnchors(graph, features, { signs: indoors.signs, rooms, stopNear, notes }),
+    anchors: findAnchors(graph, features, {
+      signs: indoors.signs,
+      rooms,
+      paths,
+      stopNear,
+      closuresNear,
+      notes,
+    }),
   };
 }

@@ -1,13 +1,13 @@
 import { current } from '../graph/Graph.js';
 import { joinPoint, spaceNear } from '../indoor/joining.js';
+import { admitsWheelchairs } from '../tags/passage.js';
 import { isNamed, typeOf } from '../tags/placeKinds.js';
+import { isRoomPoint } from '../tags/roles.js';
 import { isPassageRoom, kindNamed } from '../tags/spaceKinds.js';
 import { isSet } from '../tags/values.js';
 
 const SIGN_ON_WALL_M = 0.5;
 const POINT_REACH_M = 6;
-
-const isRoomPoint = ({ role, tags }) => role === 'spot' && tags.indoor === 'room';
 
 const isCorridor = (room) => isPassageRoom(room.feature.tags);
 
@@ -63,6 +63,15 @@ export function joinIndoorPoints(graph, interior, notes) {
   return { spots, signs, terminals };
 }
 
+/** Where routes to a place with no door end. Others pass its `stop`, so what bars it gets a node of its own. */
+export function arrivalAt(graph, stop, tags) {
+  if (admitsWheelchairs(tags)) return stop;
+  const { at, storey, building } = stop;
+  const own = graph.pin(graph.addNode(at, { storey, building, stepped: true }));
+  graph.link(stop, own);
+  return own;
+}
+
 /** The places that are drawn as points or named halls. Those that no corridor serves are reported. */
 export function pointDrafts(graph, features, spots, notes) {
   const onFloors = new Set(spots.map(({ feature }) => feature.at));
@@ -78,7 +87,7 @@ export function pointDrafts(graph, features, spots, notes) {
       }
       const { tags, at, sourceId, polygon } = feature;
       const building = current(node).building ?? storey.block.buildingAt(at);
-      const doors = [graph.pin(node, { building })];
+      const doors = [arrivalAt(graph, graph.pin(node, { building }), tags)];
       return [{ tags, at, sourceId, building, storey, doors, isHall: Boolean(polygon) }];
     });
 }

@@ -1,10 +1,12 @@
 import { minBy } from 'es-toolkit/array/minBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { groupBy } from '../../collections.js';
 import { neighboursOf } from '../graph/Graph.js';
 import { createBuildingFinder, isKnownByName } from '../layout/buildings.js';
 import { isOutOfUse, passageOf } from '../tags/passage.js';
 import { isNamed, namesOf, typeOf } from '../tags/placeKinds.js';
 import { groundKindOf, isSite } from '../tags/roles.js';
+import { arrivalAt } from './indoorPoints.js';
 
 const GATES = ['gate', 'lift_gate', 'swing_gate', 'sliding_gate', 'entrance', 'turnstile'];
 const GATE_REACH_M = 5;
@@ -32,16 +34,16 @@ export const buildingDrafts = (entrancesByBuilding) =>
     };
   });
 
-/** A closed building is still found by its name, and no route leads to it. */
+/** A building that is closed, or that others hem in, is still found by its name, with no route to it. */
 export const closedBuildingDrafts = (graph, buildings, entrancesByBuilding) =>
   buildings
-    .filter(({ tags }) => isOutOfUse(tags) && isKnownByName(tags))
-    .filter((building) => !entrancesByBuilding.has(building))
+    .filter((building) => isKnownByName(building.tags) && !entrancesByBuilding.has(building))
     .map((building) => {
       const { tags, at } = building;
       const storey = { level: 0, floor: 0 };
       const doors = [graph.pin(graph.addNode(at, { building, storey }))];
-      return { tags, type: 'building', at, building, storey, doors, lack: 'closedBuilding' };
+      const lack = isOutOfUse(tags) ? 'closedBuilding' : 'enclosedBuilding';
+      return { tags, type: 'building', at, building, storey, doors, lack };
     });
 
 /** With no gate on the map, routes from outside start in front of the main entrances. */
@@ -78,7 +80,13 @@ export function outdoorDrafts(graph, features, { layout, entrancesOf, stopNear, 
       !anyAt(at),
   );
   const draftOf = (alike, reachM, type) => {
-    const doors = [...new Set(alike.map(({ at }) => stopNear(at, reachM)).filter(Boolean))];
+    const doors = uniq(
+      alike.flatMap(({ at, tags }) => {
+        const stop = stopNear(at, reachM);
+        // A gate is on the way itself, which has its passage already.
+        return stop && type !== 'gate' ? arrivalAt(graph, stop, tags) : (stop ?? []);
+      }),
+    );
     if (!doors.length) notes.add('strayPlace', alike[0]);
     const [{ tags, at, role, sourceId }] = alike;
     const isSquare = role === 'ground' && groundKindOf(tags) === 'square';

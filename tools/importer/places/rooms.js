@@ -68,17 +68,18 @@ function draftOf(graph, floors, access, spotsOf) {
   const { ways, lack } = arrivalsOf(graph, floors, access);
   const { feature, polygon } = ways[0].room;
   const doors = uniq(ways.map((way) => markDoor(graph, way, feature.building)));
-  if (!admitsWheelchairs(feature.tags)) for (const door of doors) door.stepped = true;
   const pointsInside = floors
     .flatMap((room) => spotsOf.get(room) ?? [])
     .map((spot) => spot.feature);
+  const tags = Object.assign(
+    {},
+    pointsInside.length === 1 && pointsInside[0].tags,
+    ...floors.map((room) => room.feature.tags),
+    feature.tags,
+  );
+  if (!admitsWheelchairs(tags)) for (const door of doors) door.stepped = true;
   return {
-    tags: Object.assign(
-      {},
-      pointsInside.length === 1 && pointsInside[0].tags,
-      ...floors.map((room) => room.feature.tags),
-      feature.tags,
-    ),
+    tags,
     sourceId: feature.sourceId,
     pointsInside,
     at: feature.at,

@@ -26,8 +26,10 @@ const YES_OR_NO = new Map([
 // How GIS tools and Python write an empty cell. A shapefile writes an empty number as 0.
 const BLANK = /^(<?(null|Null|NULL)>?|None|nan|NaN)$/;
 const ZERO_IS_BLANK = /^(qr|width|incline)$/;
-// A shapefile cuts a column's name to ten letters.
-const CUT_KEYS = new Map([
+// A shapefile cuts a column's name to ten letters, and Americans write curb.
+const KEY_SYNONYMS = new Map([
+  ['curb', 'kerb'],
+  ['curb:height', 'kerb:height'],
   ['kerb_heigh', 'kerb:height'],
   ['constructi', 'construction'],
 ]);
@@ -51,7 +53,7 @@ export const columnKey = (text) => tidyText(text).toLowerCase();
 
 const tagKeyOf = memoize((rawKey) => {
   const column = columnKey(rawKey);
-  return CUT_KEYS.get(column) ?? column.replace(COLON_KEY, '$1:');
+  return KEY_SYNONYMS.get(column) ?? column.replace(COLON_KEY, '$1:');
 });
 
 /** Turns `[key, value]` pairs, as editors and GIS tables write them, into plain OSM tags. */

@@ -65,6 +65,8 @@ function singleGeometries(geometry, label) {
 
 /** The features of a GeoJSON document, each with its `geometries`: points, lines and polygons. */
 export function featuresIn(document) {
+  // A layer with no rows may be written with no list.
+  if (document?.type === 'FeatureCollection' && document.features == null) return [];
   const features = document?.type === 'Feature' ? [document] : document?.features;
   if (!Array.isArray(features)) {
     throw new InputError('it is JSON but not GeoJSON: it has no list of "features".');

@@ -22,7 +22,6 @@ export function blaming(file, work) {
 
 function textOf(bytes) {
   const text = legacyHookDecode(bytes).trim();
-  if (!text) throw new InputError('the file is empty.');
   // A cut can fall inside the last letter; the reader reports that.
   if (text.slice(0, -1).includes('\uFFFD')) {
     throw new InputError('it is not UTF-8 text. Save it as OSM XML or GeoJSON, in UTF-8.');
@@ -62,7 +61,8 @@ function contentsOf(file) {
 function parse(file, bytes) {
   const parser = PARSERS[path.extname(file).toLowerCase()];
   if (!parser) throw new InputError('it is not a map file. Save the map as .osm or .geojson.');
-  return { file, ...parser(textOf(bytes)) };
+  const text = textOf(bytes);
+  return { file, ...(text ? parser(text) : { layer: { shapes: [], isBlank: true } }) };
 }
 
 /**
@@ -70,7 +70,7 @@ function parse(file, bytes) {
  * @returns {{ file: string, shapes: object[], incomplete?: object[], isFromOsm?: boolean, crs?: string }[]}
  */
 export function readLayers(files) {
-  files.forEach(assertReadable);
+  for (const file of files) assertReadable(file, { mayBeEmpty: true });
   const parsed = files
     .flatMap((file) => blaming(file, () => contentsOf(file)))
     .map(([file, bytes]) => blaming(file, () => parse(file, bytes)));

@@ -16,6 +16,7 @@ import {
   assertNoHeap,
   floorInNameWarnings,
 } from './layers/floors.js';
+import { withIndoorOsmRead } from './layers/indoorOsm.js';
 import { applyRules, idleRuleWarnings } from './layers/rules.js';
 import {
   DOWNLOAD_ADVICE,
@@ -32,7 +33,7 @@ const isRead = ({ shapes }) => shapes.some(isUnderstood);
 /** The layer, with its shapes in a standard form and each with its tags, its role and its file. */
 function interpreted(layer, rules) {
   const shapes = applyRules(layer, rules).flatMap(({ id, columns, ...shape }) =>
-    toGeometry(shape, cleanTags(shape.tags)).map((geometry) => {
+    toGeometry(shape, withIndoorOsmRead(cleanTags(shape.tags))).map((geometry) => {
       const tags = withAccessColumns(geometry.tags, geometry.type);
       return {
         ...geometry,

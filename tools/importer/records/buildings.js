@@ -2,7 +2,8 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { ascending, groupBy } from '../../collections.js';
 import { byId } from '../ids.js';
 import { generatedNames } from '../labels.js';
-import { buildingCodeOf } from '../layout/buildings.js';
+import { buildingCodeOf, createBuildingFinder } from '../layout/buildings.js';
+import { ON_OUTLINE_M } from '../outdoor/entrances.js';
 import { aliasesOf, namesOf } from '../tags/placeKinds.js';
 import { floorRefsOf } from './floorRefs.js';
 import { withoutBlanks } from './geometry.js';
@@ -37,11 +38,18 @@ function buildingRecord(building, { sketches, entrances, features }, geometry) {
 }
 
 /** The buildings, each with the levels of its `sketches` and with its entrances among `nodes`. */
-export function buildingRecords({ buildings, indoors }, sketches, nodes, geometry) {
+export function buildingRecords({ buildings, indoors }, features, sketches, nodes, geometry) {
   const byBuilding = (items) => groupBy(items, ({ buildingId }) => buildingId);
   const sketchesOf = byBuilding(sketches);
   const entrancesOf = byBuilding([...nodes.values()].filter(({ kind }) => kind === 'entrance'));
-  const featuresOf = groupBy(indoors, ({ building }) => building);
+  const buildingAt = createBuildingFinder(buildings.own);
+  const points = features.filter(
+    ({ polygon, line, tags }) => !polygon && !line && tags['level:ref'],
+  );
+  const featuresOf = groupBy(
+    [...indoors, ...points],
+    ({ building, at }) => building ?? buildingAt(at, ON_OUTLINE_M),
+  );
   return buildings.own.toSorted(byId).map((building) => {
     const contents = {
       sketches: sketchesOf.get(building.id) ?? [],

@@ -2,11 +2,16 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { groupBy } from '../../collections.js';
 import { toPlainSigns } from '../tags/values.js';
 
+const listOf = (text) => text?.split(/[;؛]/).map((part) => toPlainSigns(part.trim())) ?? [];
+
 /** A feature's `level:ref` names one floor, or each of its levels in turn. */
 function namedLevelsOf({ tags, ownLevels, role }) {
-  const refs = tags['level:ref']?.split(/[;؛]/).map((ref) => toPlainSigns(ref.trim())) ?? [];
+  const refs = listOf(tags['level:ref']);
   if (refs.length !== ownLevels.length) return [];
-  return ownLevels.map((level, i) => ({ level, ref: refs[i], isOfFloor: role === 'slab' }));
+  // A list may run downwards, as in level=0;-1.
+  const asWritten = listOf(tags.level).map(Number);
+  const levels = ownLevels.every((level) => asWritten.includes(level)) ? asWritten : ownLevels;
+  return levels.map((level, i) => ({ level, ref: refs[i], isOfFloor: role === 'slab' }));
 }
 
 /**

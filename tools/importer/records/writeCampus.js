@@ -18,12 +18,12 @@ function withoutEmptyFloors(sketches, nodes) {
 }
 
 /** @returns {{ campus: object, sketches: object[], named: object[] }} `named` are the drafts, with their ids */
-export function writeCampus(graph, { layout, indoors, drafts, anchors, plane }) {
+export function writeCampus(graph, { features, layout, indoors, drafts, anchors, plane }) {
   const geometry = geometryIn(plane);
   const nodes = nodeRecords(graph, geometry);
   const named = namedDrafts(drafts, plane);
   const sketches = withoutEmptyFloors(sketchFloors(indoors, drafts, geometry), nodes);
-  const buildings = buildingRecords(layout, sketches, nodes, geometry);
+  const buildings = buildingRecords(layout, features, sketches, nodes, geometry);
   const buildingById = mapById(buildings);
   const campus = {
     buildings,

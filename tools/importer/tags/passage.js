@@ -27,14 +27,19 @@ const BARRIERS = {
   solid: words(`wall fence hedge retaining_wall city_wall handrail railing guard_rail cable_barrier
     jersey_barrier ditch debris`),
 };
-const LOOSE_SURFACES = words(`sand gravel pebblestone shells woodchips grass mud dirt earth ground
+const LOOSE_SURFACES =
+  words(`sand gravel loose_gravel pebblestone shells woodchips grass mud dirt earth ground
   soil unpaved rock stepping_stones snow ice`);
 const OPEN_WATER = ['river', 'canal', 'stream', 'drain', 'ditch'];
-const STEP_COUNT_KEYS = ['step_count', 'entrance:step_count'];
+const STEP_COUNT_KEYS = ['step_count', 'entrance:step_count', 'door:step_count'];
+const TURNING = ['revolving', 'turnstile'];
+const SOFT_TRACKS = ['grade3', 'grade4', 'grade5'];
 const STEP_HEIGHT_KEYS = ['wheelchair:step_height', 'step:height', 'entrance:kerb:height'];
 const ROUGH = ['very_bad', 'horrible', 'very_horrible', 'impassable'];
 const LOW_KERBS = ['lowered', 'flush', 'no', 'none'];
-const WIDTH_KEYS = ['width', 'est_width', 'door:width', 'maxwidth', 'maxwidth:physical', 'opening'];
+const WIDTH_KEYS =
+  words(`width est_width door:width entrance:width maxwidth maxwidth:physical opening
+  spacing`);
 const GROUND_KEYS = ['natural', 'surface', 'smoothness', 'step_count', 'incline'];
 const LISTED_KEYS =
   words(`access foot wheelchair door barrier kerb kerb:height surface smoothness incline
@@ -107,7 +112,7 @@ function hasHighKerb(tags) {
 
 const isSteep = (tags) =>
   isBank(tags) ||
-  [tags.incline, tags['incline:value']].some(
+  [tags.incline, tags['incline:value'], tags['incline:across']].some(
     (incline) =>
       incline && (Math.abs(percentOf(incline)) > STEEPEST_PERCENT || /steep/.test(incline)),
   );
@@ -119,13 +124,14 @@ const hasStep = (tags) =>
   (isSet(tags.stairs) && Boolean(tags.highway || tags.entrance));
 
 function isStepFree(tags) {
-  const isBarred = [tags.wheelchair, tags['door:wheelchair']].some(
-    (value) => value === 'no' || value === 'limited',
+  const isBarred = [tags.wheelchair, tags['door:wheelchair']].some((value) =>
+    ['no', 'limited', 'bad'].includes(value),
   );
   if (isSteps(tags) || isBarred) return false;
   if (['yes', 'designated', 'only'].includes(tags.wheelchair)) return true;
   return !(
-    tags.door === 'revolving' ||
+    [tags.door, tags['door:type'], tags['gate:type']].some((type) => TURNING.includes(type)) ||
+    tags['obstacle:wheelchair'] === 'yes' ||
     barrierKindOf(tags) === 'stepped' ||
     (tags.barrier && !barrierKindOf(tags)) ||
     hasStep(tags) ||
@@ -139,6 +145,7 @@ function isStepFree(tags) {
     // A kerb's width is its own thickness.
     (statedWidthOf(tags) < NARROWEST_STEP_FREE_M - 1e-9 && !isKerb(tags)) ||
     LOOSE_SURFACES.includes(tags['footway:surface'] ?? tags.surface) ||
+    (!tags.surface && SOFT_TRACKS.includes(tags.tracktype)) ||
     isLooseGround(tags) ||
     ROUGH.includes(tags.smoothness)
   );
@@ -157,6 +164,7 @@ export function isOutOfUse(tags) {
     ) ||
     Object.keys(tags).some(isGone) ||
     tags.locked === 'yes' ||
+    tags.closed === 'yes' ||
     tags.proposed === 'yes' ||
     tags.state === 'proposed' ||
     tags.smoothness === 'impassable' ||
@@ -212,9 +220,12 @@ export const crossingOf = (tags) =>
     isPrayerHall(tags) ? { access: 'private', stepFree: true } : OPEN_TO_ALL,
   ]);
 
-/** Whether a room can be entered step-free. On toilets, `wheelchair` tells of the fittings, and goes into the label. */
+/**
+ * Whether a place can be entered step-free. On toilets, `wheelchair` tells of the fittings, and goes
+ * into the label. On a bus stop it tells of getting on the bus.
+ */
 export const admitsWheelchairs = (tags) =>
-  typeOf(tags) === 'toilets' || passageOf(pick(tags, ['wheelchair'])).stepFree;
+  ['toilets', 'busStop'].includes(typeOf(tags)) || passageOf(pick(tags, ['wheelchair'])).stepFree;
 
 /** Whether one passage stops someone whom another lets through. */
 export const stopsMore = (passage, other) =>

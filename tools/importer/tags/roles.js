@@ -13,7 +13,7 @@ import { isSet } from './values.js';
 import { edgeKindOf, isRamp, isRoad } from './wayTraits.js';
 
 const WALKED =
-  /^(footway|path|pedestrian|corridor|steps|escalator|cycleway|bridleway|platform|construction)$/;
+  /^(footway|sidewalk|crossing|path|pedestrian|corridor|steps|escalator|cycleway|bridleway|platform|construction)$/;
 const GREEN = {
   landuse: ['grass', 'forest', 'meadow', 'flowerbed', 'recreation_ground', 'village_green'],
   leisure: ['garden', 'park', 'pitch'],
@@ -29,6 +29,7 @@ const IGNORED = {
     /^(crossing|traffic_\w+|street_lamp|stop|give_way|turning_\w+|mini_roundabout|speed_\w+|milestone|motorway\w*|bus_stop|busway|proposed|no)$/,
   indoor: /^(yes|no|column)$/,
   barrier: /^no$/,
+  buildingpart: /^(no|shell)$/,
 };
 
 export const isThing = (tags) => Object.keys(tags).some((key) => THING_KEYS.test(key));
@@ -106,7 +107,7 @@ function roleOfArea(tags) {
   if (isBuilding) return 'building';
   if (isRoom(tags)) return 'room';
   if (isSet(tags.indoor) && isWalked(tags)) return isRamp(tags) ? 'slope' : 'hall';
-  if (groundKindOf(tags) || typeOf(tags)) return 'ground';
+  if (groundKindOf(tags) || typeOf(tags) || (tags.office && tags.level)) return 'ground';
   if (isDrawnDoor(tags)) return 'door';
   if (!groundPassageOf(tags).stepFree || tags.landuse === 'construction') return 'restriction';
   if (isSet(tags.barrier)) return 'barrier';
@@ -150,11 +151,13 @@ const unexplainedTagsOf = (tags) =>
 export const roleOf = (tags, geometryType) =>
   ROLE_BY_SHAPE[geometryType](tags) ?? (unexplainedTagsOf(tags).length ? 'unread' : undefined);
 
+export const isRoomPoint = ({ role, tags }) => role === 'spot' && tags.indoor === 'room';
+
 const isReadAlone = (key, value) =>
   key === 'barrier'
     ? barrierKindOf({ barrier: value })
     : Object.values(ROLE_BY_SHAPE).some((roleOfShape) => roleOfShape({ [key]: value }));
 
-/** A feature's `indoor`, `barrier` and `highway` tags that the importer does not read, as `key=value`. */
+/** A feature's `indoor`, `buildingpart`, `barrier` and `highway` tags that the importer does not read, as `key=value`. */
 export const unreadTagsOf = ({ role, tags }) =>
   unexplainedTagsOf(tags).filter((tag) => role === 'unread' || !isReadAlone(...tag.split('=')));

@@ -1,9 +1,11 @@
 import { isSteps, passageOf } from './passage.js';
-import { isSet, numberOf, percentOf } from './values.js';
+import { isSet, metresOf, numberOf, percentOf } from './values.js';
 
 const FOOT_WAYS = ['footway', 'corridor', 'steps', 'escalator', 'path', 'pedestrian'];
 const ROADS =
   /^(service|track|road|living_street|residential|unclassified|(tertiary|secondary|primary|trunk)(_link)?)$/;
+const SIDEWALK = /^(yes|both|left|right)$/;
+const USUAL_WIDTH_M = { path: 3, road: 7 };
 
 export const isRoad = (tags) => ROADS.test(tags.highway);
 
@@ -47,6 +49,12 @@ export function edgeKindOf(tags) {
   return isRamp(tags) && (!tags.highway || FOOT_WAYS.includes(tags.highway)) ? 'ramp' : 'walk';
 }
 
+/** How far a way's paving reaches from the line down its middle. */
+function halfWidthOf(tags) {
+  const widthM = metresOf(tags.width) || USUAL_WIDTH_M[isRoad(tags) ? 'road' : 'path'];
+  return widthM / 2 + (SIDEWALK.test(tags.sidewalk) ? USUAL_WIDTH_M.path : 0);
+}
+
 /** What the edges along a drawn way are like. */
 export function edgeTraitsOf(tags) {
   const kind = edgeKindOf(tags);
@@ -58,6 +66,7 @@ export function edgeTraitsOf(tags) {
     oneWay: oneWayOf(tags) !== 0,
     escalator: kind === 'stairs' && isEscalator(tags),
     isDrawn: true,
+    halfWidthM: halfWidthOf(tags),
     hasOwnSurface: Boolean(tags.surface) || isRoad(tags),
     isOffGround: isSet(tags.bridge) || tags.tunnel === 'yes',
     height: heightOf(tags),

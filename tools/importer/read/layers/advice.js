@@ -82,6 +82,7 @@ const adviceOn = (layer) =>
 /** Why a layer gives nothing, and what to do, as a warning. */
 export function unreadLayerWarning(layer) {
   const subject = { id: layer.file, isAboutFile: true };
+  if (layer.isBlank) return warning(subject, 'It is not read, because the file is empty');
   if (!layer.shapes.length) {
     return warning(subject, 'It is not read, because it holds no shape with tags');
   }
