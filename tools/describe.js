@@ -2,7 +2,7 @@ import { floorName, nameOf } from '../src/i18n/names.js';
 import { mapById } from './collections.js';
 
 /** Equal for records that are on one floor of one building. */
-export const floorKey = ({ buildingId, level }) => JSON.stringify([buildingId, level]);
+export const floorKey = ({ buildingId, level }) => `${level ?? ''}@${buildingId ?? ''}`;
 
 /** A position as messages give it, which can be pasted into QGIS. */
 export const atText = ([lng, lat]) => `at ${lng.toFixed(6)},${lat.toFixed(6)}`;

@@ -45,7 +45,7 @@ function uselessness({ reachable, total, noun }) {
 
 /** All that the maintainer is told: the `errors`, the terminal's `report` and the HTML `page`. */
 function reviewOf(settled, mapped, otherFindings) {
-  const checked = checkCampus(settled.campus, currentNotes(mapped.notes, settled));
+  const checked = checkCampus(settled.campus, currentNotes(mapped.notes, settled), settled.reach);
   const findings = [...checked.findings, ...otherFindings, ...uselessness(checked.tally)];
   return {
     errors: findings.filter(isError),

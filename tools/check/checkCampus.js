@@ -21,12 +21,13 @@ function soundPart(campus, { nodeById }) {
 /**
  * Checks a campus whose fields fit the schema.
  * @param {object[]} [notes] the importer's findings, which may know why a place is cut off
+ * @param {object} [knownReach] its `reachability`, where an import has found that already
  * @returns {{ findings: object[], reach: object, tally: object }}
  */
-export function checkCampus(campus, notes = []) {
+export function checkCampus(campus, notes = [], knownReach = undefined) {
   const describe = describer(campus);
   const sound = soundPart(campus, describe);
-  const reach = reachability(sound);
+  const reach = knownReach ?? reachability(sound);
   const findings = [
     ...findErrors(campus, describe),
     ...findCutOff(sound, reach, describe, notes),

@@ -38,13 +38,12 @@ function isOnAnotherSign({ sign, old }, printed) {
  * has no anchors; once issued they stay, since their signs may be on the walls, even where a slip
  * in the map cuts them off.
  * @param {{ usable: object[], spare: object[] }} proposals
- * @param {Function} changes.moveOf what became of each building, from `keepPlaceIds`
- * @param {Function} changes.isClosedAt whether a sign's spot is on something closed
+ * @param {object} context what `signsLeftBehind` needs, and `moveOf`: what became of each building
  * @returns {{ qrAnchors: object[], entries: object[], dropped: object[], moved: object[],
  *   stranded: object[], misused: object[] }} `entries` are for the record. The rest concern printed signs alone, and
  *   `moved` and `misused` hold each new `sign` with the `old` one that had its code
  */
-export function issueQrCodes(campus, proposals, issued, { moveOf, isClosedAt }) {
+export function issueQrCodes(campus, proposals, issued, { moveOf, ...ways }) {
   const nodeById = mapById(campus.nodes);
   const entryFor = (anchor) => {
     const node = nodeById.get(anchor.nodeId);
@@ -56,7 +55,7 @@ export function issueQrCodes(campus, proposals, issued, { moveOf, isClosedAt }) 
   const [usable, spare] = [proposals.usable, proposals.spare].map((group) => group.map(entryFor));
   const olds = followBuildings(issued, [...drawn, ...usable], moveOf);
   const { oldOf, unpaired, accept } = pairSigns(olds, drawn, [usable, spare]);
-  const leftBehind = signsLeftBehind(campus, unpaired(olds), unpaired(usable), isClosedAt);
+  const leftBehind = signsLeftBehind(campus, unpaired(olds), unpaired(usable), ways);
   accept(leftBehind);
 
   // A node that was drawn to keep a proposed sign is no choice to place all the signs by hand.

@@ -1,3 +1,4 @@
+import { reachability } from '../check/reachability.js';
 import { describer } from '../describe.js';
 import { error, subjectText, warning } from '../findings.js';
 import { proposeAnchors } from '../signs/proposeAnchors.js';
@@ -32,14 +33,16 @@ const IN_DOUBT =
  * Gives a freshly imported campus the place ids and QR codes that were issued before.
  * @param {{ allowRemovals?: boolean, isClosedAt?: Function }} [options] whether printed QR codes may
  *   be dropped, and the importer's test of a spot
- * @returns the campus, the entries of its new record, a line for each thing that was removed or
+ * @returns the campus, its `reach`, the entries of its new record, a line for each thing that was removed or
  *   moved, and an error for each printed QR code that is gone or is on another sign
  */
 export function reissue(campus, issued, { allowRemovals, isClosedAt = () => false } = {}) {
   const ids = keepPlaceIds(campus, issued.places);
-  const codes = issueQrCodes(campus, proposeAnchors(campus), issued.qrAnchors, {
+  const reach = reachability(campus);
+  const codes = issueQrCodes(campus, proposeAnchors(campus, reach), issued.qrAnchors, {
     moveOf: ids.moveOf,
     isClosedAt,
+    reach,
   });
 
   const describe = describer(campus);
@@ -56,6 +59,7 @@ export function reissue(campus, issued, { allowRemovals, isClosedAt = () => fals
       places: ids.places,
       qrAnchors: codes.qrAnchors,
     },
+    reach,
     entries: { places: ids.entries, qrAnchors: codes.entries },
     changes: [
       ...ids.retired.map((old) => `Removed place ${textOf(old)}.${old.isInDoubt ? IN_DOUBT : ''}`),

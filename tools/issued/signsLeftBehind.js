@@ -1,4 +1,3 @@
-import { reachability } from '../check/reachability.js';
 import { floorDescriber } from '../describe.js';
 import { spotIndex } from './pairing.js';
 import { SAME_SPOT_M } from './pairSigns.js';
@@ -24,14 +23,13 @@ const loneNodeOf = ({ code, at: [lng, lat], level, building }) => ({
  * @param {object[]} fresh proposals that continue nothing
  * @returns {{ old: object, entry: object }[]}
  */
-export function signsLeftBehind(campus, olds, fresh, isClosedAt) {
+export function signsLeftBehind(campus, olds, fresh, { isClosedAt, reach: { wayOut } }) {
   const appeared = new Set(fresh.map(kindOnFloor));
   const left = olds.filter(
     (old) => isUp(old) && (isClosedAt(old) || (old.proposed && !appeared.has(kindOnFloor(old)))),
   );
   if (left.length === 0) return [];
 
-  const { wayOut } = reachability(campus);
   const paths = campus.nodes.filter(({ kind }) => kind === 'path');
   const near = spotIndex(paths.map((node) => ({ node, ...spotOf(node, [node.lng, node.lat]) })));
   const floorText = floorDescriber(campus);

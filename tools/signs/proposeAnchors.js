@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit/array/partition';
 import { compassPoint } from '../../src/i18n/compass.js';
 import { isStepFree } from '../../src/services/routing/costs.js';
 import { boxAround, compassDeg, haversineM, localPlane } from '../../src/utils/geo.js';
-import { neighboursOver, reachability } from '../check/reachability.js';
+import { neighboursOver } from '../check/reachability.js';
 import { groupBy, mapById } from '../collections.js';
 import { floorDescriber, floorKey } from '../describe.js';
 import { outdoorAnchors } from './outdoorSpots.js';
@@ -100,11 +100,11 @@ function anchorsAt(spots, campus) {
 /**
  * Anchors, still without codes, at the entrances, lifts, stairs and gates, and outside buildings
  * that have no plan. None has a heading, since nobody knows yet which wall its sign will hang on.
+ * @param {object} reach the campus's `reachability`
  * @returns {{ usable: object[], spare: object[] }} `spare` are cut off or too near another, and
  *   serve only to keep a sign that was issued there
  */
-export function proposeAnchors(campus) {
-  const { wayOut } = reachability(campus);
+export function proposeAnchors(campus, { wayOut }) {
   const spots = candidateSpots(campus);
   const chosen = thinnedOut(spots.filter(({ node }) => wayOut.has(node.id)));
   const outdoors = outdoorAnchors(campus);

@@ -42,9 +42,9 @@ export class Graph {
     if (from === to) return undefined;
     const traits = { ...WALK, ...changes };
     const twin = edgeBetween(from, to);
-    const isAlike = ['kind', 'stepFree', 'access', 'unmapped'].every(
-      (key) => twin?.traits[key] === traits[key],
-    );
+    const isAlike =
+      twin &&
+      ['kind', 'stepFree', 'access', 'unmapped'].every((key) => twin.traits[key] === traits[key]);
     if (isAlike && !twin.traits.oneWay) return twin;
     const edge = { from, to, traits };
     from.edges.add(edge);
@@ -112,8 +112,11 @@ export class Graph {
 }
 
 /** Each edge that starts at one of `nodes`. */
-export const edgesOf = (nodes) =>
-  [...nodes].flatMap((node) => [...node.edges].filter((edge) => edge.from === node));
+export function edgesOf(nodes) {
+  const edges = [];
+  for (const node of nodes) for (const edge of node.edges) if (edge.from === node) edges.push(edge);
+  return edges;
+}
 
 /** The nodes that a walk from `starts` comes to, over the edges that `canTake` allows. */
 export function spreadFrom(starts, canTake = () => true) {

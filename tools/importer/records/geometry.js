@@ -1,7 +1,7 @@
+import { omitBy } from 'es-toolkit/object/omitBy';
 import { roundPosition } from '../read/features.js';
 
-export const withoutBlanks = (record) =>
-  Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined));
+export const withoutBlanks = (record) => omitBy(record, (value) => value === undefined);
 
 /** Writes shapes in metres as GeoJSON. */
 export function geometryIn(plane) {

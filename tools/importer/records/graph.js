@@ -1,5 +1,6 @@
 import { compassDeg, haversineM } from '../../../src/utils/geo.js';
 import { compareText } from '../../collections.js';
+import { edgesOf } from '../graph/Graph.js';
 import { withoutBlanks } from './geometry.js';
 
 /** A Map from each node of the graph to its record. Ids count along each floor, west to east. */
@@ -29,24 +30,20 @@ export function nodeRecords(graph, geometry) {
 }
 
 export function edgeRecords(nodes) {
-  return [...nodes.keys()].flatMap((node) =>
-    [...node.edges]
-      .filter(({ from }) => from === node)
-      .map(({ from, to, traits }) => {
-        const [a, b] = [nodes.get(from), nodes.get(to)];
-        // Rounded up, since an edge shorter than its straight line would slow the router.
-        const metres = Math.max(haversineM(a.lng, a.lat, b.lng, b.lat), traits.leastM ?? 0.01);
-        return withoutBlanks({
-          fromId: a.id,
-          toId: b.id,
-          lengthM: Math.ceil(metres * 100) / 100,
-          kind: traits.kind,
-          stepFree: traits.stepFree && !from.stepped && !to.stepped,
-          bidirectional: !traits.oneWay,
-          escalator: traits.escalator || undefined,
-          incline: traits.incline,
-          unmapped: traits.unmapped,
-        });
-      }),
-  );
+  return edgesOf(nodes.keys()).map(({ from, to, traits }) => {
+    const [a, b] = [nodes.get(from), nodes.get(to)];
+    // Rounded up, since an edge shorter than its straight line would slow the router.
+    const metres = Math.max(haversineM(a.lng, a.lat, b.lng, b.lat), traits.leastM ?? 0.01);
+    return withoutBlanks({
+      fromId: a.id,
+      toId: b.id,
+      lengthM: Math.ceil(metres * 100) / 100,
+      kind: traits.kind,
+      stepFree: traits.stepFree && !from.stepped && !to.stepped,
+      bidirectional: !traits.oneWay,
+      escalator: traits.escalator || undefined,
+      incline: traits.incline,
+      unmapped: traits.unmapped,
+    });
+  });
 }
