@@ -1,4 +1,4 @@
-import { SECOND_FLOOR_LAB } from '../__tests__/support/demoFacts.js';
+import { COURTYARD, SECOND_FLOOR_LAB } from '../__tests__/support/demoFacts.js';
 import { expect, test } from './support/fixtures.js';
 
 const WHOLLY = { ratio: 0.99 };
@@ -74,6 +74,15 @@ for (const language of ['ar', 'en']) {
     const { coordinates } = app.campus.buildings.find(({ id }) => id === 'a').outline;
     const isInView = (map, corners) => corners.every((corner) => map.getBounds().contains(corner));
     expect(await app.onMap(isInView, coordinates[0])).toBe(true);
+  });
+
+  test(`a long instruction leaves its distance in sight, in ${language}`, async ({ app }) => {
+    await app.moveTo(COURTYARD);
+    await app.open({ language });
+    await app.previewRouteTo(SECOND_FLOOR_LAB);
+    await app.tap('start-navigation');
+    await expect(app.el('instruction')).toHaveText(/.{70}/);
+    await expect(app.el('instruction-card').locator('[aria-live]')).toBeInViewport(WHOLLY);
   });
 
   test(`a toast leaves the map's controls clear, in ${language}`, async ({ app, page }) => {

@@ -4,11 +4,17 @@ import { PLACE_CATEGORIES, PLACE_TYPES } from '../services/campus/placeKinds.js'
 import { buildingById, neighbourOf } from '../store/campusStore.js';
 import { useLocale } from './useLocale.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** A building and one of its floors, in words; the building alone where the floor is unknown. */
 export function floorText({ buildingId, level }, { language, t }) {
   const building = buildingById.get(buildingId);
   const name = isolate(nameOf(building, language), language);
-  return level == null ? name : name + t('separator') + floorName(level, language, building);
+  if (level == null) return name;
+  // A line may break before the floor's name, but not within it.
+  return (
+    name + t('separator') + floorName(level, language, building).replaceAll(' ', NO_BREAK_SPACE)
+  );
 }
 
 function whereText(place, { language, t }) {

@@ -14,6 +14,9 @@ import Icon from '../common/Icon.js';
 import HeaderScroll from './HeaderScroll.js';
 import StepGlyph from './StepGlyph.js';
 
+// In large type, more letters than this would push the rest of the card out of a small screen.
+const LONGEST_TITLE = 60;
+
 function wordCard({ navState, route, stepIndex, liveDistanceM, setback }, { language, t }) {
   const step = route.steps[stepIndex];
   if (setback) {
@@ -67,7 +70,12 @@ export default function InstructionCard() {
               </AppText>
             )}
             <View {...LIVE_REGION}>
-              <AppText testID="instruction" variant="title" color="onPrimary" role="heading">
+              <AppText
+                testID="instruction"
+                variant={title.length > LONGEST_TITLE ? 'strong' : 'title'}
+                color="onPrimary"
+                role="heading"
+              >
                 {title}
               </AppText>
               {!!detail && <AppText color="onPrimaryMuted">{detail}</AppText>}

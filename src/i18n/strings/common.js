@@ -19,7 +19,7 @@ export const ar = {
 };
 
 export const en = {
-  separator: ' · ',
+  separator: '\u00a0· ',
   common: {
     back: 'Back',
     cancel: 'Cancel',
