@@ -48,12 +48,16 @@ test('a list that draws only what is in sight can be scrolled to its end, and st
   await app.open({ language: 'en' });
   await app.tap('search-bar');
   await app.type('office');
+  const rows = app.el('search-results').getByRole('button');
+  const lastDrawn = await rows.last().boundingBox();
+  expect(lastDrawn.y + lastDrawn.height).toBeGreaterThanOrEqual(page.viewportSize().height);
   await app.el('search-results').hover();
   await page.mouse.wheel(0, 10_000);
-  await expect(page.locator('[data-index="49"]')).toBeAttached();
+  await expect(rows).toHaveCount(50);
+  await expect(app.el('cut-short')).toBeAttached();
 
   await app.type('lab');
-  await expect(page.locator('[data-index="0"]')).toBeInViewport();
+  await expect(rows.first()).toBeInViewport();
 });
 
 for (const [language, side] of Object.entries({ ar: 'right', en: 'left' })) {

@@ -41,6 +41,12 @@ test('one tap lists the toilets, the nearest first and with the distance', async
   await app.tap('nearest-toilets');
   expect(placeOfRow(app.rows()[0])).toMatchObject({ type: 'toilets', buildingId: 'b', level: 0 });
   expect(app.screen.getAllByTestId('distance')[0]).toHaveTextContent(/^\d+ m$/);
+
+  // A row that follows a longer walk says why.
+  const distances = app.screen.getAllByTestId('distance').map(({ props }) => props.children);
+  const outOfOrder = distances.filter((text, i) => parseInt(text) < parseInt(distances[i - 1]));
+  expect(outOfOrder).not.toHaveLength(0);
+  for (const text of outOfOrder) expect(text).toMatch(/^\d+ m \+ (stairs|lift)$/);
 });
 
 test('only an accessible toilet has the wheelchair icon, and no distance is made up', async () => {

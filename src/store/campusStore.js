@@ -83,7 +83,7 @@ export function prepareSearch() {
 
 /**
  * What a query finds in the listing, the nearer first among equals: the `results` and `hasMore`
- * of the search, whether the category `hidesMatches`, and `metresTo(place)` where that is known.
+ * of the search, whether the category `hidesMatches`, and `walkTo(place)` where that is known.
  */
 export function findPlaces(query, category) {
   const { find } = currentIndex();
@@ -92,6 +92,6 @@ export function findPlaces(query, category) {
   return {
     ...find(query, category, nearness),
     hidesMatches: Boolean(category) && find(query).results.some(isHidden),
-    metresTo: nearness && ((place) => nearness.walkTo(place)?.metres),
+    walkTo: nearness?.walkTo,
   };
 }

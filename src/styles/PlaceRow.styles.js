@@ -20,7 +20,9 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  lastLine: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.sm },
+  // With large text, the distance goes under it.
+  where: { flex: 1, minWidth: '50%' },
   match: { backgroundColor: colors.highlight },
   note: {
     flexDirection: 'row',

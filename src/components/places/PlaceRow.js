@@ -16,7 +16,7 @@ const looksIn = (direction) => ({
   name: textProps(direction, { variant: 'strong' }),
   code: textProps(direction, { variant: 'label', color: 'primary' }),
   secondLine: textProps(direction, { variant: 'small', color: 'textSoft' }),
-  where: textProps(direction, { variant: 'caption', color: 'textMuted', style: layout.fill }),
+  where: textProps(direction, { variant: 'caption', color: 'textMuted', style: styles.where }),
   distance: textProps(direction, { variant: 'caption', color: 'textSoft' }),
 });
 const LOOKS = { ltr: looksIn('ltr'), rtl: looksIn('rtl') };
@@ -38,8 +38,8 @@ function withMarks(text, ranges) {
 }
 
 // Every keystroke redraws a screenful of these, so a row is made of as few components as it can be.
-function PlaceRow({ place, match, metres, showsBothNames = false, onPress }) {
-  const { language, direction } = useLocale();
+function PlaceRow({ place, match, walk, showsBothNames = false, onPress }) {
+  const { language, direction, t } = useLocale();
   const { name, otherName, code, category, where } = usePlaceText(place);
   // English always shows the Arabic label. Arabic shows the English one to those who type it.
   const secondLine =
@@ -63,9 +63,9 @@ function PlaceRow({ place, match, metres, showsBothNames = false, onPress }) {
         )}
         <PlainView style={styles.lastLine}>
           <PlainText {...looks.where}>{withWholeCodes(where || category)}</PlainText>
-          {metres >= 1 && (
+          {walk?.metres >= 1 && (
             <PlainText {...looks.distance} testID="distance">
-              {formatDistance(metres, language)}
+              {formatDistance(walk.metres, language) + (walk.by ? t(`search.by.${walk.by}`) : '')}
             </PlainText>
           )}
         </PlainView>
@@ -78,8 +78,8 @@ PlaceRow.propTypes = {
   place: placeShape.isRequired,
   /** What a search found it by, to be marked. */
   match: PropTypes.object,
-  /** How far it is to walk, where that is known. */
-  metres: PropTypes.number,
+  /** How far it is, where that is known. Stairs or a lift are why it may follow a longer walk. */
+  walk: PropTypes.shape({ metres: PropTypes.number, by: PropTypes.oneOf(['stairs', 'lift']) }),
   showsBothNames: PropTypes.bool,
   onPress: PropTypes.func.isRequired,
 };

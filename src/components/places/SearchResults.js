@@ -14,7 +14,7 @@ import SearchList from './SearchList';
 const LATIN_WORD = /[a-z]{2}/i;
 
 export default function SearchResults({ found, query, onPick, onShowAll }) {
-  const { results, hasMore, hidesMatches, metresTo } = found;
+  const { results, hasMore, hidesMatches, walkTo } = found;
   const { t } = useLocale();
   const total = results.length;
   // Guesses are listed only when there is nothing else, so the first speaks for all.
@@ -53,7 +53,7 @@ export default function SearchResults({ found, query, onPick, onShowAll }) {
           <PlaceRow
             place={place}
             match={match}
-            metres={metresTo?.(place)}
+            walk={walkTo?.(place)}
             showsBothNames={LATIN_WORD.test(query)}
             onPress={onPick}
           />
@@ -82,7 +82,7 @@ SearchResults.propTypes = {
       .isRequired,
     hasMore: PropTypes.bool,
     hidesMatches: PropTypes.bool,
-    metresTo: PropTypes.func,
+    walkTo: PropTypes.func,
   }).isRequired,
   query: PropTypes.string.isRequired,
   onPick: PropTypes.func.isRequired,
