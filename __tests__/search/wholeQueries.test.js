@@ -53,6 +53,8 @@ test.each([
   ['a need, and not where it arose', 'نسيت الجاكيت في مدرج 2', 'A-007'],
   ['a code beside a course code and a time', 'ANA101 B-201 Tue 10:00', 'B-201'],
   ['a hall, and not the hour', 'الساعة 10 في مدرج 2', 'A-101'],
+  ['a name after a day and month', 'Sun 12/3 anatomy lab', 'A-201'],
+  ['a hall, and not the date', '١٠/٢ مدرج 2', 'A-101'],
   ['a hall, and not the weekday', 'مدرج 10 يوم الاثنين', 'A-102'],
   ['a hall, and not the course', 'التشريح - مدرج 10', 'A-102'],
   ['the place gone to, and not the one left', 'moved from A-101 to A-102', 'A-102'],
@@ -72,6 +74,11 @@ test.each([
   ['words that only ask', 'can you tell me where it is'],
 ])('finds nothing for %s', (_, query) => {
   expect(search(query)).toEqual([]);
+});
+
+test('a code with a slash is no date', () => {
+  const slashed = searchIn([place('2/14', 'مختبر الأجنة'), place('3/14', 'مختبر الغدد')]);
+  expect(slashed('the exam on 12/3 is in 3/14')).toEqual(['3/14']);
 });
 
 test('nearness does not put the vice dean or the secretariat before the dean', () => {

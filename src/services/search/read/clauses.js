@@ -1,3 +1,4 @@
+import { membersOf } from '../bitSet.js';
 import { codeKey } from '../codes.js';
 import { wordFor } from '../glossary/lexicon.js';
 import { normalise } from '../normalise.js';
@@ -26,6 +27,7 @@ const NOT_A_PLACE = new RegExp(
   ].join('|'),
   'g',
 );
+const DAY_AND_MONTH = /\b\d\d?\/\d\d?\b/g;
 const PUNCTUATION = /[,،;؛:|()[\]!?؟]| -+ |\. /;
 
 // What a time, a date, a course code or punctuation may go on from.
@@ -46,9 +48,15 @@ function withoutCourseCodes({ codes }, text) {
   });
 }
 
+/** 12/3 is a date, unless a room has it on its door. */
+function isRoomCode({ codes, texts }, text) {
+  return membersOf(codes().equalTo(codeKey(text))).some((item) => texts[item][0].includes('/'));
+}
+
 /** The normalised stretches of a query between its punctuation, times, days and course codes. */
 export function clausesOf(catalogue, text) {
   return normalise(withoutCourseCodes(catalogue, text).replace(/[\n\t]/g, ', '))
     .replace(NOT_A_PLACE, ',')
+    .replace(DAY_AND_MONTH, (text) => (isRoomCode(catalogue, text) ? text : ','))
     .split(PUNCTUATION);
 }
