@@ -1,6 +1,6 @@
 import { haversineM } from '../../utils/geo.js';
 import { remember } from '../search/remember.js';
-import { currentOrigin, isKnownOutside, metresBetween, snapFix } from './whereabouts.js';
+import { currentOrigin, isKnownOutside, greatCircleM, snapFix } from './whereabouts.js';
 
 // Costs take a search of the whole graph, and results must not reshuffle as GPS wanders.
 const SAME_PLACE_M = 25;
@@ -8,7 +8,7 @@ const SAME_PLACE_M = 25;
 const COST_OF_ANOTHER_BUILDING = 100_000;
 
 const isSameOrigin = (a, b) =>
-  a.fix && b.fix ? metresBetween(a.fix, b.fix) <= SAME_PLACE_M : a.spot?.nodeId === b.spot?.nodeId;
+  a.fix && b.fix ? greatCircleM(a.fix, b.fix) <= SAME_PLACE_M : a.spot?.nodeId === b.spot?.nodeId;
 
 function buildingAround(world, state, { fix }, now) {
   if (!fix || isKnownOutside(state, now)) return undefined;

@@ -8,7 +8,7 @@ import {
   hasLapsed,
   isRunning,
   isUsableFix,
-  metresBetween,
+  greatCircleM,
   recentFix,
   spotAtPlace,
   spotAtSign,
@@ -76,7 +76,7 @@ export function takeFix(world, state, event, now) {
   if (last && fix.at < last.at && last.at <= now) return state;
 
   const isPrompt = last !== null && fix.at - last.at <= STEADY_GAP_MS;
-  const isLeap = isPrompt && metresBetween(last, fix) > LEAP_M;
+  const isLeap = isPrompt && greatCircleM(last, fix) > LEAP_M;
   // One leap out of a steady stream is a reflection off a wall. If it is true, the next fix agrees.
   if (isLeap && state.fixStreak >= STEADY_STREAK) return { ...state, fixStreak: 0 };
 

@@ -2,7 +2,7 @@ import { doorsOf } from '../../utils/doors.js';
 import { lacksStart } from './planner.js';
 import { plan } from './planning.js';
 import { endJourney } from './state.js';
-import { currentOrigin, metresBetween, snapFix, spotAtPlace } from './whereabouts.js';
+import { currentOrigin, greatCircleM, snapFix, spotAtPlace } from './whereabouts.js';
 
 // Well above what GPS wanders by while its holder stands still.
 const REDRAW_AFTER_M = 20;
@@ -73,7 +73,7 @@ export function previewAfterFix(world, state, now) {
   if (lacksStart(state)) return previewFrom(world, state, { fix }, now);
   if (snapFix(world, state, fix, now).problem !== null) return state;
 
-  const isStillThere = origin.fix && metresBetween(origin.fix, fix) <= REDRAW_AFTER_M;
+  const isStillThere = origin.fix && greatCircleM(origin.fix, fix) <= REDRAW_AFTER_M;
   if (isStillThere) return { ...state, origin: { fix: { ...origin.fix, at: fix.at } } };
   return previewFrom(world, state, { fix }, now);
 }

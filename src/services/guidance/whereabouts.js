@@ -26,7 +26,7 @@ const WORST_ACCURACY_M = 30;
 const FIX_AS_START_MS = 2 * 60_000;
 const SPOT_HOLDS_MS = 10 * 60_000;
 
-export const metresBetween = (a, b) => haversineM(a.lng, a.lat, b.lng, b.lat);
+export const greatCircleM = (a, b) => haversineM(a.lng, a.lat, b.lng, b.lat);
 
 export const isRunning = ({ navState }) => navState === 'navigating' || navState === 'offRoute';
 
@@ -64,7 +64,7 @@ export const snapFix = (world, state, fix, now, stepFree = state.stepFree) =>
 
 /** Whether a fix is further from an origin than its own error would explain. */
 export const hasMovedFrom = (world, origin, fix) =>
-  metresBetween(fix, origin.fix ?? world.nodeById.get(origin.spot.nodeId)) >
+  greatCircleM(fix, origin.fix ?? world.nodeById.get(origin.spot.nodeId)) >
   fix.accuracyM + REACHED_M;
 
 /** Whether a new fix takes over from the known spot while no route is running. */
