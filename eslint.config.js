@@ -52,6 +52,18 @@ export default [
   },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   layer(['bench/**'], ['__tests__']),
+  {
+    files: ['tools/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'es-toolkit',
+          message: 'Import each function by its path: the whole is slow to load.',
+        },
+      ],
+    },
+  },
   layer(['src/**'], ['tools']),
   layer(['src/{store,device,data}/**'], ['tools', ...INTERFACE]),
   layer(
