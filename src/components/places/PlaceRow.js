@@ -21,6 +21,10 @@ const looksIn = (direction) => ({
 });
 const LOOKS = { ltr: looksIn('ltr'), rtl: looksIn('rtl') };
 
+/** How tall most rows are, at the usual text size. */
+export const usualRowHeight = (language, showsBothNames) =>
+  language === 'en' || showsBothNames ? 88 : 66;
+
 /** Marks what a query matched. Only the ground changes: another font would break the joining. */
 function withMarks(text, ranges) {
   const parts = [];

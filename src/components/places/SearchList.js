@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import PlaceList from './PlaceList.js';
 
 /** The list of Search's results or suggestions. It returns to its top when `subject` changes. */
-export default function SearchList({ subject, ...props }) {
+export default function SearchList({ subject, rowHeight: forBrowsers, ...props }) {
   const list = useRef(null);
   useEffect(() => {
     if (list.current.getAbsoluteLastScrollOffset() > 0)
@@ -12,4 +12,4 @@ export default function SearchList({ subject, ...props }) {
   return <PlaceList ref={list} {...props} />;
 }
 
-SearchList.propTypes = { subject: PropTypes.any };
+SearchList.propTypes = { subject: PropTypes.any, rowHeight: PropTypes.number };

@@ -12,35 +12,48 @@ const SCROLLER = {
   overflowY: 'auto',
   overflowAnchor: 'none',
 };
-const TEXT_SCALE = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
-// A row of two lines, and the header and chips above the list.
-const LEAST_ROW_HEIGHT = 66 * Math.min(1, TEXT_SCALE);
-const LEAST_TOP = 120;
+// The header and the chips above the list.
+const USUAL_TOP = 120;
 
-/** Draws the rows down to the foot of the screen, and more, a screenful at a time, as it is scrolled. */
-export default function SearchList({ subject, data, renderItem, ListFooterComponent, testID }) {
+/** Draws the rows down to the foot of the screen, and once it is scrolled, a screenful further. */
+export default function SearchList({
+  subject,
+  data,
+  rowHeight,
+  renderItem,
+  ListFooterComponent,
+  testID,
+}) {
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
-  const [scrolled, setScrolled] = useState({ subject, screens: 0 });
-  const screens = scrolled.subject === subject ? scrolled.screens : 0;
-  const follow = () => {
-    const reached = Math.ceil(scroller.current.scrollTop / height);
-    if (reached > screens) setScrolled({ subject, screens: reached });
+  const spacer = useRef(null);
+  const [grown, setGrown] = useState(null);
+  const hasGrown = grown !== null && grown.subject === subject;
+  const rows = data.slice(
+    0,
+    hasGrown ? grown.count : Math.max(1, Math.ceil((height - USUAL_TOP) / rowHeight)),
+  );
+  const undrawn = data.length - rows.length;
+
+  const fill = () => {
+    const reach = scroller.current.scrollTop > 0 ? 2 * height : height;
+    const gap = reach - spacer.current.getBoundingClientRect().top;
+    if (undrawn > 0 && gap > 0)
+      setGrown({ subject, count: rows.length + Math.ceil(gap / rowHeight) });
   };
   useLayoutEffect(() => {
-    if (screens === 0) scroller.current.scrollTop = 0;
-  }, [subject, screens]);
+    scroller.current.scrollTop = 0;
+  }, [subject]);
+  useLayoutEffect(fill);
 
-  const rows = data.slice(0, Math.ceil((height * (1 + screens) - LEAST_TOP) / LEAST_ROW_HEIGHT));
-  const undrawn = data.length - rows.length;
   return (
-    <div ref={scroller} data-testid={testID} style={SCROLLER} onScroll={follow}>
+    <div ref={scroller} data-testid={testID} style={SCROLLER} onScroll={fill}>
       {rows.map((item, index) => (
         <Fragment key={index}>{renderItem({ item })}</Fragment>
       ))}
       {undrawn === 0 && ListFooterComponent}
-      <div style={{ flexShrink: 0, height: undrawn * LEAST_ROW_HEIGHT + bottom }} />
+      <div ref={spacer} style={{ flexShrink: 0, height: undrawn * rowHeight + bottom }} />
     </div>
   );
 }
@@ -48,6 +61,8 @@ export default function SearchList({ subject, data, renderItem, ListFooterCompon
 SearchList.propTypes = {
   subject: PropTypes.any,
   data: PropTypes.array.isRequired,
+  /** A guess. Where it is too large, the list takes a second pass to fill the screen. */
+  rowHeight: PropTypes.number.isRequired,
   renderItem: PropTypes.func.isRequired,
   ListFooterComponent: PropTypes.node,
   testID: PropTypes.string,

@@ -8,14 +8,15 @@ import Button from '../common/Button.js';
 import Message from '../common/Message.js';
 import SectionTitle from '../common/SectionTitle.js';
 import { placeShape } from '../shapes.js';
-import PlaceRow from './PlaceRow.js';
+import PlaceRow, { usualRowHeight } from './PlaceRow.js';
 import SearchList from './SearchList';
 
 const LATIN_WORD = /[a-z]{2}/i;
 
 export default function SearchResults({ found, query, onPick, onShowAll }) {
   const { results, hasMore, hidesMatches, walkTo } = found;
-  const { t } = useLocale();
+  const { language, t } = useLocale();
+  const showsBothNames = LATIN_WORD.test(query);
   const total = results.length;
   // Guesses are listed only when there is nothing else, so the first speaks for all.
   const areGuesses = results[0]?.match.tier === 'guess';
@@ -49,12 +50,13 @@ export default function SearchResults({ found, query, onPick, onShowAll }) {
         subject={results}
         testID="search-results"
         data={results}
+        rowHeight={usualRowHeight(language, showsBothNames)}
         renderItem={({ item: { place, match } }) => (
           <PlaceRow
             place={place}
             match={match}
             walk={walkTo?.(place)}
-            showsBothNames={LATIN_WORD.test(query)}
+            showsBothNames={showsBothNames}
             onPress={onPick}
           />
         )}

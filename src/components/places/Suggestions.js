@@ -5,7 +5,7 @@ import { useSavedPlaces } from '../../hooks/useSavedPlaces.js';
 import { styles } from '../../styles/PlaceRow.styles.js';
 import Message from '../common/Message.js';
 import SectionTitle from '../common/SectionTitle.js';
-import PlaceRow from './PlaceRow.js';
+import PlaceRow, { usualRowHeight } from './PlaceRow.js';
 import SearchList from './SearchList';
 
 const isTitle = (item) => typeof item === 'string';
@@ -13,7 +13,7 @@ const section = (title, places) => (places.length ? [title, ...places] : []);
 
 /** What Search shows before anything is typed: recents, favourites and, for a start, the gates. */
 export default function Suggestions({ forStart, onPick }) {
-  const { t } = useLocale();
+  const { language, t } = useLocale();
   const recents = useSavedPlaces('recents');
   const favourites = useSavedPlaces('favourites');
   const gates = useGates();
@@ -34,6 +34,7 @@ export default function Suggestions({ forStart, onPick }) {
     <SearchList
       testID="suggestions"
       data={items}
+      rowHeight={usualRowHeight(language)}
       getItemType={(item) => (isTitle(item) ? 'title' : 'place')}
       renderItem={({ item }) =>
         isTitle(item) ? (
