@@ -2,6 +2,7 @@ import { seededRandom } from '../../bench/random.js';
 import { readQueries } from '../../bench/searchQuality/labelledQueries.js';
 import { createSearch } from '../../src/services/search/index.js';
 import { loadDemoCampus } from '../support/demoCampus.js';
+import { place, searchIn } from './fixtures.js';
 
 const campus = loadDemoCampus();
 
@@ -9,13 +10,23 @@ const keystrokesOf = (query) => Array.from(query, (_, at) => query.slice(0, at +
 
 const answersTo = (queries) => {
   const { find } = createSearch(campus);
-  const idsOf = (query) => find(query).results.map(({ place, match }) => place.id + match.tier);
+  const idsOf = (query) => find(query).results.map((row) => row.place.id + row.match.tier);
   return Object.fromEntries(queries.map((query) => [query, idsOf(query).join()]));
 };
 
 test('what a keystroke finds does not depend on what was typed before it', () => {
   const typed = readQueries('tuned').flatMap(({ query }) => keystrokesOf(query));
   expect(answersTo(seededRandom(7).shuffled(typed))).toEqual(answersTo(typed));
+});
+
+test('beside places that hold an unfinished query, none is listed for its half word alone', () => {
+  const search = searchIn([
+    place('A-101', 'مركز الاستشارات'),
+    place('A-102', 'الاستعلامات'),
+    place('A-103', 'مركز خدمة الاستثمار'),
+  ]);
+  expect(search('مركز الاس')).toEqual(['A-101', 'A-103']);
+  expect(search('مركز الاستع')).toEqual(['A-102']);
 });
 
 test.each([

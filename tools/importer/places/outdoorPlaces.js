@@ -65,7 +65,7 @@ function entranceDrafts(graph, entrancesByBuilding) {
   });
 }
 
-/** Gates, bus stops, and the named gardens, squares, kiosks and car parks of the campus. */
+/** Gates, bus stops, and the named gardens, squares, cafés and car parks of the campus. */
 export function outdoorDrafts(graph, features, { layout, entrancesOf, stopNear, notes }) {
   const { buildings, isOnCampus } = layout;
   const ownAt = createBuildingFinder(buildings.own);

@@ -3,6 +3,7 @@ import { guessedReadings, slipReadings } from '../read/guess/readings.js';
 import { rewritingsOf } from '../read/guess/rewritings.js';
 import { readWords } from '../read/readWords.js';
 import { lettersIn } from '../wordForms.js';
+import { withoutUnanswered } from './evidence.js';
 import { fullAnswers } from './fullAnswers.js';
 import { narrowed } from './narrowing.js';
 import { partialAnswers } from './partialAnswers.js';
@@ -53,7 +54,14 @@ function plainSlips(catalogue, query, among) {
 function furtherAnswers(catalogue, query, unlisted) {
   const among = narrowed(catalogue, query, unlisted);
   if (among === null) return [];
-  return fullAnswers(catalogue, query, catalogue.evidenceOf(query, query.readings, true), among);
+  const evidence = catalogue.evidenceOf(query, query.readings, true);
+  // Beside places that hold مركز الاس, all others with a word in اس would only be noise.
+  return fullAnswers(
+    catalogue,
+    query,
+    query.halfWord ? withoutUnanswered(evidence) : evidence,
+    among,
+  );
 }
 
 /**

@@ -103,6 +103,14 @@ export function createEvidence(catalogue) {
   };
 }
 
+/** The same evidence, in which a place has to answer even a word such as "room". */
+export const withoutUnanswered = (evidence) =>
+  evidence.map((one) => {
+    if (one.reading.phrase.meaning.grammar === undefined) return one;
+    const senses = one.senses.filter(({ role }) => role !== 'unanswered');
+    return { reading: one.reading, senses, places: placesOf(senses) };
+  });
+
 /** @returns {Clue[]} */
 export function cluesIn(evidence) {
   const clues = [];
