@@ -8,11 +8,20 @@ const TEXTS_REMEMBERED = 20_000;
 const SEPARATOR = /^[ \-./']?$/;
 const DIRECTION_MARK = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/;
 const HAS_SILENT_MARKS = new RegExp(`[${SILENT}]`);
+const [FIRST_ARABIC, LAST_ARABIC] = [0x621, 0x6d3];
 const NONE = [];
 
 function isArabicAt(text, at) {
   const code = text.charCodeAt(at);
-  return code >= 0x621 && code <= 0x6d3;
+  return code >= FIRST_ARABIC && code <= LAST_ARABIC;
+}
+
+/** The position after the Arabic word that has a letter `at`, or after any other letter there. */
+function endOfWordAt(text, at) {
+  let end = at;
+  let code = text.charCodeAt(end);
+  while (code >= FIRST_ARABIC && code <= LAST_ARABIC) code = text.charCodeAt(++end);
+  return end > at ? end : at + 1;
 }
 
 /** A text's normalised letters, and where each is written; `places` is null if they line up. */
@@ -56,7 +65,7 @@ function wordsOfText(plain) {
 
 /** Where a text holds the typed stretch, at the start of a word if it can. */
 function stretchIn(plain, { stretch, tier }) {
-  const first = plain.indexOf(stretch);
+  const first = plain.startsWith(stretch) ? 0 : plain.indexOf(stretch);
   if (first < 0) return NONE;
   let start = first;
   while (start > 0 && plain[start - 1] >= 'a' && plain[start - 1] <= 'z') {
@@ -65,10 +74,9 @@ function stretchIn(plain, { stretch, tier }) {
   if (start < 0 && tier !== 'substring') return NONE;
   if (start < 0) start = first;
   // Arabic letters join, so an Arabic word is marked whole.
-  let end = start + stretch.length;
-  if (start > 0 && isArabicAt(plain, start)) while (isArabicAt(plain, start - 1)) start--;
-  if (isArabicAt(plain, end - 1)) while (isArabicAt(plain, end)) end++;
-  return [[start, end]];
+  const range = [start, endOfWordAt(plain, start + stretch.length - 1)];
+  if (start > 0 && isArabicAt(plain, start)) while (isArabicAt(plain, range[0] - 1)) range[0]--;
+  return [range];
 }
 
 /** Where a text has the words that answered the query, with neighbours joined. */
@@ -86,10 +94,8 @@ function wordsIn(form, match) {
   return ranges;
 }
 
-const asWritten = (ranges, { places }) =>
-  places === null
-    ? ranges
-    : ranges.map(([start, end]) => [places[start].start, places[end - 1].end]);
+const asWritten = (ranges, places) =>
+  ranges.map(([start, end]) => [places[start].start, places[end - 1].end]);
 
 /**
  * The parts of a result's name that its match accounts for.
@@ -101,13 +107,14 @@ export function nameRanges(name, match) {
   if (ranges === NONE && match.keys.length + match.beginnings.length > 0) {
     ranges = wordsIn(form, match);
   }
-  return asWritten(ranges, form);
+  return form.places ? asWritten(ranges, form.places) : ranges;
 }
 
 /** Likewise for its code. */
 export function codeRanges(code, match) {
   if (match.namesCode) return [[0, code.length]];
   if (match.tier !== 'substring' || match.stretch.length > code.length) return NONE;
-  const form = plainFormOf(code);
-  return asWritten(stretchIn(form.plain, match), form);
+  const { plain, places } = plainFormOf(code);
+  const ranges = stretchIn(plain, match);
+  return places ? asWritten(ranges, places) : ranges;
 }
