@@ -1,6 +1,7 @@
 // What Arabic directions call things.
+import { remember } from '../../utils/remember.js';
 import { arabicOrdinal } from '../names.js';
-import { inSentence, nameWithCode, perName, signedFloorName } from './labels.js';
+import { inSentence, nameWithCode, signedFloorName } from './labels.js';
 
 const SIDES = { left: ' على يسارك', right: ' على يمينك', ahead: ' أمامك مباشرة', behind: ' خلفك' };
 export const THINGS = {
@@ -29,8 +30,8 @@ const NAMES_A_ROOM =
 const NAMES_A_STOP = /^(?:موقف|محطة)/;
 const NUMBERED_ROOM = /^(?:غرفة|قاعة) [0-9A-Z]/;
 
-const namesARoom = perName((text) => NAMES_A_ROOM.test(text));
-const isNumberedRoom = perName((text) => NUMBERED_ROOM.test(text));
+const namesARoom = remember(Infinity, (text) => NAMES_A_ROOM.test(text));
+const isNumberedRoom = remember(Infinity, (text) => NUMBERED_ROOM.test(text));
 
 const name = (label) => inSentence(label.nameAr, 'ar');
 

@@ -1,19 +1,11 @@
+import { remember } from '../../utils/remember.js';
 import { isolate } from '../bidi.js';
 import { floorName, nameOf } from '../names.js';
 
-/** Keeps what `read` makes of each name: the same few come up in every route, and patterns are slow with no JIT. */
-export function perName(read) {
-  const known = new Map();
-  return (name) => {
-    let value = known.get(name);
-    if (value === undefined) known.set(name, (value = read(name)));
-    return value;
-  };
-}
-
+// The same few names come up in every route, and patterns are slow with no JIT.
 const isolated = {
-  ar: perName((name) => isolate(name, 'ar')),
-  en: perName((name) => isolate(name, 'en')),
+  ar: remember(Infinity, (name) => isolate(name, 'ar')),
+  en: remember(Infinity, (name) => isolate(name, 'en')),
 };
 
 /** A name or code as it stands in a sentence of `language`. */

@@ -1,5 +1,5 @@
 import { haversineM } from '../../utils/geo.js';
-import { remember } from '../search/remember.js';
+import { remember } from '../../utils/remember.js';
 import { currentOrigin, isKnownOutside, greatCircleM, snapFix } from './whereabouts.js';
 
 // Costs take a search of the whole graph, and results must not reshuffle as GPS wanders.

@@ -1,4 +1,4 @@
-import { remember } from './remember.js';
+import { remember } from '../../utils/remember.js';
 
 // Sets of small whole numbers, one bit each. An empty set is always null, which keeps the many
 // empty cases free, and only `putAll` changes a set that it is given. They are plain arrays, since a

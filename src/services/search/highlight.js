@@ -1,8 +1,8 @@
+import { remember } from '../../utils/remember.js';
 import { tokensOf } from './catalogue/WordIndex.js';
 import { phrasesIn } from './glossary/phrases.js';
 import { isArabic, plainLetters, SILENT } from './normalise.js';
 import { lettersCovered } from './rank/nameFit.js';
-import { remember } from './remember.js';
 
 const TEXTS_REMEMBERED = 20_000;
 const SEPARATOR = /^[ \-./']?$/;

@@ -1,6 +1,6 @@
 import { haversineM } from '../../utils/geo.js';
+import { remember } from '../../utils/remember.js';
 import { addTo } from './catalogue/TermTable.js';
-import { remember } from './remember.js';
 
 /**
  * Makes `neighbourOf(place)`: for a place that reads just like another on its floor, such as the

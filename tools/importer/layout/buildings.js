@@ -27,6 +27,10 @@ export function createBuildingFinder(buildings) {
   };
 }
 
+/** The same over every building that is drawn among `features`. */
+export const createDrawnBuildingFinder = (features) =>
+  createBuildingFinder(features.filter(({ role }) => role === 'building'));
+
 export const isKnownByName = (tags) => isNamed(tags) || Boolean(buildingCodeOf(tags));
 
 export const isTeachingBuilding = ({ building }) => TEACHING.includes(building);

@@ -1,7 +1,11 @@
 import { groupBy } from '../../collections.js';
 import { contains, squareAround } from '../geometry/polygons.js';
 import { createIndex } from '../geometry/spatialIndex.js';
-import { createBuildingFinder, isKnownByName, isTeachingBuilding } from '../layout/buildings.js';
+import {
+  createDrawnBuildingFinder,
+  isKnownByName,
+  isTeachingBuilding,
+} from '../layout/buildings.js';
 import { pointsOf } from '../read/features.js';
 import { standsOn } from '../tags/levels.js';
 import { isSite, roleOf } from '../tags/roles.js';
@@ -13,10 +17,9 @@ const namesBuilding = ({ tags }) => isSite(tags) || (isSet(tags.building) && !ta
 
 /** Finds the smallest room on a label's floor, or the building, that it stands in. */
 function createHolderFinder(features) {
-  const withRole = (wanted) => features.filter(({ role }) => role === wanted);
-  const buildingAt = createBuildingFinder(withRole('building'));
+  const buildingAt = createDrawnBuildingFinder(features);
   const rooms = createIndex(
-    withRole('room').sort((a, b) => a.areaM2 - b.areaM2),
+    features.filter(({ role }) => role === 'room').sort((a, b) => a.areaM2 - b.areaM2),
     pointsOf,
   );
   return (label) =>

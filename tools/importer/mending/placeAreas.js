@@ -1,4 +1,4 @@
-import { createBuildingFinder } from '../layout/buildings.js';
+import { createDrawnBuildingFinder } from '../layout/buildings.js';
 import { groundKindOf } from '../tags/roles.js';
 
 const isPlaceArea = ({ role, tags, levels }) =>
@@ -10,7 +10,7 @@ const isPlaceArea = ({ role, tags, levels }) =>
  */
 export function withPlaceAreasAsPoints(features) {
   if (!features.some(isPlaceArea)) return features;
-  const buildingAt = createBuildingFinder(features.filter(({ role }) => role === 'building'));
+  const buildingAt = createDrawnBuildingFinder(features);
   return features.map((feature) =>
     isPlaceArea(feature) && buildingAt(feature.at)
       ? { ...feature, role: 'spot', polygon: undefined }

@@ -11,7 +11,7 @@ import {
 } from '../geometry/polygons.js';
 import { NARROWEST_PASSAGE_M } from '../indoor/halls.js';
 import { WALL_THICKNESS_M } from '../indoor/interior.js';
-import { createBuildingFinder } from '../layout/buildings.js';
+import { createDrawnBuildingFinder } from '../layout/buildings.js';
 import { standsOn } from '../tags/levels.js';
 import { isSolidBarrier } from '../tags/passage.js';
 import { isRoomPoint } from '../tags/roles.js';
@@ -46,7 +46,7 @@ function spacesOn(building, level, features) {
 /** A floor may be drawn as wall lines alone, with a point in each room. */
 export function withWalledRooms(features) {
   if (!features.some(isRoomPoint)) return features;
-  const buildingAt = createBuildingFinder(features.filter(({ role }) => role === 'building'));
+  const buildingAt = createDrawnBuildingFinder(features);
   const byBuilding = groupBy(features, ({ at }) => buildingAt(at));
   byBuilding.delete(undefined);
   const spaces = [...byBuilding].flatMap(([building, inside]) =>

@@ -1,7 +1,7 @@
+import { remember } from '../../../utils/remember.js';
 import { blankSet, putAll, setOf, union, unionOf } from '../bitSet.js';
 import { isAdded, phrasesIn } from '../glossary/phrases.js';
 import { isDigits, wordsOf } from '../normalise.js';
-import { remember } from '../remember.js';
 import { filedFormsOf, withoutArticle } from '../wordForms.js';
 import { SortedTexts } from './SortedTexts.js';
 import { addTo } from './TermTable.js';

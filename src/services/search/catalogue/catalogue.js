@@ -1,9 +1,9 @@
 import { floorNumber } from '../../../i18n/names.js';
+import { once, remember } from '../../../utils/remember.js';
 import { membersOf, setOf, unionOf } from '../bitSet.js';
 import { codeKeysOf, latinLetterFor } from '../codes.js';
 import { isDefined } from '../glossary/lexicon.js';
 import { isDigits, normalise, normaliseAll, wordsOf } from '../normalise.js';
-import { once, remember } from '../remember.js';
 import { createKindIndex } from './kindIndex.js';
 import { addTo, TermTable } from './TermTable.js';
 import { createTextScan } from './textScan.js';

@@ -1,10 +1,10 @@
+import { once, remember } from '../../../utils/remember.js';
 import { typeKindOf } from '../../campus/placeKinds.js';
 import { difference, intersection, subsetOf, union, unionOf } from '../bitSet.js';
 import { KINDS } from '../glossary/kinds.js';
 import { entriesIn, qualityKeyOf } from '../glossary/lexicon.js';
 import { phrasesIn } from '../glossary/phrases.js';
 import { isArabic } from '../normalise.js';
-import { once, remember } from '../remember.js';
 import { withoutArticle } from '../wordForms.js';
 import { addTo } from './TermTable.js';
 

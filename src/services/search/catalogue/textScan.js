@@ -1,5 +1,5 @@
+import { once } from '../../../utils/remember.js';
 import { blankSet, putAll } from '../bitSet.js';
-import { once } from '../remember.js';
 
 const AFTER_ARTICLE = /(?:^|[^ء-ي])(?:[وب]?ال|و?لل|و)$/;
 const LONGEST_ARTICLE = 4;

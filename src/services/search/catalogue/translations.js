@@ -1,5 +1,5 @@
+import { once, remember } from '../../../utils/remember.js';
 import { intersection, membersOf, subsetOf } from '../bitSet.js';
-import { once, remember } from '../remember.js';
 import { TELLING } from './WordIndex.js';
 
 const LEAST_AGREEMENT = 0.6;

@@ -1,8 +1,8 @@
+import { remember } from '../../../utils/remember.js';
 import { unionOf } from '../bitSet.js';
 import { isDefined, NO_MEANING, phraseOf } from '../glossary/lexicon.js';
 import { isArabic } from '../normalise.js';
 import { goesUnsaid, readingOf } from '../read/readWords.js';
-import { remember } from '../remember.js';
 import { lettersIn } from '../wordForms.js';
 import { codeClues } from './codeClues.js';
 import { locationClues } from './locationClues.js';

@@ -52,10 +52,7 @@ function namePrefixes(catalogue, query, { range, beginsKind }) {
   const kinds = beginsKind ? kindsBeginning(typed) : NONE;
   const wholeKinds = kinds.length > 0 ? kindsBeginning(`${typed} `) : NONE;
   const match = (wholeWords ?? partWord) && literalMatch('prefix', query);
-  const found = [];
-  if (whole !== null || query.halfWord === null) {
-    withSets(found, wholeNameSets(catalogue, query, whole), 'name', query);
-  }
+  const found = withSets([], wholeNameSets(catalogue, query, whole), 'name', query);
   if (wholeWords !== null) found.push({ places: wholeWords, match });
   if (wholeKinds.length > 0) found.push(ofKinds(catalogue, wholeKinds, query));
   if (partWord !== null) found.push({ places: partWord, match });

@@ -1,5 +1,5 @@
+import { remember, once } from '../../../utils/remember.js';
 import { isArabic, isDigits, normalise } from '../normalise.js';
-import { remember, once } from '../remember.js';
 import { beginningsOf, formsOf, spokenWordsOf, stemOf, withoutArticle } from '../wordForms.js';
 import { CAMPUS_LIFE } from './campusLife.js';
 import { ENGINEERING } from './engineering.js';

@@ -1,5 +1,5 @@
+import { remember } from '../../../utils/remember.js';
 import { isArabic, isDigits } from '../normalise.js';
-import { remember } from '../remember.js';
 import { spokenWordsOf, stemOf } from '../wordForms.js';
 import { isDefined, lexicon, numberMeaning, phraseOf, withoutAnd, wordFor } from './lexicon.js';
 import { LETTER_NUMERALS } from './numbers.js';

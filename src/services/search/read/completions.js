@@ -1,8 +1,8 @@
+import { once, remember } from '../../../utils/remember.js';
 import { SortedTexts } from '../catalogue/SortedTexts.js';
 import { isDefined, lexicon } from '../glossary/lexicon.js';
 import { longPhraseOf } from '../glossary/phrases.js';
 import { isDigits } from '../normalise.js';
-import { once, remember } from '../remember.js';
 import { beginningsOf, withoutArticle } from '../wordForms.js';
 import { readingOf } from './readWords.js';
 

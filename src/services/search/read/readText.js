@@ -1,5 +1,5 @@
+import { remember } from '../../../utils/remember.js';
 import { codeKeysOf } from '../codes.js';
-import { remember } from '../remember.js';
 import { mayRunOn } from './clauses.js';
 import { stretchOf } from './stretches.js';
 

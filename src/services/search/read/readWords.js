@@ -1,7 +1,7 @@
+import { remember } from '../../../utils/remember.js';
 import { NO_MEANING, phraseOf } from '../glossary/lexicon.js';
 import { mayJoinEarlierWords, phrasesOf } from '../glossary/phrases.js';
 import { isDigits } from '../normalise.js';
-import { remember } from '../remember.js';
 import { wordsIn } from './stretches.js';
 
 /**
@@ -109,7 +109,7 @@ const NOTHING_READ = { readings: NONE, required: 0, keys: NONE };
 /** Fills in the words and readings of a query whose text has been read, and returns it. */
 export function readWords(catalogue, query) {
   const { opening, ending } = query;
-  const earlier = opening ? (opening.words ?? wordsIn(catalogue, opening)) : NONE;
+  const earlier = opening ? wordsIn(catalogue, opening) : NONE;
   const { phrase, mayJoin, halfWord } = (ending.read ??= readEnding(catalogue, ending));
   const at = earlier.length;
   const isApart =

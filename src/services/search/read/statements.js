@@ -1,7 +1,7 @@
+import { once } from '../../../utils/remember.js';
 import { EVENTS } from '../glossary/grammar.js';
 import { entriesIn } from '../glossary/lexicon.js';
 import { isArabic } from '../normalise.js';
-import { once } from '../remember.js';
 import { goesUnsaid } from './readWords.js';
 
 /** How unlikely it is that the words after each sort of word name the place that is wanted. */

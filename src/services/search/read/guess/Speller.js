@@ -1,6 +1,6 @@
+import { remember } from '../../../../utils/remember.js';
 import { blankSet, union } from '../../bitSet.js';
 import { isArabic } from '../../normalise.js';
-import { remember } from '../../remember.js';
 import { skeletonKeysOf } from './sounds.js';
 
 // Two slips move a letter two places at most.

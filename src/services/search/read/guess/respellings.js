@@ -1,3 +1,4 @@
+import { once, remember } from '../../../../utils/remember.js';
 import {
   isDefined,
   isSmallWord,
@@ -7,7 +8,6 @@ import {
   wordFor,
 } from '../../glossary/lexicon.js';
 import { isArabic, isDigits } from '../../normalise.js';
-import { once, remember } from '../../remember.js';
 import { withoutArticle } from '../../wordForms.js';
 import { withoutAffixes, withoutMistypedArticle } from './affixes.js';
 import { earKeysOf, familyKeysOf, rootKeysOf } from './likeness.js';

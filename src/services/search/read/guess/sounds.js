@@ -1,5 +1,5 @@
+import { once } from '../../../../utils/remember.js';
 import { isArabic } from '../../normalise.js';
-import { once } from '../../remember.js';
 import { withoutArticle } from '../../wordForms.js';
 import { applyRules } from './likeness.js';
 import { SKELETON, SPELLINGS, UNWRITTEN } from './soundTable.js';
