@@ -1,8 +1,7 @@
 import { doorsOf } from '../utils/doors.js';
-import { randomId } from '../utils/randomId.js';
+import { createIds } from '../utils/randomId.js';
 import { buildSteps } from './directions/buildSteps.js';
 import { createSurroundings } from './directions/surroundings/index.js';
-import { summarise } from './directions/summary.js';
 import { traceWalk } from './directions/walk.js';
 import { closedEdges } from './routing/blockedWays.js';
 import { minutesFor } from './routing/costs.js';
@@ -26,6 +25,7 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
   for (const place of campus.places) placeById.set(place.id, place);
 
   const surroundings = createSurroundings(campus, graph, areas);
+  const nextId = createIds();
 
   /**
    * The cheapest route to a place, or null where there is none. An unknown id throws.
@@ -59,16 +59,9 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
       headingDeg,
       surroundings,
     };
-    const steps = buildSteps(trip, language);
-    let floorChanges = 0;
-    let hasStairs = false;
-    for (let i = 0; i < steps.length; i++) {
-      const { kind } = steps[i];
-      if (kind === 'takeStairs') hasStairs = true;
-      if ((kind === 'takeStairs' || kind === 'takeElevator') && steps[i].vertical) floorChanges++;
-    }
+    const { steps, summary, floorChanges, hasStairs } = buildSteps(trip, language);
     return {
-      id: randomId(),
+      id: nextId(),
       startNodeId,
       destPlaceId,
       stepFree: Boolean(stepFree),
@@ -79,7 +72,7 @@ export function createRouter(campus, { language: defaultLanguage = 'ar' } = {}) 
       floorChanges,
       hasStairs,
       crossesUnmappedGround,
-      summary: summarise(steps, place, surroundings),
+      summary,
       steps,
     };
   }

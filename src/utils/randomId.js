@@ -1,12 +1,16 @@
 import { v4 as uuid } from 'uuid';
 
-const bytes = new Uint8Array(16);
-
 // Hermes has no secure random source, and these ids only have to differ from each other.
-function randomBytes() {
-  for (let i = 0; i < bytes.length; i++) bytes[i] = Math.random() * 256;
-  return bytes;
-}
+const randomBytes = () => Uint8Array.from({ length: 16 }, () => Math.random() * 256);
 
 /** A version 4 UUID. */
 export const randomId = () => uuid({ rng: randomBytes });
+
+const TAIL_DIGITS = 12;
+
+/** Makes `nextId()`, for UUIDs that are needed often: they share a random head and count up. */
+export function createIds() {
+  const head = randomId().slice(0, -TAIL_DIGITS);
+  let count = 0;
+  return () => head + String(count++).padStart(TAIL_DIGITS, '0');
+}

@@ -1,3 +1,4 @@
+import { finishStep } from './draft.js';
 import { giveBearings } from './passes/bearings.js';
 import { describeDoor } from './passes/door.js';
 import { addForks } from './passes/forks.js';
@@ -12,6 +13,7 @@ import { crossSquares } from './passes/squares.js';
 import { countTurnings } from './passes/turnings.js';
 import { addTurns } from './passes/turns.js';
 import { addWayOut } from './passes/wayOut.js';
+import { summarise } from './summary.js';
 import { textOf } from './wording.js';
 
 /** Each pass takes the moves so far and the trip (see move.js), and returns the moves. */
@@ -37,12 +39,18 @@ const PASSES = [
   dropRepeats,
 ];
 
-/** The worded steps of a trip (see move.js). */
+/** The worded `steps` of a trip (see move.js), their `summary`, and how they change floor. */
 export function buildSteps(trip, language) {
   let moves = [];
   for (let i = 0; i < PASSES.length; i++) moves = PASSES[i](moves, trip);
-  return moves.map(({ step }) => {
-    step.text = textOf(step, language);
-    return step;
-  });
+  const steps = new Array(moves.length);
+  let floorChanges = 0;
+  let hasStairs = false;
+  for (let i = 0; i < moves.length; i++) {
+    const { step } = moves[i];
+    if (step.kind === 'takeStairs') hasStairs = true;
+    if (step.vertical && !step.ramp) floorChanges++;
+    steps[i] = finishStep(step, textOf(step, language));
+  }
+  return { steps, summary: summarise(moves, trip), floorChanges, hasStairs };
 }

@@ -1,3 +1,5 @@
+import { draftOf } from './draft.js';
+
 /**
  * @typedef {object} Trip What every pass may read.
  * @property {import('./walk.js').Point[]} walk the route's points
@@ -22,7 +24,7 @@
 
 /**
  * @typedef {object} Move A step in the making.
- * @property {object} step the fields of the step
+ * @property {object} step its draft (see draft.js)
  * @property {import('./walk.js').Point} point where it is done
  * @property {import('./walk.js').Point} straightTo where the straight walk before it ends
  * @property {import('./walk.js').Point} goesOnFrom where the walk that it tells begins
@@ -38,9 +40,9 @@
  * @property {boolean} isUnoriented whether nobody knows which way the walker then faces
  */
 
-/** A move that is done on one spot. All moves have one shape, which interpreters read fastest. */
-export const createMove = (point, step, leg) => ({
-  step,
+/** A move that is done on one spot, with the first `fields` of its step. */
+export const createMove = (point, fields, leg) => ({
+  step: draftOf(fields),
   point,
   straightTo: point,
   goesOnFrom: point,
@@ -62,8 +64,8 @@ export const createMove = (point, step, leg) => ({
  * floor), `lift`, `ramp`, `entrance`, `exit`, `link` (between buildings), `outerRoom` (on the way
  * out of an inner one) or the destination's `door`.
  */
-export function createPassage(type, point, step, goal, endsAt = point.node) {
-  const move = createMove(point, step);
+export function createPassage(type, point, fields, goal, endsAt = point.node) {
+  const move = createMove(point, fields);
   move.passage = type;
   move.goal = goal;
   move.endsAt = endsAt;

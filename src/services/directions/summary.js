@@ -11,18 +11,20 @@ function meansOf({ kind, escalator, bridge }) {
  * What a passer-by would say of a route: the `building`, its floor, and the means `by` which the
  * walker gets to that floor. A place outdoors has none of these.
  */
-export function summarise(steps, place, surroundings) {
-  const { buildingId, level, placeLevel, undrawn, floorRef } = steps[steps.length - 1];
+export function summarise(moves, { place, surroundings }) {
+  const { buildingId, level, placeLevel, undrawn, floorRef } = moves[moves.length - 1].step;
   const building = surroundings.buildingOf({ buildingId: buildingId ?? place.buildingId });
   if (!building) return {};
   const summary = { building: nameFor(building) };
   const floor = undrawn ? placeLevel : level;
-  if (place.type === 'building' || floor === undefined) return summary;
+  if (place.type === 'building' || floor === null) return summary;
   summary.level = floor;
-  if (floorRef !== undefined) summary.floorRef = floorRef;
+  if (floorRef !== null) summary.floorRef = floorRef;
   if (undrawn) return summary;
-  for (let i = steps.length - 2; i >= 0 && !steps[i].exit && !summary.by; i--) {
-    if (steps[i].vertical || steps[i].bridge) summary.by = meansOf(steps[i]);
+  for (let i = moves.length - 2; i >= 0 && !summary.by; i--) {
+    const { step } = moves[i];
+    if (step.exit) break;
+    if (step.vertical || step.bridge) summary.by = meansOf(step);
   }
   return summary;
 }

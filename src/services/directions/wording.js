@@ -1,7 +1,6 @@
 import * as ar from '../../i18n/directions/ar.js';
 import * as en from '../../i18n/directions/en.js';
 import { turnsIntoCrossing } from '../../i18n/directions/parts.js';
-import { inOneShape } from './stepShape.js';
 
 const PHRASES = { ar, en };
 
@@ -74,9 +73,8 @@ export const wordComingStep = (step, language) =>
 export const wordSummary = (route, language) => phrasesOf(language).summary(route.summary);
 
 /** A step's title and detail as one text. */
-export function textOf(fields, language) {
+export function textOf(step, language) {
   const say = phrasesOf(language);
-  const step = inOneShape(fields);
   const title = titleOf(step, say);
   const detail = detailOf(step, say);
   return detail ? `${say.join(title, detail)}.` : `${title}.`;

@@ -23,7 +23,7 @@ export function aStar(graph, skeleton, hops, found, aim) {
   const { start, goals, access, closedEdges, regionOf, region } = aim;
   const { x, y, firstLink, linkBack, linkEdge } = graph;
   const { wayOut, firstArc } = skeleton;
-  const { arcsStart, firstShortcut, shortcutsEnd, hopTo, hopCost, hopAccess } = hops;
+  const { arcsStart, firstLongest, longestEnd, hopTo, hopCost, hopAccess } = hops;
   const { best, cameBy, opened, waiting } = found;
   const { sqrt } = Math;
 
@@ -56,28 +56,27 @@ export function aStar(graph, skeleton, hops, found, aim) {
       if (!waiting[node]) continue;
       waiting[node] = 0;
       const costSoFar = best[node];
+      let hop = firstLongest[node];
+      let end = longestEnd[node];
       const detail = closedEdges ? BY_LINKS : opened[node];
-      if (detail === BY_LINKS && costSoFar < goalCost && goals.includes(node)) {
-        goal = node;
-        goalCost = costSoFar;
-      }
-
-      // The longest kind of hop that is allowed here, of those that the node has.
-      let hop = detail ? 0 : firstShortcut[node];
-      let end = hop && shortcutsEnd(node);
-      if (hop === end && detail !== BY_LINKS) {
+      if (detail === BY_LINKS) {
+        hop = firstLink[node];
+        end = firstLink[node + 1];
+        if (costSoFar < goalCost && goals.includes(node)) {
+          goal = node;
+          goalCost = costSoFar;
+        }
+      } else if (detail === BY_ARCS && hop >= arcsStart) {
         hop = arcsStart + firstArc[node];
         end = arcsStart + firstArc[node + 1];
       }
-      if (hop === end) {
-        hop = firstLink[node];
-        end = firstLink[node + 1];
-      }
+      const byLinks = hop < arcsStart;
+      const toCome = byLinks ? 0 : detour;
       for (; hop < end; hop++) {
         const to = hopTo[hop];
         const cost = costSoFar + hopCost[hop];
         if (cost >= best[to] || !(hopAccess[hop] & access)) continue;
-        if (hop < arcsStart) {
+        if (byLinks) {
           const intoDeadEnd = wayOut[to] === linkBack[hop] && opened[to] !== BY_LINKS;
           if (intoDeadEnd || closedEdges?.has(linkEdge[hop])) continue;
         }
@@ -88,7 +87,7 @@ export function aStar(graph, skeleton, hops, found, aim) {
         const dx = x[to] - goalX;
         const dy = y[to] - goalY;
         let total = cost + scale * sqrt(dx * dx + dy * dy);
-        if (hop >= arcsStart && regionOf[to] !== region) total += detour;
+        if (toCome !== 0 && regionOf[to] !== region) total += toCome;
         const excess = (total - firstBand) / BAND_M;
         const into = excess < band ? band : excess < LAST_BAND ? excess | 0 : LAST_BAND;
         const later = bands[into];

@@ -8,8 +8,7 @@ import { NONE } from './skeleton.js';
 export function createPathFinder(graph, skeleton, areaOf) {
   const { nodes, firstLink, linkTo, linkBack, linkCost, linkAccess } = graph;
   const { wayOut, deadEnds, firstArc, arcFrom, arcLink, onward } = skeleton;
-  const shortcuts = createShortcuts(graph, skeleton, areaOf);
-  const { gatesAround, regionOf, detourTo } = shortcuts;
+  const { shortcuts, gatesAround, regionOf, detourTo } = createShortcuts(graph, skeleton, areaOf);
   const hops = listHops(graph, skeleton, shortcuts);
 
   const best = new Float64Array(nodes.length);

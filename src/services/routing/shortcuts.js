@@ -22,8 +22,8 @@ function findRegions({ nodes }, { firstArc }, areaOf) {
 /**
  * The cheapest ways through each building and square, between the junctions where it is entered:
  * its gates. A search that only passes through takes these, and never visits the upper floors of a
- * building or the mesh of a square. A gate's ways, each `{ to, cost, access, arcs }`, are found
- * when they are asked for.
+ * building or the mesh of a square. Each is `{ to, cost, access, arcs }`, and those of one gate stand
+ * together.
  */
 export function createShortcuts(graph, skeleton, areaOf) {
   const { firstArc, arcFrom, arcTo, arcCost, arcAccess } = skeleton;
@@ -31,7 +31,6 @@ export function createShortcuts(graph, skeleton, areaOf) {
   const best = new Float64Array(graph.nodes.length);
   const cameBy = new Int32Array(graph.nodes.length);
   const queued = new Uint8Array(graph.nodes.length);
-  const isSurveyed = new Uint8Array(graph.nodes.length);
   const detours = new Float64Array(graph.nodes.length).fill(Infinity);
 
   /** Fills in the least cost from `gate` to each junction of its region, keeping within it. */
@@ -72,7 +71,6 @@ export function createShortcuts(graph, skeleton, areaOf) {
   function survey(gate) {
     const { x, y, leastCostPerMetre } = graph;
     spread(gate, ANYONE);
-    isSurveyed[gate] = 1;
     for (const node of regions[regionOf[gate]]) {
       const dx = x[node] - x[gate];
       const dy = y[node] - y[gate];
@@ -114,18 +112,10 @@ export function createShortcuts(graph, skeleton, areaOf) {
   });
   const gatesAround = (node) => gatesOf[regionOf[node]] ?? [];
 
-  /** A gate has at most its own arcs, and a way with steps and one without to each other gate. */
-  const mostShortcutsFrom = (gate) =>
-    firstArc[gate + 1] - firstArc[gate] + 2 * (gatesAround(gate).length - 1);
+  const shortcuts = gatesOf.flat().flatMap(shortcutsFrom);
 
   /** The least that the way to a junction from outside its region costs beyond the straight line. */
-  function detourTo(node) {
-    const gates = gatesAround(node);
-    if (!gates.length) return 0;
-    for (let i = 0; i < gates.length; i++) if (!isSurveyed[gates[i]]) survey(gates[i]);
-    return detours[node];
-  }
+  const detourTo = (node) => (gatesAround(node).length ? detours[node] : 0);
 
-  const gates = gatesOf.flat();
-  return { regionOf, gates, gatesAround, shortcutsFrom, mostShortcutsFrom, detourTo };
+  return { regionOf, gatesAround, shortcuts, detourTo };
 }

@@ -92,6 +92,7 @@ export function findBends(points, facingDeg) {
         outDeg,
         angle,
         apexDeg: Math.abs(angle),
+        second: undefined,
       });
     }
     inDeg = outDeg;

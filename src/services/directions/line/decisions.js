@@ -49,7 +49,7 @@ export function decisionsAmong(corners, { start, aim, departure }, walk, surroun
       if (size < BARELY_DEG || (size < SLIGHT_DEG && afterM < LONG_STRAIGHT_M)) return false;
       return bendNear(corner, JUNCTION_M, walk) >= STRAIGHT_DEG;
     }
-    const beforeM = corner.point.atM - (corners[i - 1]?.end ?? start).atM;
+    const beforeM = corner.point.atM - (i > 0 ? corners[i - 1].end : start).atM;
     if (size < SLIGHT_DEG && Math.min(beforeM, afterM) < LONG_STRAIGHT_M) return false;
     return bendNear(corner, TIGHT_BEND_M, walk) >= CURVE_DEG;
   });
@@ -57,12 +57,12 @@ export function decisionsAmong(corners, { start, aim, departure }, walk, surroun
 
 /** Makes one step of two corners that follow at once: "Turn right, then left". */
 export function pairCloseCorners(corners, { start, departure }) {
-  const paired = [];
-  for (let i = 0; i < corners.length; i++) {
+  const paired = [corners[0]];
+  for (let i = 1; i < corners.length; i++) {
     const corner = corners[i];
     const last = paired[paired.length - 1];
     // The turn away from a sign is made on the spot, so it stays a step of its own.
-    const canPair = last && !last.second && !(last.point === start && departure.from === 'sign');
+    const canPair = !last.second && !(last.point === start && departure.from === 'sign');
     const withinM = corner.point.node.buildingId == null ? ONE_STEP_OUTDOORS_M : ONE_STEP_INDOORS_M;
     if (canPair && corner.point.atM - last.end.atM <= withinM) last.second = corner;
     else paired.push(corner);

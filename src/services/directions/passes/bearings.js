@@ -58,7 +58,7 @@ function outdoorBearings(
   if (!around || around.named.nameAr === step.towards?.label?.nameAr) return;
   step.beside = besideOf(around);
   step.beside.atStart = true;
-  if (step.passing?.label.nameAr === around.named.nameAr) delete step.passing;
+  if (step.passing?.label.nameAr === around.named.nameAr) step.passing = null;
 }
 
 /** The stairs, lift or room that the walker has just left, with its side once they are on the way. */

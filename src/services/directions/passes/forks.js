@@ -1,4 +1,5 @@
 import { turnDeg } from '../../../utils/geo.js';
+import { draftOf } from '../draft.js';
 import { createMove } from '../move.js';
 import { isAFewPacesInSight } from '../surroundings/sights.js';
 import { bearing, spotFrom, wholeDeg } from '../walk.js';
@@ -74,7 +75,8 @@ export function addForks(moves, trip) {
       !step.across &&
       point !== leg.start
     ) {
-      move.step = forkAt(point, trip) ?? step;
+      const fork = forkAt(point, trip);
+      if (fork) move.step = draftOf(fork);
     }
     if (moves[i - 1].step.across?.type !== 'hall') addForksUntil(move, withForks, trip);
     withForks.push(move);

@@ -12,7 +12,7 @@ function foretellTurn({ step, corner, goal: ownMark }, { goal: mark, step: { ord
   // One room is enough for one step.
   if (!goal.label || step.landmark?.relation !== 'towards') return;
   if (corner && ownMark) step.landmark = ownMark;
-  else delete step.landmark;
+  else step.landmark = null;
 }
 
 /** Tells the step before a passage what it leads to. One that sets off names no side. */

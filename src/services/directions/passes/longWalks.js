@@ -57,7 +57,7 @@ function describeWalk(before, { step, goesOnFrom, squareExit }, { point: to, ste
     needsMore && sightPassed(from, lengthM, namesNear(before, step, next, lengthM), trip);
   if (passed) {
     step[step.beside ? 'passing' : 'beside'] = besideOf(passed);
-  } else if (step.compassDeg === undefined || step.towards || step.beside) {
+  } else if (step.compassDeg === null || step.towards || step.beside) {
     const middle = spotFrom(trip.walk, from, lengthM / 2);
     // The chords to and from the middle of an arc show half of its whole bend.
     const bendDeg = 2 * turnDeg(bearing(from, middle), bearing(middle, to));
@@ -80,7 +80,7 @@ export function describeLongWalks(moves, trip) {
   for (let i = 1; i < moves.length; i++) {
     const move = moves[i - 1];
     if (!move.step.walkM || move.endsAt.buildingId != null) continue;
-    describeWalk(moves[i - 2]?.step, move, moves[i], trip);
+    describeWalk(i > 1 ? moves[i - 2].step : undefined, move, moves[i], trip);
     nameEnd(move.step, moves[i].step);
   }
   return moves;

@@ -1,4 +1,5 @@
 import { placeGoal } from '../labels.js';
+import { turnFields } from '../line/corners.js';
 import { createMove } from '../move.js';
 import { wholeDeg } from '../walk.js';
 import { WORTH_TELLING_M } from './measures.js';
@@ -36,9 +37,8 @@ export function joinFirstTurns(moves) {
       joined.push(move);
     } else if (before.passage === 'exit' || before.passage === 'outerRoom') {
       // It is part of going out. Outdoors GPS takes over, and would pass it unseen.
-      const { facingDeg, ...turn } = move.step;
-      before.step.nextTurn = turn;
-      before.step.facingDeg ??= facingDeg;
+      before.step.nextTurn = turnFields(move.corner);
+      before.step.facingDeg ??= move.step.facingDeg;
       before.straightFrom = move.straightFrom;
     } else {
       const { step, corner, leg } = move;
@@ -60,7 +60,7 @@ export function dropEmptyOpening(moves) {
     const needsFacing = next.passage === 'door' || opening.step.from === 'room';
     if (needsFacing || next.point.atM >= WORTH_TELLING_M) return moves;
     next.point = opening.point;
-    delete next.step.side;
+    next.step.side = null;
   }
   return moves.slice(1);
 }

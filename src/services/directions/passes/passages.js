@@ -6,8 +6,8 @@ import { buildingAt } from '../walk.js';
 
 /** Adds a crossing, unless the path only touches an entrance or ends at it. */
 function addCrossing(moves, crossing, walk) {
-  const previous = moves[moves.length - 1];
-  const turnsBack = crossing.passage === 'exit' && previous?.passage === 'entrance';
+  const previous = crossing.passage === 'exit' && moves.length > 0 && moves[moves.length - 1];
+  const turnsBack = previous && previous.passage === 'entrance';
   if (turnsBack && previous.point === crossing.point) moves.pop();
   else if (crossing.point.index < walk.length - 1) moves.push(crossing);
 }
@@ -17,7 +17,7 @@ export function addPassages(moves, { walk, breaks, surroundings }) {
   let runEnd = 0;
   for (let i = 0; i < breaks.length; i++) {
     const { edge, index } = breaks[i];
-    const earliest = Math.max(runEnd, moves[moves.length - 1]?.goesOnFrom.index ?? 0);
+    const earliest = moves.length ? Math.max(runEnd, moves[moves.length - 1].goesOnFrom.index) : runEnd;
     const crossing =
       buildingAt(walk[index]) !== buildingAt(walk[index - 1]) &&
       crossingTo(walk, index, Math.min(earliest, index - 1), surroundings);

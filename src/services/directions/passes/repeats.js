@@ -8,7 +8,7 @@ const isSameName = (one, other) =>
 function shortenEntrance(step) {
   const { goal, towards, landmark, walkM } = step;
   const aim = towards ?? landmark;
-  if (aim?.type === 'entrance') delete step.goal;
+  if (aim?.type === 'entrance') step.goal = null;
   else if (isSameName(goal, aim) || walkM < AT_THE_DOOR_M) step.goal = { type: 'entrance' };
 }
 
@@ -17,7 +17,7 @@ function dropSameAim(before, { step, shape }) {
   const aim = before.towards ?? before.landmark;
   if (!isSameName(aim, step.landmark) || aim.type !== step.landmark.type) return;
   if (shape) step.landmark = shape;
-  else delete step.landmark;
+  else step.landmark = null;
 }
 
 /**

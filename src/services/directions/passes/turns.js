@@ -39,7 +39,7 @@ function readLeg(leg, passage, trip) {
 
 /** Tells on which side a passage lies. That may stand for the last of the `corners`, which then goes. */
 function tellSide(to, corners, end, leg, walk) {
-  const last = corners[corners.length - 1];
+  const last = corners.length > 0 && corners[corners.length - 1];
   const cornerSide = last && end.side === 'ahead' && sideOfLastCorner(walk, last, leg);
   if (cornerSide) corners.pop();
   const side = cornerSide || end.side;
@@ -52,7 +52,7 @@ function tellSide(to, corners, end, leg, walk) {
 /** Whether a leg ends with a sidestep to a goal that is in sight ahead. */
 function endsInASidestep(corners, leg, trip) {
   const aside = corners[corners.length - 2];
-  if (!aside || aside.point === leg.start) return false;
+  if (aside.point === leg.start) return false;
   const back = corners[corners.length - 1];
   const isSidestep =
     Math.abs(aside.angle + back.angle) < STRAIGHT_DEG &&
@@ -77,9 +77,9 @@ function addLeg(moves, to, departure, trip) {
   from.isUnoriented = departure.facingDeg === undefined && aim !== start;
   if (from.isUnoriented && corners.length && isAFewPacesInSight(start, leg, trip)) {
     corners.length = 0;
-    delete to.step.side;
+    to.step.side = null;
   }
-  if (endsInASidestep(corners, leg, trip)) corners.length -= 2;
+  if (corners.length > 1 && endsInASidestep(corners, leg, trip)) corners.length -= 2;
   // Someone who could be facing any way is better told where to aim after the first few paces.
   const skipsTurn = from.isUnoriented && corners[0]?.point.atM - start.atM < FIRST_PACES_M;
   from.straightFrom = skipsTurn ? corners.shift().end : start;
