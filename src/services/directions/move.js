@@ -37,6 +37,7 @@ import { draftOf } from './draft.js';
  * @property {object} [shape] how the ways lie at its corner
  * @property {import('./walk.js').Point} [squareExit] where its walk leaves the square that it crosses
  * @property {number} [approachDeg] the way walked just before a passage
+ * @property {number} [intoDeg] the way that leads into it, where the map says so
  * @property {boolean} isUnoriented whether nobody knows which way the walker then faces
  */
 
@@ -56,6 +57,7 @@ export const createMove = (point, fields, leg) => ({
   shape: undefined,
   squareExit: undefined,
   approachDeg: undefined,
+  intoDeg: undefined,
   isUnoriented: false,
 });
 

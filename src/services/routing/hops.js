@@ -39,23 +39,24 @@ export function listHops(graph, skeleton, shortcuts) {
 
   /** The links by which a search came to `goal`, given the hop that it `cameBy` to each node. */
   function linksTo(goal, cameBy) {
-    const arcsAndLinks = [];
+    const backwards = [];
+    let count = 0;
     for (let hop = cameBy[goal]; hop !== NONE;) {
       if (hop >= shortcutsStart) {
         const { arcs } = shortcuts[hop - shortcutsStart];
-        for (let i = arcs.length - 1; i > 0; i--) arcsAndLinks.push(arcsStart + arcs[i]);
+        for (let i = arcs.length - 1; i > 0; i--) backwards[count++] = arcsStart + arcs[i];
         hop = arcsStart + arcs[0];
       }
-      arcsAndLinks.push(hop);
+      backwards[count++] = hop;
       hop = cameBy[hop < arcsStart ? linkTo[linkBack[hop]] : arcFrom[hop - arcsStart]];
     }
     const links = [];
-    for (let i = arcsAndLinks.length - 1; i >= 0; i--) {
-      const hop = arcsAndLinks[i];
-      if (hop < arcsStart) links.push(hop);
+    for (let length = 0; count > 0;) {
+      const hop = backwards[--count];
+      if (hop < arcsStart) links[length++] = hop;
       else
         for (let link = arcLink[hop - arcsStart]; link !== NONE; link = onward[link])
-          links.push(link);
+          links[length++] = link;
     }
     return links;
   }

@@ -12,8 +12,8 @@ const BESIDE_CORRIDOR_DEG = 15;
 const BEHIND_DEG = 135;
 
 /** The direction in which the walker goes into a passage, where the map says so. */
-function intoDeg(walk, aim, type, surroundings) {
-  if (runsOnward(type)) return bearingIfApart(aim, walk[aim.index + 1]);
+export function intoDeg(walk, { point: aim, passage }, surroundings) {
+  if (runsOnward(passage)) return bearingIfApart(aim, walk[aim.index + 1]);
   return throughDoorDeg(walk, aim, surroundings);
 }
 
@@ -47,11 +47,10 @@ function unmappedSide(walk, aim, place, alongDeg, surroundings) {
  * lead to it. A turn away from a sign always stays.
  * @returns {{ side?: string, alongDeg?: number }} `alongDeg` is the way walked before those paces
  */
-export function approach(leg, passage, { bends, lastDeg }, trip) {
+export function approach(leg, { passage, intoDeg: mappedDeg }, { bends, lastDeg }, trip) {
   const { walk, surroundings } = trip;
   const { start, aim, departure } = leg;
   if (lastDeg === undefined) return {};
-  const mappedDeg = intoDeg(walk, aim, passage, surroundings);
   const keep = departure.from === 'sign' ? 1 : 0;
   let alongDeg = lastDeg;
   let turned = false;

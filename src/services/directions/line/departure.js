@@ -75,7 +75,7 @@ export function departFromPassage(walk, move, arrivalDeg, surroundings) {
     return { index: last, facingDeg, from: last > first ? type : undefined };
   }
   // How someone faced a sign says nothing of how they face once through a door.
-  const facingDeg =
-    throughDoorDeg(walk, walk[last], surroundings) ?? (last ? arrivalDeg : undefined);
+  const doorDeg = last === first ? move.intoDeg : throughDoorDeg(walk, walk[last], surroundings);
+  const facingDeg = doorDeg ?? (last ? arrivalDeg : undefined);
   return { index: last, facingDeg, from: type };
 }

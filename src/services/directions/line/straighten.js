@@ -33,11 +33,11 @@ export function straighten(points, toleranceM) {
   if (points.length < 3) return points;
   const kept = [points[0]];
   const ends = [points.length - 1];
-  for (let first = 0; ends.length;) {
-    const last = ends[ends.length - 1];
+  for (let first = 0, top = 0, count = 1; top >= 0;) {
+    const last = ends[top];
     const astray = last - first > 1 && furthestAstray(points, first, last, toleranceM);
-    if (astray) ends.push(astray);
-    else kept.push(points[(first = ends.pop())]);
+    if (astray) ends[++top] = astray;
+    else kept[count++] = points[(first = ends[top--])];
   }
   return kept;
 }

@@ -17,7 +17,9 @@ export function addPassages(moves, { walk, breaks, surroundings }) {
   let runEnd = 0;
   for (let i = 0; i < breaks.length; i++) {
     const { edge, index } = breaks[i];
-    const earliest = moves.length ? Math.max(runEnd, moves[moves.length - 1].goesOnFrom.index) : runEnd;
+    const earliest = moves.length
+      ? Math.max(runEnd, moves[moves.length - 1].goesOnFrom.index)
+      : runEnd;
     const crossing =
       buildingAt(walk[index]) !== buildingAt(walk[index - 1]) &&
       crossingTo(walk, index, Math.min(earliest, index - 1), surroundings);

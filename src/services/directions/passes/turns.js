@@ -1,4 +1,4 @@
-import { approach, sideOfLastCorner } from '../line/approach.js';
+import { approach, intoDeg, sideOfLastCorner } from '../line/approach.js';
 import { findBends, joinBends, STRAIGHT_DEG, turnFields } from '../line/corners.js';
 import { decisionsAmong, pairCloseCorners } from '../line/decisions.js';
 import { departFromPassage, departFromStart } from '../line/departure.js';
@@ -19,22 +19,22 @@ function turnMove(corner, leg) {
   return move;
 }
 
-function readLine(points, leg, passage, trip) {
+function readLine(points, leg, to, trip) {
   const line = findBends(points, leg.departure.facingDeg);
-  const end = approach(leg, passage, line, trip);
+  const end = approach(leg, to, line, trip);
   const corners = decisionsAmong(joinBends(line.bends, leg), leg, trip.walk, trip.surroundings);
   return { corners, end, lastDeg: line.lastDeg };
 }
 
 /** The `corners` of a leg that are decisions, and how it meets the passage at its `end`. */
-function readLeg(leg, passage, trip) {
-  const read = readLine(acrossSquares(leg, trip), leg, passage, trip);
+function readLeg(leg, to, trip) {
+  const read = readLine(acrossSquares(leg, trip), leg, to, trip);
   if (leg.within.buildingId == null) return read;
   const pillars = cornersAtPillars(read.corners, trip);
   const straighter = pillars.length > 1 && pastPillars(read.corners, pillars, leg, trip);
   if (!straighter) return read;
   leg.pillars = pillars.map(({ apex }) => apex);
-  return readLine(straighter, leg, passage, trip);
+  return readLine(straighter, leg, to, trip);
 }
 
 /** Tells on which side a passage lies. That may stand for the last of the `corners`, which then goes. */
@@ -70,7 +70,8 @@ function addLeg(moves, to, departure, trip) {
   const aim = to.point;
   const start = walk[Math.min(departure.index, aim.index)];
   const leg = { departure, start, aim, within: from.endsAt, goal: to.goal, pillars: undefined };
-  const { corners, end, lastDeg } = readLeg(leg, to.passage, trip);
+  to.intoDeg = intoDeg(walk, to, trip.surroundings);
+  const { corners, end, lastDeg } = readLeg(leg, to, trip);
   tellSide(to, corners, end, leg, walk);
 
   from.leg = leg;

@@ -47,16 +47,18 @@ export function buildingAlong(from, deg, withinM, { skyline }) {
 
 /** @returns {Seen | undefined} the nearest outdoor place within `spread` of direction `deg` */
 function placeAlong(from, deg, spread, nearestM, withinM, surroundings) {
+  const places = surroundings.skyline.placesAround(from);
+  if (places.length === 0) return undefined;
   const east = Math.sin(deg * RADIANS);
   const north = Math.cos(deg * RADIANS);
   let found;
-  const places = surroundings.skyline.placesAround(from);
   for (let i = 0; i < places.length; i++) {
     const sight = places[i];
     const dx = sight.x - from.x;
     const dy = sight.y - from.y;
     const aheadM = dx * east + dy * north;
-    if (aheadM < nearestM || Math.abs(dx * north - dy * east) > aheadM * spread) continue;
+    if (aheadM < nearestM || aheadM > withinM || Math.abs(dx * north - dy * east) > aheadM * spread)
+      continue;
     const metres = metresBetween(from, sight);
     if (metres >= (found?.metres ?? withinM) || !isInSight(from, sight, surroundings)) continue;
     // A square is no landmark for someone who is in it, or at its edge.

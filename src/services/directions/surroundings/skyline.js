@@ -107,9 +107,8 @@ export function createSkyline(campus, toPoint) {
    */
   function firstWall(from, east, north, withinM) {
     const { x, y } = from;
-    const { abs } = Math;
-    const northward = abs(north);
-    const eastward = abs(east);
+    const northward = Math.abs(north);
+    const eastward = Math.abs(east);
     const look = ++lookCount;
     let metres = withinM < LONGEST_M ? withinM : LONGEST_M;
     let found;
@@ -122,7 +121,9 @@ export function createSkyline(campus, toPoint) {
         const { halfWidthM, halfHeightM } = sight;
         const dx = sight.x - x;
         const dy = sight.y - y;
-        if (abs(dx * north - dy * east) > halfWidthM * northward + halfHeightM * eastward) continue;
+        const rightM = dx * north - dy * east;
+        const widthM = halfWidthM * northward + halfHeightM * eastward;
+        if (rightM > widthM || rightM < -widthM) continue;
         const aheadM = dx * east + dy * north;
         const depthM = halfWidthM * eastward + halfHeightM * northward;
         if (aheadM + depthM < 0 || aheadM - depthM > metres) continue;
