@@ -27,7 +27,7 @@ export const SILENT =
 
 const SILENT_MARKS = new RegExp(`[${SILENT}]`, 'g');
 const VARIANTS = new RegExp(`[${[...PLAIN_FORM.keys()].join('')}]`, 'g');
-const BEYOND_ARABIC = /[^ \u0621-\u063A\u0641-\u064A]/;
+const NOT_YET_PLAIN = /[^ -@a-zءاب\u062A-\u063A\u0641-\u0648ي]/;
 const BEYOND_ASCII = /[^ -~]/;
 const UNUSUAL = /[^ -~\u060C\u0621-\u063A\u0641-\u064A\u0660-\u0669]/;
 // Most text has only these, and a short list is several times quicker to scan for.
@@ -42,7 +42,7 @@ const withoutMarks = (text) =>
 
 /** The letters of `normalise`, with the spaces as they were. */
 export function plainLetters(text) {
-  if (!BEYOND_ARABIC.test(text)) return text.replace(USUAL_VARIANTS, plainFormOf);
+  if (!NOT_YET_PLAIN.test(text)) return text;
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
   if (!UNUSUAL.test(text)) return text.toLowerCase().replace(USUAL_VARIANTS, plainFormOf);
   return withoutMarks(text).toLowerCase().replace(VARIANTS, plainFormOf);

@@ -3,6 +3,7 @@ import { blankSet, putAll } from '../bitSet.js';
 
 const AFTER_ARTICLE = /(?:^|[^ء-ي])(?:[وب]?ال|و?لل|و)$/;
 const LONGEST_ARTICLE = 4;
+const [LAM, WAW] = [0x644, 0x648];
 const NONE = [];
 
 const isDigit = (code) => code >= 0x30 && code <= 0x39;
@@ -13,12 +14,18 @@ const isLetter = (code) =>
 /** Whether a character is in one word with its neighbour. */
 const joins = (code, neighbour) => (isDigit(neighbour) ? isDigit(code) : isLetter(code));
 
+/** Whether ال or a particle stands before a position. Its last letter rules out most at once. */
+function followsArticle(text, at) {
+  const before = text.charCodeAt(at - 1);
+  if (before !== LAM && before !== WAW) return false;
+  return AFTER_ARTICLE.test(text.slice(Math.max(0, at - LONGEST_ARTICLE), at));
+}
+
 /** 0 where a text has `part` as whole words, 1 from the beginning of a word, and else 2. */
 function fitAt(text, at, part) {
   const first = part.charCodeAt(0);
   const beginsWord =
-    !joins(text.charCodeAt(at - 1), first) ||
-    (first > 0x7a && AFTER_ARTICLE.test(text.slice(Math.max(0, at - LONGEST_ARTICLE), at)));
+    !joins(text.charCodeAt(at - 1), first) || (first > 0x7a && followsArticle(text, at));
   if (!beginsWord) return 2;
   return joins(text.charCodeAt(at + part.length), part.charCodeAt(part.length - 1)) ? 1 : 0;
 }

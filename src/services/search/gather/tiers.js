@@ -35,6 +35,7 @@ function groupedAlike(codes, texts, words) {
 function exactCodes({ codes, texts }, query) {
   const { typed, code } = query;
   const equals = code.keys.map((key) => codes().equalTo(key));
+  if (!query.hasDigits && !equals.some(Boolean)) return NONE;
   const asTyped = subsetOf(equals[0], (item) => texts[item][0] === typed);
   const sets = [asTyped, query.hasDigits ? groupedAlike(codes(), texts, code.parts) : null];
   return withSets([], sets.concat(equals), 'code', query, true);

@@ -9,7 +9,7 @@ import { BEGINS_A_TIME, clausesOf } from './clauses.js';
  * @property {string} text As it was typed.
  * @property {string} typed Normalised.
  * @property {string[]} plainWords That text, cut at every change of script.
- * @property {boolean} isPlain Whether it is only letters of one script, and spaces.
+ * @property {boolean} isPlain Whether it is only letters and spaces.
  * @property {boolean} hasDigits
  * @property {boolean} mayBeLetterCode
  * @property {?Word[]} words As they are said, without times and course codes.
@@ -21,15 +21,18 @@ import { BEGINS_A_TIME, clausesOf } from './clauses.js';
  * @property {?object} reach The places that can answer it, kept by `narrowed`.
  */
 
-const ONE_SCRIPT = /^(?:[A-Za-z][A-Za-z ]*|[ء-غف-ي][ء-غف-ي ]*)$/;
+const ONE_WORD = /^(?:[a-z]+|[ء-غف-ي]+)$/;
+const ONLY_LETTERS = /^[a-zء-غف-ي ]+$/;
+const BREAK = /[\n\t]/;
 const NEEDS_CUTTING = new RegExp(`${JOINED_NAME.source}|${BEGINS_A_TIME}`);
 const NONE = [];
 
 /** @returns {Stretch} Letters alone, with no words read yet. */
 export function stretchOf(catalogue, text) {
   const typed = normalise(text);
-  const isPlain = ONE_SCRIPT.test(text);
-  const plainWords = isPlain && !typed.includes(' ') ? [typed] : wordsOf(typed);
+  const isOneWord = ONE_WORD.test(typed);
+  const isPlain = isOneWord || (ONLY_LETTERS.test(typed) && !BREAK.test(text));
+  const plainWords = isOneWord ? [typed] : wordsOf(typed);
   return {
     text,
     typed,
