@@ -30,8 +30,11 @@ const NAMES_A_ROOM =
 const NAMES_A_STOP = /^(?:موقف|محطة)/;
 const NUMBERED_ROOM = /^(?:غرفة|قاعة) [0-9A-Z]/;
 
-const namesARoom = remember(Infinity, (text) => NAMES_A_ROOM.test(text));
-const isNumberedRoom = remember(Infinity, (text) => NUMBERED_ROOM.test(text));
+/** Whether a name says that it `isARoom`. In a sentence a numbered one takes the article: الغرفة 2096. */
+const readName = remember(Infinity, (text) => {
+  const isARoom = NAMES_A_ROOM.test(text);
+  return { isARoom, nameAr: isARoom && NUMBERED_ROOM.test(text) ? `ال${text}` : text };
+});
 
 const name = (label) => inSentence(label.nameAr, 'ar');
 
@@ -43,18 +46,14 @@ export const countedDoor = (door) => `الباب ${arabicOrdinal(door.doorCount)
 
 export const floor = (level, floorRef) => signedFloorName(level, floorRef, 'ar');
 
-/** In a sentence a room that has only a number takes the article: الغرفة 2096. */
 export const placeName = ({ label }) =>
-  nameWithCode(
-    isNumberedRoom(label.nameAr) ? { ...label, nameAr: `ال${label.nameAr}` } : label,
-    'ar',
-  );
+  nameWithCode(readName(label.nameAr).nameAr, label.code, 'ar');
 
 /**
  * A room may be named after its occupant, whom one does not walk past or into. So unless its name
  * says that it is a room, its door is named.
  */
-export const isNamedByDoor = ({ door, label }) => door && !namesARoom(label.nameAr);
+export const isNamedByDoor = ({ door, label }) => door && !readName(label.nameAr).isARoom;
 
 export function nameGoal(goal) {
   if (goal.doorCount) return countedDoor(goal);

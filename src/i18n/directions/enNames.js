@@ -45,7 +45,7 @@ export function nameGoal(goal) {
     return `the ${name(goal.label)} bus stop`;
   return goal.type === 'entrance'
     ? `the entrance of ${name(goal.label)}`
-    : nameWithCode(goal.label, 'en');
+    : nameWithCode(nameOf(goal.label, 'en'), goal.label.code, 'en');
 }
 
 export function floor(level, floorRef) {

@@ -1,6 +1,6 @@
 import { remember } from '../../utils/remember.js';
 import { isolate } from '../bidi.js';
-import { floorName, nameOf } from '../names.js';
+import { floorName } from '../names.js';
 
 // The same few names come up in every route, and patterns are slow with no JIT.
 const isolated = {
@@ -12,9 +12,7 @@ const isolated = {
 export const inSentence = (name, language) => isolated[language](name);
 
 /** A room as a walker finds it on the door: its name, and its code unless the name holds that. */
-export function nameWithCode(label, language) {
-  const name = nameOf(label, language);
-  const { code } = label;
+export function nameWithCode(name, code, language) {
   if (!code || name.includes(code)) return inSentence(name, language);
   return `${inSentence(name, language)} (${inSentence(code, language)})`;
 }

@@ -10,7 +10,7 @@ const verticesAfter = (walk, { index }) =>
 /** What leads off a walk: every branch of the graph, and those of them that a walker sees as ways. */
 export function createBranches(graph, areas, pointAt) {
   const { nodes, edges, firstLink, linkTo, linkEdge } = graph;
-  const { waysAt, straightOn } = createWays(graph, areas);
+  const { waysOff, straightOn } = createWays(graph, areas);
 
   const hasBranches = new Uint8Array(nodes.length);
   for (let vertex = 0; vertex < nodes.length; vertex++) {
@@ -53,11 +53,6 @@ export function createBranches(graph, areas, pointAt) {
       if (to !== before && to !== after && nodes[to].kind === 'path') return true;
     }
     return false;
-  }
-
-  /** The ways that leave a walk at one of its inner points, and that this walker could take. */
-  function waysOff(walk, { vertex, index }, stepFree) {
-    return waysAt(vertex, walk[index - 1].vertex, walk[index + 1].vertex, stepFree);
   }
 
   /** Whether a branch soon leads back to a walk, as the lines across a foyer or round an island do. */

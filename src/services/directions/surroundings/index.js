@@ -15,8 +15,8 @@ export function createSurroundings(campus, graph, areas) {
   const buildingById = new Map(campus.buildings.map((building) => [building.id, building]));
   const pointAt = (vertex) => ({ vertex, node: nodes[vertex], x: x[vertex], y: y[vertex] });
 
-  function toPoint([lng, lat]) {
-    const metres = graph.toMetres(lng, lat);
+  function toPoint(lngLat) {
+    const metres = graph.toMetres(lngLat[0], lngLat[1]);
     return { x: metres[0], y: metres[1] };
   }
 

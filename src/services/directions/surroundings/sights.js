@@ -30,7 +30,7 @@ export function isInSight(from, to, { skyline }) {
     (to.x - from.x) / metres,
     (to.y - from.y) / metres,
     metres - (to.node?.kind === 'entrance' ? PORCH_M : TOUCHING_M),
-  );
+  ).sight;
 }
 
 /** Whether the goal of an outdoor leg is so near to a point, and so plain, that it shows the way. */
@@ -41,8 +41,10 @@ export const isAFewPacesInSight = (point, { aim, within }, { surroundings }) =>
 
 /** @returns {Seen | undefined} the building that a look in direction `deg` meets, if it has a name */
 export function buildingAlong(from, deg, withinM, { skyline }) {
-  const wall = skyline.wallAlong(from, deg, withinM);
-  return wall?.sight.named && { named: wall.sight.named, metres: wall.metres, side: undefined };
+  const { sight, metres } = skyline.lookAlong(from, deg, withinM);
+  return sight?.named && metres < withinM
+    ? { named: sight.named, metres, side: undefined }
+    : undefined;
 }
 
 /** @returns {Seen | undefined} the nearest outdoor place within `spread` of direction `deg` */

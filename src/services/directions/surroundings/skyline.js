@@ -10,6 +10,10 @@ const STRIDE_M = 28;
 const PLACE_CELL_M = 80;
 const LOOK_DEG = 3;
 const NOTCHES = 360 / LOOK_DEG;
+const DIRECTIONS = Array.from({ length: NOTCHES }, (_, notch) => {
+  const radians = (notch * LOOK_DEG * Math.PI) / 180;
+  return { east: Math.sin(radians), north: Math.cos(radians) };
+});
 const WALL_DETAIL_M = 1;
 // A look starts this far out, so that one can look away from a wall while touching it.
 const OFF_THE_WALL_M = 0.7;
@@ -24,22 +28,19 @@ const OFF_THE_WALL_M = 0.7;
  * @property {object} [outline]
  */
 
-/**
- * How far ahead a look meets a ring, given as x and y in turn. Infinity from within, since a roof
- * overhead hides nothing.
- */
+/** How far ahead a look meets a ring. Infinity from within, since a roof overhead hides nothing. */
 function metresToRing(ring, fromX, fromY, east, north) {
   const offset = fromX * north - fromY * east;
   let nearestM = Infinity;
   let isWithin = false;
-  let wasRight = ring[0] * north - ring[1] * east > offset;
-  for (let i = 2, count = ring.length; i < count; i += 2) {
-    if (ring[i] * north - ring[i + 1] * east > offset === wasRight) continue;
+  let wasRight = ring[0].x * north - ring[0].y * east > offset;
+  for (let i = 1, count = ring.length; i < count; i++) {
+    const { x, y } = ring[i];
+    if (x * north - y * east > offset === wasRight) continue;
     wasRight = !wasRight;
-    const wallX = ring[i] - ring[i - 2];
-    const wallY = ring[i + 1] - ring[i - 1];
-    const aheadM =
-      ((ring[i] - fromX) * wallY - (ring[i + 1] - fromY) * wallX) / (east * wallY - north * wallX);
+    const wallX = x - ring[i - 1].x;
+    const wallY = y - ring[i - 1].y;
+    const aheadM = ((x - fromX) * wallY - (y - fromY) * wallX) / (east * wallY - north * wallX);
     if (aheadM <= OFF_THE_WALL_M) continue;
     isWithin = !isWithin;
     if (aheadM < nearestM) nearestM = aheadM;
@@ -95,15 +96,12 @@ export function createSkyline(campus, toPoint) {
     FARTHEST_SIGHT_M,
   );
 
-  const ringOf = (sight) =>
-    (sight.ring ??= straighten(sight.outline.coordinates[0].map(toPoint), WALL_DETAIL_M).flatMap(
-      ({ x, y }) => [x, y],
-    ));
+  const ringOf = ({ outline }) => straighten(outline.coordinates[0].map(toPoint), WALL_DETAIL_M);
 
   let lookCount = 0;
   /**
-   * The first building within `withinM` of a look along a unit vector, as `{ sight, metres }`. It
-   * strides along the look, and tries each building that is near once.
+   * What a look along a unit vector meets within `withinM`, as `{ sight, metres }`: the first
+   * building, or no sight and how far it is clear. It strides on, and tries each near building once.
    */
   function firstWall(from, east, north, withinM) {
     const { x, y } = from;
@@ -127,28 +125,27 @@ export function createSkyline(campus, toPoint) {
         const aheadM = dx * east + dy * north;
         const depthM = halfWidthM * eastward + halfHeightM * northward;
         if (aheadM + depthM < 0 || aheadM - depthM > metres) continue;
-        const wallM = metresToRing(ringOf(sight), x, y, east, north);
+        const wallM = metresToRing((sight.ring ??= ringOf(sight)), x, y, east, north);
         if (wallM >= metres) continue;
         metres = wallM;
         found = sight;
       }
     }
-    return found && { sight: found, metres };
+    return { sight: found, metres };
   }
 
   const views = new Map();
   /** The same in a compass direction. What is seen from a node is kept, to the nearest few degrees. */
-  function wallAlong(from, deg, withinM) {
+  function lookAlong(from, deg, withinM) {
     const notch = Math.round((deg + 360) / LOOK_DEG) % NOTCHES;
     const { vertex } = from;
-    let look = vertex !== undefined && views.get(vertex * NOTCHES + notch);
-    if (!look || (!look.wall && look.withinM < withinM)) {
-      const radians = (notch * LOOK_DEG * Math.PI) / 180;
-      look = { withinM, wall: firstWall(from, Math.sin(radians), Math.cos(radians), withinM) };
-      if (vertex !== undefined) views.set(vertex * NOTCHES + notch, look);
-    }
-    return look.wall?.metres < withinM ? look.wall : undefined;
+    const known = vertex !== undefined && views.get(vertex * NOTCHES + notch);
+    if (known && (known.sight || known.metres >= withinM)) return known;
+    const { east, north } = DIRECTIONS[notch];
+    const look = firstWall(from, east, north, withinM);
+    if (vertex !== undefined) views.set(vertex * NOTCHES + notch, look);
+    return look;
   }
 
-  return { placesAround: (from) => placesAt(from.x, from.y), firstWall, wallAlong };
+  return { placesAround: (from) => placesAt(from.x, from.y), firstWall, lookAlong };
 }

@@ -64,8 +64,13 @@ export function createWays(graph, { areaOf, inMesh }) {
     return deg === undefined ? NO_WAY : Math.round(deg) || 360;
   }
 
-  /** The other ways at a vertex, each as the vertex that it leads to `first` and its compass `deg`. */
-  function waysAt(vertex, cameFrom, goesTo, stepFree) {
+  /**
+   * The ways that leave a walk at one of its inner points, and that this walker could take. Each is
+   * the vertex that it leads to `first`, and its compass `deg`.
+   */
+  function waysOff(walk, { vertex, index }, stepFree) {
+    const cameFrom = walk[index - 1].vertex;
+    const goesTo = walk[index + 1].vertex;
     const ways = [];
     for (let link = firstLink[vertex], end = firstLink[vertex + 1]; link < end; link++) {
       const first = linkTo[link];
@@ -77,5 +82,5 @@ export function createWays(graph, { areaOf, inMesh }) {
     return ways;
   }
 
-  return { waysAt, straightOn };
+  return { waysOff, straightOn };
 }
