@@ -13,10 +13,10 @@ function floorPlan(points, lines) {
   sketch.place('end', 'end', points.end[0], points.end[1]);
 
   /** A room whose door at `[x, y]` opens off node `from`, facing `deg` as one goes in. */
-  function room(id, from, [x, y], deg) {
+  function room(id, from, [x, y], deg, fields) {
     sketch.node(id, x, y, { ...inside(0, 'door'), facingDeg: (deg + TURNED_DEG) % 360 });
     sketch.join([from, id]);
-    sketch.place(id, id, x, y);
+    sketch.place(id, id, x, y, fields);
   }
   return { ...sketch, room };
 }
@@ -43,12 +43,55 @@ describe('the room that marks a turn', () => {
     expect(markOf(sketch)).toMatchObject({ relation: 'after', label: { code: 'R' } });
   });
 
+  test.each([
+    ['with no door drawn', { doorless: true }, 'Room R'],
+    [
+      'named only in Latin letters',
+      { code: '', nameAr: 'مقصف Le Café', nameEn: 'Le Café', generatedLabel: true },
+      'Le Café',
+    ],
+    [
+      'with only a made-up label',
+      { code: '', nameAr: 'مكتب', nameEn: 'Office', generatedLabel: true },
+      undefined,
+    ],
+  ])('may be one %s only if it has a sign to read', (_, fields, name) => {
+    const sketch = plan();
+    sketch.room('R', 'by', [1.5, 21], 90, fields);
+    expect(markOf(sketch).label?.nameEn).toBe(name);
+  });
+
   test('is never one before an earlier junction, which it would send the walker down', () => {
     const sketch = plan();
     sketch.room('R', 'by', [1.5, 21], 90);
     sketch.join(['earlier', 'side']);
     expect(markOf(sketch).label).toBeUndefined();
     expect(directions(sketch.campus, 'start', 'end')[1]).toMatch(/^Take the second right\./);
+  });
+});
+
+describe('a long corridor', () => {
+  /** North for `lengthM`, past a room on the right and then one on the left, and round a corner. */
+  function corridor(lengthM) {
+    const [early, late] = [0.2 * lengthM, 0.6 * lengthM];
+    const { campus, room } = floorPlan(
+      { start: [0, 0], early: [0, early], late: [0, late], turn: [0, lengthM], end: [20, lengthM] },
+      ['start early late turn end'],
+    );
+    room('E', 'early', [1.5, early], 90);
+    room('L', 'late', [-1.5, late], 270);
+    return (language) =>
+      directions(campus, 'start', 'end', { headingDeg: TURNED_DEG, language })[0];
+  }
+
+  test('names a room in its second half, as something on the way', () => {
+    const firstStep = corridor(60);
+    expect(firstStep('en')).toMatch(/Walk 60 m to the far end, passing Room L on your left\.$/);
+    expect(firstStep('ar')).toMatch(/حتى آخره، وفي طريقك تجد القاعة L على يسارك\.$/);
+  });
+
+  test('names none where it is under 40 m', () => {
+    expect(corridor(35)('en')).toMatch(/Walk 35 m to the far end\.$/);
   });
 });
 

@@ -170,6 +170,9 @@ export const noMap = (step) =>
 function onTheWay(step) {
   const { curves } = step;
   const passing = thingPassed(step);
+  // A door is passed in a moment, and must not be taken for the end of the walk.
+  if (passing && step.buildingId != null)
+    return `، وفي طريقك تجد ${nameGoal(passing)}${side(passing)}`;
   if (passing) return `،${withBeside(passing)}`;
   return curves ? `، واتبع الطريق وهو ينحني ${HANDS[curves]}` : '';
 }

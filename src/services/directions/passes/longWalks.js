@@ -1,10 +1,12 @@
 import { turnDeg } from '../../../utils/geo.js';
+import { roomAlongside } from '../surroundings/rooms.js';
 import { besideOf, sightBeside } from '../surroundings/sights.js';
 import { bearing, spotFrom } from '../walk.js';
 
 // A walk this long needs something named, and from the second length something passed as well.
 const LONG_WALK_M = 25;
 const VERY_LONG_WALK_M = 100;
+const LONG_INDOOR_WALK_M = 40;
 // A node this near to where one would look from will do, and its view is known.
 const SLACK_SHARE = 0.2;
 const CURVE_DEG = 60;
@@ -65,6 +67,14 @@ function describeWalk(before, { step, goesOnFrom, squareExit }, { point: to, ste
   }
 }
 
+/** Indoors a walker wants to know, halfway, that they are still right. */
+function describeIndoorWalk({ step }, { point: to, step: next }, trip) {
+  if (step.walkM < VERY_LONG_WALK_M && (step.goal?.label || step.goal?.doorCount)) return;
+  const room = roomAlongside(to, step.walkM / 2, trip);
+  if (!room || namesNear(undefined, step, next, step.walkM).includes(room.label.nameAr)) return;
+  step[step.beside ? 'passing' : 'beside'] = room;
+}
+
 /** Says where a long walk ends that would name no end: at its turning, or at a fork. */
 function nameEnd(step, next) {
   if (step.goal || step.walkM < VERY_LONG_WALK_M) return;
@@ -75,12 +85,15 @@ function nameEnd(step, next) {
   }
 }
 
-/** Says what a long walk outdoors passes, or else how it curves, and where it ends. */
+/** Says what a long walk passes, or else how its path curves, and where it ends. */
 export function describeLongWalks(moves, trip) {
   for (let i = 1; i < moves.length; i++) {
     const move = moves[i - 1];
-    if (!move.step.walkM || move.endsAt.buildingId != null) continue;
-    describeWalk(i > 1 ? moves[i - 2].step : undefined, move, moves[i], trip);
+    const { walkM } = move.step;
+    if (!walkM) continue;
+    if (move.endsAt.buildingId == null)
+      describeWalk(i > 1 ? moves[i - 2].step : undefined, move, moves[i], trip);
+    else if (walkM >= LONG_INDOOR_WALK_M) describeIndoorWalk(move, moves[i], trip);
     nameEnd(move.step, moves[i].step);
   }
   return moves;

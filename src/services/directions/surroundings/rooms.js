@@ -1,7 +1,7 @@
 // The rooms that mark the way indoors.
 import { turnDeg } from '../../../utils/geo.js';
 import { landmarkOf, placeGoal } from '../labels.js';
-import { bearing, frameAt, metresBetween } from '../walk.js';
+import { bearing, frameAt, metresBetween, spotFrom } from '../walk.js';
 
 const DOOR_IN_VIEW_M = 6;
 const JUST_BEFORE_M = 11;
@@ -12,9 +12,11 @@ const A_FEW_PACES_M = 4;
 const ASIDE_M = 0.6;
 const CLEARLY_AHEAD_M = 2.5;
 
-// A made-up label with no code, such as "Office", is on no door, and a building is not a room.
-const canBeFound = (place) =>
-  place && !place.doorless && place.type !== 'building' && (place.code || !place.generatedLabel);
+// A made-up label such as "Office" is on no door, unless it holds a code or a name in Latin letters.
+const hasSign = ({ code, generatedLabel, nameAr, nameEn }) =>
+  code || !generatedLabel || nameAr.includes(nameEn);
+
+const canBeFound = (place) => place && place.type !== 'building' && hasSign(place);
 
 /** Calls `visit(door, place)` for the rooms whose doors open onto a point, but for those in `own`. */
 function eachRoomAt(point, own, surroundings, visit) {
@@ -124,6 +126,11 @@ export function roomAhead(from, to, withinM, { walk, ownRooms, surroundings }) {
   return found && placeGoal(found);
 }
 
+const roomOnSide = (place, rightM) => ({
+  ...placeGoal(place),
+  side: rightM > 0 ? 'right' : 'left',
+});
+
 /** A room whose door is within a few paces of a point, with its side for someone facing `deg`. */
 export function roomBeside(from, deg, { walk, ownRooms, surroundings }) {
   const frame = frameAt(from, deg);
@@ -132,9 +139,32 @@ export function roomBeside(from, deg, { walk, ownRooms, surroundings }) {
     eachRoomAt(point, ownRooms, surroundings, (door, place) => {
       const rightM = frame.right(door);
       if (Math.abs(rightM) < ASIDE_M) return;
-      found ??= { ...placeGoal(place), side: rightM > 0 ? 'right' : 'left' };
+      found ??= roomOnSide(place, rightM);
     });
     point = walk[point.index + 1];
+  }
+  return found;
+}
+
+/** The first room, with its side, that a walk passes in its last `metres` before point `to`. */
+export function roomAlongside(to, metres, { walk, ownRooms, surroundings }) {
+  let index = to.index;
+  while (to.atM - walk[index - 1].atM <= metres) index--;
+  let found;
+  for (; !found && to.atM - walk[index].atM > A_FEW_PACES_M; index++) {
+    const point = walk[index];
+    const consider = (door, place) => {
+      const deg = bearing(
+        spotFrom(walk, point, -A_FEW_PACES_M),
+        spotFrom(walk, point, A_FEW_PACES_M),
+      );
+      const frame = frameAt(point, deg);
+      const rightM = frame.right(door);
+      if (Math.abs(rightM) < Math.max(ASIDE_M, Math.abs(frame.ahead(door)))) return;
+      found ??= roomOnSide(place, rightM);
+    };
+    eachRoomAt(point, ownRooms, surroundings, consider);
+    if (!found) eachRoomAround(point, ownRooms, surroundings, consider);
   }
   return found;
 }
