@@ -19,6 +19,25 @@ test('what a keystroke finds does not depend on what was typed before it', () =>
   expect(answersTo(seededRandom(7).shuffled(typed))).toEqual(answersTo(typed));
 });
 
+test('a sentence is read alike whether or not it is cut before its last word', () => {
+  const sentences = [
+    'hall 2 at 10',
+    'مدرج 3 الساعة 8',
+    'modarag 3 sa3a 8',
+    'مدرج 3 يوم 12',
+    'physics lab group 2',
+    'hall 2 EE 201',
+  ];
+  const typed = [
+    ...sentences,
+    ...readQueries('varied')
+      .map(({ query }) => query)
+      .slice(0, 300),
+  ];
+  const uncut = typed.map((query) => query.replaceAll(' ', '\u00A0'));
+  expect(Object.values(answersTo(uncut))).toEqual(Object.values(answersTo(typed)));
+});
+
 test('beside places that hold an unfinished query, none is listed for its half word alone', () => {
   const search = searchIn([
     place('A-101', 'مركز الاستشارات'),

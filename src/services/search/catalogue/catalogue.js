@@ -1,6 +1,6 @@
 import { floorNumber } from '../../../i18n/names.js';
 import { once, remember } from '../../../utils/remember.js';
-import { membersOf, setOf, unionOf } from '../bitSet.js';
+import { membersOf, setOf, subsetOf, unionOf } from '../bitSet.js';
 import { codeKeysOf, latinLetterFor } from '../codes.js';
 import { isDefined } from '../glossary/lexicon.js';
 import { isDigits, normalise, normaliseAll, wordsOf } from '../normalise.js';
@@ -40,6 +40,8 @@ function indexCodes(texts) {
   });
   return new TermTable(itemsByKey, texts.length);
 }
+
+const isRoom = ({ buildingId, type }) => buildingId != null && type !== 'building';
 
 /** Makes `placesWith(value)`, the set of places for which `valueOf` gives that value. */
 function groupBy(places, valueOf) {
@@ -98,6 +100,7 @@ export function createCatalogue({ places, buildings = [] }) {
     /** Whether a phrase means nothing and is in no name. Most keystrokes end in half a word. */
     isUnknown: ({ meaning, words }) => !isDefined(meaning) && !catalogue.hasWord(words[0]),
     inBuildings: (set) => set && unionOf(membersOf(set), (item) => inBuilding(buildings[item].id)),
+    rooms: once(() => subsetOf(catalogue.everyPlace, (item) => isRoom(places[item]))),
     inCategory: groupBy(places, (place) => place.category),
     ofType: groupBy(places, (place) => place.type),
     onLevel: groupBy(places, (place) => place.level),

@@ -1,4 +1,6 @@
+import { difference } from '../bitSet.js';
 import { completedReadings } from '../read/completions.js';
+import { namesAFaculty } from '../read/faculties.js';
 import { guessedReadings, slipReadings } from '../read/guess/readings.js';
 import { rewritingsOf } from '../read/guess/rewritings.js';
 import { readWords } from '../read/readWords.js';
@@ -50,9 +52,14 @@ function plainSlips(catalogue, query, among) {
   return likeliest(fullAnswers(catalogue, query, evidenceWith(catalogue, query, slips), among));
 }
 
+const withoutRoomsIfAFaculty = (catalogue, { words }, places) =>
+  places !== null && words.length > 1 && namesAFaculty(words)
+    ? difference(places, catalogue.rooms())
+    : places;
+
 /** What the words add to a list that the tiers have begun. Most often that is nothing. */
 function furtherAnswers(catalogue, query, unlisted) {
-  const among = narrowed(catalogue, query, unlisted);
+  const among = withoutRoomsIfAFaculty(catalogue, query, narrowed(catalogue, query, unlisted));
   if (among === null) return [];
   const evidence = catalogue.evidenceOf(query, query.readings, true);
   // Beside places that hold مركز الاس, all others with a word in اس would only be noise.
@@ -71,17 +78,18 @@ function furtherAnswers(catalogue, query, unlisted) {
  */
 export function gatherCandidates(catalogue, query, { unlisted, results }) {
   if (results.length > 0) return furtherAnswers(catalogue, query, unlisted);
+  const among = withoutRoomsIfAFaculty(catalogue, query, unlisted);
   const evidence = evidenceWith(catalogue, query);
-  const sure = fullAnswers(catalogue, query, evidence, unlisted);
+  const sure = fullAnswers(catalogue, query, evidence, among);
   if (sure.length > 0) return sure;
 
-  const inPart = (some) => likeliest(partialAnswers(catalogue, query, some, unlisted));
+  const inPart = (some) => likeliest(partialAnswers(catalogue, query, some, among));
   // Beside a code or a need, the words that are not known are not worth guessing at.
   const isDecided = evidence.some(({ senses }) => senses.some(decides));
   const decided = isDecided ? inPart(evidence) : [];
   if (decided.length > 0) return decided;
 
-  const slipped = plainSlips(catalogue, query, unlisted);
+  const slipped = plainSlips(catalogue, query, among);
   if (slipped.length > 0) return slipped;
 
   const guessed = withGuesses(catalogue, query);
@@ -89,9 +97,9 @@ export function gatherCandidates(catalogue, query, { unlisted, results }) {
     rewriting,
     other: readWords(catalogue, catalogue.readText(rewriting.text)),
   }));
-  const guesses = fullAnswers(catalogue, query, guessed, unlisted).concat(
+  const guesses = fullAnswers(catalogue, query, guessed, among).concat(
     ...rewritten.map(({ rewriting, other }) =>
-      fullAnswers(catalogue, other, evidenceWith(catalogue, other), unlisted, rewriting),
+      fullAnswers(catalogue, other, evidenceWith(catalogue, other), among, rewriting),
     ),
   );
   if (guesses.length > 0) return likeliest(guesses);
@@ -99,7 +107,7 @@ export function gatherCandidates(catalogue, query, { unlisted, results }) {
   const twiceGuessed = rewritten
     .filter(({ rewriting }) => rewriting.mayHaveSlips)
     .flatMap(({ rewriting, other }) =>
-      fullAnswers(catalogue, other, withGuesses(catalogue, other), unlisted, rewriting),
+      fullAnswers(catalogue, other, withGuesses(catalogue, other), among, rewriting),
     );
   return twiceGuessed.length > 0 ? likeliest(twiceGuessed) : inPart(guessed);
 }

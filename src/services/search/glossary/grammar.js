@@ -24,7 +24,7 @@ export const GRAMMAR = {
   /** What follows these is where someone wants to go. */
   destination: `إلى، فين، وين، أين، فاين، أروح، نروح، روح، رايح، رايحة، أوصل، نوصل، وديني، وصلني، خدني،
     خذني، دلني، أقرب، ألاقي، ألقى، أجد، أبحث، بدور، أدور، طريق، to, where, wheres, nearest, closest,
-    find, go, reach, directions, navigate, looking, fen, feen, fein, wen, ween, wein, wayn, aroo7,
+    find, go, reach, directions, navigate, looking, fen, feen, fein, wen, ween, wein, wayn, wain, fain, fayn, aroo7,
     aro7, a2rab, aqrab, ou, vers, aller, cherche`,
 
   /** What follows these is where something happens. */
@@ -62,11 +62,14 @@ export const GRAMMAR = {
     sun, mon, tue, wed, thu, fri, sat, sunday, monday, tuesday, wednesday, thursday, friday, saturday,
     afternoon, evening, noon, next, after, before, pm, held, moved, located, reminder, note, wait, waiting,
     prof, professor, mr, mrs, ms, ana, 3ayez, 3ayz, 3ayza, 3awez, 3awz, baddi, badi, bidi, abgha, momken,
-    ezay, law sama7t, ya, bokra, je, veux, voudrais, est, se, trouve, pour, svp, il y a`,
+    kayn, kayen, ezay, law sama7t, ya, bokra, je, veux, voudrais, est, se, trouve, pour, svp, il y a`,
 };
 
 /** Words for a room that more often mean what is held in it: سكشن 5 is a group, and no hall. */
 export const EVENTS = 'محاضرة، سكشن، lecture, lec, class';
+
+/** What is held in a room. Beside other words, one of these alone does not say which. */
+export const OCCASIONS = 'امتحان، اختبار، كويز، اجتماع، exam, quiz, test, meeting, examen, reunion';
 
 /** Words that start a personal name, written with a space after them or without. */
 export const NAME_PREFIXES = 'عبد، أبو';

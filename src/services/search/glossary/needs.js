@@ -30,7 +30,7 @@ export const NEEDS = `
   بيوجعني، توجعني، واجعني، واجعاني، يعورني، سخونية، حرارتي، ضغطي، أكشف، أتعالج، أقيس الضغط، مغمى، أغمي، عايز دكتور،
   عاوز دكتور، عايزة دكتور، محتاج دكتور، بدي دكتور، أبغى دكتور، أبي دكتور، sick, ill, unwell, dizzy, headache, fever,
   pain, hurts, ache, stomach, stomachache, fainted, feel well, feeling well, nauseous, malade > عيادة
-اتعورت، تعورت، انجرحت، اتجرحت، جرح، مجروح، متعور، نزيف، حرق، اتحرقت، إصابة، مصاب، حادث، injured, injury, hurt,
+اتعورت، اتعور، تعورت، تعور، انجرحت، انجرح، اتجرحت، اتجرح، جرح، مجروح، متعور، نزيف، حرق، اتحرقت، إصابة، مصاب، حادث، injured, injury, hurt,
   bleeding, wound, burn, burned, burnt, cut, accident, blesse > إسعاف، عيادة
 مكتئب، مكتئبة، اكتئاب، قلق، متوتر، متوترة، مضغوط، مخنوق، نفسيتي، تعبان نفسيا، depressed, depression, anxious,
   anxiety, stressed, panic, overwhelmed, talk to someone, someone to talk to > إرشاد نفسي

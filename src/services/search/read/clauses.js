@@ -5,7 +5,7 @@ import { normalise } from '../normalise.js';
 
 // A pasted message holds numbers that are no rooms. They are cut out, as its punctuation is.
 
-const COURSE_CODE = /\b([A-Za-z]{2,4})-?\d{3,4}[A-Za-z]?\b|\b([A-Z]{2,4}) \d{3,4}\b/g;
+const COURSE_CODE = /\b([A-Za-z]{2,4})-?\d{3,4}[A-Za-z]?\b|\b([A-Z]{2,4})[ \u00A0]\d{3,4}\b/g;
 const BEFORE_A_ROOM = /^(?:room|rm|no|in|at|to)$/;
 
 const HOUR = '\\d{1,2}(?:[:.]\\d\\d)?';
@@ -15,14 +15,18 @@ const TIME_OF_DAY = "(?:[ap]m\\b|o'clock|صباحا|مساء|ظهرا|الصبح
 const DAY = 'ال(?:ا?حد|ا[ثت]نين|تلات|اربع)';
 export const BEGINS_A_TIME = `${DAY}|الساعه`;
 
+// The words that a number follows when it is a time, a date or a class's group.
+const [OCLOCK, AT, ON_DAY, GROUP] = ['ساعه|sa3a', '\\bat', 'يوم', '\\bgroup|مجموعه|جروب'];
+
 const NOT_A_PLACE = new RegExp(
   [
     'https?://\\S+',
-    `(?:ال)?ساعه ?${HOUR}(?: ?- ?${HOUR})?(?: ?[صم](?![ء-ي]))?`,
+    `(?:ال)?(?:${OCLOCK}) ?${HOUR}(?: ?- ?${HOUR})?(?: ?[صم](?![ء-ي]))?`,
     `\\b(?:${HOUR} ?- ?)?${HOUR} ?${TIME_OF_DAY}`,
     '\\b\\d{1,2}[:h]\\d\\d\\b(?::\\d\\d)?(?: ?[صم](?![ء-ي]))?',
-    '\\bat \\d{1,2}(?![\\d./-])',
-    '\\b\\d{1,4}[/-]\\d{1,2}[/-]\\d{4}\\b|\\b\\d{4}[/-]\\d\\d?[/-]\\d\\d?\\b|يوم \\d[\\d/-]*',
+    `(?:${AT}|(?:ال)?(?:${GROUP})) \\d{1,2}(?![\\d./-])`,
+    '\\b\\d{1,4}[/-]\\d{1,2}[/-]\\d{4}\\b|\\b\\d{4}[/-]\\d\\d?[/-]\\d\\d?\\b',
+    `${ON_DAY} \\d[\\d/-]*`,
     `(?:^| )(?:${DAY}|الساعه [ء-ي]+)(?![ء-ي])`,
   ].join('|'),
   'g',
@@ -31,7 +35,7 @@ const DAY_AND_MONTH = /\b\d\d?\/\d\d?\b/g;
 const PUNCTUATION = /[,،;؛:|()[\]!?؟]| -+ |\. /;
 
 // What a time, a date, a course code or punctuation may go on from.
-const OPEN_END = /(?:^|[^a-zء-ي]|\bat|يوم|ساعه)$/;
+const OPEN_END = new RegExp(`(?:^|[^a-zء-ي]|${[OCLOCK, AT, ON_DAY, GROUP].join('|')})$`);
 const COURSE_LETTERS = /\b[A-Z]{2,4}$/;
 
 /** Whether the word after a stretch can change how the stretch is cut into clauses. */

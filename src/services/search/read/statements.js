@@ -1,6 +1,6 @@
 import { once } from '../../../utils/remember.js';
-import { EVENTS } from '../glossary/grammar.js';
-import { entriesIn } from '../glossary/lexicon.js';
+import { EVENTS, OCCASIONS } from '../glossary/grammar.js';
+import { entriesIn, wordFor } from '../glossary/lexicon.js';
 import { isArabic } from '../normalise.js';
 import { goesUnsaid } from './readWords.js';
 
@@ -9,6 +9,7 @@ const UNLIKELINESS = { destination: 0, location: 2, none: 8, landmark: 16 };
 const UNLIKELINESS_OF_AN_EVENT = 8;
 
 const events = once(() => entriesIn(EVENTS));
+const occasions = once(() => entriesIn(OCCASIONS));
 
 const isNumber = (reading) => reading?.phrase.meaning.number !== undefined;
 const isCategory = (reading) => reading?.phrase.meaning.kind?.category !== undefined;
@@ -22,6 +23,16 @@ function beginsName(readings, i) {
     opens || (isCategory(readings[i - 2]) && isNumber(readings[i - 1]) && isNumber(readings[i]))
   );
 }
+
+/** Arabic writes "to" as one letter of the next word: لمدرج 8, للمكتبة. */
+function isToAPlace({ text, alone }) {
+  if (text[0] !== 'ل') return false;
+  return (text[1] === 'ل' ? alone : wordFor(text.slice(1)).alone).meaning.kind !== undefined;
+}
+
+/** The "exam" of "exam in hall 17" is no place, even where there is no such hall. */
+const isOnlyAnOccasion = ({ mask }, words) =>
+  words.some(({ stem }, at) => mask === 1 << at && occasions().includes(stem));
 
 /**
  * Cuts a sentence into the runs of words that belong together, at punctuation and at words such as
@@ -37,6 +48,7 @@ export function statementsOf({ readings, required, clauseStarts, words }) {
     const isLead = grammar in UNLIKELINESS;
     if (isLead || grammar === 'chat' || clauseStarts.includes(start) || beginsName(readings, i))
       open = null;
+    if (isToAPlace(words[start])) [open, lead] = [null, 'destination'];
     // The "to" of "near to" does not make a landmark the destination.
     if (isLead && lead !== 'landmark') lead = grammar;
     if (isLead || goesUnsaid(phrase) || (grammar === 'chat' && !phrase.meaning.need)) return;
@@ -48,5 +60,7 @@ export function statementsOf({ readings, required, clauseStarts, words }) {
     }
     open.mask |= mask & required;
   });
-  return statements;
+  return statements.length > 1
+    ? statements.filter((one) => !isOnlyAnOccasion(one, words))
+    : statements;
 }

@@ -11,6 +11,7 @@ const MIN_LETTERS = 3;
 const LATIN_ARTICLE = /^(?:[wbfl]?[aeiu]l|[ae]([dnrstz])(?=\1))(?=...)/;
 const COST_OF_AN_ARTICLE = 0.5;
 const LONG_VOWEL = 3;
+const COST_OF_A_FRENCH_U = 1.5;
 const COST_OF_AN_ENDING = 2;
 
 /** Two skeletons for each line of a text. A word of vowels alone has a skeleton too. */
@@ -113,7 +114,11 @@ function soundDistance(arabic, latin, limit) {
       follow(own._, i, j, cost);
     }
     if (letter === undefined) return;
-    const unwritten = costOfLeavingOut(latin, j, i === 0 || i === arabic.length);
+    const isInside = i > 0 && i < arabic.length;
+    // French spelling has ou for a short u: mouhandis.
+    if (isInside && letter === 'o' && latin[j + 1] === 'u')
+      align(i, j + 2, cost + COST_OF_A_FRENCH_U);
+    const unwritten = costOfLeavingOut(latin, j, !isInside);
     if (unwritten >= 0) align(i, j + 1, cost + unwritten);
   }
 
