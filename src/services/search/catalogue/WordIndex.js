@@ -117,7 +117,11 @@ export class WordIndex {
       if (own === undefined) {
         this.tokensByPhrase.set(id, (own = tokensOf(phrase, tokens.length === 0)));
         words.forEach((word) => this.words.add(word));
-        own.forEach(({ keys, items }) => keys.forEach((key) => addTo(this.listsByKey, key, items)));
+        // The s of "Men's" is no word, and would pass for a building's letter.
+        const filed = own.filter(({ word }) => word.text !== 's');
+        filed.forEach(({ keys, items }) =>
+          keys.forEach((key) => addTo(this.listsByKey, key, items)),
+        );
       }
       tokens = tokens.concat(own);
       if (own.some(({ weight }) => weight === TELLING)) size++;

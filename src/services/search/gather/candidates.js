@@ -1,6 +1,7 @@
 import { difference } from '../bitSet.js';
 import { completedReadings } from '../read/completions.js';
 import { namesAFaculty } from '../read/faculties.js';
+import { readAsOtherThing } from '../read/guess/otherThings.js';
 import { guessedReadings, slipReadings } from '../read/guess/readings.js';
 import { rewritingsOf } from '../read/guess/rewritings.js';
 import { readWords } from '../read/readWords.js';
@@ -71,6 +72,29 @@ function furtherAnswers(catalogue, query, unlisted) {
   );
 }
 
+/** What all the guesses at a query find, or else a part of it. */
+function competingGuesses(catalogue, typed, among) {
+  const { query, guesses } = readAsOtherThing(typed, guessedReadings(catalogue, typed));
+  const guessed = evidenceWith(catalogue, query, guesses);
+  const rewritten = rewritingsOf(catalogue, query).map((rewriting) => ({
+    rewriting,
+    other: readWords(catalogue, catalogue.readText(rewriting.text)),
+  }));
+  const once = fullAnswers(catalogue, query, guessed, among).concat(
+    ...rewritten.map(({ rewriting, other }) =>
+      fullAnswers(catalogue, other, evidenceWith(catalogue, other), among, rewriting),
+    ),
+  );
+  if (once.length > 0) return likeliest(once);
+
+  const twice = rewritten
+    .filter(({ rewriting }) => rewriting.mayHaveSlips)
+    .flatMap(({ rewriting, other }) =>
+      fullAnswers(catalogue, other, withGuesses(catalogue, other), among, rewriting),
+    );
+  return likeliest(twice.length > 0 ? twice : partialAnswers(catalogue, query, guessed, among));
+}
+
 /**
  * The places that a query's words find beyond the three tiers. Guesses are made only while nothing
  * is listed, and then they all compete: typos, sounds, the other layout and joined words.
@@ -83,31 +107,11 @@ export function gatherCandidates(catalogue, query, { unlisted, results }) {
   const sure = fullAnswers(catalogue, query, evidence, among);
   if (sure.length > 0) return sure;
 
-  const inPart = (some) => likeliest(partialAnswers(catalogue, query, some, among));
   // Beside a code or a need, the words that are not known are not worth guessing at.
   const isDecided = evidence.some(({ senses }) => senses.some(decides));
-  const decided = isDecided ? inPart(evidence) : [];
+  const decided = isDecided ? likeliest(partialAnswers(catalogue, query, evidence, among)) : [];
   if (decided.length > 0) return decided;
 
   const slipped = plainSlips(catalogue, query, among);
-  if (slipped.length > 0) return slipped;
-
-  const guessed = withGuesses(catalogue, query);
-  const rewritten = rewritingsOf(catalogue, query).map((rewriting) => ({
-    rewriting,
-    other: readWords(catalogue, catalogue.readText(rewriting.text)),
-  }));
-  const guesses = fullAnswers(catalogue, query, guessed, among).concat(
-    ...rewritten.map(({ rewriting, other }) =>
-      fullAnswers(catalogue, other, evidenceWith(catalogue, other), among, rewriting),
-    ),
-  );
-  if (guesses.length > 0) return likeliest(guesses);
-
-  const twiceGuessed = rewritten
-    .filter(({ rewriting }) => rewriting.mayHaveSlips)
-    .flatMap(({ rewriting, other }) =>
-      fullAnswers(catalogue, other, withGuesses(catalogue, other), among, rewriting),
-    );
-  return twiceGuessed.length > 0 ? likeliest(twiceGuessed) : inPart(guessed);
+  return slipped.length > 0 ? slipped : competingGuesses(catalogue, query, among);
 }

@@ -3,7 +3,8 @@ import { TELLING } from '../catalogue/WordIndex.js';
 import { matchOfClues } from '../rank/match.js';
 import { leastSpare, speaksOfName } from '../rank/nameFit.js';
 import { cluesIn, isShortCodeNumber } from './evidence.js';
-import { costOf, groupByClues, placesAnsweringAll } from './groups.js';
+import { costOf, groupByClues, placesAnsweringAll, saysSomething } from './groups.js';
+import { COST } from './senses.js';
 
 /**
  * @typedef Candidate Places that match a query equally well.
@@ -49,6 +50,17 @@ function splitByNames(index, { places, clues }, match) {
   return parts;
 }
 
+/** Whether only a number picks a group out, among places that are not called as the query says. */
+function isOnlyNumbered(clues) {
+  const isOtherSort = ({ sense }) => sense.role === 'kind' && sense.cost >= COST.synonym;
+  const isShortNumber = (clue) => clue.sense.role === 'number' || isShortCodeNumber(clue);
+  return (
+    clues.some(isShortNumber) &&
+    clues.some(isOtherSort) &&
+    clues.every((clue) => clue.sense.role === 'kind' || isShortNumber(clue) || !saysSomething(clue))
+  );
+}
+
 export const doubtOf = (clues) => clues.reduce((sum, { reading }) => sum + reading.cost, 0);
 
 /**
@@ -74,6 +86,9 @@ export function fullAnswers(catalogue, query, evidence, among, rewriting) {
     const match = matchOfClues(group.clues, isGuess);
     const doubt = handicap + doubtOf(group.clues);
     const score = handicap + costOf(group.clues);
+    // مدرج 17 may be قاعة 17, but is not قاعة كهرباء 17.
+    const mustBeWhole = isOnlyNumbered(group.clues);
+    if (mustBeWhole && match.namesCode) return;
     // Asked for by kind and whereabouts alone, places are equal however long their names are.
     if (match.namesCode || !group.clues.some(speaksOfName)) {
       candidates.push({ places: group.places, match, score, doubt });
@@ -82,9 +97,10 @@ export function fullAnswers(catalogue, query, evidence, among, rewriting) {
     // A place that has a word which others may lack stays ahead of them, however long its name.
     const isNamed = group.clues.some((clue) => speaksOfName(clue) && clue.sense.role !== 'slight');
     const share = isNamed ? 1 : SHARE_OF_SLIGHT_SPARE;
-    splitByNames(catalogue.words(), group, match).forEach(({ places, spare }) =>
-      candidates.push({ places, match, score: score + spare * share, doubt }),
-    );
+    splitByNames(catalogue.words(), group, match).forEach(({ places, spare }) => {
+      if (mustBeWhole && spare >= TELLING) return;
+      candidates.push({ places, match, score: score + spare * share, doubt });
+    });
   });
   return candidates;
 }

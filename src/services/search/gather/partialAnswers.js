@@ -10,7 +10,7 @@ import { lettersIn } from '../wordForms.js';
 import { countBits, demandOf, isTypeKind, maskOf, MIN_TELLING_LETTERS, tells } from './demands.js';
 import { cluesIn, isShortCodeNumber } from './evidence.js';
 import { doubtOf, splitBySpare } from './fullAnswers.js';
-import { costOf, groupByClues } from './groups.js';
+import { costOf, groupByClues, saysSomething } from './groups.js';
 
 // Places that only part of a query names: a name, a code or a need inside a sentence.
 
@@ -49,6 +49,14 @@ function spareIfMet(demand, name, match) {
 
 const saysWhere = ({ sense }) => sense.role === 'building' || sense.role === 'trait';
 
+/** Among words that mean nothing here, some word is bound to sound like a name's. */
+function restsOnOneGuess(clues) {
+  const said = clues.filter(saysSomething);
+  if (countBits(maskOf(said)) !== 1) return false;
+  const [{ reading, sense }] = said;
+  return reading.isGuess && !sense.need && !reading.phrase.meaning.kind;
+}
+
 /**
  * The statement that a group answers best, as its `demand`, its `clues` and what it `cost` to set the
  * rest aside; undefined if there is none. Of the other statements, only a building or floor counts.
@@ -60,6 +68,7 @@ function bestStatement(query, statements, group) {
     const left = query.readings.filter((reading) => (reading.mask & mask & ~group.answered) !== 0);
     const demand = own.length > 0 && demandOf(own, left, group);
     if (!demand) return [];
+    if (restsOnOneGuess(own) && (query.required & ~mask & ~group.answered) !== 0) return [];
     const used = group.clues.filter((clue) => isOwn(clue) || saysWhere(clue));
     const unused = query.required & ~maskOf(used);
     const cost =

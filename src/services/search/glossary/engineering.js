@@ -138,7 +138,7 @@ export const ENGINEERING = `
 خراطة، مخرطة، مخارط، turning, lathe, tournage
 لحام، welding, weld, welder, soudure, soudage
 سباكة، مسبك، سكب، foundry, casting, fonderie
-نجارة، نجار، خشب، أخشاب، carpentry, carpenter, woodwork, woodworking, wood, woodshop, menuiserie
+نجارة، منجرة، نجار، خشب، أخشاب، carpentry, carpenter, woodwork, woodworking, wood, woodshop, menuiserie
 حدادة، حداد، blacksmith, blacksmithing, forging, forge, smithy, smithing
 برادة، تسوية المعادن، fitting, filing, benchwork, ajustage
 تفريز، فريزة، milling, fraisage

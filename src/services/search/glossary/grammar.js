@@ -19,7 +19,7 @@ export const GRAMMAR = {
 
   /** Adjectives that people add to a name of their own accord. */
   descriptive: `رئيسي، رئيسية، مركزي، كبير، كبيرة، كبرى، صغير، صغيرة، جديد، جديدة، قديم، قديمة، main,
-    central, big, large, great, grand, small, new, old, principal, principale, centrale`,
+    central, big, large, great, grand, small, new, old, back, rear, front, side, principal, principale, centrale`,
 
   /** What follows these is where someone wants to go. */
   destination: `إلى، فين، وين، أين، فاين، أروح، نروح، روح، رايح، رايحة، أوصل، نوصل، وديني، وصلني، خدني،
@@ -41,7 +41,7 @@ export const GRAMMAR = {
     شلون، كيفاش، منين، لو، سمحت، سمحتي، لو سمحت، من فضلك، بليز، رجاء، تكفى، يا، جماعة، يا شباب، يا بنات، هل،
     إيش، شو، وش، واش، فيه، فيها، هنا، هناك، حد، يعرف، أعرف، تعرف، موجود، يوجد، أنا، إحنا، نحن، أنت، أنتو، هو،
     هي، ده، دا، هذا، هذه، اللي، الذي، التي، مع، بين، أو، مشكلة، بخصوص، أسلم، أعدل، أجدد، أستخرج، أطلب،
-     بس، كمان، برضه، يعني، طيب، خلاص، عشان، علشان، لأن،
+     بس، كمان، برضه، يعني، طيب، يلا، يالله، قاعد، قاعدين، خلاص، عشان، علشان، لأن،
     عندي، عندنا، عندكم، عليكم، السلام عليكم، مرحبا، ازيك، كيفك، صباح الخير، مساء الخير،
     أهلا، شكرا، إن شاء الله، قريب، قريبة، مني، حاجة، شي، شيء،
     أي، كل، حتة، اليوم، يوم، النهارده، بكرة، بكرا، غدا، باكر، باجر، الآن، دلوقتي، هلأ، الحين، حالا، بسرعة، ضروري،
@@ -62,7 +62,7 @@ export const GRAMMAR = {
     sun, mon, tue, wed, thu, fri, sat, sunday, monday, tuesday, wednesday, thursday, friday, saturday,
     afternoon, evening, noon, next, after, before, pm, held, moved, located, reminder, note, wait, waiting,
     prof, professor, mr, mrs, ms, ana, 3ayez, 3ayz, 3ayza, 3awez, 3awz, baddi, badi, bidi, abgha, momken,
-    kayn, kayen, ezay, law sama7t, ya, bokra, je, veux, voudrais, est, se, trouve, pour, svp, il y a`,
+    kayn, kayen, yalla, ezay, law sama7t, ya, bokra, je, veux, voudrais, est, se, trouve, pour, svp, il y a`,
 };
 
 /** Words for a room that more often mean what is held in it: سكشن 5 is a group, and no hall. */

@@ -3,7 +3,7 @@
  * being taken for a slip: on a campus with no cinema, سينما finds nothing.
  */
 export const OTHER_FIELDS = `
-أحياء، بيولوجيا، حيوي، biology, biological, bio, biologie
+أحياء، بيولوجيا، بيولوجي، حيوي، biology, biological, bio, biologie
 أحياء دقيقة، ميكروبيولوجي، ميكروبيولوجيا، جراثيم، microbiology, microbiologie
 كيمياء حيوية، biochemistry, biochem, biochimie
 تقنية حيوية، تكنولوجيا حيوية، biotechnology, biotech
@@ -27,8 +27,8 @@ export const OTHER_FIELDS = `
 دم، blood, haematology, hematology
 جراحة، surgery, surgical, chirurgie
 باطنة، باطنية، internal medicine
-أطفال، طفل، children, child, kids, paediatrics, pediatrics
-عيون، رمد، نظارات، ophthalmology, eye, optician
+أطفال، طفل، رضيع، children, child, kids, baby, toddler, paediatrics, pediatrics
+عيون، رمد، نظارات، نضارة، ophthalmology, eye, optician
 أشعة، radiology, x ray, xray, radiologie
 أسنان، طب الأسنان، طبيب أسنان، دكتور أسنان، عيادة أسنان، dental, dentist, dentistry, teeth, dentiste
 صيدلة، صيدلانيات، pharmaceutics, pharmaceutical
@@ -97,11 +97,11 @@ export const OTHER_FIELDS = `
 تدخين، مدخنين، smoking, fumeur
 بولينج، بولينغ، bowling
 بلياردو، billiards, snooker, pool table
-ملعب تنس، tennis court
-كرة السلة، سلة، باسكت، basketball, basket
-كرة طائرة، طائرة، فولي، volleyball, volley
-كرة اليد، handball
-اسكواش، سكواش، squash
+ملعب تنس، ملعب التنس الأرضي، tennis court
+كرة السلة، سلة، باسكت، باسكت بول، ملعب السلة، ملعب كرة السلة، basketball, basket, basketball court
+كرة طائرة، طائرة، فولي، فولي بول، ملعب الطائرة، ملعب كرة الطائرة، volleyball, volley, volleyball court
+كرة اليد، هاند بول، ملعب كرة اليد، handball, handball court
+اسكواش، سكواش، ملعب اسكواش، squash, squash court
 بادل، padel
 جولف، golf
 تزلج، skating, ice rink
@@ -124,4 +124,37 @@ export const OTHER_FIELDS = `
 حديقة حيوان، zoo, aquarium
 مصنع، factory, usine
 مفاعل، reactor
+رئيس الجامعة، رئاسة الجامعة، مدير الجامعة، university president, rector, rectorate, chancellor, recteur, rectorat
+بلدية، وزارة، وزير، municipality, town hall, ministry, minister, mairie
+سجل مدني، أحوال مدنية، شهر عقاري، كاتب عدل، civil registry, notary, notaire
+ضرائب، جمارك، tax, customs, impots, douane
+مطار، ميناء، airport, harbour, aeroport
+خضري، خضار، فكهاني، فاكهة، greengrocer, vegetables, fruit
+سمك، سماك، fish, seafood
+عطار، عطور، مكياج، تجميل، perfume, cosmetics, makeup, beauty
+ذهب، صائغ، مجوهرات، ساعاتي، jeweller, jewellery, jewelry, watchmaker
+هدايا، تذكارات، gift, souvenir
+سجائر، سجاير، دخان، شيشة، أرجيلة، معسل، cigarette, tobacco, vape, shisha, hookah
+شريحة، رصيد، كارت شحن، sim, sim card, airtime, phone credit
+صيانة موبايل، تصليح موبايل، تصليح جوال، phone repair, mobile repair
+بنشر، كاوتش، إطارات، tyre, tire, puncture
+شاحن سيارات، شحن سيارات، electric car, ev charger, ev charging
+تأجير سيارات، car rental, car hire
+إسكافي، جزماتي، cobbler, shoe repair
+صرافة، تحويل عملة، currency exchange, bureau de change
+وكالة سفر، مكتب سفريات، حجز طيران، travel agency, travel agent
+ماكدونالدز، ماك، كنتاكي، ستاربكس، هارديز، كارفور، mcdonalds, kfc, starbucks, costa, carrefour
+ولادة، توليد، maternity, obstetrics
+جلدية، dermatology
+عظام، orthopaedics, orthopedics
+أنف وأذن، audiology
+أورام، oncology
+تخدير، anaesthesia, anesthesia
+لسانيات، linguistics, phonetics
+شاليه، منتجع، مصيف، مخيم، chalet, resort, camping
+أفراح، قاعة أفراح، wedding
+رقص، يوجا، dance, ballet, yoga, pilates
+تسلق، رماية، مبارزة، مصارعة، climbing, archery, shooting, fencing, wrestling
+كريكيت، هوكي، رجبي، بيسبول، ريشة، cricket, hockey, rugby, baseball, badminton
+سكيت، skate, skate park, skateboard
 `;

@@ -24,6 +24,8 @@ const asPerhapsAName = remember(WORDS_REMEMBERED, (word) =>
   phraseOf([word], { ...NO_MEANING, grammar: 'chat' }),
 );
 
+const asALetter = remember(WORDS_REMEMBERED, (word) => phraseOf([word], NO_MEANING));
+
 /** @returns {Reading} */
 export const readingOf = (phrase, start, end, cost = 0, isGuess = false) => ({
   phrase,
@@ -50,6 +52,10 @@ function mayBeMeant(words, position) {
   return position === words.length - 1 || (words[position].text.length === 1 && isBesideDigits);
 }
 
+/** The w of "w-205" is a building's letter, whatever else it may be. */
+const opensACode = ({ text }, next) =>
+  text.length === 1 && text >= 'a' && text <= 'z' && next !== undefined && isDigits(next.text);
+
 /** The `readings` of some words, the bits of those that are `required`, and their `keys`. */
 function read(words, phrases) {
   const readings = [];
@@ -60,7 +66,8 @@ function read(words, phrases) {
     const end = start + phrase.words.length;
     const isAlone = end === start + 1;
     if (isAlone && goesUnsaid(phrase) && mayBeMeant(words, start)) {
-      phrase = asPerhapsAName(phrase.words[0]);
+      const word = words[start];
+      phrase = opensACode(word, words[end]) ? asALetter(word) : asPerhapsAName(word);
     }
     readings.push(readingOf(phrase, start, end));
     const said = goesUnsaid(phrase) ? 0 : isAlone ? 1 : saidIn(phrase);

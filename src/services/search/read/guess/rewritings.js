@@ -77,7 +77,8 @@ function withZeros({ typed }) {
 }
 
 /** "2nd" may be followed by "floor", and a letter or two by anything. */
-function withEndSettled(catalogue, { typed, words }) {
+function withEndSettled(catalogue, { typed, words, readings }) {
+  if (readings[readings.length - 1].isGuess) return [];
   const ordinal = ENGLISH_ORDINAL.exec(typed);
   const upToOrdinal = ordinal && typed.slice(0, ordinal.index + ordinal[0].length);
   if (ordinal && words.length > 1)
