@@ -48,13 +48,15 @@ describe('a message', () => {
     ['المحاضرة اتنقلت من مدرج 2 لمدرج 8', 'A-102'],
     ['من معمل الفيزياء للمكتبة', 'A-003'],
     ['el mo7adra f modarag 8 el sa3a 2', 'A-102'],
+    ['الامتحان في معمل الفيزياء لجنة ١٢', 'A-201'],
     ['PHY101 Lab Group 2 Physics Lab', 'A-201'],
   ])('%s finds %s', (query, id) => expect(search(query)[0]).toBe(id));
 });
 
 describe('a number', () => {
-  test.each(['w-201', 'S215', 'd 101'])('is not found in another building than %s', (query) =>
-    expect(search(query)).toEqual([]),
+  test.each(['w-201', 'S215', 'd 101', 'M-B01'])(
+    'is not found in another building than %s',
+    (query) => expect(search(query)).toEqual([]),
   );
 
   test('after one sort of hall finds another sort only if that is all its name', () => {

@@ -16,7 +16,12 @@ const DAY = 'ال(?:ا?حد|ا[ثت]نين|تلات|اربع)';
 export const BEGINS_A_TIME = `${DAY}|الساعه`;
 
 // The words that a number follows when it is a time, a date or a class's group.
-const [OCLOCK, AT, ON_DAY, GROUP] = ['ساعه|sa3a', '\\bat', 'يوم', '\\bgroup|\\bsec|مجموعه|جروب'];
+const [OCLOCK, AT, ON_DAY, GROUP] = [
+  'ساعه|sa3a',
+  '\\bat',
+  'يوم',
+  '\\bgroup|\\bsec|مجموعه|جروب|لجنه',
+];
 
 const NOT_A_PLACE = new RegExp(
   [

@@ -1,5 +1,6 @@
 import { remember } from '../../../utils/remember.js';
 import { codeKeysOf } from '../codes.js';
+import { isDigits } from '../normalise.js';
 import { mayRunOn } from './clauses.js';
 import { stretchOf } from './stretches.js';
 
@@ -80,9 +81,18 @@ export function createTextReader(catalogue) {
   };
 }
 
+/** M-B15 is a code or nothing: its parts are no words, and B15 is another room. An o may be a mistyped zero. */
+const isSpelledOut = ({ parts }) =>
+  parts.length > 2 &&
+  !parts.includes('o') &&
+  parts.every((part, i) => part.length === 1 || (i === parts.length - 1 && isDigits(part)));
+
+const isOnlyACode = (code) =>
+  code !== null && code.parts.length > 1 && (code.begun.some(Boolean) || isSpelledOut(code));
+
 /**
  * One letter, or the beginning of a code, has no words to read. So a first keystroke needs neither
  * the glossary nor an index of words.
  */
 export const isWordless = ({ typed, hasDigits, code }) =>
-  hasDigits ? code !== null && code.parts.length > 1 && code.begun.some(Boolean) : typed.length < 2;
+  hasDigits ? isOnlyACode(code) : typed.length < 2;

@@ -61,7 +61,7 @@ export const SPELLINGS = `
 ن    n kn:1 gn:2 m:6
 `;
 
-/** Latin letters that Arabic may leave unwritten. A doubled letter, and a last e, cost nothing. */
+/** Latin letters that Arabic may leave unwritten. A doubled letter costs nothing, and a last e little. */
 export const UNWRITTEN = { a: 0.8, e: 0.6, i: 1, o: 1, u: 0.8, y: 3, h: 4, w: 4, 2: 2 };
 
 /**

@@ -12,6 +12,8 @@ const LATIN_ARTICLE = /^(?:[wbfl]?[aeiu]l|[ae]([dnrstz])(?=\1))(?=...)/;
 const COST_OF_AN_ARTICLE = 0.5;
 const LONG_VOWEL = 3;
 const COST_OF_A_FRENCH_U = 1.5;
+// Not nothing, since a last e is also how the Levant says ة: maktabe.
+const COST_OF_A_SILENT_E = 0.3;
 const COST_OF_AN_ENDING = 2;
 
 /** Two skeletons for each line of a text. A word of vowels alone has a skeleton too. */
@@ -77,7 +79,7 @@ function costOfLeavingOut(latin, at, isAtEdge) {
   const letter = latin[at];
   if (letter === latin[at - 1] && !isVowel(letter)) return 0;
   if (letter === 'e' && at > 2 && /^e[sd]?$/.test(latin.slice(at)) && !isVowel(latin[at - 1]))
-    return 0;
+    return COST_OF_A_SILENT_E;
   // Arabic leaves out short vowels between consonants, and few others.
   const isLong =
     isAtEdge || (isVowel(letter) && (isVowel(latin[at - 1]) || isVowel(latin[at + 1])));
