@@ -39,9 +39,13 @@ describe('a faculty that is asked for by its field', () => {
 });
 
 describe('a message', () => {
-  test.each(['الامتحان في مدرج 17', 'Exam moved to B-512 tomorrow'])(
-    'about a room that does not exist finds nothing for its occasion: %s',
-    (query) => expect(search(query)).toEqual([]),
+  test.each([
+    'الامتحان في مدرج 17',
+    'Exam moved to B-512 tomorrow',
+    'Come to B-512, physics lab coats on',
+    'الفيزياء النهارده في ملعب الاسكواش',
+  ])('about a room that does not exist finds nothing for its other words: %s', (query) =>
+    expect(search(query)).toEqual([]),
   );
 
   test.each([
@@ -49,12 +53,13 @@ describe('a message', () => {
     ['من معمل الفيزياء للمكتبة', 'A-003'],
     ['el mo7adra f modarag 8 el sa3a 2', 'A-102'],
     ['الامتحان في معمل الفيزياء لجنة ١٢', 'A-201'],
+    ['I need to pee in the hospital', 'A-215'],
     ['PHY101 Lab Group 2 Physics Lab', 'A-201'],
   ])('%s finds %s', (query, id) => expect(search(query)[0]).toBe(id));
 });
 
 describe('a number', () => {
-  test.each(['w-201', 'S215', 'd 101', 'M-B01'])(
+  test.each(['w-201', 'S215', 'd 101', 'A-B01'])(
     'is not found in another building than %s',
     (query) => expect(search(query)).toEqual([]),
   );

@@ -34,12 +34,37 @@ function isToAPlace({ text, alone }) {
 const isOnlyAnOccasion = ({ mask }, words) =>
   words.some(({ stem }, at) => mask === 1 << at && occasions().includes(stem));
 
+/** Whether a reading names one place outright: the 512 of B-512, or a thing of another field. */
+const isOutright = ({ phrase, start }, words) =>
+  phrase.meaning.isOtherField ||
+  (start > 0 && words[start - 1].text.length === 1 && /^\d{3}$/.test(words[start].text));
+
+/**
+ * Where a sentence says outright where to go, only a verb of need can ask for another place, even if
+ * the campus lacks that one.
+ */
+function mayNameThePlace(statements, { readings, words }) {
+  if (statements.length < 2) return statements;
+  const has = ({ mask }, test) =>
+    readings.some((reading) => (reading.mask & mask) !== 0 && test(reading));
+  const isLed = ({ unlikeliness }) => unlikeliness < UNLIKELINESS.none;
+  const saysWhere = statements.some(
+    (one) => isLed(one) && has(one, (reading) => isOutright(reading, words)),
+  );
+  return statements.filter((one) =>
+    saysWhere
+      ? isLed(one) || has(one, ({ phrase }) => phrase.meaning.need === 'action')
+      : !isOnlyAnOccasion(one, words),
+  );
+}
+
 /**
  * Cuts a sentence into the runs of words that belong together, at punctuation and at words such as
  * "in" and "tomorrow": [السكشن] بكرة في [معمل الشبكات].
  * @returns {{ mask: number, unlikeliness: number }[]} `mask` has a bit for each word of a run.
  */
-export function statementsOf({ readings, required, clauseStarts, words }) {
+export function statementsOf(query) {
+  const { readings, required, clauseStarts, words } = query;
   const statements = [];
   let lead = 'none';
   let open = null;
@@ -60,7 +85,5 @@ export function statementsOf({ readings, required, clauseStarts, words }) {
     }
     open.mask |= mask & required;
   });
-  return statements.length > 1
-    ? statements.filter((one) => !isOnlyAnOccasion(one, words))
-    : statements;
+  return mayNameThePlace(statements, query);
 }
